@@ -1,1 +1,2 @@
 export * from "./common/time";
+export * from "./geo";
