@@ -1,0 +1,64 @@
+import { z } from "zod";
+import type { EndpointTable } from "../common/endpoint";
+import { userSchema } from "../users/contract";
+
+export const emailSchema = z.string().trim().toLowerCase().max(254).check(z.email());
+export const passwordSchema = z.string().min(8).max(200);
+export const codeSchema = z
+  .string()
+  .max(20)
+  .overwrite((typed) => typed.replace(/[\s-]/g, ""))
+  .regex(/^\d{6}$/, "Use the 6 digits from the e-mail");
+
+export const tokenPairSchema = z.object({ accessToken: z.string(), refreshToken: z.string() });
+export type TokenPair = z.infer<typeof tokenPairSchema>;
+
+export const signedInSchema = tokenPairSchema.extend({ user: userSchema });
+export type SignedIn = z.infer<typeof signedInSchema>;
+
+const openCall = { method: "post", access: "open", rate: "signIn" } as const;
+
+export const authEndpoints = {
+  register: {
+    ...openCall,
+    path: "/auth/register",
+    summary: "Start a sign-up, and mail its code",
+    body: z.object({ email: emailSchema, password: passwordSchema }),
+  },
+  confirm: {
+    ...openCall,
+    path: "/auth/confirm",
+    summary: "Finish a sign-up with its code",
+    body: z.object({ email: emailSchema, code: codeSchema }),
+    response: signedInSchema,
+  },
+  login: {
+    ...openCall,
+    path: "/auth/login",
+    summary: "Sign in by e-mail",
+    body: z.object({ email: emailSchema, password: z.string().min(1).max(200) }),
+    response: signedInSchema,
+  },
+  loginWithFacebook: {
+    ...openCall,
+    path: "/auth/facebook",
+    summary: "Sign in with a Facebook access token or Limited Login token",
+    body: z.object({ token: z.string().min(1).max(8000) }),
+    response: signedInSchema,
+  },
+  refresh: {
+    method: "post",
+    access: "open",
+    path: "/auth/refresh",
+    summary: "Trade a refresh token for a new pair",
+    body: z.object({ refreshToken: z.string().min(1).max(500) }),
+    response: tokenPairSchema,
+  },
+  logout: {
+    method: "post",
+    access: "open",
+    path: "/auth/logout",
+    summary: "End the session that a refresh token belongs to",
+    body: z.object({ refreshToken: z.string().min(1).max(500) }),
+  },
+} as const satisfies EndpointTable;

@@ -1,0 +1,16 @@
+const MEGABYTE = 1024 * 1024;
+
+export const LIMITS = {
+  playersPerGame: 500,
+  markersPerGame: 2000,
+  featuresPerBattlefield: 500,
+  verticesPerBattlefield: 20_000,
+  friends: 2000,
+  photoBytes: 10 * MEGABYTE,
+  voiceBytes: 2 * MEGABYTE,
+  voiceSeconds: 60,
+  jsonBytes: MEGABYTE,
+  fixesPerBatch: 500,
+  pageItems: 50,
+  mostPageItems: 500,
+} as const;

@@ -1,0 +1,27 @@
+import { z } from "zod";
+import type { EndpointTable } from "../common/endpoint";
+import { gameParamsSchema } from "../games/contract";
+import { liveSnapshotSchema } from "./contract";
+import { CLIENT_EVENTS, type ClientEventName } from "./events";
+
+export const liveEndpoints = {
+  getLiveSnapshot: {
+    method: "get",
+    path: "/games/{id}/live",
+    summary: "The players, the newest position of each, and the markers",
+    access: "gated:live",
+    params: gameParamsSchema,
+    response: liveSnapshotSchema,
+  },
+  deliverEvent: {
+    method: "post",
+    path: "/live/events",
+    summary: "Send a socket event with no socket, as the background task does. Answers its ack.",
+    access: "gated:content",
+    body: z.object({
+      event: z.enum(Object.keys(CLIENT_EVENTS) as ClientEventName[]),
+      payload: z.unknown(),
+    }),
+    response: z.looseObject({ ok: z.boolean() }),
+  },
+} as const satisfies EndpointTable;

@@ -1,0 +1,97 @@
+import { z } from "zod";
+import { type ChatMessage, chatSendSchema } from "../chat/contract";
+import type { Access } from "../common/endpoint";
+import type { ErrorBody } from "../common/errors";
+import { categorySchema, latSchema, lngSchema, typedText } from "../common/fields";
+import {
+  clientIdSchema,
+  type GameId,
+  gameIdSchema,
+  markerIdSchema,
+  type UserId,
+} from "../common/ids";
+import { LIMITS } from "../common/limits";
+import type { GameState } from "../games/contract";
+import type { Notice } from "../notices/contract";
+import { fixSchema, type LiveMarker, type LiveSnapshot, type Player } from "./contract";
+
+const inGame = z.object({ gameId: gameIdSchema, clientId: clientIdSchema.optional() });
+const write = z.object({ gameId: gameIdSchema, clientId: clientIdSchema });
+
+/** Every event that a client may send. Each is acknowledged. */
+export const CLIENT_EVENTS = {
+  "game:join": { access: "gated:live", payload: inGame },
+  /** Stops this socket's feed of the game. It leaves sharing and the invitation as they are. */
+  "game:leave": { access: "free", payload: inGame },
+  "sharing:off": { access: "free", payload: write },
+  position: { access: "gated:live", payload: fixSchema.extend(write.shape) },
+  /** Each fix is parsed by itself, so that a bad one fails alone. */
+  "position:batch": {
+    access: "gated:live",
+    payload: write.extend({ fixes: z.array(z.unknown()).min(1).max(LIMITS.fixesPerBatch) }),
+  },
+  "marker:add": {
+    access: "gated:live",
+    payload: write.extend({
+      name: typedText(1, 40),
+      category: categorySchema,
+      lat: latSchema,
+      lng: lngSchema,
+    }),
+  },
+  "marker:remove": { access: "gated:live", payload: write.extend({ markerId: markerIdSchema }) },
+  "chat:send": { access: "gated:live", payload: chatSendSchema },
+} as const satisfies Record<string, { access: Access; payload: z.ZodType }>;
+
+export type ClientEventName = keyof typeof CLIENT_EVENTS;
+export type ClientPayload<Name extends ClientEventName> = z.input<
+  (typeof CLIENT_EVENTS)[Name]["payload"]
+>;
+
+interface AckResults {
+  "game:join": LiveSnapshot;
+  "position:batch": { refused: { index: number; error: ErrorBody }[] };
+  "marker:add": { marker: LiveMarker };
+  "chat:send": { message: ChatMessage };
+}
+
+export type AckResult<Name extends ClientEventName> = Name extends keyof AckResults
+  ? AckResults[Name]
+  : object;
+
+export type Ack<Name extends ClientEventName> =
+  | ({ ok: true; clientId?: string } & AckResult<Name>)
+  | { ok: false; clientId?: string; error: ErrorBody };
+
+/** What a client keeps a copy of, and is told to fetch again. */
+export type RefreshTopic = "games" | "friends" | "entitlement" | "profile";
+
+/** Every event that the server sends, with its payload. */
+export interface ServerPayloads {
+  /** A frame for `decodePositionFrame`. */
+  position: string;
+  marker: LiveMarker;
+  chat: ChatMessage;
+  /** A player joined the game, got a seat, or changed their profile. */
+  player: { gameId: GameId; player: Player };
+  /** Sent to the team and to the one who left or was removed. */
+  "player:left": { gameId: GameId; userId: UserId };
+  "game:state": { gameId: GameId; state: GameState };
+  "entitlement:stopped": { gameId: GameId };
+  notice: Notice;
+  refresh: { topic: RefreshTopic; gameId?: GameId };
+}
+
+export type ServerEventName = keyof ServerPayloads;
+
+export const SERVER_EVENT_ACCESS: Record<ServerEventName, "free" | "gated:live"> = {
+  position: "gated:live",
+  marker: "gated:live",
+  chat: "gated:live",
+  player: "gated:live",
+  "player:left": "free",
+  "game:state": "free",
+  "entitlement:stopped": "free",
+  notice: "free",
+  refresh: "free",
+};

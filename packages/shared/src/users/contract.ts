@@ -1,0 +1,64 @@
+import { z } from "zod";
+import type { EndpointTable } from "../common/endpoint";
+import { latSchema, lngSchema, typedText } from "../common/fields";
+import { userIdSchema } from "../common/ids";
+
+/** All that one user may learn of another. */
+export const personSchema = z
+  .object({
+    id: userIdSchema,
+    username: z.string(),
+    displayName: z.string(),
+    avatarUrl: z.string().nullable(),
+  })
+  .meta({ id: "Person" });
+export type Person = z.infer<typeof personSchema>;
+
+export const userSchema = z
+  .object({
+    ...personSchema.shape,
+    authSubject: z.string(),
+    /** Null until profile setup. */
+    username: z.string().nullable(),
+    discoverable: z.boolean(),
+    homeLat: z.number().nullable(),
+    homeLng: z.number().nullable(),
+    homePlaceLabel: z.string().nullable(),
+    createdAt: z.string(),
+  })
+  .meta({ id: "User" });
+export type User = z.infer<typeof userSchema>;
+
+export const usernameSchema = z
+  .string()
+  .trim()
+  .regex(/^\w{3,20}$/, "Use 3 to 20 letters, digits or underscores");
+
+export const profileChangeSchema = z
+  .object({
+    username: usernameSchema,
+    displayName: typedText(1, 60),
+    discoverable: z.boolean(),
+    homeLat: latSchema.nullable(),
+    homeLng: lngSchema.nullable(),
+    homePlaceLabel: typedText(1, 200).nullable(),
+  })
+  .partial();
+
+export const userEndpoints = {
+  getMe: {
+    method: "get",
+    path: "/users/me",
+    summary: "The caller's profile",
+    access: "free",
+    response: userSchema,
+  },
+  updateMe: {
+    method: "patch",
+    path: "/users/me",
+    summary: "Change any profile fields",
+    access: "free",
+    body: profileChangeSchema,
+    response: userSchema,
+  },
+} as const satisfies EndpointTable;
