@@ -1,5 +1,5 @@
 import { expect, test } from "bun:test";
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { boundsAround, boundsCenter, boundsOf, boundsWidthDeg } from "./bounds";
 import { bearingDeg, destination, distanceM, normalizeDeg, wrapLng } from "./sphere";
 
