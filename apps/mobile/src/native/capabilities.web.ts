@@ -1,0 +1,3 @@
+export const hasPlatformMap = (): boolean => false;
+
+export const hasBackgroundLocation: boolean = false;

@@ -1,0 +1,3 @@
+import { type CrashReporter, noCrashReports } from "./crash-reporter";
+
+export const createCrashReporter = (): CrashReporter => noCrashReports;

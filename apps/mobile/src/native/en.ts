@@ -1,0 +1,4 @@
+export const native = {
+  sharingTitle: "Sharing your position",
+  sharingBody: "Your team sees where you are until you turn sharing off or the game ends.",
+} as const;

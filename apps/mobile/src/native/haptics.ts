@@ -1,0 +1,12 @@
+import * as Haptics from "expo-haptics";
+
+const PATTERNS = {
+  tap: () => Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Medium),
+  success: () => Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success),
+  warning: () => Haptics.notificationAsync(Haptics.NotificationFeedbackType.Warning),
+};
+
+export function vibrate(pattern: keyof typeof PATTERNS): void {
+  // A phone with no motor is no reason to fail the action that it would have confirmed.
+  PATTERNS[pattern]().catch(() => {});
+}

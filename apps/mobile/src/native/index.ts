@@ -1,0 +1,11 @@
+export { hasBackgroundLocation, hasPlatformMap } from "./capabilities";
+export type { CrashReporter } from "./crash-reporter";
+export { createCrashReporter } from "./crashlytics";
+export { createDevice } from "./device";
+export { hasFacebookLogin, logInWithFacebook } from "./facebook";
+export { shareTextFile, toFormPart } from "./files";
+export { vibrate } from "./haptics";
+export { useScreenAwake } from "./keep-awake";
+export type { LocalFile } from "./local-file";
+export { pickPhoto } from "./photo-picker";
+export { openAppSettings } from "./settings";

@@ -1,0 +1,116 @@
+import type { LocationSource } from "@rtgo/client";
+import { SECOND } from "@rtgo/shared";
+import * as Location from "expo-location";
+import * as TaskManager from "expo-task-manager";
+import { getI18n } from "react-i18next";
+import { toDeviceFix } from "./device-fix";
+import { createFixListeners } from "./fix-listeners";
+import { foreground } from "./foreground";
+import { readLocationPermission } from "./location-permission";
+
+const TASK = "share-position";
+/** How long a woken app may take to load its session before its GPS counts as forgotten. */
+const LISTENER_WAIT_MS = 20 * SECOND;
+const FIRST_FIX_WAIT_MS = 10 * SECOND;
+
+const TRACKING: Location.LocationOptions = {
+  accuracy: Location.Accuracy.High,
+  // Half the sending interval, so that jitter never stretches 5 s into 10 s.
+  timeInterval: 2.5 * SECOND,
+  // Android's default of 50 m would let a still player go stale.
+  distanceInterval: 0,
+};
+
+const startTask = () =>
+  Location.startLocationUpdatesAsync(TASK, {
+    ...TRACKING,
+    activityType: Location.ActivityType.Fitness,
+    // Natively true, whatever the documentation says, and a paused iPhone never resumes by itself.
+    pausesUpdatesAutomatically: false,
+    showsBackgroundLocationIndicator: true,
+    foregroundService: {
+      notificationTitle: getI18n().t("native.sharingTitle"),
+      notificationBody: getI18n().t("native.sharingBody"),
+    },
+  });
+
+async function stopTask() {
+  if (await Location.hasStartedLocationUpdatesAsync(TASK)) {
+    await Location.stopLocationUpdatesAsync(TASK);
+  }
+}
+
+/** With the background permission fixes come from the task, and without it from a plain watch. */
+export function createLocationSource(): LocationSource {
+  const listeners = createFixListeners();
+  let wanted = false;
+  let watch: Location.LocationSubscription | undefined;
+  let lastChange = Promise.resolve();
+
+  function stopWatch() {
+    watch?.remove();
+    watch = undefined;
+  }
+
+  async function matchGpsToWish() {
+    const permission = wanted ? await readLocationPermission() : undefined;
+    if (permission?.foreground !== "granted") {
+      stopWatch();
+      await stopTask();
+    } else if (!permission.background) {
+      await stopTask();
+      watch ??= await Location.watchPositionAsync(TRACKING, (location) =>
+        listeners.deliver([toDeviceFix(location)]),
+      );
+    } else if (foreground.current()) {
+      // Android refuses this from the background, where a task that woke the app runs already.
+      await startTask();
+      stopWatch();
+    }
+  }
+
+  // One change at a time, so that a stop is never overtaken by the start before it.
+  function setWanted(value: boolean) {
+    wanted = value;
+    lastChange = lastChange.then(matchGpsToWish, matchGpsToWish);
+    return lastChange;
+  }
+
+  // Permissions change in Settings. If the GPS can't start now, the next return tries again.
+  foreground.onChange((inFront) => {
+    if (inFront && wanted) setWanted(true).catch(() => {});
+  });
+
+  TaskManager.defineTask<{ locations: Location.LocationObject[] }>(TASK, async ({ data, error }) => {
+    if (!(await listeners.anyWithin(LISTENER_WAIT_MS))) return setWanted(false);
+    // A wake-up with no fix still lets the client notice that the game is over.
+    await listeners.deliver(error ? [] : data.locations.map(toDeviceFix));
+  });
+
+  return {
+    permission: readLocationPermission,
+    async askForeground() {
+      await Location.requestForegroundPermissionsAsync();
+      return readLocationPermission();
+    },
+    async askBackground() {
+      if ((await Location.requestForegroundPermissionsAsync()).granted) {
+        await Location.requestBackgroundPermissionsAsync();
+      }
+      if (wanted) await setWanted(true);
+      return readLocationPermission();
+    },
+    current: () =>
+      new Promise((resolve) => {
+        // Under a roof the request never settles, and it has no timeout of its own.
+        const timer = setTimeout(() => resolve(null), FIRST_FIX_WAIT_MS);
+        Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.High })
+          .then(toDeviceFix, () => null)
+          .then(resolve)
+          .finally(() => clearTimeout(timer));
+      }),
+    start: () => setWanted(true),
+    stop: () => setWanted(false),
+    onFixes: listeners.add,
+  };
+}

@@ -1,0 +1,2 @@
+/** A page may not open the browser's site settings. */
+export const openAppSettings = async (): Promise<boolean> => false;
