@@ -20,7 +20,7 @@ function facebookApp() {
 
 /** The services that a build may have keys for. Each is left out of a build that has none. */
 exports.optionalServices = {
-  googleMapsKey: process.env.GOOGLE_MAPS_API_KEY || undefined,
+  googleMapsKey: process.env.GOOGLE_MAPS_ANDROID_KEY || undefined,
   facebook: facebookApp(),
   firebase: {
     ios: firebaseFile("GOOGLE_SERVICES_PLIST", "GoogleService-Info.plist"),

@@ -81,11 +81,14 @@ export function createLocationSource(): LocationSource {
     if (inFront && wanted) setWanted(true).catch(() => {});
   });
 
-  TaskManager.defineTask<{ locations: Location.LocationObject[] }>(TASK, async ({ data, error }) => {
-    if (!(await listeners.anyWithin(LISTENER_WAIT_MS))) return setWanted(false);
-    // A wake-up with no fix still lets the client notice that the game is over.
-    await listeners.deliver(error ? [] : data.locations.map(toDeviceFix));
-  });
+  TaskManager.defineTask<{ locations: Location.LocationObject[] }>(
+    TASK,
+    async ({ data, error }) => {
+      if (!(await listeners.anyWithin(LISTENER_WAIT_MS))) return setWanted(false);
+      // A wake-up with no fix still lets the client notice that the game is over.
+      await listeners.deliver(error ? [] : data.locations.map(toDeviceFix));
+    },
+  );
 
   return {
     permission: readLocationPermission,
