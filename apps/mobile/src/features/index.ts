@@ -1,0 +1,2 @@
+// Each line adds a feature's screens, tab, strip and overlay to the app.
+export { demoFeature } from "./demo/feature";

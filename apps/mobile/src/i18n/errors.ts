@@ -1,0 +1,26 @@
+import type { ErrorCode } from "@rtgo/shared";
+
+/** What the user reads for each code. The server's own English is never shown. */
+export const errors = {
+  offline: "No connection. Check your signal and try again.",
+  unknown: "Something went wrong. Try again.",
+
+  invalid_input: "Something here isn’t valid. Check it and try again.",
+  unauthenticated: "Your session has ended. Sign in again.",
+  entitlement_required: "This needs a subscription.",
+  forbidden: "You aren’t allowed to do that.",
+  not_found: "This no longer exists, or isn’t shared with you.",
+  too_large: "That is too large to send.",
+  limit_reached: "The limit has been reached. Remove something first.",
+  rate_limited: "Too many tries. Wait a moment and try again.",
+  internal: "The server had a problem. Try again.",
+  unavailable: "The server isn’t available right now. Try again shortly.",
+
+  username_taken: "That username is taken.",
+
+  game_not_live: "This game isn’t live.",
+  game_over: "This game is over.",
+
+  invitation_removed: "The organizer withdrew this invitation.",
+  stale_answer: "You already answered on another phone.",
+} as const satisfies Record<ErrorCode | "offline" | "unknown", string>;

@@ -1,0 +1,33 @@
+import type { NativeStackNavigationOptions } from "@react-navigation/native-stack";
+import type { ComponentType, ReactNode } from "react";
+import type { Routes, ScreenProps, TabRoutes } from "./routes";
+
+type Screens = {
+  [Name in keyof Routes]?: {
+    component: ComponentType<ScreenProps<Name>>;
+    /** The link that opens it, such as `game/:gameId`. It must not start like a REST path. */
+    path?: string;
+    /** `headerShown` and `animation`. A screen sets its title and buttons with `useHeader`. */
+    options?: NativeStackNavigationOptions;
+  };
+};
+
+export interface Tab {
+  component: ComponentType;
+  /** How many things wait there for the user. */
+  useBadge?(): number;
+}
+
+/** What a feature adds to the app. */
+export interface Feature {
+  signedOutScreens?: Screens;
+  profileSetupScreens?: Screens;
+  screens?: Screens;
+  tabs?: Partial<Record<keyof TabRoutes, Tab>>;
+  /** Wraps the signed-in app, sheets included. */
+  Provider?: ComponentType<{ children: ReactNode }>;
+  /** Sits under the status bar on every signed-in screen. */
+  Strip?: ComponentType;
+  /** Mounted over every signed-in screen, to listen for events or show a sheet. */
+  Overlay?: ComponentType;
+}

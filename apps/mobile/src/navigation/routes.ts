@@ -1,0 +1,42 @@
+import type { NavigatorScreenParams } from "@react-navigation/native";
+import type { NativeStackScreenProps } from "@react-navigation/native-stack";
+import type { BattlefieldId, GameId, UserId } from "@rtgo/shared";
+
+export type TabRoutes = {
+  Games: undefined;
+  Friends: undefined;
+  Battlefields: undefined;
+  Account: undefined;
+};
+
+/** Every screen and its parameters. They are strings, since a link or an address bar holds them. */
+export type Routes = {
+  Home: NavigatorScreenParams<TabRoutes> | undefined;
+
+  Welcome: undefined;
+  Email: undefined;
+  Code: { email: string };
+  ResetPassword: { email?: string } | undefined;
+  ProfileSetup: undefined;
+  ProfileEdit: undefined;
+  FindFriends: undefined;
+
+  GameDetail: { gameId: GameId };
+  GameEditor: { gameId?: GameId } | undefined;
+  InviteFriends: { gameId: GameId };
+
+  BattlefieldEditor: { battlefieldId?: BattlefieldId } | undefined;
+  LiveMap: { gameId: GameId };
+
+  Paywall: undefined;
+
+  Chat: { gameId: GameId; peerId?: UserId };
+};
+
+export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>;
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends Routes {}
+  }
+}

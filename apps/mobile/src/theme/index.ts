@@ -1,0 +1,32 @@
+import { StyleSheet, useColorScheme, type TextStyle } from "react-native";
+import { darkColors, lightColors, type Colors } from "./colors";
+import { typeScale, type TextVariant } from "./metrics";
+import { scalable, useTextScale } from "./text-scale";
+
+export { avatarColors, toneColors, type Colors, type Tone } from "./colors";
+export { PHONE_MAX_WIDTH, radius, space, target, type TextVariant } from "./metrics";
+export { useTextScale };
+
+const light = { dark: false, colors: lightColors };
+const dark = { dark: true, colors: darkColors };
+
+export function useTheme(): { dark: boolean; colors: Colors } {
+  return useColorScheme() === "dark" ? dark : light;
+}
+
+/** Builds a style sheet once for each theme, and returns the hook that picks the current one. */
+export function makeStyles<T extends StyleSheet.NamedStyles<T>>(build: (colors: Colors) => T) {
+  const inLight = StyleSheet.create(build(lightColors));
+  const inDark = StyleSheet.create(build(darkColors));
+  return function useStyles(): T {
+    return useTheme().dark ? inDark : inLight;
+  };
+}
+
+export function font(variant: TextVariant): TextStyle {
+  const { size, line, weight } = typeScale[variant];
+  return { fontSize: scalable(size), lineHeight: scalable(line), fontWeight: weight };
+}
+
+/** True when text is so large that things side by side should stack instead. */
+export const useLargeText = (): boolean => useTextScale() >= 1.4;

@@ -1,0 +1,30 @@
+import { Text, View, type StyleProp, type ViewStyle } from "react-native";
+import { makeStyles, radius, space } from "../theme";
+
+const MOST_SHOWN = 99;
+
+/** A count of things that wait. Its owner's label says the count aloud. */
+export function Badge({ count, style }: { count: number; style?: StyleProp<ViewStyle> }) {
+  const styles = useStyles();
+  if (count <= 0) return null;
+  return (
+    <View aria-hidden style={[styles.badge, style]}>
+      <Text allowFontScaling={false} style={styles.count}>
+        {count > MOST_SHOWN ? `${MOST_SHOWN}+` : count}
+      </Text>
+    </View>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  badge: {
+    minWidth: 20,
+    height: 20,
+    paddingHorizontal: space.xs,
+    alignItems: "center",
+    justifyContent: "center",
+    borderRadius: radius.round,
+    backgroundColor: colors.danger,
+  },
+  count: { fontSize: 12, fontWeight: "700", color: colors.onFill },
+}));

@@ -1,0 +1,38 @@
+import type { LucideIcon } from "lucide-react-native";
+import { View } from "react-native";
+import { makeStyles, space, target } from "../theme";
+import type { Action } from "./action";
+import { IconButton } from "./IconButton";
+import { Text } from "./Text";
+
+interface HeaderBandProps {
+  title: string;
+  actions?: (Action & { icon: LucideIcon })[];
+}
+
+/** The dark heading that each tab's screen starts with. */
+export function HeaderBand({ title, actions = [] }: HeaderBandProps) {
+  const styles = useStyles();
+  return (
+    <View style={styles.band}>
+      <Text role="heading" variant="heading" color="onBand" numberOfLines={1} style={styles.title}>
+        {title}
+      </Text>
+      {actions.map((action) => (
+        <IconButton key={action.label} {...action} color="onBand" />
+      ))}
+    </View>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  band: {
+    flexDirection: "row",
+    alignItems: "center",
+    minHeight: target.glove,
+    paddingLeft: space.lg,
+    paddingRight: space.sm,
+    backgroundColor: colors.band,
+  },
+  title: { flex: 1 },
+}));

@@ -1,0 +1,11 @@
+import { Image } from "expo-image";
+
+export function Logo({ size }: { size: number }) {
+  return (
+    <Image
+      aria-hidden
+      source={require("../../assets/splash.png")}
+      style={{ width: size, height: size }}
+    />
+  );
+}

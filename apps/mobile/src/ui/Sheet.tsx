@@ -1,0 +1,112 @@
+import BottomSheet, { BottomSheetBackdrop, BottomSheetScrollView } from "@gorhom/bottom-sheet";
+import type { BottomSheetBackdropProps, BottomSheetBackgroundProps } from "@gorhom/bottom-sheet";
+import { Portal } from "@gorhom/portal";
+import X from "lucide-react-native/icons/x";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { makeStyles, radius, space, target } from "../theme";
+import { IconButton } from "./IconButton";
+import { Text } from "./Text";
+import { useDismiss } from "./use-dismiss";
+
+interface SheetProps {
+  open: boolean;
+  onClose(): void;
+  title: string;
+  /** No side padding and no gaps, for full-width rows. */
+  flush?: boolean;
+  /** Drawn at the app's root, so it sees the app's contexts but not those of its screen. */
+  children: ReactNode;
+}
+
+export function Sheet(props: SheetProps) {
+  if (!props.open) return null;
+  return (
+    <Portal>
+      <OpenSheet {...props} />
+    </Portal>
+  );
+}
+
+function OpenSheet({ onClose, title, flush, children }: SheetProps) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  useDismiss(onClose);
+  return (
+    <View role="dialog" aria-modal aria-label={title} style={StyleSheet.absoluteFill}>
+      <BottomSheet
+        accessible={false}
+        accessibilityRole={null}
+        accessibilityLabel={null}
+        enablePanDownToClose
+        topInset={insets.top + space.xxl}
+        keyboardBlurBehavior="restore"
+        onClose={onClose}
+        backdropComponent={Backdrop}
+        backgroundComponent={Background}
+        handleComponent={Handle}
+      >
+        <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+          <View style={styles.header}>
+            <Text role="heading" variant="title" style={styles.title}>
+              {title}
+            </Text>
+            <IconButton icon={X} label={t("common.close")} color="mutedText" onPress={onClose} />
+          </View>
+          <View style={[!flush && styles.padded, { paddingBottom: insets.bottom + space.lg }]}>
+            {children}
+          </View>
+        </BottomSheetScrollView>
+      </BottomSheet>
+    </View>
+  );
+}
+
+const Backdrop = (props: BottomSheetBackdropProps) => (
+  <BottomSheetBackdrop
+    {...props}
+    accessible={false}
+    accessibilityRole={null}
+    accessibilityLabel={null}
+    opacity={0.4}
+    appearsOnIndex={0}
+    disappearsOnIndex={-1}
+  />
+);
+
+// The library's own background and handle read out untranslated labels.
+function Background({ style }: BottomSheetBackgroundProps) {
+  return <View style={[style, useStyles().background]} />;
+}
+
+function Handle() {
+  return <View style={useStyles().handle} />;
+}
+
+const useStyles = makeStyles((colors) => ({
+  background: {
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+    backgroundColor: colors.page,
+  },
+  handle: {
+    alignSelf: "center",
+    width: 36,
+    height: 5,
+    marginTop: space.sm,
+    borderRadius: radius.round,
+    backgroundColor: colors.outline,
+  },
+  header: {
+    flexDirection: "row",
+    alignItems: "center",
+    minHeight: target.button,
+    paddingLeft: space.lg,
+    paddingRight: space.xs,
+  },
+  title: { flex: 1 },
+  padded: { gap: space.md, paddingHorizontal: space.lg },
+}));
