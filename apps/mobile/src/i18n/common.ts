@@ -15,13 +15,13 @@ export const common = {
   retry: "Try again",
   save: "Save",
   undo: "Undo",
+  waitingCount: "{{count}} waiting",
   waitingToSend: "Waiting to send",
   tabs: {
     Games: "Games",
     Friends: "Friends",
     Battlefields: "Battlefields",
     Account: "Account",
-    withBadge: "{{name}}, {{count}} waiting",
   },
   unsaved: {
     title: "Discard your changes?",

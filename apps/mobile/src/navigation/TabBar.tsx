@@ -6,7 +6,6 @@ import Users from "lucide-react-native/icons/users";
 import { useTranslation } from "react-i18next";
 import { Pressable, Text, View } from "react-native";
 import { makeStyles, radius, space, target, useTheme } from "../theme";
-import { Badge } from "../ui";
 import type { Tab } from "./feature";
 import type { TabRoutes } from "./routes";
 
@@ -23,7 +22,7 @@ export function TabBar(props: BottomTabBarProps & { tabs: Partial<Record<TabName
         <TabButton
           key={route.key}
           name={route.name as TabName}
-          useBadge={tabs[route.name as TabName]?.useBadge}
+          Badge={tabs[route.name as TabName]?.Badge}
           selected={index === state.index}
           onPress={() => {
             navigation.emit({ type: "tabPress", target: route.key, canPreventDefault: true });
@@ -35,19 +34,16 @@ export function TabBar(props: BottomTabBarProps & { tabs: Partial<Record<TabName
   );
 }
 
-interface TabButtonProps extends Pick<Tab, "useBadge"> {
+interface TabButtonProps extends Pick<Tab, "Badge"> {
   name: TabName;
   selected: boolean;
   onPress(): void;
 }
 
-const useNoBadge = () => 0;
-
-function TabButton({ name, selected, onPress, useBadge = useNoBadge }: TabButtonProps) {
+function TabButton({ name, selected, onPress, Badge }: TabButtonProps) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const styles = useStyles();
-  const count = useBadge();
   const Icon = icons[name];
   const label = t(`common.tabs.${name}`);
   const color = selected ? colors.accentText : colors.mutedText;
@@ -55,18 +51,17 @@ function TabButton({ name, selected, onPress, useBadge = useNoBadge }: TabButton
     <Pressable
       role="tab"
       aria-selected={selected}
-      aria-label={count > 0 ? t("common.tabs.withBadge", { name: label, count }) : label}
       onPress={onPress}
       style={({ pressed }) => [styles.tab, pressed && styles.pressed]}
     >
       <View style={[styles.pill, selected && styles.selected]}>
         <Icon size={22} color={color} />
-        <Badge count={count} style={styles.badge} />
       </View>
       {/* Like the platforms' own tab bars, it keeps its size so that four words fit. */}
       <Text allowFontScaling={false} style={[styles.label, { color }]}>
         {label}
       </Text>
+      <View style={styles.badge}>{Badge && <Badge />}</View>
     </Pressable>
   );
 }
@@ -82,6 +77,6 @@ const useStyles = makeStyles((colors) => ({
   pressed: { backgroundColor: colors.pressed },
   pill: { paddingHorizontal: space.lg, paddingVertical: space.xs, borderRadius: radius.sheet },
   selected: { backgroundColor: colors.selected },
-  badge: { position: "absolute", top: -4, left: 32 },
+  badge: { position: "absolute", top: 3, left: "55%" },
   label: { fontSize: 12, fontWeight: "600" },
 }));

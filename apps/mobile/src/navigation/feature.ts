@@ -14,8 +14,8 @@ type Screens = {
 
 export interface Tab {
   component: ComponentType;
-  /** How many things wait there for the user. */
-  useBadge?(): number;
+  /** Renders a `Badge` with the count of things that wait there. */
+  Badge?: ComponentType;
 }
 
 /** What a feature adds to the app. */

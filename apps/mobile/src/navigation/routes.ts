@@ -30,7 +30,7 @@ export type Routes = {
 
   Paywall: undefined;
 
-  Chat: { gameId: GameId; peerId?: UserId };
+  Chat: { gameId: GameId; withUserId?: UserId };
 };
 
 export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>;

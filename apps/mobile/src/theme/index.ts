@@ -4,7 +4,7 @@ import { typeScale, type TextVariant } from "./metrics";
 import { scalable, useTextScale } from "./text-scale";
 
 export { avatarColors, toneColors, type Colors, type Tone } from "./colors";
-export { PHONE_MAX_WIDTH, radius, space, target, type TextVariant } from "./metrics";
+export { radius, space, target, type TextVariant } from "./metrics";
 export { useTextScale };
 
 const light = { dark: false, colors: lightColors };

@@ -16,5 +16,3 @@ export const typeScale = {
 } as const;
 
 export type TextVariant = keyof typeof typeScale;
-
-export const PHONE_MAX_WIDTH = 430;

@@ -1,14 +1,16 @@
+import { useTranslation } from "react-i18next";
 import { Text, View, type StyleProp, type ViewStyle } from "react-native";
 import { makeStyles, radius, space } from "../theme";
 
 const MOST_SHOWN = 99;
 
-/** A count of things that wait. Its owner's label says the count aloud. */
+/** A count of things that wait. */
 export function Badge({ count, style }: { count: number; style?: StyleProp<ViewStyle> }) {
+  const { t } = useTranslation();
   const styles = useStyles();
   if (count <= 0) return null;
   return (
-    <View aria-hidden style={[styles.badge, style]}>
+    <View role="img" aria-label={t("common.waitingCount", { count })} style={[styles.badge, style]}>
       <Text allowFontScaling={false} style={styles.count}>
         {count > MOST_SHOWN ? `${MOST_SHOWN}+` : count}
       </Text>

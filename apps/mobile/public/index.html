@@ -1,0 +1,34 @@
+<!doctype html>
+<html lang="%LANG_ISO_CODE%">
+  <head>
+    <meta charset="utf-8" />
+    <meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover" />
+    <meta name="color-scheme" content="light dark" />
+    <title>%WEB_TITLE%</title>
+    <style>
+      html,
+      body,
+      #root {
+        height: 100%;
+        margin: 0;
+      }
+      body {
+        overflow: hidden;
+        background: light-dark(#e5e7eb, #0d0f12);
+      }
+      /* In a wide window the app keeps a phone's width. */
+      #root {
+        display: flex;
+        max-width: 430px;
+        margin: auto;
+        overflow: clip;
+        background: light-dark(#ffffff, #1a1d21);
+        box-shadow: 0 0 0 1px light-dark(#d1d5db, #374151);
+      }
+    </style>
+  </head>
+  <body>
+    <noscript>%WEB_TITLE% needs JavaScript.</noscript>
+    <div id="root"></div>
+  </body>
+</html>
