@@ -1,5 +1,7 @@
+// Expo compiles only this file. The hook lets it import more TypeScript.
+import "tsx/cjs";
 import type { ExpoConfig } from "expo/config";
-import { nativeConfig } from "./native-config.ts";
+import { nativeConfig } from "./native-config";
 
 const APP_ID = process.env.APP_ID ?? "app.realtimegroupoutdoor";
 
