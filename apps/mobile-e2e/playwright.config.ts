@@ -1,0 +1,22 @@
+import { defineConfig } from "@playwright/test";
+import { findChromium } from "./support/chromium";
+
+export default defineConfig({
+  testDir: "tests",
+  globalSetup: "./support/build-web.ts",
+  // Each worker runs a server and a browser, so more than two only fight over the cores.
+  workers: process.env.CI ? 2 : 1,
+  fullyParallel: true,
+  forbidOnly: Boolean(process.env.CI),
+  timeout: 120_000,
+  expect: { timeout: 15_000 },
+  reporter: "list",
+  use: {
+    actionTimeout: 20_000,
+    screenshot: "only-on-failure",
+    launchOptions: {
+      executablePath: findChromium(),
+      args: ["--use-fake-device-for-media-stream", "--autoplay-policy=no-user-gesture-required"],
+    },
+  },
+});

@@ -1,0 +1,8 @@
+import which from "which";
+
+const NAMES = ["chromium", "chromium-browser", "google-chrome"];
+
+/** Undefined leaves Playwright to use the browser that it installs itself. */
+export const findChromium = (): string | undefined =>
+  process.env.CHROMIUM_PATH ||
+  (NAMES.map((name) => which.sync(name, { nothrow: true })).find(Boolean) ?? undefined);

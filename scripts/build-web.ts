@@ -1,0 +1,3 @@
+import { buildWeb } from "./lib/bundle";
+
+process.exit((await buildWeb()) ? 0 : 1);

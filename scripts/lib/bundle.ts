@@ -1,0 +1,46 @@
+import { join } from "node:path";
+import { MOBILE, ROOT, run } from "./run";
+
+export const WEB_DIR = join(MOBILE, "dist/web");
+const STAMP = join(MOBILE, "dist/web.sha256");
+
+const SOURCES = [
+  "bun.lock",
+  "apps/mobile/*.{ts,js,json}",
+  "apps/mobile/{assets,public,src}/**",
+  "packages/{client,shared}/src/**",
+];
+
+export function exportBundle(platform: "web" | "ios" | "android"): Promise<boolean> {
+  // Hermes's compiler has no build for Linux on Arm.
+  const noCompiler = process.platform === "linux" && process.arch === "arm64";
+  const options = ["--platform", platform, "--output-dir", `dist/${platform}`];
+  return run(["expo", "export", ...options, ...(noCompiler ? ["--no-bytecode"] : [])], MOBILE, {
+    EXPO_OFFLINE: "1",
+    EXPO_NO_TELEMETRY: "1",
+  });
+}
+
+async function hashSources(): Promise<string> {
+  const paths = SOURCES.flatMap((pattern) => [...new Bun.Glob(pattern).scanSync(ROOT)]);
+  const hash = new Bun.CryptoHasher("sha256");
+  for (const path of paths.filter((name) => !name.includes(".test.")).sort()) {
+    hash.update(path).update(await Bun.file(join(ROOT, path)).bytes());
+  }
+  return hash.digest("hex");
+}
+
+/** Builds the web app, unless the last build was made from the same sources. */
+export async function buildWeb(): Promise<boolean> {
+  const sources = await hashSources();
+  const stamp = Bun.file(STAMP);
+  const built = (await stamp.exists()) && (await Bun.file(join(WEB_DIR, "index.html")).exists());
+  if (built && (await stamp.text()) === sources) return true;
+
+  console.log("Building the web app. The first build takes a minute or two.");
+  // An interrupted build must not pass for a finished one.
+  await Bun.write(STAMP, "");
+  if (!(await exportBundle("web"))) return false;
+  await Bun.write(STAMP, sources);
+  return true;
+}
