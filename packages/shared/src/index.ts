@@ -7,6 +7,7 @@ export * from "./common/fields";
 export * from "./common/ids";
 export * from "./common/limits";
 export * from "./common/time";
+export * from "./compass";
 export * from "./endpoints";
 export * from "./entitlements/access";
 export * from "./games/contract";

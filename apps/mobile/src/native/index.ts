@@ -1,3 +1,4 @@
+export type { Playback, VoiceRecorder } from "./audio-types";
 export { hasBackgroundLocation, hasPlatformMap } from "./capabilities";
 export type { CrashReporter } from "./crash-reporter";
 export { createCrashReporter } from "./crashlytics";
@@ -5,7 +6,10 @@ export { createDevice } from "./device";
 export { hasFacebookLogin, logInWithFacebook } from "./facebook";
 export { shareTextFile, toFormPart } from "./files";
 export { vibrate } from "./haptics";
+export { watchHeading } from "./heading";
 export { useScreenAwake } from "./keep-awake";
 export type { LocalFile } from "./local-file";
 export { pickPhoto } from "./photo-picker";
+export { canPlayAudio, playAudio } from "./player";
+export { useVoiceRecorder } from "./recorder";
 export { openAppSettings } from "./settings";
