@@ -1,0 +1,18 @@
+import type { BattlefieldFeature, BattlefieldId } from "@rtgo/shared";
+import { doublePrecision, index, jsonb, pgTable, text, uuid } from "drizzle-orm/pg-core";
+import { instant } from "../db/columns";
+import { userColumn } from "../users/schema";
+
+export const battlefields = pgTable(
+  "battlefields",
+  {
+    id: uuid().primaryKey().defaultRandom().$type<BattlefieldId>(),
+    ownerId: userColumn(),
+    name: text().notNull(),
+    centerLat: doublePrecision().notNull(),
+    centerLng: doublePrecision().notNull(),
+    features: jsonb().notNull().$type<BattlefieldFeature[]>(),
+    updatedAt: instant().notNull(),
+  },
+  (battlefield) => [index().on(battlefield.ownerId, battlefield.updatedAt)],
+);

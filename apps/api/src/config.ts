@@ -1,0 +1,51 @@
+import { z } from "zod";
+
+const needed = (why: string) => z.string({ error: `is required in production: ${why}` });
+const databaseUrl = z.url({ protocol: /^postgres(ql)?$/, error: "must be a postgres:// address" });
+const authSecret = z.string().min(32, "must have at least 32 characters");
+const smtpUrl = z.url({ protocol: /^smtps?$/, error: "must be an smtp:// or smtps:// address" });
+
+const common = z.object({
+  PORT: z.coerce.number().int().min(0).max(65_535).default(8080),
+  WEB_DIR: z.string().optional(),
+  LOG_LEVEL: z.enum(["debug", "info", "warn", "error", "silent"]).default("info"),
+  /** How many proxies stand in front and append to X-Forwarded-For. */
+  TRUSTED_PROXIES: z.coerce.number().int().min(0).default(0),
+  MAP_TILE_URL: z.url().optional(),
+  MAP_ATTRIBUTION: z.string().optional(),
+  FACEBOOK_APP_ID: z.string().optional(),
+  FACEBOOK_APP_SECRET: z.string().optional(),
+});
+
+const local = common.extend({
+  APP_MODE: z.literal("local"),
+  HOST: z.string().default("127.0.0.1"),
+  DATA_DIR: z.string().default(".data"),
+  DATABASE_URL: databaseUrl.optional(),
+  AUTH_SECRET: authSecret.optional(),
+  RATE_LIMITS: z.enum(["on", "off"]).default("on"),
+});
+
+const production = common.extend({
+  APP_MODE: z.literal("production", "must be local, or unset for production").default("production"),
+  HOST: z.string().default("0.0.0.0"),
+  DATABASE_URL: needed("the address of a PostgreSQL database").pipe(databaseUrl),
+  AUTH_SECRET: needed("32 or more random characters").pipe(authSecret),
+  SMTP_URL: needed("the mail server that sends codes").pipe(smtpUrl),
+  MAIL_FROM: needed("the sender of those mails"),
+  RATE_LIMITS: z.literal("on", "can be off in local mode only").default("on"),
+});
+
+export type Config = z.infer<typeof local> | z.infer<typeof production>;
+export type Environment = Record<string, string | undefined>;
+
+/** A fault in the set-up that the operator can mend. It is shown without a stack trace. */
+export class StartupError extends Error {}
+
+export function parseConfig(env: Environment): Config {
+  const given = Object.fromEntries(Object.entries(env).filter(([, value]) => value));
+  const parsed = (given.APP_MODE === "local" ? local : production).safeParse(given);
+  if (parsed.success) return parsed.data;
+  const faults = parsed.error.issues.map(({ path, message }) => `  ${String(path[0])} ${message}`);
+  throw new StartupError(["These settings need attention:", ...faults].join("\n"));
+}

@@ -1,0 +1,45 @@
+import type { Clock, GameId, RefreshTopic, UserId } from "@rtgo/shared";
+import type { Logger } from "pino";
+import type { Tokens } from "./auth/tokens";
+import type { Publish } from "./bus";
+import type { Config } from "./config";
+import type { Db } from "./db/open";
+import type { RateLimiter } from "./rate-limit/limiter";
+
+/** What every service is given. `startServer` builds one, so that servers share nothing. */
+export interface Context {
+  config: Config;
+  db: Db;
+  clock: Clock;
+  log: Logger;
+  publish: Publish;
+  tokens: Tokens;
+  limiter: RateLimiter;
+}
+
+/**
+ * Runs `work` in a transaction, or a savepoint inside one. What it publishes is held back until
+ * the commit, so nobody hears of a change that was rolled back.
+ */
+export async function inTransaction<T>(
+  ctx: Context,
+  work: (tx: Context) => Promise<T>,
+): Promise<T> {
+  const held: (() => void)[] = [];
+  const publish: Publish = (topic, payload) => void held.push(() => ctx.publish(topic, payload));
+  const result = await ctx.db.transaction((db) => work({ ...ctx, db, publish }));
+  for (const release of held) release();
+  return result;
+}
+
+export const currentDate = (ctx: Pick<Context, "clock">): Date => new Date(ctx.clock.now());
+
+/** Tells these users' open apps to fetch something again. */
+export function askToRefresh(
+  ctx: Context,
+  userIds: UserId[],
+  topic: RefreshTopic,
+  gameId?: GameId,
+) {
+  ctx.publish("toUsers", { userIds, event: "refresh", payload: { topic, gameId } });
+}

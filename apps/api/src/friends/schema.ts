@@ -1,0 +1,34 @@
+import type { FriendshipId } from "@rtgo/shared";
+import { sql } from "drizzle-orm";
+import { index, pgTable, primaryKey, text, uniqueIndex, uuid } from "drizzle-orm/pg-core";
+import { instant } from "../db/columns";
+import { userColumn } from "../users/schema";
+
+export const friendships = pgTable(
+  "friendships",
+  {
+    id: uuid().primaryKey().defaultRandom().$type<FriendshipId>(),
+    requesterId: userColumn(),
+    addresseeId: userColumn(),
+    state: text({ enum: ["pending", "accepted", "declined"] }).notNull(),
+    createdAt: instant().notNull(),
+    respondedAt: instant(),
+  },
+  ({ requesterId, addresseeId }) => [
+    uniqueIndex("friendships_pair").on(
+      sql`least(${requesterId}, ${addresseeId})`,
+      sql`greatest(${requesterId}, ${addresseeId})`,
+    ),
+    index().on(requesterId, addresseeId),
+    index().on(addresseeId, requesterId),
+  ],
+);
+
+export const blocks = pgTable(
+  "blocks",
+  { blockerId: userColumn(), blockedId: userColumn(), createdAt: instant().notNull() },
+  ({ blockerId, blockedId }) => [
+    primaryKey({ columns: [blockerId, blockedId] }),
+    index().on(blockedId),
+  ],
+);

@@ -1,0 +1,53 @@
+import {
+  ACTIVITY_TYPES,
+  type Battlefield,
+  type BattlefieldId,
+  GAME_STATES,
+  type GameId,
+  type UserId,
+} from "@rtgo/shared";
+import { index, jsonb, pgTable, text, uuid } from "drizzle-orm/pg-core";
+import { battlefields } from "../battlefields/schema";
+import { instant } from "../db/columns";
+import { users } from "../users/schema";
+
+export const games = pgTable(
+  "games",
+  {
+    id: uuid().primaryKey().defaultRandom().$type<GameId>(),
+    /** Null once the organizer's account is deleted: the players keep their game. */
+    organizerId: uuid()
+      .references(() => users.id, { onDelete: "set null" })
+      .$type<UserId>(),
+    title: text().notNull(),
+    activityType: text({ enum: ACTIVITY_TYPES }).notNull(),
+    startAt: instant().notNull(),
+    endAt: instant(),
+    timeZone: text().notNull(),
+    battlefieldId: uuid()
+      .references(() => battlefields.id, { onDelete: "set null" })
+      .$type<BattlefieldId>(),
+    notes: text(),
+    state: text({ enum: GAME_STATES }).notNull().default("planned"),
+    liveStartedAt: instant(),
+    liveEndedAt: instant(),
+  },
+  (game) => [
+    index().on(game.organizerId, game.startAt),
+    index().on(game.battlefieldId),
+    index().on(game.state, game.startAt),
+  ],
+);
+
+/** A column whose row is deleted with the game that it names. */
+export const gameColumn = () =>
+  uuid()
+    .notNull()
+    .references(() => games.id, { onDelete: "cascade" })
+    .$type<GameId>();
+
+/** The battlefield as it was when the game started. */
+export const gameBattlefields = pgTable("game_battlefields", {
+  gameId: gameColumn().primaryKey(),
+  battlefield: jsonb().notNull().$type<Battlefield>(),
+});

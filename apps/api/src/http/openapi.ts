@@ -1,0 +1,34 @@
+import { createRoute, type RouteConfig } from "@hono/zod-openapi";
+import { type Endpoint, errorSchema } from "@rtgo/shared";
+import { z } from "zod";
+
+const json = (schema: z.ZodType) => ({ "application/json": { schema } });
+const uploadSchema = z.object({ file: z.file().meta({ type: "string", format: "binary" }) });
+
+function describeBody({ body, upload }: Endpoint) {
+  if (upload)
+    return { required: true, content: { "multipart/form-data": { schema: uploadSchema } } };
+  return body && { required: true, content: json(body) };
+}
+
+function describeSuccess({ response }: Endpoint): RouteConfig["responses"] {
+  if (!response) return { 204: { description: "Done" } };
+  if (response === "file") return { 200: { description: "The file" } };
+  return { 200: { description: "Done", content: json(response) } };
+}
+
+/** The route that both validates and documents an endpoint. */
+export const describeEndpoint = (name: string, endpoint: Endpoint): RouteConfig =>
+  createRoute({
+    operationId: name,
+    method: endpoint.method,
+    path: endpoint.path,
+    summary: endpoint.summary,
+    "x-access": endpoint.access,
+    security: endpoint.access === "open" ? [] : [{ bearer: [] }],
+    request: { params: endpoint.params, query: endpoint.query, body: describeBody(endpoint) },
+    responses: {
+      ...describeSuccess(endpoint),
+      default: { description: "Refused", content: json(z.object({ error: errorSchema })) },
+    },
+  });

@@ -1,0 +1,22 @@
+import { DrizzleQueryError } from "drizzle-orm";
+import pino, { type Logger } from "pino";
+import type { Config } from "./config";
+
+/** A failed query's message repeats its values, which may be positions or messages. */
+function describeError(error: unknown): object {
+  if (!(error instanceof Error)) return { message: String(error) };
+  const frames = error.stack?.split("\n").filter((line) => /^\s+at /.test(line));
+  if (!(error instanceof DrizzleQueryError)) {
+    return { type: error.name, message: error.message, frames };
+  }
+  const { code, constraint } = (error.cause ?? {}) as { code?: string; constraint?: string };
+  return { type: "QueryError", code, constraint, query: error.query.slice(0, 500) };
+}
+
+export const createLog = (config: Config): Logger =>
+  pino({
+    level: config.LOG_LEVEL,
+    timestamp: pino.stdTimeFunctions.isoTime,
+    formatters: { level: (level) => ({ level }) },
+    serializers: { err: describeError },
+  });

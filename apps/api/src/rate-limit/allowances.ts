@@ -1,0 +1,20 @@
+import { MINUTE } from "@rtgo/shared";
+
+export interface Allowance {
+  most: number;
+  windowMs: number;
+  /** Counted in the database, so that several servers share one count. */
+  shared?: true;
+}
+
+export const ALLOWANCES = {
+  /** For each network address: 500 players at one venue can all register and confirm at once. */
+  signIn: { most: 3000, windowMs: 10 * MINUTE, shared: true },
+  read: { most: 1200, windowMs: MINUTE },
+  write: { most: 600, windowMs: MINUTE },
+  search: { most: 120, windowMs: MINUTE },
+  invite: { most: 120, windowMs: MINUTE },
+  upload: { most: 30, windowMs: MINUTE },
+} as const satisfies Record<string, Allowance>;
+
+export type AllowanceName = keyof typeof ALLOWANCES;

@@ -1,0 +1,60 @@
+import { createServer } from "node:http";
+import { getRequestListener } from "@hono/node-server";
+import { type Clock, systemClock } from "@rtgo/shared";
+import { signingSecret } from "./auth/secret";
+import { createTokens } from "./auth/tokens";
+import { createBus } from "./bus";
+import type { Config } from "./config";
+import type { Context } from "./context";
+import { openDatabase } from "./db/open";
+import { createHttpApp } from "./http/app";
+import { drain, listen } from "./http/listen";
+import { JOBS } from "./jobs/list";
+import { startScheduler } from "./jobs/scheduler";
+import { createLog } from "./log";
+import { createRateLimiter } from "./rate-limit/limiter";
+
+/** Parts that a test or a deployment supplies in place of the defaults. */
+export interface Supplied {
+  clock?: Clock;
+  log?: Context["log"];
+}
+
+export interface RunningServer {
+  url: string;
+  ctx: Context;
+  runDueJobs(): Promise<void>;
+  stop(): Promise<void>;
+}
+
+/** The composition root. Parts are stopped in reverse order, also when a later one fails to start. */
+export async function startServer(config: Config, supplied: Supplied = {}): Promise<RunningServer> {
+  await using parts = new AsyncDisposableStack();
+  const { clock = systemClock, log = createLog(config) } = supplied;
+
+  const database = await openDatabase(config, log);
+  parts.defer(database.close);
+  const { db } = database;
+  const bus = createBus(log);
+
+  const ctx: Context = {
+    config,
+    db,
+    clock,
+    log,
+    publish: bus.publish,
+    tokens: await createTokens(await signingSecret(config, db), clock),
+    limiter: createRateLimiter(config, db, clock),
+  };
+
+  const { fetch } = createHttpApp(ctx);
+  const http = createServer(getRequestListener(fetch, { overrideGlobalObjects: false }));
+  const url = await listen(http, config);
+  parts.defer(() => drain(http));
+
+  const scheduler = startScheduler(ctx, JOBS);
+  parts.defer(scheduler.stop);
+
+  const running = parts.move();
+  return { url, ctx, runDueJobs: scheduler.runDue, stop: () => running.disposeAsync() };
+}

@@ -1,0 +1,65 @@
+import { chmod } from "node:fs/promises";
+import { dirname, join } from "node:path";
+import { $, Glob } from "bun";
+import { Client } from "pg";
+import { makeTempFolder, removeFolder } from "./data-dir";
+import { freePort } from "./free-port";
+
+function findPrograms(): string | null {
+  const initdb =
+    Bun.which("initdb") ??
+    [...new Glob("/usr/lib/postgresql/*/bin/initdb").scanSync()].sort().at(-1);
+  return initdb ? dirname(initdb) : null;
+}
+
+export const POSTGRES_PROGRAMS = findPrograms();
+
+export interface TestPostgres {
+  /** Makes an empty database, and returns its address. */
+  createDatabase(): Promise<string>;
+  /** The folder that holds `postmaster.pid`. */
+  dataDir: string;
+  /** Stops at once, as a crash does. `resume` starts it again. */
+  crash(): Promise<void>;
+  resume(): Promise<void>;
+  stop(): Promise<void>;
+}
+
+/** A throwaway PostgreSQL on loopback. Only a benchmark needs it `durable`. */
+export async function startPostgres({ durable = false } = {}): Promise<TestPostgres> {
+  if (!POSTGRES_PROGRAMS)
+    throw new Error("PostgreSQL's programs (initdb, pg_ctl) are not installed");
+  const programs = POSTGRES_PROGRAMS;
+  const folder = await makeTempFolder();
+  await chmod(folder, 0o777);
+  const dataDir = join(folder, "data");
+  const port = await freePort();
+
+  // PostgreSQL refuses to run as root.
+  const asOwner = process.getuid?.() === 0 ? ["runuser", "-u", "nobody", "--"] : [];
+  const run = async (program: string, ...args: string[]) =>
+    void (await $`${[...asOwner, join(programs, program), "-D", dataDir, ...args]}`
+      .cwd(folder)
+      .quiet());
+  const settings = `-p ${port} -h 127.0.0.1 -k '' -c fsync=${durable ? "on" : "off"}`;
+  const resume = () => run("pg_ctl", "start", "-w", "-l", join(folder, "log"), "-o", settings);
+  const crash = () => run("pg_ctl", "stop", "-w", "-m", "immediate");
+  const urlOf = (name: string) => `postgres://postgres@127.0.0.1:${port}/${name}`;
+
+  await run("initdb", "-U", "postgres", "-A", "trust", "-E", "UTF8", "--locale=C", "--no-sync");
+  await resume();
+
+  return {
+    dataDir,
+    crash,
+    resume,
+    stop: () => crash().finally(() => removeFolder(folder)),
+    async createDatabase() {
+      const name = `test_${crypto.randomUUID().slice(0, 8)}`;
+      const admin = new Client(urlOf("postgres"));
+      await admin.connect();
+      await admin.query(`create database ${name}`).finally(() => admin.end());
+      return urlOf(name);
+    },
+  };
+}

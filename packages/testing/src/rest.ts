@@ -1,0 +1,72 @@
+import {
+  type CallInput,
+  type CallResult,
+  type Endpoint,
+  type EndpointName,
+  ENDPOINTS,
+  type Endpoints,
+  type ErrorBody,
+  fillPath,
+  Refusal,
+} from "@rtgo/shared";
+
+export interface RawInput {
+  params?: Record<string, unknown>;
+  query?: Record<string, unknown>;
+  body?: unknown;
+  file?: Blob;
+  headers?: Record<string, string>;
+}
+
+export interface Rest {
+  /** The plain HTTP answer, whatever its status. */
+  send(name: EndpointName, input?: RawInput): Promise<Response>;
+  /** The parsed answer. Throws a `Refusal` for an error. */
+  call<Name extends EndpointName>(
+    name: Name,
+    input?: CallInput<Endpoints[Name]> & RawInput,
+  ): Promise<CallResult<Endpoints[Name]>>;
+  /** The error that the call is refused with, and its status. Throws if it succeeds. */
+  refusal(name: EndpointName, input?: RawInput): Promise<ErrorBody & { status: number }>;
+}
+
+export function request(url: string, name: EndpointName, input: RawInput = {}, token?: string) {
+  const { method, path }: Endpoint = ENDPOINTS[name];
+  const target = new URL(fillPath(path, input.params), url);
+  for (const [key, value] of Object.entries(input.query ?? {})) {
+    if (value !== undefined) target.searchParams.set(key, String(value));
+  }
+  const headers = new Headers(input.headers);
+  if (token) headers.set("authorization", `Bearer ${token}`);
+  let body: FormData | string | undefined;
+  if (input.file) {
+    body = new FormData();
+    body.set("file", input.file, "upload");
+  } else if (input.body !== undefined) {
+    body = JSON.stringify(input.body);
+    headers.set("content-type", "application/json");
+  }
+  return fetch(target, { method: method.toUpperCase(), headers, body });
+}
+
+const errorOf = async (response: Response) =>
+  ((await response.json()) as { error: ErrorBody }).error;
+
+export const createRest = (send: Rest["send"]): Rest => ({
+  send,
+  async call(name, input) {
+    const response = await send(name, input);
+    if (response.ok) return (response.status === 204 ? undefined : await response.json()) as never;
+    const { code, message, ...details } = await errorOf(response);
+    throw new Refusal(code, `${name}: ${message}`, details);
+  },
+  async refusal(name, input) {
+    const response = await send(name, input);
+    if (response.ok) throw new Error(`${name} succeeded, and should have been refused`);
+    return { ...(await errorOf(response)), status: response.status };
+  },
+});
+
+/** Calls from someone who is signed out. */
+export const visitorOf = (server: { url: string }): Rest =>
+  createRest((name, input) => request(server.url, name, input));

@@ -1,0 +1,58 @@
+import {
+  type Environment,
+  parseConfig,
+  type RunningServer,
+  startServer,
+  type Supplied,
+} from "@rtgo/api";
+import { makeDataDir, removeFolder } from "./data-dir";
+import { createTestClock, type TestClock } from "./test-clock";
+
+export interface TestServerOptions extends Supplied {
+  clock?: TestClock;
+  /** Settings on top of local mode with rate limits off. Give `DATABASE_URL` for PostgreSQL. */
+  env?: Environment;
+}
+
+export interface TestServer extends RunningServer {
+  clock: TestClock;
+  /** Moves time, and waits for the jobs that fell due. */
+  advance(ms: number): Promise<void>;
+  /** Stops, runs `meanwhile`, and starts again on the same port and data. */
+  restart(meanwhile?: () => unknown): Promise<void>;
+}
+
+/** The real server in this process, on a database of its own. */
+export async function startTestServer({
+  env,
+  ...options
+}: TestServerOptions = {}): Promise<TestServer> {
+  const { clock = createTestClock() } = options;
+  const DATA_DIR = env?.DATABASE_URL || env?.DATA_DIR ? undefined : await makeDataDir();
+  const settings = { APP_MODE: "local", RATE_LIMITS: "off", LOG_LEVEL: "error", DATA_DIR, ...env };
+  const start = (PORT: string) =>
+    startServer(parseConfig({ ...settings, PORT }), { ...options, clock });
+  let running = await start("0");
+
+  const server: TestServer = {
+    url: running.url,
+    ctx: running.ctx,
+    clock,
+    runDueJobs: () => running.runDueJobs(),
+    advance(ms) {
+      clock.advance(ms);
+      return running.runDueJobs();
+    },
+    async restart(meanwhile) {
+      await running.stop();
+      await meanwhile?.();
+      running = await start(new URL(server.url).port);
+      server.ctx = running.ctx;
+    },
+    async stop() {
+      await running.stop();
+      if (DATA_DIR) await removeFolder(DATA_DIR);
+    },
+  };
+  return server;
+}
