@@ -1,4 +1,5 @@
 import { authEndpoints } from "./auth/contract";
+import { battlefieldEndpoints } from "./battlefields/contract";
 import { chatEndpoints } from "./chat/contract";
 import { liveEndpoints } from "./live/endpoints";
 import { serverEndpoints } from "./server/contract";
@@ -9,6 +10,7 @@ export const ENDPOINTS = {
   ...serverEndpoints,
   ...authEndpoints,
   ...userEndpoints,
+  ...battlefieldEndpoints,
   ...liveEndpoints,
   ...chatEndpoints,
 };

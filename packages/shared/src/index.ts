@@ -1,5 +1,6 @@
 export * from "./auth/contract";
 export * from "./battlefields/contract";
+export * from "./battlefields/rules";
 export * from "./chat/contract";
 export * from "./common/endpoint";
 export * from "./common/errors";

@@ -1,3 +1,4 @@
 export { common } from "./common";
 export { errors } from "./errors";
 export { native } from "../native/en";
+export { map } from "../map/en";

@@ -1,15 +1,38 @@
 import { z } from "zod";
-import { categorySchema, latSchema, lngSchema, typedText } from "../common/fields";
-import { battlefieldIdSchema, userIdSchema } from "../common/ids";
+import type { EndpointTable } from "../common/endpoint";
+import {
+  categorySchema,
+  latSchema,
+  lngSchema,
+  pageOf,
+  pageQuerySchema,
+  typedText,
+} from "../common/fields";
+import { battlefieldIdSchema, clientIdSchema, userIdSchema } from "../common/ids";
 
-export const battlefieldFeatureSchema = z.object({
-  id: z.string(),
-  kind: z.enum(["point", "path", "area"]),
-  name: typedText(1, 40),
-  category: categorySchema,
-  color: z.string().regex(/^#[\da-f]{6}$/i),
-  coords: z.array(z.tuple([lngSchema, latSchema])),
-});
+export const FEATURE_KINDS = ["point", "path", "area"] as const;
+export type FeatureKind = (typeof FEATURE_KINDS)[number];
+
+export const LEAST_VERTICES: Record<FeatureKind, number> = { point: 1, path: 2, area: 3 };
+
+export const battlefieldNameSchema = typedText(1, 60);
+/** For a battlefield's features and for live markers. */
+export const placeNameSchema = typedText(1, 40);
+
+export const battlefieldFeatureSchema = z
+  .object({
+    id: clientIdSchema,
+    kind: z.enum(FEATURE_KINDS),
+    name: placeNameSchema,
+    category: categorySchema,
+    color: z.string().regex(/^#[\dA-Fa-f]{6}$/, "Use a colour like #dc2626"),
+    coords: z.array(z.tuple([lngSchema, latSchema])),
+  })
+  .refine(
+    ({ kind, coords }) =>
+      kind === "point" ? coords.length === 1 : coords.length >= LEAST_VERTICES[kind],
+    { path: ["coords"], error: "A point has 1 coordinate, a path at least 2, an area at least 3" },
+  );
 export type BattlefieldFeature = z.infer<typeof battlefieldFeatureSchema>;
 
 export const battlefieldSchema = z
@@ -24,3 +47,67 @@ export const battlefieldSchema = z
   })
   .meta({ id: "Battlefield" });
 export type Battlefield = z.infer<typeof battlefieldSchema>;
+
+const battlefieldSummarySchema = battlefieldSchema
+  .omit({ features: true })
+  .extend({ featureCount: z.number() });
+export type BattlefieldSummary = z.infer<typeof battlefieldSummarySchema>;
+
+const battlefieldInputSchema = z.object({
+  name: battlefieldNameSchema,
+  centerLat: latSchema,
+  centerLng: lngSchema,
+  features: z
+    .array(battlefieldFeatureSchema)
+    .refine(
+      (features) => new Set(features.map(({ id }) => id)).size === features.length,
+      "Give each feature an id of its own",
+    ),
+});
+export type BattlefieldInput = z.infer<typeof battlefieldInputSchema>;
+
+const params = z.object({ id: battlefieldIdSchema });
+
+export const battlefieldEndpoints = {
+  listBattlefields: {
+    method: "get",
+    path: "/battlefields",
+    summary: "The caller's battlefields without their features, last changed first",
+    access: "free",
+    query: pageQuerySchema,
+    response: pageOf(battlefieldSummarySchema),
+  },
+  createBattlefield: {
+    method: "post",
+    path: "/battlefields",
+    summary: "Create a battlefield",
+    access: "free",
+    body: battlefieldInputSchema,
+    response: battlefieldSchema,
+  },
+  getBattlefield: {
+    method: "get",
+    path: "/battlefields/{id}",
+    summary: "One of the caller's battlefields",
+    access: "free",
+    params,
+    response: battlefieldSchema,
+  },
+  updateBattlefield: {
+    method: "patch",
+    path: "/battlefields/{id}",
+    summary:
+      "Rename or move a battlefield, or replace its features. A live game keeps its own copy.",
+    access: "free",
+    params,
+    body: battlefieldInputSchema.partial(),
+    response: battlefieldSchema,
+  },
+  deleteBattlefield: {
+    method: "delete",
+    path: "/battlefields/{id}",
+    summary: "Delete a battlefield, and detach it from planned games",
+    access: "free",
+    params,
+  },
+} as const satisfies EndpointTable;

@@ -1,0 +1,48 @@
+import {
+  type Battlefield,
+  type BattlefieldFeature,
+  boundsCenter,
+  boundsOf,
+  type LatLng,
+} from "@rtgo/shared";
+import type { TFunction } from "i18next";
+import { type MapPin, type MapShape, toLatLng } from "../../map";
+
+export type BattlefieldLayout = Pick<Battlefield, "centerLat" | "centerLng" | "features">;
+
+/** Where a feature's pin stands, and where the compass points: on a path, or amid an area. */
+export function featureAnchor({ kind, coords }: BattlefieldFeature): LatLng {
+  const middle = (coords.length - 1) / 2;
+  const around = kind === "area" ? coords : coords.slice(Math.floor(middle), Math.ceil(middle) + 1);
+  const bounds = boundsOf(around.map(toLatLng));
+  return bounds ? boundsCenter(bounds) : { lat: 0, lng: 0 };
+}
+
+export const featurePinId = ({ id }: BattlefieldFeature) => `feature-${id}`;
+
+export const featurePin = (feature: BattlefieldFeature, t: TFunction): MapPin => ({
+  id: featurePinId(feature),
+  at: featureAnchor(feature),
+  symbol: { kind: "place", category: feature.category },
+  color: feature.color,
+  label: feature.name,
+  description: t("map.place", {
+    name: feature.name,
+    category: t(`map.categories.${feature.category}`),
+  }),
+});
+
+export const featureShapes = (features: BattlefieldFeature[]): MapShape[] =>
+  features.flatMap(({ id, kind, coords, color }) =>
+    kind === "point" ? [] : { id, kind, coords, color },
+  );
+
+/** The points that a view of the whole battlefield must hold. */
+export const battlefieldExtent = ({
+  centerLat,
+  centerLng,
+  features,
+}: BattlefieldLayout): LatLng[] =>
+  features.length > 0
+    ? features.flatMap(({ coords }) => coords.map(toLatLng))
+    : [{ lat: centerLat, lng: centerLng }];

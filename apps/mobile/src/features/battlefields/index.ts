@@ -1,0 +1,1 @@
+export { BattlefieldPreview } from "./BattlefieldPreview";

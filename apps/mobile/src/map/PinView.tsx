@@ -1,0 +1,110 @@
+import BatteryLow from "lucide-react-native/icons/battery-low";
+import { StyleSheet, Text, View } from "react-native";
+import { CHIP_COLORS, inkOn, type MapPalette, withOpacity } from "./palette";
+import { PinSymbolView } from "./PinSymbolView";
+import type { MapPin } from "./scene";
+
+const SYMBOL_BOX = 52;
+const ROW = 18;
+/** The label tucks into the empty rim of the symbol's box. */
+const TUCK = 9;
+
+/** How far below a pin's top edge its coordinate lies. */
+export const PIN_ANCHOR_Y = SYMBOL_BOX / 2;
+
+export function pinHeight(pin: MapPin): number {
+  const rows = (pin.label ? 1 : 0) + (pin.chips?.length ? 1 : 0);
+  return SYMBOL_BOX + Math.max(0, rows * ROW - TUCK);
+}
+
+/** One pin, the same in both renderers. Its text has a fixed size, as the geometry above needs. */
+export function PinView({ pin, palette }: { pin: MapPin; palette: MapPalette }) {
+  return (
+    <View style={styles.pin}>
+      <View style={[styles.symbolBox, pin.label != null && styles.tucked]}>
+        {pin.highlighted && <View style={[styles.ring, { borderColor: palette.ink }]} />}
+        {pin.headingDeg !== undefined && (
+          <View
+            testID="pin-direction"
+            style={[styles.direction, { transform: [{ rotate: `${pin.headingDeg}deg` }] }]}
+          >
+            <View style={[styles.arrow, { borderBottomColor: palette.ink }]} />
+          </View>
+        )}
+        <PinSymbolView symbol={pin.symbol} color={pin.color} />
+        {pin.lowBattery && (
+          <View style={styles.battery}>
+            <BatteryLow size={12} color={inkOn(CHIP_COLORS.danger)} strokeWidth={2.5} />
+          </View>
+        )}
+      </View>
+      {pin.label != null && (
+        <Text
+          allowFontScaling={false}
+          numberOfLines={1}
+          style={[
+            styles.text,
+            { color: palette.ink, backgroundColor: withOpacity(palette.casing, 0.9) },
+          ]}
+        >
+          {pin.label}
+        </Text>
+      )}
+      {pin.chips && (
+        <View style={styles.chips}>
+          {pin.chips.map(({ text, tone }) => (
+            <Text
+              key={text}
+              allowFontScaling={false}
+              numberOfLines={1}
+              style={[
+                styles.text,
+                { color: inkOn(CHIP_COLORS[tone]), backgroundColor: CHIP_COLORS[tone] },
+              ]}
+            >
+              {text}
+            </Text>
+          ))}
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  pin: { alignItems: "center" },
+  symbolBox: {
+    width: SYMBOL_BOX,
+    height: SYMBOL_BOX,
+    alignItems: "center",
+    justifyContent: "center",
+  },
+  tucked: { marginBottom: -TUCK },
+  ring: { position: "absolute", width: 38, height: 38, borderRadius: 19, borderWidth: 2 },
+  direction: { position: "absolute", width: SYMBOL_BOX, height: SYMBOL_BOX, alignItems: "center" },
+  arrow: {
+    borderLeftWidth: 9,
+    borderRightWidth: 9,
+    borderBottomWidth: 13,
+    borderLeftColor: "transparent",
+    borderRightColor: "transparent",
+  },
+  battery: {
+    position: "absolute",
+    top: 3,
+    right: 1,
+    padding: 3,
+    borderRadius: 9,
+    backgroundColor: CHIP_COLORS.danger,
+  },
+  chips: { flexDirection: "row", gap: 2 },
+  text: {
+    maxWidth: 132,
+    paddingHorizontal: 5,
+    borderRadius: 5,
+    overflow: "hidden",
+    fontSize: 12,
+    lineHeight: ROW,
+    fontWeight: "700",
+  },
+});

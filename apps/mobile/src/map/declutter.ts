@@ -1,0 +1,75 @@
+import type { MapPin } from "./scene";
+import { offsetIn, type Viewport } from "./viewport";
+
+/** With more pins than this in view, labels would hide the map. */
+const CROWD = 40;
+const CELL = 14;
+const SYMBOL_REACH = 8;
+const LABEL_TOP = 18;
+const LABEL_BOTTOM = 32;
+const labelReach = (label: string) => Math.min(label.length * 3.6 + 4, 66);
+
+const withoutLabel = (pin: MapPin): MapPin => ({ ...pin, label: undefined, chips: undefined });
+
+function isWithin(viewport: Viewport, pin: MapPin, screens: number): boolean {
+  const { x, y } = offsetIn(viewport, pin.at);
+  return (
+    Math.abs(x) <= (viewport.width * screens) / 2 && Math.abs(y) <= (viewport.height * screens) / 2
+  );
+}
+
+/** Hands out the screen cell by cell, to whoever asks first. */
+function createScreenSpace() {
+  const taken = new Set<string>();
+  return function claim(left: number, top: number, right: number, bottom: number) {
+    const cells: string[] = [];
+    for (let column = Math.round(left / CELL); column <= Math.round(right / CELL); column++) {
+      for (let row = Math.round(top / CELL); row <= Math.round(bottom / CELL); row++) {
+        cells.push(`${column} ${row}`);
+      }
+    }
+    if (cells.some((cell) => taken.has(cell))) return false;
+    for (const cell of cells) taken.add(cell);
+    return true;
+  };
+}
+
+/** Decides which pins and labels are worth drawing. An unchanged pin stays the same object. */
+export function createDeclutter() {
+  const bareOf = new WeakMap<MapPin, MapPin>();
+  function bare(pin: MapPin): MapPin {
+    const known = bareOf.get(pin) ?? withoutLabel(pin);
+    bareOf.set(pin, known);
+    return known;
+  }
+
+  return {
+    /** Drops places far off screen and labels that collide; in a crowd, buried places too. */
+    places(pins: MapPin[], viewport: Viewport): MapPin[] {
+      const near = pins.filter((pin) => isWithin(viewport, pin, 2));
+      const claimForSymbol = createScreenSpace();
+      const claimForLabel = createScreenSpace();
+      return near.flatMap((pin) => {
+        if (pin.highlighted || !pin.label) return pin;
+        const { x, y } = offsetIn(viewport, pin.at);
+        const stands = claimForSymbol(
+          x - SYMBOL_REACH,
+          y - SYMBOL_REACH,
+          x + SYMBOL_REACH,
+          y + SYMBOL_REACH,
+        );
+        if (!stands) return near.length > CROWD ? [] : bare(pin);
+        const reach = labelReach(pin.label);
+        // In a crowd a label also needs the room where its neighbours' symbols would be.
+        const top = near.length > CROWD ? -LABEL_BOTTOM : LABEL_TOP;
+        return claimForLabel(x - reach, y + top, x + reach, y + LABEL_BOTTOM) ? pin : bare(pin);
+      });
+    },
+
+    /** Every player is drawn, always. In a crowd they go by their initials alone. */
+    players(pins: MapPin[], viewport: Viewport): MapPin[] {
+      const crowded = pins.filter((pin) => isWithin(viewport, pin, 1)).length > CROWD;
+      return crowded ? pins.map((pin) => (pin.highlighted ? pin : bare(pin))) : pins;
+    },
+  };
+}

@@ -1,0 +1,16 @@
+export const map = {
+  label: "Map",
+  scale: "Scale: {{distance}}",
+  zoomIn: "Zoom in",
+  zoomOut: "Zoom out",
+  place: "{{name}}, {{category}}",
+  category: "Category",
+  categories: {
+    objective: "Objective",
+    base: "Base",
+    rally: "Rally",
+    hazard: "Hazard",
+    route: "Route",
+    zone: "Zone",
+  },
+} as const;

@@ -1,0 +1,100 @@
+import "maplibre-gl/dist/maplibre-gl.css";
+import { boundsWidthDeg } from "@rtgo/shared";
+import type { FeatureCollection } from "geojson";
+import {
+  type GeoJSONSource,
+  Map as MapLibre,
+  setWorkerUrl,
+} from "maplibre-gl/dist/maplibre-gl-csp";
+import workerSource from "maplibre-gl/dist/maplibre-gl-csp-worker";
+import { type Camera, FIT_PADDING, type MapEvents, type MapSettings } from "../scene";
+import type { Viewport } from "../viewport";
+import { listenToGestures } from "./gestures";
+import { metreGrid } from "./grid";
+import { worldOutlines } from "./outlines";
+import { createPinPlane } from "./pin-plane";
+import { mapStyle, OUTLINES_MAX_ZOOM, type SourceName } from "./style";
+
+const WORLD_WIDTH_AT_ZOOM_0 = 512;
+const MOVE_MS = 300;
+
+// From a blob, because a page that is loaded from file:// may not start a worker from a file.
+setWorkerUrl(URL.createObjectURL(new Blob([workerSource], { type: "text/javascript" })));
+
+export function createMap(container: HTMLElement, interactive: boolean, events: MapEvents) {
+  const map = new MapLibre({
+    container,
+    interactive,
+    attributionControl: false,
+    maxZoom: 20,
+    maxPitch: 0,
+    dragRotate: false,
+    // Two quick taps are two vertices.
+    doubleClickZoom: false,
+    clickTolerance: 6,
+  });
+  map.touchZoomRotate.disableRotation();
+  map.keyboard.disableRotation();
+  listenToGestures(map, events);
+
+  let size = { width: container.clientWidth, height: container.clientHeight };
+  const viewport = (): Viewport => {
+    const { lat, lng } = map.getCenter().wrap();
+    return {
+      ...size,
+      center: { lat, lng },
+      worldWidth: WORLD_WIDTH_AT_ZOOM_0 * 2 ** map.getZoom(),
+    };
+  };
+  const plane = createPinPlane(map.getCanvasContainer(), viewport());
+
+  // A new style starts with empty sources, so the data is kept to fill them again.
+  const drawn = new Map<SourceName, FeatureCollection>();
+  function draw(name: SourceName, data: FeatureCollection) {
+    drawn.set(name, data);
+    map.getSource<GeoJSONSource>(name)?.setData(data);
+  }
+  map.on("style.load", () => drawn.forEach((data, name) => draw(name, data)));
+
+  let hasLooked = false;
+  let styledWith: MapSettings | undefined;
+  map.on("resize", () => {
+    // A screen that is covered by another has no size.
+    if (container.clientWidth > 0)
+      size = { width: container.clientWidth, height: container.clientHeight };
+  });
+  map.on("move", () => plane.follow(viewport()));
+  map.on("moveend", () => {
+    if (!hasLooked) return;
+    if (map.getZoom() < OUTLINES_MAX_ZOOM && !drawn.has("outlines"))
+      draw("outlines", worldOutlines());
+    draw("grid", metreGrid(viewport()));
+    events.onViewport(viewport());
+  });
+
+  return {
+    plane,
+    draw,
+    restyle(settings: MapSettings) {
+      const { palette, tiles, label } = settings;
+      map.getCanvas().setAttribute("aria-label", label);
+      if (styledWith?.palette.dark === palette.dark && styledWith.tiles?.url === tiles?.url) return;
+      styledWith = settings;
+      map.setStyle(mapStyle(palette, tiles), { diff: false });
+    },
+    look(camera: Camera) {
+      const duration = hasLooked ? MOVE_MS : 0;
+      hasLooked = true;
+      if ("center" in camera) map.easeTo({ center: camera.center, duration });
+      else if ("zoomBy" in camera) map.easeTo({ zoom: map.getZoom() + camera.zoomBy, duration });
+      else {
+        const { west, south, north } = camera.bounds;
+        const east = west + boundsWidthDeg(camera.bounds);
+        map.fitBounds([west, south, east, north], { padding: FIT_PADDING, linear: true, duration });
+      }
+    },
+    remove: () => map.remove(),
+  };
+}
+
+export type DrawnMap = ReturnType<typeof createMap>;

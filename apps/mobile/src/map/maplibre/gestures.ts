@@ -1,0 +1,38 @@
+import type { LngLat, Map as MapLibre } from "maplibre-gl";
+import type { MapEvents } from "../scene";
+
+const LONG_PRESS_MS = 500;
+
+const plain = (place: LngLat) => ({ lat: place.lat, lng: place.wrap().lng });
+
+/** Taps, long presses and drags on the map itself. A pin handles its own taps. */
+export function listenToGestures(map: MapLibre, events: MapEvents): void {
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  let longPressed = false;
+  const cancel = () => clearTimeout(timer);
+
+  const canvas = map.getCanvas();
+  canvas.addEventListener("pointerdown", ({ isPrimary, offsetX, offsetY }) => {
+    cancel();
+    longPressed = false;
+    if (!isPrimary) return;
+    timer = setTimeout(() => {
+      longPressed = true;
+      events.onLongPress(plain(map.unproject([offsetX, offsetY])));
+    }, LONG_PRESS_MS);
+  });
+  for (const end of ["pointerup", "pointercancel", "pointerleave"])
+    canvas.addEventListener(end, cancel);
+  canvas.addEventListener("contextmenu", (event) => event.preventDefault());
+  // The finger that lifts after a long press must not tap whatever has opened beneath it.
+  canvas.addEventListener("touchend", (event) => longPressed && event.preventDefault());
+
+  map.on("remove", cancel);
+  map.on("dragstart", () => {
+    cancel();
+    events.onDrag();
+  });
+  map.on("click", ({ lngLat, originalEvent }) => {
+    if (!longPressed && originalEvent.target === canvas) events.onPress(plain(lngLat));
+  });
+}

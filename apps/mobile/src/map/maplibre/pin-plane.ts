@@ -1,0 +1,40 @@
+import type { LatLng } from "@rtgo/shared";
+import { PIN_ANCHOR_Y } from "../PinView";
+import { offsetIn, type Viewport } from "../viewport";
+
+/**
+ * One element that holds every pin. A drag moves it alone, where MapLibre's own markers would each
+ * be placed again on every frame.
+ */
+export function createPinPlane(parent: HTMLElement, start: Viewport) {
+  const element = parent.appendChild(document.createElement("div"));
+  element.style.cssText = "position:absolute;left:50%;top:50%;will-change:transform";
+  const places = new Map<HTMLElement, LatLng>();
+  let origin = start;
+
+  function position(at: LatLng, pin: HTMLElement) {
+    const { x, y } = offsetIn(origin, at);
+    pin.style.transform = `translate(calc(${Math.round(x)}px - 50%), ${Math.round(y) - PIN_ANCHOR_Y}px)`;
+  }
+
+  return {
+    element,
+    /** Keeps `pin` over `at` until the returned function is called. */
+    hold(pin: HTMLElement, at: LatLng) {
+      places.set(pin, at);
+      position(at, pin);
+      return () => void places.delete(pin);
+    },
+    follow(viewport: Viewport) {
+      const farRound = Math.abs(offsetIn(origin, viewport.center).x) > origin.worldWidth / 8;
+      if (viewport.worldWidth !== origin.worldWidth || farRound) {
+        origin = viewport;
+        places.forEach(position);
+      }
+      const { x, y } = offsetIn(origin, viewport.center);
+      element.style.transform = `translate(${-Math.round(x)}px, ${-Math.round(y)}px)`;
+    },
+  };
+}
+
+export type PinPlane = ReturnType<typeof createPinPlane>;

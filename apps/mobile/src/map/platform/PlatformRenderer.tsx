@@ -1,0 +1,90 @@
+import { useCallback, useEffect, useRef, useState } from "react";
+import { Platform, StyleSheet } from "react-native";
+import MapView, { Circle, type Region, UrlTile } from "react-native-maps";
+import { CIRCLE_OPACITY, withOpacity } from "../palette";
+import type { MapPin, RendererProps } from "../scene";
+import { PlatformPin } from "./PlatformPin";
+import { PlatformShapes } from "./PlatformShapes";
+import { fromCoordinate, regionFor, type Size, toCoordinate, viewportOf } from "./region";
+
+const WORLD: Region = { latitude: 0, longitude: 0, latitudeDelta: 120, longitudeDelta: 120 };
+const MOVE_MS = 300;
+
+/** Apple's map on iOS, and Google's on Android. */
+export function PlatformRenderer({
+  shapes,
+  circles,
+  pins,
+  camera,
+  settings,
+  events,
+}: RendererProps) {
+  const { palette, tiles, interactive, pinsPressable } = settings;
+  const map = useRef<MapView>(null);
+  const region = useRef(WORLD);
+  const size = useRef<Size>({ width: 0, height: 0 });
+  const [ready, setReady] = useState(false);
+  const [laidOut, setLaidOut] = useState(false);
+
+  useEffect(() => {
+    if (!ready || !laidOut) return;
+    const duration = region.current === WORLD ? 0 : MOVE_MS;
+    region.current = regionFor(camera, region.current, size.current);
+    map.current?.animateToRegion(region.current, duration);
+  }, [camera, ready, laidOut]);
+
+  const pressPin = useCallback(
+    (pin: MapPin) => (pinsPressable ? events.onPinPress(pin.id) : events.onPress(pin.at)),
+    [events, pinsPressable],
+  );
+
+  return (
+    <MapView
+      ref={map}
+      style={StyleSheet.absoluteFill}
+      accessibilityLabel={settings.label}
+      userInterfaceStyle={palette.dark ? "dark" : "light"}
+      // iOS has no "none": there the tiles replace the map instead.
+      mapType={tiles && Platform.OS === "android" ? "none" : "standard"}
+      scrollEnabled={interactive}
+      zoomEnabled={interactive}
+      rotateEnabled={false}
+      pitchEnabled={false}
+      toolbarEnabled={false}
+      moveOnMarkerPress={false}
+      onMapReady={() => setReady(true)}
+      onLayout={({ nativeEvent: { layout } }) => {
+        size.current = { width: layout.width, height: layout.height };
+        setLaidOut(true);
+      }}
+      onRegionChangeComplete={(settled) => {
+        if (region.current === WORLD) return;
+        region.current = settled;
+        events.onViewport(viewportOf(settled, size.current));
+      }}
+      onPanDrag={events.onDrag}
+      onPress={({ nativeEvent }) => {
+        if (nativeEvent.action !== "marker-press")
+          events.onPress(fromCoordinate(nativeEvent.coordinate));
+      }}
+      onLongPress={({ nativeEvent }) => events.onLongPress(fromCoordinate(nativeEvent.coordinate))}
+    >
+      {tiles && (
+        <UrlTile urlTemplate={tiles.url} shouldReplaceMapContent maximumNativeZ={19} zIndex={-1} />
+      )}
+      <PlatformShapes shapes={shapes} />
+      {circles.map(({ id, center, radiusM }) => (
+        <Circle
+          key={id}
+          center={toCoordinate(center)}
+          radius={radiusM}
+          strokeColor={palette.accuracy}
+          fillColor={withOpacity(palette.accuracy, CIRCLE_OPACITY)}
+        />
+      ))}
+      {pins.map((pin) => (
+        <PlatformPin key={pin.id} pin={pin} palette={palette} onPress={pressPin} />
+      ))}
+    </MapView>
+  );
+}

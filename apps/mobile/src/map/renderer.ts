@@ -1,0 +1,1 @@
+export { PlatformRenderer as Renderer } from "./platform/PlatformRenderer";

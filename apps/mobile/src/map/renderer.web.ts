@@ -1,0 +1,1 @@
+export { MapLibreRenderer as Renderer } from "./maplibre/MapLibreRenderer";

@@ -1,0 +1,3 @@
+import type { TileSource } from "./scene";
+
+export const useTiles = (): TileSource | null => null;

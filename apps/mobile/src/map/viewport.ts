@@ -1,0 +1,35 @@
+import { EARTH_RADIUS_M, type LatLng, toRadians, wrapLng } from "@rtgo/shared";
+
+/** What a north-up Mercator map shows. Lengths are in screen points. */
+export interface Viewport {
+  center: LatLng;
+  /** The length of the equator at this zoom. */
+  worldWidth: number;
+  width: number;
+  height: number;
+}
+
+export const MERCATOR_MAX_LAT = 85;
+
+function mercatorY(lat: number): number {
+  const clamped = Math.max(-MERCATOR_MAX_LAT, Math.min(MERCATOR_MAX_LAT, lat));
+  return Math.asinh(Math.tan(toRadians(clamped))) / (2 * Math.PI);
+}
+
+/** Points to the right of and below the viewport's centre, the short way round the globe. */
+export const offsetIn = ({ center, worldWidth }: Viewport, at: LatLng) => ({
+  x: (wrapLng(at.lng - center.lng) / 360) * worldWidth,
+  y: (mercatorY(center.lat) - mercatorY(at.lat)) * worldWidth,
+});
+
+export const metresPerPoint = ({ center, worldWidth }: Viewport): number =>
+  (2 * Math.PI * EARTH_RADIUS_M * Math.cos(toRadians(center.lat))) / worldWidth;
+
+const LONGEST_SCALE_BAR = 130;
+
+/** The round length shown by the scale bar, which is also the side of a grid square. */
+export function scaleStepM(viewport: Viewport): number {
+  const most = metresPerPoint(viewport) * LONGEST_SCALE_BAR;
+  const power = 10 ** Math.floor(Math.log10(most));
+  return power * ([5, 2].find((factor) => factor * power <= most) ?? 1);
+}
