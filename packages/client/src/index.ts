@@ -1,1 +1,10 @@
 export type * from "./ports";
+export type { Account } from "./account/account";
+export type { ListName, ReadName } from "./cache/queries";
+export * from "./client";
+export { isRefusal, isTemporary, NoConnection } from "./common/failures";
+export type { ConnectionStatus } from "./connection/connection";
+export type { ClientOptions } from "./options";
+export type { Queued } from "./outbox/kinds";
+export type { Api, ApiInput, ApiResult } from "./rest/api";
+export type { DownloadedFile } from "./rest/http";

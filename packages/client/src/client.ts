@@ -1,0 +1,126 @@
+import { SECOND, type SignedIn, type User } from "@rtgo/shared";
+import { createStore, type StoreApi } from "zustand/vanilla";
+import type { Account } from "./account/account";
+import { type OpenAccount, openAccount } from "./account/open-account";
+import { isRefusal, NoConnection } from "./common/failures";
+import type { ClientOptions } from "./options";
+import type { Device } from "./ports";
+import { type Api, createApi } from "./rest/api";
+import { createHttp } from "./rest/http";
+import { eraseSession, readSession, type Session, writeSession } from "./session/stored-session";
+
+export type SessionState =
+  | { status: "loading"; account: null }
+  /** `expired` when the server ended the session, and not the user. */
+  | { status: "signedOut"; account: null; expired: boolean }
+  | { status: "signedIn"; account: Account };
+
+export interface Client {
+  baseUrl: string;
+  device: Device;
+  /** For the calls that need no account. The rest are on `account.api`. */
+  api: Api;
+  session: StoreApi<SessionState>;
+  /** Settles once the stored session has been looked for. It needs no network. */
+  ready: Promise<void>;
+  /** Takes the answer of `confirm`, `login` or `loginWithFacebook`. */
+  signIn(signedIn: SignedIn): Promise<Account>;
+  /** Unsent writes wait for the account's next sign-in, unless it was deleted. */
+  signOut(options?: { accountDeleted: boolean }): Promise<void>;
+  /** Stops as a closed app does: still signed in, and with the GPS left as it is. */
+  dispose(): Promise<void>;
+}
+
+const DEFAULT_TIMEOUT_MS = 15 * SECOND;
+const LOCKED_RETRY_MS = 3 * SECOND;
+
+export function createClient(options: ClientOptions): Client {
+  const { baseUrl, device, clock, timeoutMs = DEFAULT_TIMEOUT_MS } = options;
+  const http = createHttp({ baseUrl, network: device.network, timeoutMs });
+  const session = createStore<SessionState>(() => ({ status: "loading", account: null }));
+  let current: OpenAccount | null = null;
+  let changes: Promise<unknown> = Promise.resolve();
+  let cancelRetry = () => {};
+
+  function report(error: unknown) {
+    const isExpected =
+      error instanceof NoConnection ||
+      isRefusal(error, "unauthenticated", "unavailable", "rate_limited");
+    if (!isExpected) options.onError(error);
+  }
+
+  /** Signing in and out take turns, so that two accounts are never open at once. */
+  function inTurn<T>(change: () => Promise<T>): Promise<T> {
+    const result = changes.then(change);
+    changes = result.catch(() => {});
+    return result;
+  }
+
+  async function open(stored: Session, user?: User) {
+    const onRefused = () =>
+      void inTurn(async () => current === opened && close({ expired: true, erase: "cache" }));
+    const opening = { options, http, timeoutMs, session: stored, user, report, onRefused };
+    const opened: OpenAccount = await openAccount(opening);
+    current = opened;
+    session.setState({ status: "signedIn", account: opened.account }, true);
+    return opened.account;
+  }
+
+  async function close({ expired, erase }: { expired: boolean; erase: "cache" | "everything" }) {
+    const closing = current;
+    if (!closing) return;
+    await closing.prepareSignOut();
+    if (!expired && erase === "cache") await closing.lastFlush();
+    current = null;
+    session.setState({ status: "signedOut", account: null, expired }, true);
+    await closing.dispose(erase);
+    await eraseSession(device.secrets).catch(report);
+    if (!expired) void closing.revoke();
+  }
+
+  const load = () =>
+    inTurn(async () => {
+      if (session.getState().status !== "loading") return;
+      cancelRetry();
+      try {
+        const stored = await readSession(device.secrets);
+        if (stored) await open(stored);
+        else session.setState({ status: "signedOut", account: null, expired: false }, true);
+      } catch (error) {
+        // A locked keychain is not "signed out".
+        report(error);
+        cancelRetry = clock.after(LOCKED_RETRY_MS, load);
+      }
+    });
+
+  const stopListening = device.location.onFixes(async (fixes) => {
+    await load();
+    if (current) await current.wake(fixes);
+    else if (session.getState().status === "signedOut") await device.location.stop();
+  });
+
+  return {
+    baseUrl,
+    device,
+    api: createApi(http),
+    session,
+    ready: load(),
+    signIn: ({ user, accessToken, refreshToken }) =>
+      inTurn(async () => {
+        await close({ expired: false, erase: "cache" });
+        const stored = { accessToken, refreshToken, userId: user.id, username: user.username };
+        await writeSession(device.secrets, stored).catch(report);
+        return open(stored, user);
+      }),
+    signOut: ({ accountDeleted } = { accountDeleted: false }) =>
+      inTurn(() => close({ expired: false, erase: accountDeleted ? "everything" : "cache" })),
+    dispose() {
+      stopListening();
+      return inTurn(async () => {
+        cancelRetry();
+        await current?.dispose("nothing");
+        current = null;
+      });
+    },
+  };
+}

@@ -1,0 +1,164 @@
+import {
+  type Ack,
+  type AckResult,
+  type ClientEventName,
+  type ClientPayload,
+  type Clock,
+  type ErrorBody,
+  type ServerEventName,
+  type ServerPayloads,
+} from "@rtgo/shared";
+import { io } from "socket.io-client";
+import { createStore, type StoreApi } from "zustand/vanilla";
+import { backoffMs } from "../common/backoff";
+import { NoConnection, toRefusal } from "../common/failures";
+import { createHooks } from "../common/hooks";
+import type { Device } from "../ports";
+import type { Api, Credentials } from "../rest/api";
+
+/** `connecting` is only the first try. After a failure it is `offline` until one succeeds. */
+export type ConnectionStatus = "connecting" | "online" | "offline";
+
+type Send = <Name extends ClientEventName>(
+  event: Name,
+  payload: ClientPayload<Name>,
+) => Promise<AckResult<Name>>;
+
+export interface Connection {
+  store: StoreApi<{ status: ConnectionStatus }>;
+  on<Name extends ServerEventName>(
+    event: Name,
+    listener: (payload: ServerPayloads[Name]) => void,
+  ): () => void;
+  /** Runs after every connect. Whatever the server sent in between was missed. */
+  onConnected(hook: () => unknown): () => void;
+  /** Sends over the socket alone. Throws a `Refusal` or `NoConnection`. */
+  emit: Send;
+  /** The same, but over REST while no socket is up. */
+  deliver: Send;
+  /** Tries now instead of at the end of the wait. */
+  retry(): void;
+  close(): void;
+}
+
+interface ConnectionOptions {
+  baseUrl: string;
+  api: Api;
+  credentials: Credentials;
+  device: Pick<Device, "network" | "foreground">;
+  clock: Clock;
+  timeoutMs: number;
+  report(error: unknown): void;
+}
+
+function readAck<Name extends ClientEventName>(ack: Ack<Name>): AckResult<Name> {
+  if (ack.ok) return ack;
+  throw toRefusal(ack.error);
+}
+
+export function createConnection(options: ConnectionOptions): Connection {
+  const { api, credentials, device, clock, timeoutMs } = options;
+  const store = createStore<{ status: ConnectionStatus }>(() => ({ status: "connecting" }));
+  const connected = createHooks(options.report);
+  let token = "";
+  let failures = 0;
+  let attempts = 0;
+  let phase: "waiting" | "trying" | "closed" = "waiting";
+  let cancelTimer = () => {};
+
+  // Socket.IO's own reconnection gives up after a refused handshake, so one loop here does it all.
+  const socket = io(options.baseUrl, {
+    transports: ["websocket"],
+    autoConnect: false,
+    reconnection: false,
+    forceNew: true,
+    timeout: timeoutMs,
+    auth: (send) => send({ token }),
+  });
+
+  function connect() {
+    if (phase !== "waiting") return;
+    cancelTimer();
+    if (!device.network.current()) return store.setState({ status: "offline" });
+    phase = "trying";
+    attempts += 1;
+    token = credentials.accessToken();
+    // The socket's timeout covers only the transport, not the handshake that follows.
+    cancelTimer = clock.after(2 * timeoutMs, () => drop());
+    socket.connect();
+  }
+
+  function drop(cause?: ErrorBody) {
+    if (phase !== "trying") return;
+    phase = "waiting";
+    cancelTimer();
+    socket.disconnect();
+    const isFirstFailure = failures === 0;
+    cancelTimer = clock.after(backoffMs(failures++), connect);
+    if (cause?.code !== "unauthenticated") return store.setState({ status: "offline" });
+    if (isFirstFailure) store.setState({ status: "connecting" });
+    const rejected = token;
+    credentials.renew(rejected).then(
+      () => failures <= 3 && connect(),
+      () => phase === "waiting" && store.setState({ status: "offline" }),
+    );
+  }
+
+  socket.on("connect", () => {
+    cancelTimer();
+    failures = 0;
+    store.setState({ status: "online" });
+    void connected.run();
+  });
+  socket.on("connect_error", (error: Error & { data?: ErrorBody }) => drop(error.data));
+  socket.on("disconnect", (reason) => {
+    // The server hangs up when the token runs out, which is no outage.
+    if (reason !== "io server disconnect" || phase !== "trying") return drop();
+    phase = "waiting";
+    store.setState({ status: "connecting" });
+    cancelTimer = clock.after(0, connect);
+  });
+
+  const subscriptions = [
+    device.network.onChange((hasNetwork) => (hasNetwork ? connect() : drop())),
+    device.foreground.onChange((onScreen) => onScreen && connect()),
+  ];
+
+  const emit: Send = async (event, payload) => {
+    if (!socket.connected) throw new NoConnection();
+    const attempt = attempts;
+    const ack: Ack<typeof event> = await socket
+      .timeout(timeoutMs)
+      .emitWithAck(event, payload)
+      .catch(() => {
+        // Socket.IO can take 45 s to notice a dead link. A missing ack tells sooner.
+        if (attempt === attempts) drop();
+        throw new NoConnection();
+      });
+    if (!ack.ok && ack.error.code === "unauthenticated" && attempt === attempts) drop(ack.error);
+    return readAck(ack);
+  };
+
+  return {
+    store,
+    on(event, listener) {
+      socket.on<string>(event, listener);
+      return () => socket.off<string>(event, listener);
+    },
+    onConnected: connected.add,
+    emit,
+    async deliver(event, payload) {
+      if (socket.connected) return emit(event, payload);
+      const ack = await api.deliverEvent({ body: { event, payload } });
+      connect();
+      return readAck(ack as Ack<typeof event>);
+    },
+    retry: connect,
+    close() {
+      phase = "closed";
+      cancelTimer();
+      for (const unsubscribe of subscriptions) unsubscribe();
+      socket.disconnect();
+    },
+  };
+}

@@ -1,0 +1,13 @@
+import type { Clock } from "@rtgo/shared";
+import type { Device } from "./ports";
+
+export interface ClientOptions {
+  baseUrl: string;
+  device: Device;
+  /** The phone's own clock. */
+  clock: Clock;
+  /** Receives errors that no screen is waiting on. */
+  onError(error: unknown): void;
+  /** How long to wait for an answer before taking the link for dead. 15 s unless given. */
+  timeoutMs?: number;
+}
