@@ -3,13 +3,16 @@ import type { ReactNode } from "react";
 import { ErrorState, LoadingState } from "./States";
 
 interface LoadedProps<T> {
-  query: Pick<UseQueryResult<T, unknown>, "data" | "error" | "isPaused"> & { refetch(): unknown };
+  query: Pick<UseQueryResult<T, unknown>, "data" | "error"> & { refetch(): unknown };
   children(data: T): ReactNode;
 }
 
 /** Shows a query's data, even when stale. Without any it shows a spinner, or the error and a retry. */
 export function Loaded<T>({ query, children }: LoadedProps<T>) {
   if (query.data !== undefined) return children(query.data);
-  const error = query.isPaused ? { code: "offline" } : query.error;
-  return error ? <ErrorState error={error} onRetry={query.refetch} /> : <LoadingState />;
+  return query.error ? (
+    <ErrorState error={query.error} onRetry={query.refetch} />
+  ) : (
+    <LoadingState />
+  );
 }

@@ -1,0 +1,41 @@
+import { test as base, expect } from "@playwright/test";
+import { openPhone, type Phone, type PhoneOptions } from "./phone";
+import { startServer, type Server } from "./server";
+import { createWorld, type Player, type World } from "./world";
+
+export { LYON, type Phone } from "./phone";
+export type { Player, World } from "./world";
+export { expect };
+
+interface Fixtures {
+  world: World;
+  /** Opens the app on one more phone: signed in as `player`, or freshly installed for `null`. */
+  phone(player: Player | null, options?: PhoneOptions): Promise<Phone>;
+}
+
+export const test = base.extend<Fixtures, { server: Server }>({
+  server: [
+    async ({}, use) => {
+      const server = await startServer("apps/api/src/main.ts", { RATE_LIMITS: "off" });
+      await use(server);
+      await server.stop();
+    },
+    { scope: "worker", timeout: 120_000 },
+  ],
+
+  world: ({ server }, use) => use(createWorld(server.url)),
+
+  async phone({ browser, server }, use) {
+    const phones: Phone[] = [];
+    await use(async (player, options) => {
+      const phone = await openPhone(browser, server.url, player, options);
+      phones.push(phone);
+      return phone;
+    });
+    await Promise.all(phones.map((phone) => phone.close()));
+    expect(
+      phones.flatMap((phone) => phone.errors),
+      "uncaught errors in the app",
+    ).toEqual([]);
+  },
+});

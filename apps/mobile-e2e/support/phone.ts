@@ -1,0 +1,102 @@
+import { existsSync } from "node:fs";
+import { join } from "node:path";
+import type { Browser, BrowserContextOptions } from "@playwright/test";
+import { destination, type LatLng } from "@rtgo/shared";
+import { WEB_DIR } from "./paths";
+import { PHONE, takeScreenshots } from "./screenshots";
+import { storedSession } from "./session";
+import type { Player } from "./world";
+
+export const LYON = { lat: 45.748, lng: 4.847 };
+
+export interface PhoneOptions extends BrowserContextOptions {
+  /** The first address to open. */
+  path?: string;
+  /** `denied` refuses the location permission. */
+  at?: LatLng | "denied";
+  batteryPct?: number;
+}
+
+interface Movement {
+  speedMps?: number;
+  headingDeg?: number;
+  accuracyM?: number;
+}
+
+export type Phone = Awaited<ReturnType<typeof openPhone>>;
+
+/** A browser context of its own, with a location, a battery, a microphone and a signal. */
+export async function openPhone(
+  browser: Browser,
+  url: string,
+  player: Player | null,
+  { path = "/", at = LYON, batteryPct = 80, ...contextOptions }: PhoneOptions = {},
+) {
+  const context = await browser.newContext({
+    baseURL: url,
+    viewport: PHONE,
+    locale: "en-GB",
+    timezoneId: "Europe/Paris",
+    permissions: at === "denied" ? ["microphone"] : ["microphone", "geolocation"],
+    storageState: {
+      cookies: [],
+      origins: player
+        ? [{ origin: url, localStorage: await storedSession(await player.logIn()) }]
+        : [],
+    },
+    ...contextOptions,
+  });
+  const page = await context.newPage();
+  const devtools = await context.newCDPSession(page);
+  const errors: string[] = [];
+  page.on("pageerror", (error) => errors.push(error.stack ?? error.message));
+
+  let battery = { level: batteryPct / 100, charging: false };
+  await page.exposeFunction("getTestBattery", () => battery);
+  await page.addInitScript("navigator.getBattery = () => getTestBattery()");
+
+  let position = at === "denied" ? LYON : at;
+  // Playwright's own `setGeolocation` has no speed or heading.
+  async function moveTo(place: LatLng, { speedMps, headingDeg, accuracyM = 5 }: Movement = {}) {
+    position = place;
+    await devtools.send("Emulation.setGeolocationOverride", {
+      latitude: place.lat,
+      longitude: place.lng,
+      accuracy: accuracyM,
+      speed: speedMps,
+      heading: headingDeg,
+    });
+  }
+
+  await moveTo(position);
+  await page.goto(path);
+
+  return {
+    page,
+    errors,
+    moveTo,
+    /** Is `metres` further on at once. A test that needs a believable pace takes several steps. */
+    walk: (metres: number, headingDeg = 0, speedMps = 1.4) =>
+      moveTo(destination(position, headingDeg, metres), { speedMps, headingDeg }),
+    setBattery(pct: number, charging = false) {
+      battery = { level: pct / 100, charging };
+    },
+    /** `page.reload()` then stands for a killed app: a phone has its own code without signal. */
+    async setOffline(offline: boolean) {
+      await context.setOffline(offline);
+      if (!offline) return context.unrouteAll();
+      await context.route(`${url}/**`, (route) => {
+        const { pathname } = new URL(route.request().url());
+        const file = join(WEB_DIR, route.request().isNavigationRequest() ? "index.html" : pathname);
+        return existsSync(file) ? route.fulfill({ path: file }) : route.abort();
+      });
+    },
+    button: (name: string | RegExp) => page.getByRole("button", { name, exact: true }),
+    tab: (name: string) => page.getByRole("tab", { name }),
+    field: (label: string) => page.getByLabel(label, { exact: true }).filter({ visible: true }),
+    /** Screens beneath the top one stay in the page, hidden, so this finds only visible text. */
+    text: (text: string | RegExp) => page.getByText(text).filter({ visible: true }),
+    screenshot: (name: string) => takeScreenshots(page, name),
+    close: () => context.close(),
+  };
+}

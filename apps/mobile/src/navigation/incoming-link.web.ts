@@ -1,0 +1,3 @@
+export const incomingLink = () => location.href;
+
+export const forgetIncomingLink = () => history.replaceState(null, "", "/");

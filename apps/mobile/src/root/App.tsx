@@ -1,0 +1,23 @@
+import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { KeyboardProvider } from "react-native-keyboard-controller";
+import { SafeAreaProvider } from "react-native-safe-area-context";
+import { ServicesContext } from "../client-context";
+import { CrashBoundary } from "./CrashBoundary";
+import type { Services } from "./services";
+import { Session } from "./Session";
+
+export function App({ services }: { services: Services }) {
+  return (
+    <ServicesContext value={services}>
+      <GestureHandlerRootView>
+        <SafeAreaProvider>
+          <KeyboardProvider>
+            <CrashBoundary>
+              <Session />
+            </CrashBoundary>
+          </KeyboardProvider>
+        </SafeAreaProvider>
+      </GestureHandlerRootView>
+    </ServicesContext>
+  );
+}

@@ -1,0 +1,22 @@
+import { createClient } from "@rtgo/client";
+import { systemClock } from "@rtgo/shared";
+import { startI18n } from "../i18n";
+import { createCrashReporter, createDevice } from "../native";
+import { serverUrl } from "./server-url";
+
+export type Services = ReturnType<typeof createServices>;
+
+/** The composition root. It uses no React: the background task runs on it with no screen. */
+export function createServices() {
+  startI18n();
+  const crashReporter = createCrashReporter();
+  const device = createDevice();
+  const client = createClient({
+    baseUrl: serverUrl,
+    device,
+    clock: systemClock,
+    onError: crashReporter.report,
+  });
+  client.session.subscribe(({ account }) => crashReporter.setUser(account?.userId ?? null));
+  return { client, crashReporter };
+}
