@@ -18,6 +18,7 @@ export * from "./invitations/contract";
 export * from "./live/contract";
 export * from "./live/endpoints";
 export * from "./live/events";
+export * from "./live/frame";
 export * from "./notices/contract";
 export * from "./server/contract";
 export * from "./users/contract";

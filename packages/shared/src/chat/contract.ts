@@ -8,6 +8,11 @@ import { personSchema } from "../users/contract";
 
 const channelSchema = z.enum(["public", "private"]);
 const kindSchema = z.enum(["text", "voice"]);
+const seqSchema = z.coerce
+  .number<number>()
+  .int()
+  .min(0)
+  .max(2 ** 31 - 1);
 
 export const chatMessageSchema = z
   .object({
@@ -64,14 +69,10 @@ export const chatEndpoints = {
     access: "gated:history",
     params: gameParamsSchema,
     query: pageQuerySchema.extend({
-      afterSeq: z.coerce
-        .number<number>()
-        .int()
-        .min(0)
-        .max(2 ** 31 - 1)
-        .optional(),
-      /** `public`, or the other party of a private thread. Every thread without it. */
-      thread: z.union([z.literal("public"), userIdSchema]).optional(),
+      afterSeq: seqSchema.optional(),
+      beforeSeq: seqSchema.optional(),
+      /** `public`, every `private` thread, or the other party of one. Every thread without it. */
+      thread: z.union([channelSchema, userIdSchema]).optional(),
     }),
     response: pageOf(chatMessageSchema),
   },

@@ -1,0 +1,48 @@
+/** Printable ASCII without `"` and `\`, which JSON would escape: one byte each on the wire. */
+const ALPHABET = Array.from({ length: 95 }, (_, index) => String.fromCharCode(32 + index))
+  .filter((character) => !` "\\`.includes(character))
+  .join("");
+
+/** The first half of the alphabet ends a number, and the second half says that more follows. */
+const BASE = ALPHABET.length / 2;
+const MOST_DIGITS = 9;
+
+export const malformedFrame = (why: string) => new Error(`Malformed position frame: ${why}`);
+
+/** Writes a whole number of zero or more, lowest digit first. Small numbers are short. */
+export function writeUnsigned(value: number): string {
+  let text = "";
+  let rest = value;
+  for (; rest >= BASE; rest = Math.floor(rest / BASE)) {
+    text += ALPHABET.charAt(BASE + (rest % BASE));
+  }
+  return text + ALPHABET.charAt(rest);
+}
+
+export const writeSigned = (value: number): string =>
+  writeUnsigned(value < 0 ? -2 * value - 1 : 2 * value);
+
+export function createDigitReader(text: string) {
+  let at = 0;
+
+  function unsigned(): number {
+    let value = 0;
+    for (let place = 0; place < MOST_DIGITS; place++) {
+      if (at >= text.length) throw malformedFrame("it ends in the middle of a position");
+      const digit = ALPHABET.indexOf(text.charAt(at++));
+      if (digit < 0) throw malformedFrame("it holds a character that is no digit");
+      value += (digit % BASE) * BASE ** place;
+      if (digit < BASE) return value;
+    }
+    throw malformedFrame("a number is too long");
+  }
+
+  return {
+    unsigned,
+    signed(): number {
+      const folded = unsigned();
+      return folded % 2 ? -(folded + 1) / 2 : folded / 2;
+    },
+    hasMore: () => at < text.length,
+  };
+}
