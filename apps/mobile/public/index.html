@@ -25,6 +25,10 @@
         background: light-dark(#ffffff, #1a1d21);
         box-shadow: 0 0 0 1px light-dark(#d1d5db, #374151);
       }
+      /* Focusing a field in a sheet that is still rising must not scroll the sheet's frame. */
+      [role="dialog"] > div {
+        overflow: clip !important;
+      }
     </style>
   </head>
   <body>

@@ -3,7 +3,7 @@ import ArrowLeft from "lucide-react-native/icons/arrow-left";
 import X from "lucide-react-native/icons/x";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { makeStyles, space, target } from "../theme";
+import { makeStyles, space, target, textScale } from "../theme";
 import { IconButton, Text } from "../ui";
 
 /** Drawn by the app, not the platform, because strips sit between it and the status bar. */
@@ -21,6 +21,7 @@ export function StackHeader({ navigation, options, back }: NativeStackHeaderProp
         />
       )}
       <Text
+        maxFontSizeMultiplier={textScale.chrome}
         role="heading"
         variant="title"
         numberOfLines={1}

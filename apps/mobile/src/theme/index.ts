@@ -1,10 +1,10 @@
 import { StyleSheet, useColorScheme, type TextStyle } from "react-native";
 import { darkColors, lightColors, type Colors } from "./colors";
-import { typeScale, type TextVariant } from "./metrics";
+import { textScale, typeScale, type TextVariant } from "./metrics";
 import { scalable, useTextScale } from "./text-scale";
 
 export { avatarColors, toneColors, type Colors, type Tone } from "./colors";
-export { radius, space, target, type TextVariant } from "./metrics";
+export { radius, space, target, textScale, type TextVariant } from "./metrics";
 export { useTextScale };
 
 const light = { dark: false, colors: lightColors };
@@ -23,9 +23,13 @@ export function makeStyles<T extends StyleSheet.NamedStyles<T>>(build: (colors: 
   };
 }
 
-export function font(variant: TextVariant): TextStyle {
+export function font(variant: TextVariant, mostScale: number = textScale.content): TextStyle {
   const { size, line, weight } = typeScale[variant];
-  return { fontSize: scalable(size), lineHeight: scalable(line), fontWeight: weight };
+  return {
+    fontSize: scalable(size, mostScale),
+    lineHeight: scalable(line, mostScale),
+    fontWeight: weight,
+  };
 }
 
 /** True when text is so large that things side by side should stack instead. */

@@ -16,3 +16,6 @@ export const typeScale = {
 } as const;
 
 export type TextVariant = keyof typeof typeScale;
+
+/** How far text grows. Headers and strips never scroll away, so they leave the room to content. */
+export const textScale = { content: 2, chrome: 1.4 } as const;

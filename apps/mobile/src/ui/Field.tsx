@@ -1,7 +1,7 @@
 import type { LucideIcon } from "lucide-react-native";
 import { useState, type ComponentType, type ReactNode, type Ref } from "react";
 import { TextInput, View, type TextInputProps } from "react-native";
-import { useTheme } from "../theme";
+import { textScale, useTheme } from "../theme";
 import { FieldFrame, useFieldStyles, type FieldTexts } from "./FieldFrame";
 
 export interface FieldProps extends FieldTexts, TextInputProps {
@@ -20,12 +20,19 @@ export function Field(props: FieldProps & { Input?: ComponentType<TextInputProps
   const [focused, setFocused] = useState(false);
   return (
     <FieldFrame label={label} hint={hint} error={error} hideLabel={hideLabel}>
-      <View style={[styles.box, focused && styles.focused, Boolean(error) && styles.invalid]}>
+      <View
+        style={[
+          styles.box,
+          focused && styles.focused,
+          Boolean(error) && styles.invalid,
+          focused && Boolean(error) && styles.focusedInvalid,
+        ]}
+      >
         {Icon && <Icon size={20} color={colors.mutedText} />}
         <Input
           aria-label={label}
           placeholderTextColor={colors.mutedText}
-          maxFontSizeMultiplier={2}
+          maxFontSizeMultiplier={textScale.content}
           {...rest}
           style={[styles.input, rest.multiline && styles.multiline, rest.style]}
           onFocus={(event) => {

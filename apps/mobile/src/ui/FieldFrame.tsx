@@ -49,6 +49,7 @@ export const useFieldStyles = makeStyles((colors) => ({
   },
   focused: { borderColor: colors.accentText, boxShadow: `0 0 0 1px ${colors.accentText}` },
   invalid: { borderColor: colors.errorText },
+  focusedInvalid: { boxShadow: `0 0 0 1px ${colors.errorText}` },
   pressed: { backgroundColor: colors.pressed },
   value: { flex: 1, paddingVertical: space.md },
   trailing: { marginRight: space.md },

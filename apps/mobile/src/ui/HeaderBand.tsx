@@ -1,6 +1,6 @@
 import type { LucideIcon } from "lucide-react-native";
 import { View } from "react-native";
-import { makeStyles, space, target } from "../theme";
+import { makeStyles, space, target, textScale } from "../theme";
 import type { Action } from "./action";
 import { IconButton } from "./IconButton";
 import { Text } from "./Text";
@@ -15,7 +15,14 @@ export function HeaderBand({ title, actions = [] }: HeaderBandProps) {
   const styles = useStyles();
   return (
     <View style={styles.band}>
-      <Text role="heading" variant="heading" color="onBand" numberOfLines={1} style={styles.title}>
+      <Text
+        maxFontSizeMultiplier={textScale.chrome}
+        role="heading"
+        variant="heading"
+        color="onBand"
+        numberOfLines={1}
+        style={styles.title}
+      >
         {title}
       </Text>
       {actions.map((action) => (

@@ -1,6 +1,6 @@
 import type { LucideIcon } from "lucide-react-native";
 import { Pressable, StyleSheet, View } from "react-native";
-import { space, target, useTheme } from "../theme";
+import { space, target, textScale, useTheme } from "../theme";
 import type { Action } from "./action";
 import { Text } from "./Text";
 
@@ -19,7 +19,14 @@ export function Strip({ message, fill, icon: Icon, onPress, action }: StripProps
   const content = (
     <>
       <Icon size={16} color={colors[ink]} style={styles.icon} />
-      <Text variant="secondary" bold color={ink} numberOfLines={2} style={styles.text}>
+      <Text
+        maxFontSizeMultiplier={textScale.chrome}
+        variant="secondary"
+        bold
+        color={ink}
+        numberOfLines={2}
+        style={styles.text}
+      >
         {message}
       </Text>
     </>
@@ -47,7 +54,13 @@ export function Strip({ message, fill, icon: Icon, onPress, action }: StripProps
           onPress={action.onPress}
           style={({ pressed }) => [styles.action, styles.tall, pressed && styles.pressed]}
         >
-          <Text variant="secondary" bold color={ink} style={styles.underlined}>
+          <Text
+            maxFontSizeMultiplier={textScale.chrome}
+            variant="secondary"
+            bold
+            color={ink}
+            style={styles.underlined}
+          >
             {action.label}
           </Text>
         </Pressable>

@@ -1,5 +1,5 @@
 import { Text as NativeText, type TextProps as NativeTextProps } from "react-native";
-import { font, useTheme, type Colors, type TextVariant } from "../theme";
+import { font, textScale, useTheme, type Colors, type TextVariant } from "../theme";
 
 interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -14,15 +14,17 @@ export function Text({
   bold,
   center,
   style,
+  maxFontSizeMultiplier,
   ...rest
 }: TextProps) {
   const { colors } = useTheme();
+  const mostScale = maxFontSizeMultiplier ?? textScale.content;
   return (
     <NativeText
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={mostScale}
       {...rest}
       style={[
-        font(variant),
+        font(variant, mostScale),
         { color: colors[color] },
         bold && { fontWeight: "600" },
         center && { textAlign: "center" },
