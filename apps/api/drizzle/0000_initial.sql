@@ -34,12 +34,22 @@ CREATE TABLE "messages" (
 	CONSTRAINT "messages_senderId_gameId_clientId_unique" UNIQUE("sender_id","game_id","client_id")
 );
 --> statement-breakpoint
-CREATE TABLE "entitlements" (
+CREATE TABLE "grants" (
 	"user_id" uuid PRIMARY KEY NOT NULL,
-	"store_state" text,
-	"plan" text,
-	"expires_at" timestamp (3) with time zone,
-	"granted_until" timestamp (3) with time zone
+	"until" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "purchases" (
+	"id" text PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"plan" text NOT NULL,
+	"state" text NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL,
+	"updated_at" timestamp (3) with time zone NOT NULL,
+	"proof" text,
+	"store_asked_at" timestamp (3) with time zone,
+	"store_answered_at" timestamp (3) with time zone,
+	"trial_notice_at" timestamp (3) with time zone
 );
 --> statement-breakpoint
 CREATE TABLE "blocks" (
@@ -118,7 +128,8 @@ ALTER TABLE "battlefields" ADD CONSTRAINT "battlefields_owner_id_users_id_fk" FO
 ALTER TABLE "messages" ADD CONSTRAINT "messages_game_id_games_id_fk" FOREIGN KEY ("game_id") REFERENCES "public"."games"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "messages" ADD CONSTRAINT "messages_sender_id_users_id_fk" FOREIGN KEY ("sender_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "messages" ADD CONSTRAINT "messages_recipient_id_users_id_fk" FOREIGN KEY ("recipient_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
-ALTER TABLE "entitlements" ADD CONSTRAINT "entitlements_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "grants" ADD CONSTRAINT "grants_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "purchases" ADD CONSTRAINT "purchases_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocker_id_users_id_fk" FOREIGN KEY ("blocker_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocked_id_users_id_fk" FOREIGN KEY ("blocked_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "friendships" ADD CONSTRAINT "friendships_requester_id_users_id_fk" FOREIGN KEY ("requester_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -132,6 +143,8 @@ CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> 
 CREATE INDEX "battlefields_owner_id_updated_at_index" ON "battlefields" USING btree ("owner_id","updated_at");--> statement-breakpoint
 CREATE INDEX "messages_recipient_id_index" ON "messages" USING btree ("recipient_id") WHERE "messages"."recipient_id" is not null;--> statement-breakpoint
 CREATE INDEX "messages_audio_key_index" ON "messages" USING btree ("audio_key") WHERE "messages"."audio_key" is not null;--> statement-breakpoint
+CREATE INDEX "purchases_user" ON "purchases" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "purchases_trials_to_warn" ON "purchases" USING btree ("expires_at") WHERE "purchases"."state" = 'trial' and "purchases"."trial_notice_at" is null;--> statement-breakpoint
 CREATE INDEX "blocks_blocked_id_index" ON "blocks" USING btree ("blocked_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "friendships_pair" ON "friendships" USING btree (least("requester_id", "addressee_id"),greatest("requester_id", "addressee_id"));--> statement-breakpoint
 CREATE INDEX "friendships_requester_id_addressee_id_index" ON "friendships" USING btree ("requester_id","addressee_id");--> statement-breakpoint

@@ -11,6 +11,8 @@ const common = z.object({
   LOG_LEVEL: z.enum(["debug", "info", "warn", "error", "silent"]).default("info"),
   /** How many proxies stand in front and append to X-Forwarded-For. */
   TRUSTED_PROXIES: z.coerce.number().int().min(0).default(0),
+  TERMS_URL: z.url({ protocol: /^https?$/ }).optional(),
+  PRIVACY_URL: z.url({ protocol: /^https?$/ }).optional(),
   MAP_TILE_URL: z.url().optional(),
   MAP_ATTRIBUTION: z.string().optional(),
   FACEBOOK_APP_ID: z.string().optional(),

@@ -4,6 +4,7 @@ import type { Tokens } from "./auth/tokens";
 import type { Publish } from "./bus";
 import type { Config } from "./config";
 import type { Db } from "./db/open";
+import type { Store } from "./entitlements/verifier";
 import type { RateLimiter } from "./rate-limit/limiter";
 
 /** What every service is given. `startServer` builds one, so that servers share nothing. */
@@ -11,6 +12,8 @@ export interface Context {
   config: Config;
   db: Db;
   clock: Clock;
+  /** Null where subscriptions are not sold. */
+  store: Store | null;
   log: Logger;
   publish: Publish;
   tokens: Tokens;

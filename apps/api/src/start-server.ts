@@ -7,6 +7,7 @@ import { createBus } from "./bus";
 import type { Config } from "./config";
 import type { Context } from "./context";
 import { openDatabase } from "./db/open";
+import { chooseStore, type PurchaseVerifier } from "./entitlements/verifier";
 import { createHttpApp } from "./http/app";
 import { drain, listen } from "./http/listen";
 import { JOBS } from "./jobs/list";
@@ -17,6 +18,7 @@ import { createRateLimiter } from "./rate-limit/limiter";
 /** Parts that a test or a deployment supplies in place of the defaults. */
 export interface Supplied {
   clock?: Clock;
+  verifier?: PurchaseVerifier;
   log?: Context["log"];
 }
 
@@ -41,6 +43,7 @@ export async function startServer(config: Config, supplied: Supplied = {}): Prom
     config,
     db,
     clock,
+    store: chooseStore(config, clock, supplied.verifier),
     log,
     publish: bus.publish,
     tokens: await createTokens(await signingSecret(config, db), clock),

@@ -1,6 +1,7 @@
 import { authEndpoints } from "./auth/contract";
 import { battlefieldEndpoints } from "./battlefields/contract";
 import { chatEndpoints } from "./chat/contract";
+import { entitlementEndpoints } from "./entitlements/contract";
 import { liveEndpoints } from "./live/endpoints";
 import { serverEndpoints } from "./server/contract";
 import { userEndpoints } from "./users/contract";
@@ -10,6 +11,7 @@ export const ENDPOINTS = {
   ...serverEndpoints,
   ...authEndpoints,
   ...userEndpoints,
+  ...entitlementEndpoints,
   ...battlefieldEndpoints,
   ...liveEndpoints,
   ...chatEndpoints,

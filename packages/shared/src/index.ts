@@ -10,7 +10,7 @@ export * from "./common/limits";
 export * from "./common/time";
 export * from "./compass";
 export * from "./endpoints";
-export * from "./entitlements/access";
+export * from "./entitlements";
 export * from "./games/contract";
 export * from "./games/rules";
 export * from "./geo";

@@ -1,4 +1,5 @@
 export * from "./data-dir";
+export * from "./entitle";
 export * from "./eventually";
 export * from "./free-port";
 export * from "./postgres";

@@ -14,6 +14,8 @@ export const ALLOWANCES = {
   write: { most: 600, windowMs: MINUTE },
   search: { most: 120, windowMs: MINUTE },
   invite: { most: 120, windowMs: MINUTE },
+  /** Each one costs a call to the store. */
+  proof: { most: 30, windowMs: MINUTE },
   upload: { most: 30, windowMs: MINUTE },
 } as const satisfies Record<string, Allowance>;
 

@@ -1,21 +1,24 @@
-export const PLAN_IDS = ["p3m", "p6m", "p12m"] as const;
-export type PlanId = (typeof PLAN_IDS)[number];
-
-/** Each state that a store reports, and whether it gives access until the purchase's expiry. */
-const STORE_STATE_GIVES_ACCESS = {
-  pending: false,
-  trial: true,
-  paid: true,
-  cancelled: true,
-  grace: true,
-  on_hold: false,
-  paused: false,
-  expired: false,
-  refunded: false,
+/**
+ * Each state that a store reports: whether it gives access until the purchase's expiry, and
+ * whether the store is then expected to renew it.
+ */
+export const STORE_STATES = {
+  pending: { access: false, renews: false },
+  trial: { access: true, renews: true },
+  paid: { access: true, renews: true },
+  cancelled: { access: true, renews: false },
+  grace: { access: true, renews: false },
+  on_hold: { access: false, renews: false },
+  paused: { access: false, renews: false },
+  expired: { access: false, renews: false },
+  refunded: { access: false, renews: false },
 } as const;
 
-export type StoreState = keyof typeof STORE_STATE_GIVES_ACCESS;
-export type EntitlementStatus = StoreState | "never" | "granted";
+export type StoreState = keyof typeof STORE_STATES;
+export const STORE_STATE_NAMES = Object.keys(STORE_STATES) as StoreState[];
+
+export const ENTITLEMENT_STATUSES = ["never", "granted", ...STORE_STATE_NAMES] as const;
+export type EntitlementStatus = (typeof ENTITLEMENT_STATUSES)[number];
 
 /** Times are epoch milliseconds. */
 export interface EntitlementFacts {
@@ -29,8 +32,9 @@ export interface AccessVerdict {
   until: number | null;
 }
 
+/** The one rule of access. An operator's grant is kept beside a purchase, and the later end wins. */
 export function accessAt({ purchase, grantedUntil }: EntitlementFacts, now: number): AccessVerdict {
-  const paidUntil = purchase && STORE_STATE_GIVES_ACCESS[purchase.state] ? purchase.expiresAt : 0;
+  const paidUntil = purchase && STORE_STATES[purchase.state].access ? purchase.expiresAt : 0;
   if (grantedUntil !== null && grantedUntil > Math.max(now, paidUntil)) {
     return { status: "granted", until: grantedUntil };
   }

@@ -1,0 +1,105 @@
+import { z } from "zod";
+import type { EndpointTable } from "../common/endpoint";
+import { instantSchema, typedText } from "../common/fields";
+import { userIdSchema } from "../common/ids";
+import { ENTITLEMENT_STATUSES } from "./access";
+import { PLAN_IDS } from "./plans";
+
+export const entitlementSchema = z
+  .object({
+    userId: userIdSchema,
+    active: z.boolean(),
+    status: z.enum(ENTITLEMENT_STATUSES),
+    plan: z.enum(PLAN_IDS).nullable(),
+    inTrial: z.boolean(),
+    /** When access ends or renews. Without access, when it ended, if that is known. */
+    expiresAt: z.string().nullable(),
+    /** Whether a store is expected to carry access past `expiresAt`. */
+    renews: z.boolean(),
+    trialUsed: z.boolean(),
+    purchaseId: z.string().nullable(),
+    checkedAt: z.string(),
+  })
+  .meta({ id: "Entitlement" });
+export type Entitlement = z.infer<typeof entitlementSchema>;
+
+const saleTermsSchema = z.object({
+  /** Whose proofs this server can verify. With `none`, only the operator gives access. */
+  store: z.enum(["test", "real", "none"]),
+  /** Null where the operator set none, and the app shows its own page. */
+  termsUrl: z.string().nullable(),
+  privacyUrl: z.string().nullable(),
+});
+export type SaleTerms = z.infer<typeof saleTermsSchema>;
+
+const usernameParams = z.object({ username: typedText(1, 40) });
+
+export const entitlementEndpoints = {
+  getEntitlement: {
+    method: "get",
+    path: "/entitlement",
+    summary: "The caller's access to live games, chat, the compass and status sharing",
+    access: "free",
+    response: entitlementSchema,
+  },
+  getSaleTerms: {
+    method: "get",
+    path: "/entitlement/terms",
+    summary: "Whether subscriptions are sold here, and where their terms are",
+    access: "open",
+    response: saleTermsSchema,
+  },
+  submitProof: {
+    method: "post",
+    path: "/entitlement/proofs",
+    summary: "Verify a proof of purchase, and tie the purchase to the caller",
+    access: "free",
+    rate: "proof",
+    body: z.object({ proof: z.string().regex(/^[\n\r -~]{1,100000}$/, "Use the store's proof") }),
+    response: entitlementSchema,
+  },
+  setLocalEntitlement: {
+    method: "put",
+    path: "/local/entitlement",
+    summary: "Replace the caller's entitlement. It never renews by itself.",
+    access: "free",
+    localOnly: true,
+    body: z
+      .object({
+        active: z.boolean().optional(),
+        /** In place of `active`, for a particular status. */
+        status: z.enum(ENTITLEMENT_STATUSES).optional(),
+        expiresAt: instantSchema.nullish(),
+      })
+      .refine(({ active, status }) => (active === undefined) !== (status === undefined), {
+        path: ["active"],
+        error: "Give either active or status",
+      }),
+    response: entitlementSchema,
+  },
+  grantAccess: {
+    method: "put",
+    path: "/operator/grants/{username}",
+    summary: "Give a user access until a time, in place of any earlier grant",
+    access: "operator",
+    params: usernameParams,
+    body: z.object({ until: instantSchema }),
+    response: entitlementSchema,
+  },
+  revokeAccess: {
+    method: "delete",
+    path: "/operator/grants/{username}",
+    summary: "End a user's grant now. A purchase of theirs is left alone.",
+    access: "operator",
+    params: usernameParams,
+    response: entitlementSchema,
+  },
+  getLocalOperatorToken: {
+    method: "post",
+    path: "/local/operator-token",
+    summary: "A token for operator commands, where the server made up its own secret",
+    access: "open",
+    localOnly: true,
+    response: z.object({ token: z.string() }),
+  },
+} as const satisfies EndpointTable;

@@ -1,0 +1,4 @@
+export * from "./access";
+export * from "./contract";
+export * from "./plans";
+export * from "./purchase";
