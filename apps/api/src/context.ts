@@ -1,5 +1,8 @@
 import type { Clock, GameId, RefreshTopic, UserId } from "@rtgo/shared";
 import type { Logger } from "pino";
+import type { Facebook } from "./auth/facebook";
+import type { Mailer } from "./auth/mailer";
+import type { Passwords } from "./auth/passwords";
 import type { Tokens } from "./auth/tokens";
 import type { Publish } from "./bus";
 import type { Config } from "./config";
@@ -17,6 +20,9 @@ export interface Context {
   log: Logger;
   publish: Publish;
   tokens: Tokens;
+  passwords: Passwords;
+  mailer: Mailer;
+  facebook: Facebook;
   limiter: RateLimiter;
 }
 

@@ -1,6 +1,9 @@
 import { createServer } from "node:http";
 import { getRequestListener } from "@hono/node-server";
 import { type Clock, systemClock } from "@rtgo/shared";
+import { createFacebook, type FacebookAddresses } from "./auth/facebook";
+import { createMailer } from "./auth/mailer";
+import { createPasswords } from "./auth/passwords";
 import { signingSecret } from "./auth/secret";
 import { createTokens } from "./auth/tokens";
 import { createBus } from "./bus";
@@ -18,6 +21,7 @@ import { createRateLimiter } from "./rate-limit/limiter";
 /** Parts that a test or a deployment supplies in place of the defaults. */
 export interface Supplied {
   clock?: Clock;
+  facebookAddresses?: FacebookAddresses;
   verifier?: PurchaseVerifier;
   log?: Context["log"];
 }
@@ -47,6 +51,9 @@ export async function startServer(config: Config, supplied: Supplied = {}): Prom
     log,
     publish: bus.publish,
     tokens: await createTokens(await signingSecret(config, db), clock),
+    passwords: createPasswords(),
+    mailer: createMailer(config, log),
+    facebook: createFacebook(config, clock, supplied.facebookAddresses),
     limiter: createRateLimiter(config, db, clock),
   };
 

@@ -2,6 +2,7 @@ import { authEndpoints } from "./auth/contract";
 import { battlefieldEndpoints } from "./battlefields/contract";
 import { chatEndpoints } from "./chat/contract";
 import { entitlementEndpoints } from "./entitlements/contract";
+import { friendEndpoints } from "./friends/contract";
 import { liveEndpoints } from "./live/endpoints";
 import { serverEndpoints } from "./server/contract";
 import { userEndpoints } from "./users/contract";
@@ -11,6 +12,7 @@ export const ENDPOINTS = {
   ...serverEndpoints,
   ...authEndpoints,
   ...userEndpoints,
+  ...friendEndpoints,
   ...entitlementEndpoints,
   ...battlefieldEndpoints,
   ...liveEndpoints,

@@ -11,6 +11,7 @@ export * from "./common/time";
 export * from "./compass";
 export * from "./endpoints";
 export * from "./entitlements";
+export * from "./friends/contract";
 export * from "./games/contract";
 export * from "./games/rules";
 export * from "./geo";

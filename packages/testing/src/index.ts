@@ -1,3 +1,4 @@
+export * from "./befriend";
 export * from "./data-dir";
 export * from "./entitle";
 export * from "./eventually";

@@ -1,3 +1,4 @@
+import { createHmac } from "node:crypto";
 import { type Clock, MINUTE, Refusal, SECOND, type UserId } from "@rtgo/shared";
 import { type JWTPayload, jwtVerify, SignJWT } from "jose";
 
@@ -11,6 +12,8 @@ export interface Caller {
 export interface Tokens {
   signAccess(caller: Caller): Promise<string>;
   readAccess(token: string): Promise<Caller>;
+  /** A keyed hash, for a secret so short that a plain hash of it could be guessed. */
+  digest(text: string): string;
   /** Operator commands hold the server's secret, and prove it with this. */
   signOperator(): Promise<string>;
   readOperator(token: string): Promise<void>;
@@ -45,6 +48,7 @@ export async function createTokens(secret: string, clock: Clock): Promise<Tokens
       const { payload } = await read("app", token);
       return { userId: payload.sub, sessionId: payload.sid };
     },
+    digest: (text) => createHmac("sha256", secret).update(`digest:${text}`).digest("base64url"),
     signOperator: () => sign("operator", {}),
     readOperator: async (token) => void (await read("operator", token)),
   };

@@ -32,3 +32,4 @@ export const blocks = pgTable(
     index().on(blockedId),
   ],
 );
+export type FriendshipRow = typeof friendships.$inferSelect;

@@ -1,3 +1,4 @@
+import { forgetExpiredSignIns } from "../auth/jobs";
 import type { Job } from "./job";
 
-export const JOBS: Job[] = [];
+export const JOBS: Job[] = [forgetExpiredSignIns];

@@ -1,4 +1,4 @@
-import { MINUTE } from "@rtgo/shared";
+import { DAY, HOUR, MINUTE } from "@rtgo/shared";
 
 export interface Allowance {
   most: number;
@@ -10,6 +10,10 @@ export interface Allowance {
 export const ALLOWANCES = {
   /** For each network address: 500 players at one venue can all register and confirm at once. */
   signIn: { most: 3000, windowMs: 10 * MINUTE, shared: true },
+  /** The next three are for each e-mail address, whether it has an account or not. */
+  mailedCode: { most: 6, windowMs: HOUR, shared: true },
+  codeTry: { most: 30, windowMs: DAY, shared: true },
+  passwordTry: { most: 10, windowMs: 10 * MINUTE, shared: true },
   read: { most: 1200, windowMs: MINUTE },
   write: { most: 600, windowMs: MINUTE },
   search: { most: 120, windowMs: MINUTE },

@@ -1,4 +1,6 @@
-import type { Person } from "@rtgo/shared";
+import { type Person, Refusal, type UserId } from "@rtgo/shared";
+import { eq } from "drizzle-orm";
+import type { Context } from "../context";
 import { users } from "./schema";
 
 /** The columns that others may see of a user. */
@@ -17,3 +19,9 @@ export const toPerson = ({ id, username, displayName, avatarKey }: PersonRow): P
   displayName: displayName || (username ?? ""),
   avatarUrl: avatarKey && `/media/${avatarKey}`,
 });
+
+export async function loadPerson(ctx: Context, userId: UserId): Promise<Person> {
+  const [row] = await ctx.db.select(personColumns).from(users).where(eq(users.id, userId));
+  if (!row) throw new Refusal("not_found", "No such user");
+  return toPerson(row);
+}

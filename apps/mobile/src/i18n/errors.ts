@@ -19,6 +19,7 @@ export const errors = {
   internal: "The server had a problem. Try again.",
   unavailable: "The server isn’t available right now. Try again shortly.",
 
+  wrong_code: "That code is wrong or has expired. Check it, or ask for a new one.",
   username_taken: "That username is taken.",
 
   game_not_live: "This game isn’t live.",

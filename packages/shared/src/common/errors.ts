@@ -3,6 +3,7 @@ import { z } from "zod";
 /** Every code that the server answers with, and its HTTP status. */
 export const ERROR_STATUS = {
   invalid_input: 400,
+  wrong_code: 400,
   unauthenticated: 401,
   entitlement_required: 402,
   proof_rejected: 409,

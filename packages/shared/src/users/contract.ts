@@ -34,16 +34,26 @@ export const usernameSchema = z
   .trim()
   .regex(/^\w{3,20}$/, "Use 3 to 20 letters, digits or underscores");
 
+export const displayNameSchema = typedText(1, 60);
+
+/** To about a kilometre, so that a home area is never a front door. */
+export const roundHomeDegrees = (degrees: number): number => Math.round(degrees * 100) / 100;
+
 export const profileChangeSchema = z
   .object({
     username: usernameSchema,
-    displayName: typedText(1, 60),
+    displayName: displayNameSchema,
     discoverable: z.boolean(),
     homeLat: latSchema.nullable(),
     homeLng: lngSchema.nullable(),
     homePlaceLabel: typedText(1, 200).nullable(),
   })
-  .partial();
+  .partial()
+  .refine(({ homeLat, homeLng }) => typeof homeLat === typeof homeLng, {
+    path: ["homeLng"],
+    error: "Give homeLat and homeLng together",
+  });
+export type ProfileChange = z.infer<typeof profileChangeSchema>;
 
 export const userEndpoints = {
   getMe: {

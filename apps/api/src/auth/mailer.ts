@@ -1,0 +1,39 @@
+import { Refusal, SECOND } from "@rtgo/shared";
+import { createTransport } from "nodemailer";
+import type { Logger } from "pino";
+import type { Config } from "../config";
+
+const PATIENCE_MS = 10 * SECOND;
+
+export interface Mail {
+  subject: string;
+  text: string;
+}
+
+export interface Mailer {
+  send(to: string, mail: Mail): Promise<void>;
+}
+
+export function createMailer(config: Config, log: Logger): Mailer {
+  if (config.APP_MODE === "local") return { async send() {} };
+
+  const transport = createTransport({
+    url: config.SMTP_URL,
+    connectionTimeout: PATIENCE_MS,
+    greetingTimeout: PATIENCE_MS,
+    socketTimeout: PATIENCE_MS,
+  });
+  return {
+    async send(to, mail) {
+      await transport
+        .sendMail({ ...mail, from: config.MAIL_FROM, to: { name: "", address: to } })
+        .catch(({ code, command, responseCode }) => {
+          // The error's own message may repeat the address.
+          log.error({ code, command, responseCode }, "mail was not sent");
+          throw command === "RCPT TO" && responseCode >= 500
+            ? new Refusal("invalid_input", "email: Mail to it is refused", { field: "email" })
+            : new Refusal("unavailable", "The e-mail could not be sent. Try again.");
+        });
+    },
+  };
+}

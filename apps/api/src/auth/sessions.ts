@@ -1,0 +1,72 @@
+import { createHmac, randomBytes } from "node:crypto";
+import { DAY, Refusal, type SignedIn, type TokenPair, type UserId } from "@rtgo/shared";
+import { and, eq, gt, or, sql } from "drizzle-orm";
+import { type Context, currentDate } from "../context";
+import { theRow } from "../db/rows";
+import { loadUser } from "../users/profile";
+import { sessions } from "./schema";
+
+/** Long enough for a hunter to stay signed in from one season to the next. */
+const IDLE_LIFE_MS = 400 * DAY;
+
+const randomToken = () => randomBytes(32).toString("base64url");
+const hashOf = (token: string) => Bun.SHA256.hash(token, "base64url");
+const successorOf = (token: string, salt: string) =>
+  createHmac("sha256", salt).update(token).digest("base64url");
+const idleEnd = (ctx: Context) => new Date(ctx.clock.now() + IDLE_LIFE_MS);
+
+const holding = (token: string) =>
+  or(eq(sessions.refreshHash, hashOf(token)), eq(sessions.previousHash, hashOf(token)));
+
+export async function openSession(ctx: Context, userId: UserId): Promise<SignedIn> {
+  const refreshToken = randomToken();
+  const { id: sessionId } = theRow(
+    await ctx.db
+      .insert(sessions)
+      .values({ userId, refreshHash: hashOf(refreshToken), expiresAt: idleEnd(ctx) })
+      .returning(),
+  );
+  const accessToken = await ctx.tokens.signAccess({ userId, sessionId });
+  return { accessToken, refreshToken, user: await loadUser(ctx, userId) };
+}
+
+/**
+ * Trades a refresh token for its successor. Until that successor is used, a repeated call gets
+ * the same one again, so a lost answer or two calls at once never strand the phone.
+ */
+export async function refreshSession(ctx: Context, token: string): Promise<TokenPair> {
+  const alive = gt(sessions.expiresAt, currentDate(ctx));
+  const salt = randomToken();
+  const [rotated] = await ctx.db
+    .update(sessions)
+    .set({
+      previousHash: sql`${sessions.refreshHash}`,
+      refreshHash: hashOf(successorOf(token, salt)),
+      rotationSalt: salt,
+      expiresAt: idleEnd(ctx),
+    })
+    .where(and(eq(sessions.refreshHash, hashOf(token)), alive))
+    .returning();
+  const [session] = rotated
+    ? [rotated]
+    : await ctx.db
+        .select()
+        .from(sessions)
+        .where(and(holding(token), alive));
+  if (!session?.rotationSalt) throw new Refusal("unauthenticated", "This session has ended");
+
+  return {
+    accessToken: await ctx.tokens.signAccess({ userId: session.userId, sessionId: session.id }),
+    refreshToken: successorOf(token, session.rotationSalt),
+  };
+}
+
+export async function endSession(ctx: Context, token: string) {
+  const [ended] = await ctx.db.delete(sessions).where(holding(token)).returning();
+  if (ended) ctx.publish("sessionsEnded", { userId: ended.userId, sessionIds: [ended.id] });
+}
+
+export async function endEverySession(ctx: Context, userId: UserId) {
+  const ended = await ctx.db.delete(sessions).where(eq(sessions.userId, userId)).returning();
+  ctx.publish("sessionsEnded", { userId, sessionIds: ended.map(({ id }) => id) });
+}
