@@ -2,7 +2,6 @@ export * from "./befriend";
 export * from "./data-dir";
 export * from "./entitle";
 export * from "./eventually";
-export * from "./fake-device";
 export * from "./free-port";
 export * from "./postgres";
 export * from "./raw-socket";

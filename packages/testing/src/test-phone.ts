@@ -3,14 +3,15 @@ import {
   type Client,
   type ClientOptions,
   createClient,
+  createSimulatedDevice,
+  type SimulatedDevice,
   type DeviceFix,
 } from "@rtgo/client";
 import type { Clock, LatLng } from "@rtgo/shared";
 import { eventually } from "./eventually";
-import { createFakeDevice, type FakeDevice } from "./fake-device";
 
 export interface TestPhone {
-  device: FakeDevice;
+  device: SimulatedDevice;
   /** Both are replaced when the app is launched again. */
   readonly client: Client;
   readonly account: Account;
@@ -25,13 +26,13 @@ export interface TestPhone {
   launch(): Promise<void>;
 }
 
-export type TestPhoneOptions = Partial<Omit<ClientOptions, "device">> & { device?: FakeDevice };
+export type TestPhoneOptions = Partial<Omit<ClientOptions, "device">> & { device?: SimulatedDevice };
 
-/** The real client on a fake device, signed in. It shares the server's clock unless given one. */
+/** The real client on a simulated device, signed in. It shares the server's clock unless given one. */
 export async function startPhone(
   server: { url: string; clock: Clock },
   { email, password }: { email: string; password: string },
-  { device = createFakeDevice(), clock = server.clock, ...options }: TestPhoneOptions = {},
+  { device = createSimulatedDevice(), clock = server.clock, ...options }: TestPhoneOptions = {},
 ): Promise<TestPhone> {
   const errors: unknown[] = [];
   const onError = (error: unknown) => errors.push(error);

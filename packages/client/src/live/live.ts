@@ -1,0 +1,185 @@
+import { type GameId, type LiveSnapshot, LONGEST_LIVE_MS, Refusal } from "@rtgo/shared";
+import type { AccountScope } from "../account/scope";
+import { createHooks } from "../common/hooks";
+import { createFeed } from "./feed";
+import { createMarkers } from "./markers";
+import { createSharing } from "./sharing";
+import {
+  IDLE,
+  interruptionOf,
+  isJoined,
+  type LiveEvent,
+  liveStateSchema,
+  type LiveState,
+  nextState,
+} from "./state";
+import { createTeam } from "./team";
+
+export type Live = ReturnType<typeof createLive>;
+
+const playedIn = (state: LiveState) => (state.phase === "live" ? state.gameId : null);
+const sharedWith = (state: LiveState) =>
+  state.phase === "live" && state.wantsSharing ? state.gameId : null;
+const autoEndAt = (state: LiveState) =>
+  isJoined(state) ? Date.parse(state.liveStartedAt) + LONGEST_LIVE_MS : Infinity;
+
+/** The one game that this phone has joined. It goes on with no screen, and after a cold start. */
+export function createLive(scope: AccountScope) {
+  const { clock, connection, device, report, userId } = scope;
+  const store = scope.keptStore("live/game", liveStateSchema, IDLE);
+  const state = store.getState;
+  const joined = createHooks<[GameId]>(report);
+  const team = createTeam(scope);
+  const markers = createMarkers(scope, () => playedIn(state()));
+  const sharing = createSharing(scope, {
+    target: () => sharedWith(state()),
+    onOwnPosition: (position) => team.move([position]),
+    onRefused: heed,
+  });
+  const feed = createFeed(scope, {
+    target: () => (isJoined(state()) ? state().gameId : null),
+    onSnapshot: admit,
+    onSubscribed: (gameId) => void joined.run(gameId),
+    onFailure: heed,
+  });
+  let applied = Promise.resolve();
+  let cancelAutoEnd = () => {};
+  let latestChoice = 0;
+
+  function dispatch(event: LiveEvent) {
+    const before = state();
+    const after = nextState(before, event);
+    if (after === before) return;
+    store.setState(after, true);
+
+    const left = playedIn(before);
+    if (left && left !== playedIn(after)) {
+      team.reset({ players: [], positions: [] });
+      markers.reset([]);
+      sharing.discard(left);
+      feed.unsubscribe(left);
+    }
+    if (after.phase === "over") void scope.queries.invalidateTopic("games");
+    applied = sharing.update();
+    watchAutoEnd();
+  }
+
+  /** Tells the team too, which `dispatch` alone doesn't: the server knows of its own stops. */
+  function stopSharingBy(event: LiveEvent) {
+    const gameId = sharedWith(state());
+    dispatch(event);
+    if (gameId && gameId !== sharedWith(state())) void sharing.pause(gameId);
+  }
+
+  function admit(gameId: GameId, snapshot: LiveSnapshot) {
+    const { organizerId, liveStartedAt } = snapshot;
+    stopSharingBy({ type: "admitted", gameId, organizerId, liveStartedAt });
+    team.reset(snapshot);
+    markers.reset(snapshot.markers);
+    const own = sharing.ownPosition();
+    if (own) team.move([own]);
+  }
+
+  function heed(gameId: GameId, error: unknown) {
+    const type = error instanceof Refusal && interruptionOf(error);
+    if (type) dispatch({ type, gameId });
+    else report(error);
+  }
+
+  // The server is asked first, since it may be the phone's clock that is wrong.
+  async function endIfOverdue() {
+    const isOverdue = () => clock.now() >= autoEndAt(state());
+    if (isOverdue()) await feed.sync();
+    const { gameId } = state();
+    if (gameId && isOverdue()) dispatch({ type: "ended", gameId });
+    else watchAutoEnd();
+  }
+
+  function watchAutoEnd() {
+    cancelAutoEnd();
+    if (!isJoined(state())) return;
+    cancelAutoEnd = clock.after(autoEndAt(state()) - clock.now(), () => void endIfOverdue());
+  }
+
+  async function askPermission() {
+    await device.location.askForeground();
+    await sharing.update();
+  }
+
+  async function leave() {
+    latestChoice += 1;
+    stopSharingBy({ type: "left" });
+    await Promise.all([applied, scope.records.stored()]);
+  }
+
+  feed.on("position", (frame) => {
+    const gameId = playedIn(state());
+    if (gameId) team.move(team.readFrame(gameId, frame));
+  });
+  feed.on("marker", markers.receive);
+  feed.on("player", ({ gameId, player }) => gameId === playedIn(state()) && team.add(player));
+  feed.on("player:left", ({ gameId, userId: gone }) => {
+    if (gone === userId) dispatch({ type: "removed", gameId });
+    else if (gameId === playedIn(state())) team.remove(gone);
+  });
+  feed.on("game:state", ({ gameId, state: now }) => {
+    if (now === "ended" || now === "cancelled") dispatch({ type: "ended", gameId });
+  });
+  feed.on("entitlement:stopped", ({ gameId }) => dispatch({ type: "accessLost", gameId }));
+
+  const regainAccess = async () => void (state().phase === "locked" && (await feed.sync()));
+  connection.on("refresh", ({ topic }) => topic === "entitlement" && void regainAccess());
+
+  scope.onWake(async (fixes) => {
+    await endIfOverdue();
+    await sharing.take(fixes);
+    // With no fix to send there is no refusal to learn from that the game is over.
+    if (!sharing.ownPosition() && !device.foreground.current()) await feed.sync();
+  });
+  scope.onSignOut(leave);
+  scope.onDispose(() => cancelAutoEnd());
+  scope.onDispose(device.foreground.onChange((onScreen) => onScreen && void sharing.update()));
+  applied = sharing.update();
+  watchAutoEnd();
+
+  return {
+    store,
+    players: team.players,
+    positions: team.positions,
+    markers: markers.shown,
+    /** Marker changes that the server refused. Whoever shows them empties it. */
+    undoneMarkers: markers.undone,
+    sharing: sharing.store,
+    /** Runs each time the socket has entered the game's room. Events before it were missed. */
+    onJoined: joined.add,
+
+    /**
+     * Starts sharing, and leaves any other game. Throws a `Refusal` or `NoConnection`, except for
+     * the game that is already joined, which opens with no signal.
+     */
+    async join(gameId: GameId) {
+      const choice = ++latestChoice;
+      if (playedIn(state()) !== gameId) await feed.enter(gameId, () => choice === latestChoice);
+      await applied;
+      // The map opens behind the system's question.
+      if (sharing.store.getState().permission?.foreground === "unasked" && sharedWith(state())) {
+        askPermission().catch(report);
+      }
+    },
+    /** Stops sharing and forgets the game, or an `over` notice. The invitation stays as it is. */
+    leave,
+    async setSharing(on: boolean) {
+      stopSharingBy({ type: "sharingChosen", on });
+      const own = team.positions.getState()[userId];
+      if (!on && own) team.move([{ ...own, sharing: false }]);
+      await (on ? askPermission() : Promise.all([applied, scope.records.stored()]));
+    },
+    addMarker: markers.add,
+    removeMarker: markers.remove,
+    loseAccess() {
+      const { gameId } = state();
+      if (gameId) dispatch({ type: "accessLost", gameId });
+    },
+    regainAccess,
+  };
+}

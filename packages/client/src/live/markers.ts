@@ -1,0 +1,155 @@
+import {
+  type Category,
+  CLIENT_EVENTS,
+  errorSchema,
+  type GameId,
+  gameIdSchema,
+  invalidInput,
+  type LatLng,
+  type LiveMarker,
+  liveMarkerSchema,
+  markerIdSchema,
+  type UserId,
+} from "@rtgo/shared";
+import { z } from "zod";
+import { createStore } from "zustand/vanilla";
+import type { AccountScope } from "../account/scope";
+import { isRefusal } from "../common/failures";
+import type { Queued } from "../outbox/kinds";
+
+export interface MarkerDraft extends LatLng {
+  name: string;
+  category: Category;
+}
+
+export interface ShownMarker extends MarkerDraft {
+  /** The same before and after the server has it. */
+  key: string;
+  creatorId: UserId;
+  waiting: boolean;
+}
+
+const draftSchema = CLIENT_EVENTS["marker:add"].payload.omit({ clientId: true });
+
+const changeSchema = z.discriminatedUnion("action", [
+  draftSchema.extend({ action: z.literal("add"), key: z.string() }),
+  z.object({
+    action: z.literal("remove"),
+    gameId: gameIdSchema,
+    key: z.string(),
+    name: z.string(),
+    /** Null until the marker's own "add" is acknowledged. */
+    markerId: markerIdSchema.nullable(),
+  }),
+]);
+type Change = z.infer<typeof changeSchema>;
+
+const undoneSchema = z.object({
+  action: z.enum(["add", "remove"]),
+  name: z.string(),
+  error: errorSchema,
+});
+export type UndoneMarker = z.infer<typeof undoneSchema>;
+
+const keyOf = (marker: Pick<LiveMarker, "creatorId" | "clientId">) =>
+  `${marker.creatorId}/${marker.clientId}`;
+
+/** The server's markers, with this phone's unsent changes laid over them. */
+export function createMarkers(scope: AccountScope, liveGameId: () => GameId | null) {
+  const { connection, userId } = scope;
+  const confirmed = scope.keptStore("live/markers", z.array(liveMarkerSchema), []);
+  const undone = scope.keptStore("live/undone", z.array(undoneSchema), []);
+  const shown = createStore<readonly ShownMarker[]>(() => []);
+  // A late ack or a reordered event must not bring a removed marker back.
+  const removed = new Set<string>();
+
+  function forget(key: string) {
+    removed.add(key);
+    confirmed.setState((markers) => markers.filter((each) => keyOf(each) !== key), true);
+  }
+
+  function receive(marker: LiveMarker) {
+    const key = keyOf(marker);
+    if (marker.gameId !== liveGameId()) return;
+    if (marker.deletedAt) return forget(key);
+    if (removed.has(key) || confirmed.getState().some(({ id }) => id === marker.id)) return;
+    confirmed.setState((markers) => [...markers, marker], true);
+  }
+
+  async function send({ clientId, payload }: Queued<Change>) {
+    const { gameId, key } = payload;
+    if (payload.action === "add") {
+      const draft = draftSchema.parse(payload);
+      const { marker } = await connection.deliver("marker:add", { ...draft, clientId });
+      receive(marker);
+      for (const { clientId: id, payload: later } of queue.waiting.getState()) {
+        if (later.action !== "remove" || later.key !== key) continue;
+        await queue.update(id, { ...later, markerId: marker.id });
+      }
+    } else if (payload.markerId) {
+      await connection
+        .deliver("marker:remove", { gameId, clientId, markerId: payload.markerId })
+        .catch((error) => {
+          if (!isRefusal(error, "not_found")) throw error;
+        });
+      forget(key);
+    }
+  }
+
+  const queue = scope.outbox.register({
+    name: "marker",
+    schema: changeSchema,
+    send,
+    replaces: (newer, older) => newer.key === older.key,
+    onRefused: ({ payload: { action, name } }, { body: error }) =>
+      undone.setState((earlier) => [...earlier, { action, name, error }], true),
+  });
+
+  function show() {
+    const before = new Map(shown.getState().map((marker) => [marker.key, marker]));
+    const markers = new Map<string, ShownMarker>();
+    const put = (key: string, from: MarkerDraft, creatorId: UserId, waiting: boolean) => {
+      const { name, category, lat, lng } = from;
+      const same = before.get(key);
+      markers.set(
+        key,
+        same?.waiting === waiting ? same : { key, name, category, lat, lng, creatorId, waiting },
+      );
+    };
+    for (const marker of confirmed.getState()) put(keyOf(marker), marker, marker.creatorId, false);
+    for (const { payload } of queue.waiting.getState()) {
+      if (payload.gameId !== liveGameId()) continue;
+      if (payload.action === "remove") markers.delete(payload.key);
+      else if (!markers.has(payload.key)) put(payload.key, payload, userId, true);
+    }
+    shown.setState([...markers.values()], true);
+  }
+  confirmed.subscribe(show);
+  queue.waiting.subscribe(show);
+  show();
+
+  return {
+    shown,
+    undone,
+    receive,
+    reset: (markers: LiveMarker[]) =>
+      confirmed.setState(
+        markers.filter((marker) => !removed.has(keyOf(marker))),
+        true,
+      ),
+    async add(draft: MarkerDraft) {
+      const parsed = draftSchema.safeParse({ ...draft, gameId: liveGameId() });
+      if (!parsed.success) throw invalidInput(parsed.error);
+      const clientId = scope.device.newId();
+      const key = keyOf({ creatorId: userId, clientId });
+      await queue.add({ ...parsed.data, action: "add", key }, clientId);
+    },
+    async remove(key: string) {
+      const gameId = liveGameId();
+      const marker = shown.getState().find((each) => each.key === key);
+      if (!gameId || !marker) return;
+      const markerId = confirmed.getState().find((each) => keyOf(each) === key)?.id ?? null;
+      await queue.add({ action: "remove", gameId, key, name: marker.name, markerId });
+    },
+  };
+}

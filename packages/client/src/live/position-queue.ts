@@ -1,0 +1,83 @@
+import {
+  type ErrorBody,
+  fixSchema,
+  type GameId,
+  gameIdSchema,
+  LIMITS,
+  type Refusal,
+} from "@rtgo/shared";
+import { z } from "zod";
+import type { AccountScope } from "../account/scope";
+import type { Queued } from "../outbox/kinds";
+
+const queuedFixSchema = fixSchema.omit({ clientId: true }).extend({ gameId: gameIdSchema });
+export type QueuedFix = z.infer<typeof queuedFixSchema>;
+
+/** Fourteen hours on the move with no signal, in about half of what Android lets an app store. */
+const MOST_QUEUED_FIXES = 10_000;
+/** Small enough to cross a weak link before the ack is given up on. */
+const FIXES_PER_BATCH = LIMITS.fixesPerBatch / 5;
+
+interface Listeners {
+  onRefused(gameId: GameId, refusal: Refusal): void;
+  /** Why the server dropped a fix, or null once it takes one again. */
+  onVerdict(error: ErrorBody | null): void;
+}
+
+/** A game's fixes and its "sharing off" share a lane, so that neither overtakes the other. */
+export function createPositionQueue({ outbox, connection }: AccountScope, listeners: Listeners) {
+  const lane = ({ gameId }: { gameId: GameId }) => `positions/${gameId}`;
+  let sentAhead: string | undefined;
+
+  async function sendBatch(items: Queued<QueuedFix>[]) {
+    const [first] = items;
+    if (!first) return;
+    const { gameId } = first.payload;
+    const { refused } = await connection.deliver("position:batch", {
+      gameId,
+      clientId: first.clientId,
+      fixes: items.map(({ clientId, payload }) => ({ ...payload, clientId, gameId: undefined })),
+    });
+    listeners.onVerdict(refused.at(-1)?.error ?? null);
+  }
+
+  const fixes = outbox.registerBatched({
+    name: "position",
+    schema: queuedFixSchema,
+    lane,
+    batchSize: FIXES_PER_BATCH,
+    mostQueued: MOST_QUEUED_FIXES,
+    async send(items) {
+      // Teammates need the present before the past. The server stores the repeat once.
+      const present = fixes.newest();
+      const isSameGame = present?.payload.gameId === items[0]?.payload.gameId;
+      if (present && isSameGame && !items.includes(present) && present.clientId !== sentAhead) {
+        await sendBatch([present]);
+        sentAhead = present.clientId;
+      }
+      await sendBatch(items);
+    },
+    onRefused: ([first], refusal) => first && listeners.onRefused(first.payload.gameId, refusal),
+  });
+
+  const pauses = outbox.register({
+    name: "sharing:off",
+    schema: z.object({ gameId: gameIdSchema }),
+    lane,
+    send: ({ clientId, payload }) => connection.deliver("sharing:off", { ...payload, clientId }),
+    // It is refused only when the player is out of the game, and so shares nothing anyway.
+    onRefused() {},
+  });
+
+  const discard = (gameId: GameId) => fixes.discard(({ payload }) => payload.gameId === gameId);
+
+  return {
+    add: fixes.add,
+    isEmpty: () => fixes.newest() === undefined,
+    discard,
+    async pause(gameId: GameId) {
+      discard(gameId);
+      await pauses.add({ gameId });
+    },
+  };
+}

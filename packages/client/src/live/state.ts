@@ -1,0 +1,68 @@
+import { type GameId, gameIdSchema, type Refusal, userIdSchema } from "@rtgo/shared";
+import { z } from "zod";
+
+const joinedSchema = z.object({
+  gameId: gameIdSchema,
+  organizerId: userIdSchema,
+  liveStartedAt: z.string(),
+  /** The user's choice. The GPS runs only if the phase and the permission allow it too. */
+  wantsSharing: z.boolean(),
+});
+
+export const liveStateSchema = z.discriminatedUnion("phase", [
+  z.object({ phase: z.literal("idle"), gameId: z.null() }),
+  joinedSchema.extend({ phase: z.literal("live") }),
+  /** Access ran out. The game resumes when it returns. */
+  joinedSchema.extend({ phase: z.literal("locked") }),
+  z.object({ phase: z.literal("over"), gameId: gameIdSchema, why: z.enum(["ended", "removed"]) }),
+]);
+export type LiveState = z.infer<typeof liveStateSchema>;
+
+export const IDLE: LiveState = { phase: "idle", gameId: null };
+
+/** The ways in which the server takes a player out of a game. */
+export type Interruption = "ended" | "removed" | "accessLost";
+
+export type LiveEvent =
+  | ({ type: "admitted" } & Omit<z.infer<typeof joinedSchema>, "wantsSharing">)
+  | { type: Interruption; gameId: GameId }
+  | { type: "sharingChosen"; on: boolean }
+  | { type: "left" };
+
+export const isJoined = (state: LiveState) => state.phase === "live" || state.phase === "locked";
+
+/** The whole life of a live game on the phone. An event that doesn't apply changes nothing. */
+export function nextState(state: LiveState, event: LiveEvent): LiveState {
+  switch (event.type) {
+    case "admitted": {
+      const { gameId, organizerId, liveStartedAt } = event;
+      if (isJoined(state) && state.gameId === gameId) {
+        return state.phase === "live" ? state : { ...state, phase: "live" };
+      }
+      return { phase: "live", gameId, organizerId, liveStartedAt, wantsSharing: true };
+    }
+    case "sharingChosen":
+      return isJoined(state) ? { ...state, wantsSharing: event.on } : state;
+    case "accessLost":
+      if (state.phase !== "live" || state.gameId !== event.gameId) return state;
+      return { ...state, phase: "locked" };
+    case "ended":
+    case "removed":
+      if (!isJoined(state) || state.gameId !== event.gameId) return state;
+      return { phase: "over", gameId: event.gameId, why: event.type };
+    case "left":
+      return IDLE;
+  }
+}
+
+const INTERRUPTIONS: Partial<Record<Refusal["code"], Interruption>> = {
+  game_over: "ended",
+  game_not_live: "ended",
+  not_found: "removed",
+  forbidden: "removed",
+  invitation_removed: "removed",
+  entitlement_required: "accessLost",
+};
+
+/** What a refused join or position says about the player's place in the game. */
+export const interruptionOf = (refusal: Refusal) => INTERRUPTIONS[refusal.code];
