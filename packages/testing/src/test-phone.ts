@@ -26,7 +26,9 @@ export interface TestPhone {
   launch(): Promise<void>;
 }
 
-export type TestPhoneOptions = Partial<Omit<ClientOptions, "device">> & { device?: SimulatedDevice };
+export type TestPhoneOptions = Partial<Omit<ClientOptions, "device">> & {
+  device?: SimulatedDevice;
+};
 
 /** The real client on a simulated device, signed in. It shares the server's clock unless given one. */
 export async function startPhone(

@@ -41,7 +41,7 @@ export function createPositionQueue({ outbox, connection }: AccountScope, listen
     listeners.onVerdict(refused.at(-1)?.error ?? null);
   }
 
-  const fixes = outbox.registerBatched({
+  const fixes = outbox.registerBatched<QueuedFix>({
     name: "position",
     schema: queuedFixSchema,
     lane,

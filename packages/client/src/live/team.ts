@@ -51,7 +51,9 @@ export function createTeam({ records, clock, keptStore, device, onDispose }: Acc
 
   let seats = new Map<number | null, UserId>();
   const indexSeats = () =>
-    (seats = new Map(Object.values(players.getState()).flatMap((p) => (p ? [[p.seat, p.id]] : []))));
+    (seats = new Map(
+      Object.values(players.getState()).flatMap((p) => (p ? [[p.seat, p.id]] : [])),
+    ));
   players.subscribe(indexSeats);
   indexSeats();
 
