@@ -1,4 +1,5 @@
 import type { Endpoints } from "@rtgo/shared";
+import { battlefieldRoutes } from "../battlefields/routes";
 import { authRoutes } from "../auth/routes";
 import { entitlementRoutes } from "../entitlements/routes";
 import { friendRoutes } from "../friends/routes";
@@ -8,6 +9,7 @@ import type { Handlers } from "./handlers";
 
 export const ROUTES = {
   ...serverRoutes,
+  ...battlefieldRoutes,
   ...entitlementRoutes,
   ...authRoutes,
   ...userRoutes,

@@ -1,2 +1,3 @@
 // Each line adds a feature's screens, tab, strip and overlay to the app.
 export { demoFeature } from "./demo/feature";
+export { battlefieldsFeature } from "./battlefields/feature";

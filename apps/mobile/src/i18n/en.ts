@@ -2,3 +2,4 @@ export { common } from "./common";
 export { errors } from "./errors";
 export { native } from "../native/en";
 export { map } from "../map/en";
+export { battlefields } from "../features/battlefields/en";

@@ -4,24 +4,26 @@ import { CHIP_COLORS, inkOn, type MapPalette, withOpacity } from "./palette";
 import { PinSymbolView } from "./PinSymbolView";
 import type { MapPin } from "./scene";
 
-const SYMBOL_BOX = 52;
+const SYMBOL_BOX = 58;
 const ROW = 18;
-/** The label tucks into the empty rim of the symbol's box. */
-const TUCK = 9;
+
+/** The label tucks into the rim of the symbol's box, unless the direction arrow is down there. */
+const tuckOf = ({ label, headingDeg = 0 }: MapPin) =>
+  label === undefined || Math.abs(headingDeg - 180) < 65 ? 0 : 11;
 
 /** How far below a pin's top edge its coordinate lies. */
 export const PIN_ANCHOR_Y = SYMBOL_BOX / 2;
 
 export function pinHeight(pin: MapPin): number {
   const rows = (pin.label ? 1 : 0) + (pin.chips?.length ? 1 : 0);
-  return SYMBOL_BOX + Math.max(0, rows * ROW - TUCK);
+  return SYMBOL_BOX + rows * ROW - tuckOf(pin);
 }
 
 /** One pin, the same in both renderers. Its text has a fixed size, as the geometry above needs. */
 export function PinView({ pin, palette }: { pin: MapPin; palette: MapPalette }) {
   return (
     <View style={styles.pin}>
-      <View style={[styles.symbolBox, pin.label != null && styles.tucked]}>
+      <View style={[styles.symbolBox, { marginBottom: -tuckOf(pin) }]}>
         {pin.highlighted && <View style={[styles.ring, { borderColor: palette.ink }]} />}
         {pin.headingDeg !== undefined && (
           <View
@@ -79,20 +81,19 @@ const styles = StyleSheet.create({
     alignItems: "center",
     justifyContent: "center",
   },
-  tucked: { marginBottom: -TUCK },
   ring: { position: "absolute", width: 38, height: 38, borderRadius: 19, borderWidth: 2 },
   direction: { position: "absolute", width: SYMBOL_BOX, height: SYMBOL_BOX, alignItems: "center" },
   arrow: {
-    borderLeftWidth: 9,
-    borderRightWidth: 9,
-    borderBottomWidth: 13,
+    borderLeftWidth: 10,
+    borderRightWidth: 10,
+    borderBottomWidth: 15,
     borderLeftColor: "transparent",
     borderRightColor: "transparent",
   },
   battery: {
     position: "absolute",
-    top: 3,
-    right: 1,
+    top: 6,
+    right: 4,
     padding: 3,
     borderRadius: 9,
     backgroundColor: CHIP_COLORS.danger,

@@ -5,6 +5,8 @@ export const map = {
   zoomOut: "Zoom out",
   place: "{{name}}, {{category}}",
   category: "Category",
+  placeName: "Name",
+  placeNameError: "Give it a name of 1 to 40 characters.",
   categories: {
     objective: "Objective",
     base: "Base",

@@ -1,8 +1,12 @@
-import BottomSheet, { BottomSheetBackdrop, BottomSheetScrollView } from "@gorhom/bottom-sheet";
+import BottomSheet, {
+  BottomSheetBackdrop,
+  BottomSheetFlatList,
+  BottomSheetScrollView,
+} from "@gorhom/bottom-sheet";
 import type { BottomSheetBackdropProps, BottomSheetBackgroundProps } from "@gorhom/bottom-sheet";
 import { Portal } from "@gorhom/portal";
 import X from "lucide-react-native/icons/x";
-import type { ReactNode } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -21,18 +25,67 @@ interface SheetProps {
   children: ReactNode;
 }
 
-export function Sheet(props: SheetProps) {
-  if (!props.open) return null;
+export function Sheet({ open, title, onClose, flush, children }: SheetProps) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  if (!open) return null;
   return (
     <Portal>
-      <OpenSheet {...props} />
+      <Frame title={title} onClose={onClose}>
+        <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+          <Header title={title} onClose={onClose} />
+          <View style={[!flush && styles.padded, { paddingBottom: insets.bottom + space.lg }]}>
+            {children}
+          </View>
+        </BottomSheetScrollView>
+      </Frame>
     </Portal>
   );
 }
 
-function OpenSheet({ onClose, title, flush, children }: SheetProps) {
+type Titled = Pick<SheetProps, "title" | "onClose">;
+
+interface ListSheetProps<Item> extends Titled {
+  items: Item[];
+  renderRow(item: Item): ReactElement;
+}
+
+/** A sheet of rows, open while it is mounted. Only the rows in view are rendered. */
+export function ListSheet<Item extends { id: string }>({
+  items,
+  renderRow,
+  ...titled
+}: ListSheetProps<Item>) {
+  const insets = useSafeAreaInsets();
+  return (
+    <Portal>
+      <Frame {...titled}>
+        <BottomSheetFlatList
+          data={items}
+          renderItem={({ item }: { item: Item }) => renderRow(item)}
+          windowSize={3}
+          ListHeaderComponent={<Header {...titled} />}
+          contentContainerStyle={{ paddingBottom: insets.bottom + space.lg }}
+        />
+      </Frame>
+    </Portal>
+  );
+}
+
+function Header({ title, onClose }: Titled) {
   const { t } = useTranslation();
   const styles = useStyles();
+  return (
+    <View style={styles.header}>
+      <Text role="heading" variant="title" style={styles.title}>
+        {title}
+      </Text>
+      <IconButton icon={X} label={t("common.close")} color="mutedText" onPress={onClose} />
+    </View>
+  );
+}
+
+function Frame({ onClose, title, children }: Titled & { children: ReactNode }) {
   const insets = useSafeAreaInsets();
   useDismiss(onClose);
   return (
@@ -49,17 +102,7 @@ function OpenSheet({ onClose, title, flush, children }: SheetProps) {
         backgroundComponent={Background}
         handleComponent={Handle}
       >
-        <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-          <View style={styles.header}>
-            <Text role="heading" variant="title" style={styles.title}>
-              {title}
-            </Text>
-            <IconButton icon={X} label={t("common.close")} color="mutedText" onPress={onClose} />
-          </View>
-          <View style={[!flush && styles.padded, { paddingBottom: insets.bottom + space.lg }]}>
-            {children}
-          </View>
-        </BottomSheetScrollView>
+        {children}
       </BottomSheet>
     </View>
   );

@@ -21,7 +21,7 @@ export { PickerField } from "./PickerField";
 export { Screen } from "./Screen";
 export { SectionHeader } from "./SectionHeader";
 export { Segments } from "./Segments";
-export { Sheet } from "./Sheet";
+export { ListSheet, Sheet } from "./Sheet";
 export { SheetField } from "./SheetField";
 export { EmptyState, ErrorState, LoadingState } from "./States";
 export { Strip } from "./Strip";

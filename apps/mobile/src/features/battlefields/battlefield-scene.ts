@@ -37,12 +37,13 @@ export const featureShapes = (features: BattlefieldFeature[]): MapShape[] =>
     kind === "point" ? [] : { id, kind, coords, color },
   );
 
+export const featurePoints = (features: BattlefieldFeature[]): LatLng[] =>
+  features.flatMap(({ coords }) => coords.map(toLatLng));
+
 /** The points that a view of the whole battlefield must hold. */
 export const battlefieldExtent = ({
   centerLat,
   centerLng,
   features,
 }: BattlefieldLayout): LatLng[] =>
-  features.length > 0
-    ? features.flatMap(({ coords }) => coords.map(toLatLng))
-    : [{ lat: centerLat, lng: centerLng }];
+  features.length > 0 ? featurePoints(features) : [{ lat: centerLat, lng: centerLng }];

@@ -1,5 +1,5 @@
 import { type CSSProperties, memo, useLayoutEffect, useRef } from "react";
-import { PinView } from "../PinView";
+import { PIN_ANCHOR_Y, PinView } from "../PinView";
 import type { MapPin, MapSettings } from "../scene";
 import type { PinPlane } from "./pin-plane";
 
@@ -10,15 +10,30 @@ interface Props {
   onPress(id: string): void;
 }
 
+const TARGET = 44;
+
+// Only this circle takes taps, so that a label never steals one from the pin beneath it.
 const BARE_BUTTON: CSSProperties = {
   position: "absolute",
-  width: "max-content",
+  width: TARGET,
+  height: TARGET,
+  margin: -TARGET / 2,
+  borderRadius: "50%",
   padding: 0,
   border: 0,
   background: "none",
   cursor: "pointer",
   userSelect: "none",
   contain: "layout style",
+};
+
+const DRAWING: CSSProperties = {
+  position: "absolute",
+  left: "50%",
+  top: TARGET / 2 - PIN_ANCHOR_Y,
+  width: "max-content",
+  transform: "translateX(-50%)",
+  pointerEvents: "none",
 };
 
 export const DomPin = memo(function DomPin({ pin, plane, settings, onPress }: Props) {
@@ -41,7 +56,9 @@ export const DomPin = memo(function DomPin({ pin, plane, settings, onPress }: Pr
       }}
       onClick={() => onPress(pin.id)}
     >
-      <PinView pin={pin} palette={settings.palette} />
+      <div style={DRAWING}>
+        <PinView pin={pin} palette={settings.palette} />
+      </div>
     </button>
   );
 });

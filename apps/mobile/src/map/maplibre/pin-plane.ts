@@ -1,5 +1,4 @@
 import type { LatLng } from "@rtgo/shared";
-import { PIN_ANCHOR_Y } from "../PinView";
 import { offsetIn, type Viewport } from "../viewport";
 
 /**
@@ -14,7 +13,7 @@ export function createPinPlane(parent: HTMLElement, start: Viewport) {
 
   function position(at: LatLng, pin: HTMLElement) {
     const { x, y } = offsetIn(origin, at);
-    pin.style.transform = `translate(calc(${Math.round(x)}px - 50%), ${Math.round(y) - PIN_ANCHOR_Y}px)`;
+    pin.style.transform = `translate(${Math.round(x)}px, ${Math.round(y)}px)`;
   }
 
   return {

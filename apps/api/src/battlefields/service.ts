@@ -1,0 +1,89 @@
+import {
+  type Battlefield,
+  type BattlefieldFeature,
+  type BattlefieldId,
+  battlefieldIdSchema,
+  type BattlefieldInput,
+  exceededBattlefieldLimit,
+  instantSchema,
+  LIMITS,
+  type PageQuery,
+  Refusal,
+  type UserId,
+} from "@rtgo/shared";
+import { and, desc, eq, getTableColumns, sql } from "drizzle-orm";
+import { z } from "zod";
+import { type Context, currentDate, inTransaction } from "../context";
+import { readCursor, toPage } from "../db/paging";
+import { theRow } from "../db/rows";
+import { battlefields } from "./schema";
+
+const LIMIT_UNITS = { featuresPerBattlefield: "features", verticesPerBattlefield: "vertices" };
+
+function checkLimits(features: BattlefieldFeature[] = []) {
+  const limit = exceededBattlefieldLimit(features);
+  if (!limit) return;
+  const message = `A battlefield holds at most ${LIMITS[limit]} ${LIMIT_UNITS[limit]}`;
+  throw new Refusal("limit_reached", message, { field: "features", reason: limit });
+}
+
+const ownedBy = (ownerId: UserId, id: BattlefieldId) =>
+  and(eq(battlefields.id, id), eq(battlefields.ownerId, ownerId));
+
+const withIsoTime = <Row extends { updatedAt: Date }>(row: Row) => ({
+  ...row,
+  updatedAt: row.updatedAt.toISOString(),
+});
+
+function found([row]: (typeof battlefields.$inferSelect)[]): Battlefield {
+  if (!row) throw new Refusal("not_found", "No such battlefield");
+  return withIsoTime(row);
+}
+
+export async function listBattlefields(ctx: Context, ownerId: UserId, page: PageQuery) {
+  const after = readCursor(page, z.tuple([instantSchema, battlefieldIdSchema]));
+  const { features, ...summary } = getTableColumns(battlefields);
+  const rows = await ctx.db
+    .select({ ...summary, featureCount: sql<number>`jsonb_array_length(${features})` })
+    .from(battlefields)
+    .where(
+      and(
+        eq(battlefields.ownerId, ownerId),
+        after && sql`(${battlefields.updatedAt}, ${battlefields.id}) < (${after[0]}, ${after[1]})`,
+      ),
+    )
+    .orderBy(desc(battlefields.updatedAt), desc(battlefields.id))
+    .limit(page.limit + 1);
+  return toPage(rows.map(withIsoTime), page, ({ updatedAt, id }) => [updatedAt, id]);
+}
+
+export async function getBattlefield(ctx: Context, ownerId: UserId, id: BattlefieldId) {
+  return found(await ctx.db.select().from(battlefields).where(ownedBy(ownerId, id)));
+}
+
+export async function createBattlefield(ctx: Context, ownerId: UserId, input: BattlefieldInput) {
+  checkLimits(input.features);
+  const values = { ...input, ownerId, updatedAt: currentDate(ctx) };
+  return withIsoTime(theRow(await ctx.db.insert(battlefields).values(values).returning()));
+}
+
+export async function updateBattlefield(
+  ctx: Context,
+  ownerId: UserId,
+  id: BattlefieldId,
+  changes: Partial<BattlefieldInput>,
+) {
+  checkLimits(changes.features);
+  const values = { ...changes, updatedAt: currentDate(ctx) };
+  return found(
+    await ctx.db.update(battlefields).set(values).where(ownedBy(ownerId, id)).returning(),
+  );
+}
+
+export function deleteBattlefield(ctx: Context, ownerId: UserId, id: BattlefieldId) {
+  return inTransaction(ctx, async (tx) => {
+    // The lock keeps a game from taking the battlefield between the detach and the delete.
+    found(await tx.db.select().from(battlefields).where(ownedBy(ownerId, id)).for("update"));
+    await tx.db.delete(battlefields).where(eq(battlefields.id, id));
+  });
+}

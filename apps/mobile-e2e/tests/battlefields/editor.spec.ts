@@ -1,0 +1,132 @@
+import { expect, LYON, type Phone, test } from "../../support";
+
+const tapMap = (phone: Phone, x: number, y: number) =>
+  phone.page.getByTestId("map").click({ position: { x, y } });
+
+const radio = (phone: Phone, name: string) => phone.page.getByRole("radio", { name });
+
+async function describeFeature(phone: Phone, name: string, category: string, color: string) {
+  await phone.field("Name").fill(name);
+  await radio(phone, category).click();
+  await radio(phone, color).click();
+  await phone.button("Done").click();
+}
+
+async function openSaved(world, phone) {
+  const ana = await world.player("Ana");
+  const flag = {
+    id: "flag",
+    kind: "point",
+    name: "Flag",
+    category: "objective",
+    color: "#dc2626",
+    coords: [[LYON.lng, LYON.lat]],
+  };
+  const body = { name: "Quarry", centerLat: LYON.lat, centerLng: LYON.lng, features: [flag] };
+  const { id } = await ana.call("createBattlefield", { body });
+  const anas: Phone = await phone(ana);
+  await anas.tab("Battlefields").click();
+  await anas.button(/^Quarry/).click();
+  return { anas, stored: () => ana.call("getBattlefield", { params: { id } }) };
+}
+
+test("Acceptance check 4: battlefield with features", async ({ world, phone }) => {
+  const ana = await world.player("Ana");
+  const anas = await phone(ana);
+  await anas.tab("Battlefields").click();
+  await expect(anas.text("No battlefields yet")).toBeVisible();
+  await anas.screenshot("battlefields-empty");
+  await anas.button("Create battlefield").click();
+  await expect(anas.text(/Find your ground first/)).toBeVisible();
+  await anas.screenshot("battlefield-new");
+  await anas.button("Go to my location").click();
+  await expect(anas.text(/Choose a tool/)).toBeVisible();
+
+  await anas.button("Point").click();
+  await tapMap(anas, 90, 120);
+  await anas.button("Done").click();
+  await expect(anas.text("Give it a name of 1 to 40 characters.")).toBeVisible();
+  await anas.screenshot("battlefield-feature");
+  await describeFeature(anas, "<b>قاعدة</b> 🚩", "Base", "Green");
+
+  await anas.button("Path").click();
+  await tapMap(anas, 60, 260);
+  await expect(anas.button("Finish")).toBeDisabled();
+  await tapMap(anas, 160, 220);
+  await tapMap(anas, 260, 260);
+  await anas.button("Finish").click();
+  await describeFeature(anas, "Creek trail", "Route", "Blue");
+
+  await anas.button("Area").click();
+  for (const [x, y] of [
+    [80, 360],
+    [280, 340],
+    [240, 480],
+    [30, 500],
+  ])
+    await tapMap(anas, x, y);
+  await anas.screenshot("battlefield-drawing");
+  await anas.button("Undo").click();
+  await anas.button("Finish").click();
+  await describeFeature(anas, "Minefield", "Hazard", "Red");
+
+  await anas.button("Save").click();
+  await expect(anas.text("Give it a name of 1 to 60 characters.")).toBeVisible();
+  await anas.field("Battlefield name").fill("Old quarry");
+  await anas.button("Save").click();
+  await expect(anas.button(/^Old quarry.*3 features/)).toBeVisible();
+  await anas.screenshot("battlefields-list");
+
+  await anas.page.reload();
+  await anas.tab("Battlefields").click();
+  await anas.button(/^Old quarry/).click();
+  await expect(anas.button("<b>قاعدة</b> 🚩, Base")).toHaveText("<b>قاعدة</b> 🚩");
+  await anas.screenshot("battlefield-saved");
+  for (const [pin, color] of [
+    ["<b>قاعدة</b> 🚩, Base", "Green"],
+    ["Creek trail, Route", "Blue"],
+    ["Minefield, Hazard", "Red"],
+  ]) {
+    await anas.button(pin).click();
+    await expect(radio(anas, color)).toBeChecked();
+    await anas.button("Close").click();
+  }
+  const [{ id }] = (await ana.call("listBattlefields", { query: {} })).items;
+  const { features, centerLat } = await ana.call("getBattlefield", { params: { id } });
+  expect(features.map(({ kind, coords }) => [kind, coords.length])).toEqual([
+    ["point", 1],
+    ["path", 3],
+    ["area", 3],
+  ]);
+  expect(centerLat).toBeCloseTo(LYON.lat, 1);
+});
+
+test("unsaved work survives a wrong tap on Back and a save with no signal", async ({
+  world,
+  phone,
+}) => {
+  const { anas, stored } = await openSaved(world, phone);
+  await anas.field("Battlefield name").fill("Ridge");
+  await anas.button("Features").click();
+  await anas.screenshot("battlefield-features");
+  await anas.button(/^Flag Point/).click();
+  await anas.button("Delete").click();
+  await expect(anas.button("Flag, Objective")).toBeHidden();
+  await anas.button("Back").click();
+  await anas.button("Keep editing").click();
+
+  await anas.setOffline(true);
+  await anas.button("Save").click();
+  await expect(anas.text(/No connection/)).toBeVisible();
+  await anas.setOffline(false);
+  await anas.button("Save").click();
+  await expect(anas.button(/^Ridge.*No features/)).toBeVisible();
+  expect(await stored()).toMatchObject({ name: "Ridge", features: [] });
+});
+
+test("a battlefield is deleted after a question", async ({ world, phone }) => {
+  const { anas } = await openSaved(world, phone);
+  await anas.button("Delete battlefield").click();
+  await anas.button("Delete").click();
+  await expect(anas.text("No battlefields yet")).toBeVisible();
+});

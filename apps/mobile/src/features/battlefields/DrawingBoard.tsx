@@ -1,0 +1,119 @@
+import type { Battlefield, BattlefieldFeature, LatLng } from "@rtgo/shared";
+import LocateFixed from "lucide-react-native/icons/locate-fixed";
+import Scan from "lucide-react-native/icons/scan";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { Keyboard } from "react-native";
+import { cameraFitting, MapButtons, metresPerPoint, SceneMap } from "../../map";
+import { useToast } from "../../ui";
+import { featurePinId, featurePoints } from "./battlefield-scene";
+import { FeatureListSheet } from "./FeatureListSheet";
+import { FeatureSheet } from "./FeatureSheet";
+import { Toolbar } from "./Toolbar";
+import type { Drawing } from "./use-drawing";
+import { useEditorCamera } from "./use-editor-camera";
+import { useEditorScene } from "./use-editor-scene";
+
+/** Farther out than this, a fingertip covers a town. */
+const FAR_METRES_PER_POINT = 500;
+
+interface DrawingBoardProps {
+  saved: Battlefield | undefined;
+  features: BattlefieldFeature[];
+  drawing: Drawing;
+  onChange(change: (features: BattlefieldFeature[]) => BattlefieldFeature[]): void;
+  onLookAt(center: LatLng): void;
+}
+
+/** The editor's map, with its tools and the sheets that they open. */
+export function DrawingBoard({ saved, features, drawing, onChange, onLookAt }: DrawingBoardProps) {
+  const { t } = useTranslation();
+  const toast = useToast();
+  const { camera, setCamera, goToMyLocation } = useEditorCamera(saved);
+  const scene = useEditorScene(features, drawing.draft);
+  const [editing, setEditing] = useState<BattlefieldFeature>();
+  const [sheet, setSheet] = useState<"features" | "places">();
+  const [far, setFar] = useState(false);
+  const isNew = editing === drawing.draft;
+
+  function tapMap(at: LatLng) {
+    Keyboard.dismiss();
+    const draft = drawing.addVertex(at);
+    if (draft?.kind === "point") setEditing(draft);
+  }
+
+  function keep(feature: BattlefieldFeature) {
+    onChange((all) =>
+      isNew ? [...all, feature] : all.map((one) => (one.id === feature.id ? feature : one)),
+    );
+    drawing.stop();
+    setEditing(undefined);
+  }
+
+  function remove(feature: BattlefieldFeature) {
+    onChange((all) => all.filter(({ id }) => id !== feature.id));
+    setEditing(undefined);
+    toast({
+      message: t("battlefields.feature.deleted", { name: feature.name }),
+      action: { label: t("common.undo"), onPress: () => onChange((all) => [...all, feature]) },
+    });
+  }
+
+  const showAll = {
+    icon: Scan,
+    label: t("battlefields.showAll"),
+    onPress: () => setCamera(cameraFitting(featurePoints(features))),
+  };
+
+  return (
+    <>
+      <SceneMap
+        scene={scene}
+        camera={camera}
+        onPress={tapMap}
+        onPinPress={
+          drawing.draft
+            ? undefined
+            : (id) => setEditing(features.find((one) => featurePinId(one) === id))
+        }
+        onViewport={(viewport) => {
+          onLookAt(viewport.center);
+          setFar(metresPerPoint(viewport) > FAR_METRES_PER_POINT);
+        }}
+      >
+        <MapButtons
+          onCamera={setCamera}
+          actions={[
+            { icon: LocateFixed, label: t("battlefields.myLocation"), onPress: goToMyLocation },
+            ...(features.length > 0 ? [showAll] : []),
+          ]}
+        />
+      </SceneMap>
+      <Toolbar
+        drawing={drawing}
+        far={far && features.length === 0}
+        onFinish={setEditing}
+        onListFeatures={() => setSheet("features")}
+      />
+      {editing && (
+        <FeatureSheet
+          key={editing.id}
+          feature={editing}
+          onDone={keep}
+          onDelete={isNew ? undefined : remove}
+          onClose={() => setEditing(undefined)}
+        />
+      )}
+      {sheet === "features" && (
+        <FeatureListSheet
+          features={features}
+          onClose={() => setSheet(undefined)}
+          onPick={(feature) => {
+            setSheet(undefined);
+            setEditing(feature);
+          }}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,53 @@
+import {
+  type BattlefieldFeature,
+  exceededBattlefieldLimit,
+  type FeatureKind,
+  type LatLng,
+  LIMITS,
+} from "@rtgo/shared";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { useAccount } from "../../client-context";
+import { CATEGORY_STYLE, type Coord } from "../../map";
+import { useToast } from "../../ui";
+
+const FIRST_CATEGORY = { point: "objective", path: "route", area: "zone" } as const;
+
+/** Six decimals are a hand's width, and keep the largest battlefield well under a request's limit. */
+const rounded = (degrees: number) => Math.round(degrees * 1e6) / 1e6;
+
+/** The feature being drawn. It has no name yet, and perhaps too few vertices. */
+export function useDrawing(features: BattlefieldFeature[]) {
+  const { t } = useTranslation();
+  const toast = useToast();
+  const { device } = useAccount();
+  const [draft, setDraft] = useState<BattlefieldFeature | null>(null);
+
+  function propose(next: BattlefieldFeature): BattlefieldFeature | null {
+    const limit = exceededBattlefieldLimit([...features, next]);
+    if (limit) toast({ message: t(`battlefields.limits.${limit}`, { most: LIMITS[limit] }) });
+    else setDraft(next);
+    return limit ? null : next;
+  }
+
+  return {
+    draft,
+    start(kind: FeatureKind) {
+      const category = FIRST_CATEGORY[kind];
+      const { color } = CATEGORY_STYLE[category];
+      propose({ id: device.newId(), kind, name: "", category, color, coords: [] });
+    },
+    addVertex({ lat, lng }: LatLng) {
+      if (!draft) return null;
+      const vertex: Coord = [rounded(lng), rounded(lat)];
+      return propose({
+        ...draft,
+        coords: draft.kind === "point" ? [vertex] : [...draft.coords, vertex],
+      });
+    },
+    undoVertex: () => setDraft(draft && { ...draft, coords: draft.coords.slice(0, -1) }),
+    stop: () => setDraft(null),
+  };
+}
+
+export type Drawing = ReturnType<typeof useDrawing>;
