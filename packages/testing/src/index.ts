@@ -2,6 +2,7 @@ export * from "./befriend";
 export * from "./data-dir";
 export * from "./entitle";
 export * from "./eventually";
+export * from "./faulty-link";
 export * from "./free-port";
 export * from "./postgres";
 export * from "./raw-socket";

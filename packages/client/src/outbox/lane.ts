@@ -37,6 +37,7 @@ export function createLane({ clock, canSend, senderOf, report }: LaneOptions): L
   let running: Promise<void> | null = null;
   let cancelRetry: (() => void) | null = null;
   let askedAgain = false;
+  let heldUntil = -Infinity;
   let failed = { entry: null as Entry | null, tries: 0, serverErrors: 0 };
 
   function nextBatch(first: Entry, size: number) {
@@ -64,6 +65,7 @@ export function createLane({ clock, canSend, senderOf, report }: LaneOptions): L
 
   async function drain() {
     while (canSend()) {
+      if (clock.elapsed() < heldUntil) return retryIn(heldUntil - clock.elapsed());
       const [first] = entries;
       const sender = first && senderOf(first);
       if (!sender) return;
@@ -75,15 +77,15 @@ export function createLane({ clock, canSend, senderOf, report }: LaneOptions): L
       } catch (error) {
         const refusal = judge(first, sender, error);
         if (refusal) sender.finish(batch, refusal);
-        else if (isRefusal(error, "rate_limited") || !askedAgain) return retryLater(error);
+        else if (isRefusal(error, "rate_limited")) {
+          heldUntil = clock.elapsed() + Math.max(1, error.body.retryAfterS ?? 0) * SECOND;
+        } else if (!askedAgain) return retryIn(backoffMs(failed.tries - 1));
       }
     }
   }
 
-  function retryLater(error: unknown) {
-    if (!canSend()) return;
-    const askedMs = error instanceof Refusal ? (error.body.retryAfterS ?? 0) * SECOND : 0;
-    cancelRetry = clock.after(Math.max(askedMs, backoffMs(failed.tries - 1)), run);
+  function retryIn(delayMs: number) {
+    if (canSend()) cancelRetry = clock.after(delayMs, run);
   }
 
   function stop() {
