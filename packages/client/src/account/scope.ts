@@ -114,7 +114,7 @@ export function openScope(options: ScopeOptions) {
     },
     async wake(fixes: DeviceFix[]) {
       await waking.run(fixes);
-      await outbox.flush();
+      await outbox.sendDue();
     },
     prepareSignOut: signingOut.run,
     /** `cache` leaves unsent writes for the account's next sign-in. */

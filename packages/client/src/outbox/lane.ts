@@ -17,8 +17,8 @@ export interface Lane {
   entries: Set<Entry>;
   /** Sends until the lane is empty or must wait. */
   run(): Promise<void>;
-  /** The same, unless it is waiting after a failure. */
-  nudge(): void;
+  /** Ends the wait after a failure, because the link may be back. A rate limit still holds. */
+  hurry(): void;
   stop(): void;
 }
 
@@ -36,8 +36,10 @@ export function createLane({ clock, canSend, senderOf, report }: LaneOptions): L
   const entries = new Set<Entry>();
   let running: Promise<void> | null = null;
   let cancelRetry: (() => void) | null = null;
-  let askedAgain = false;
-  let heldUntil = -Infinity;
+  // Times and not only timers, since a backgrounded app's timers stand still.
+  let retryAt = 0;
+  let limitedUntil = 0;
+  let hurried = false;
   let failed = { entry: null as Entry | null, tries: 0, serverErrors: 0 };
 
   function nextBatch(first: Entry, size: number) {
@@ -63,54 +65,62 @@ export function createLane({ clock, canSend, senderOf, report }: LaneOptions): L
     return undefined;
   }
 
-  async function drain() {
-    while (canSend()) {
-      if (clock.elapsed() < heldUntil) return retryIn(heldUntil - clock.elapsed());
-      const [first] = entries;
-      const sender = first && senderOf(first);
-      if (!sender) return;
-      const batch = nextBatch(first, sender.batchSize);
-      askedAgain = false;
-      try {
-        await sender.send(batch);
-        sender.finish(batch);
-      } catch (error) {
-        const refusal = judge(first, sender, error);
-        if (refusal) sender.finish(batch, refusal);
-        else if (isRefusal(error, "rate_limited")) {
-          heldUntil = clock.elapsed() + Math.max(1, error.body.retryAfterS ?? 0) * SECOND;
-        } else if (!askedAgain) return retryIn(backoffMs(failed.tries - 1));
-      }
-    }
-  }
-
-  function retryIn(delayMs: number) {
-    if (canSend()) cancelRetry = clock.after(delayMs, run);
-  }
-
   function stop() {
     cancelRetry?.();
     cancelRetry = null;
   }
 
-  function run() {
+  async function attempt(first: Entry, sender: Sender) {
+    const batch = nextBatch(first, sender.batchSize);
     stop();
-    askedAgain = true;
-    running ??= Promise.resolve()
-      .then(drain)
-      .catch(report)
-      .finally(() => {
-        running = null;
-        // An entry can arrive between the end of the loop and this callback.
-        if (askedAgain && !cancelRetry && hasWork()) void run();
-      });
+    hurried = false;
+    try {
+      await sender.send(batch);
+      sender.finish(batch);
+    } catch (error) {
+      const refusal = judge(first, sender, error);
+      if (refusal) sender.finish(batch, refusal);
+      else if (isRefusal(error, "rate_limited")) {
+        limitedUntil = clock.now() + Math.max(1, error.body.retryAfterS ?? 0) * SECOND;
+      } else if (!hurried) retryAt = clock.now() + backoffMs(failed.tries - 1);
+    }
+  }
+
+  async function drain() {
+    for (;;) {
+      const [first] = entries;
+      const sender = first && senderOf(first);
+      if (!sender || !canSend()) break;
+      const waitMs = Math.max(retryAt, limitedUntil) - clock.now();
+      if (waitMs > 0) {
+        cancelRetry ??= clock.after(waitMs, resume);
+        break;
+      }
+      await attempt(first, sender).catch(report);
+    }
+    running = null;
+  }
+
+  // The timer overrules the times, which a correction of the clock can push far ahead.
+  function resume() {
+    stop();
+    retryAt = 0;
+    limitedUntil = 0;
+    void run();
+  }
+
+  function run() {
+    running ??= Promise.resolve().then(drain);
     return running;
   }
 
-  function hasWork() {
-    const [first] = entries;
-    return canSend() && first !== undefined && senderOf(first) !== undefined;
-  }
-
-  return { entries, run, stop, nudge: () => void (cancelRetry ?? run()) };
+  return {
+    entries,
+    run,
+    hurry() {
+      hurried = true;
+      retryAt = 0;
+    },
+    stop,
+  };
 }

@@ -12,6 +12,8 @@ export interface Outbox {
   registerBatched<Payload>(kind: BatchKind<Payload>): BatchQueue<Payload>;
   /** Tries everything now, and settles when nothing more can go. */
   flush(): Promise<void>;
+  /** The same, but what has just failed keeps its wait. */
+  sendDue(): Promise<void>;
   size(): number;
   close(): void;
 }
@@ -105,7 +107,7 @@ export function createOutbox({ records, device, clock, report }: OutboxOptions):
         const lane = admit(item);
         onChange();
         await records.stored();
-        lane.nudge();
+        void lane.run();
         return item;
       },
       discard: (matches) => remove([...items].filter(matches)),
@@ -157,13 +159,19 @@ export function createOutbox({ records, device, clock, report }: OutboxOptions):
     };
   }
 
+  async function sendDue() {
+    await Promise.all(Array.from(lanes.values(), (lane) => lane.run()));
+    await records.stored();
+  }
+
   return {
     register,
     registerBatched: (kind) => open(kind).queue,
-    async flush() {
-      await Promise.all(Array.from(lanes.values(), (lane) => lane.run()));
-      await records.stored();
+    flush() {
+      for (const lane of lanes.values()) lane.hurry();
+      return sendDue();
     },
+    sendDue,
     size: () => laneOf.size,
     close() {
       closed = true;

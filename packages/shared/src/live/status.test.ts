@@ -22,7 +22,10 @@ test.each([
   [{ fixS: 61 }, { presence: "stale", moving: false }],
   [{ fixS: 300 }, { presence: "stale" }],
   [{ fixS: 301 }, { presence: "lost" }],
-  [{ fixS: 600, heardS: 5 }, { presence: "stale", fixAgeMs: 600_000 }],
+  [
+    { fixS: 600, heardS: 5 },
+    { presence: "stale", fixAgeMs: 600_000 },
+  ],
   [{ fixS: 600, sharing: false }, { presence: "paused" }],
   [{ fixS: -3 }, { presence: "current", fixAgeMs: 0 }],
   [{ speedMps: 0.5 }, { moving: false }],
