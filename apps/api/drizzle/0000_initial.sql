@@ -97,6 +97,9 @@ CREATE TABLE "friendships" (
 --> statement-breakpoint
 CREATE TABLE "game_battlefields" (
 	"game_id" uuid PRIMARY KEY NOT NULL,
+	"name" text NOT NULL,
+	"center_lat" double precision NOT NULL,
+	"center_lng" double precision NOT NULL,
 	"battlefield" jsonb NOT NULL
 );
 --> statement-breakpoint
@@ -112,7 +115,20 @@ CREATE TABLE "games" (
 	"notes" text,
 	"state" text DEFAULT 'planned' NOT NULL,
 	"live_started_at" timestamp (3) with time zone,
-	"live_ended_at" timestamp (3) with time zone
+	"live_ended_at" timestamp (3) with time zone,
+	"client_id" text,
+	"revision" integer DEFAULT 0 NOT NULL,
+	"reminded_at" timestamp (3) with time zone,
+	"reminder_due_at" timestamp (3) with time zone,
+	"hidden_from_organizer" boolean DEFAULT false NOT NULL,
+	CONSTRAINT "games_organizerId_clientId_unique" UNIQUE("organizer_id","client_id")
+);
+--> statement-breakpoint
+CREATE TABLE "answer_receipts" (
+	"invitation_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"client_id" text NOT NULL,
+	CONSTRAINT "answer_receipts_invitation_id_kind_client_id_pk" PRIMARY KEY("invitation_id","kind","client_id")
 );
 --> statement-breakpoint
 CREATE TABLE "invitations" (
@@ -121,6 +137,17 @@ CREATE TABLE "invitations" (
 	"invitee_id" uuid NOT NULL,
 	"state" text NOT NULL,
 	"version" integer DEFAULT 1 NOT NULL,
+	"plans" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	"seen" boolean DEFAULT false NOT NULL,
+	"asked_again" boolean DEFAULT false NOT NULL,
+	"removed_after_declining" boolean DEFAULT false NOT NULL,
+	"decline_reason" text,
+	"answered_at" timestamp (3) with time zone,
+	"answered_on_version" integer DEFAULT 0 NOT NULL,
+	"answer_version" integer DEFAULT 0 NOT NULL,
+	"answer_phone" jsonb,
+	"undo_point" jsonb,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
 	"updated_at" timestamp (3) with time zone NOT NULL,
 	CONSTRAINT "invitations_gameId_inviteeId_unique" UNIQUE("game_id","invitee_id")
 );
@@ -128,6 +155,18 @@ CREATE TABLE "invitations" (
 CREATE TABLE "job_runs" (
 	"name" text PRIMARY KEY NOT NULL,
 	"next_run_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "notices" (
+	"id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"seq" bigserial NOT NULL,
+	"game_id" uuid,
+	"actor_id" uuid,
+	"content" jsonb NOT NULL,
+	"status" text DEFAULT 'new' NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "notices_user_id_id_pk" PRIMARY KEY("user_id","id")
 );
 --> statement-breakpoint
 CREATE TABLE "rate_windows" (
@@ -165,8 +204,12 @@ ALTER TABLE "friendships" ADD CONSTRAINT "friendships_addressee_id_users_id_fk" 
 ALTER TABLE "game_battlefields" ADD CONSTRAINT "game_battlefields_game_id_games_id_fk" FOREIGN KEY ("game_id") REFERENCES "public"."games"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "games" ADD CONSTRAINT "games_organizer_id_users_id_fk" FOREIGN KEY ("organizer_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "games" ADD CONSTRAINT "games_battlefield_id_battlefields_id_fk" FOREIGN KEY ("battlefield_id") REFERENCES "public"."battlefields"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "answer_receipts" ADD CONSTRAINT "answer_receipts_invitation_id_invitations_id_fk" FOREIGN KEY ("invitation_id") REFERENCES "public"."invitations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invitations" ADD CONSTRAINT "invitations_game_id_games_id_fk" FOREIGN KEY ("game_id") REFERENCES "public"."games"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invitations" ADD CONSTRAINT "invitations_invitee_id_users_id_fk" FOREIGN KEY ("invitee_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notices" ADD CONSTRAINT "notices_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notices" ADD CONSTRAINT "notices_game_id_games_id_fk" FOREIGN KEY ("game_id") REFERENCES "public"."games"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notices" ADD CONSTRAINT "notices_actor_id_users_id_fk" FOREIGN KEY ("actor_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "mailed_codes_email_index" ON "mailed_codes" USING btree ("email");--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sessions_expires_at_index" ON "sessions" USING btree ("expires_at");--> statement-breakpoint
@@ -182,6 +225,11 @@ CREATE INDEX "friendships_addressee_id_requester_id_index" ON "friendships" USIN
 CREATE INDEX "games_organizer_id_start_at_index" ON "games" USING btree ("organizer_id","start_at");--> statement-breakpoint
 CREATE INDEX "games_battlefield_id_index" ON "games" USING btree ("battlefield_id");--> statement-breakpoint
 CREATE INDEX "games_state_start_at_index" ON "games" USING btree ("state","start_at");--> statement-breakpoint
+CREATE INDEX "games_reminder_due_at_index" ON "games" USING btree ("reminder_due_at") WHERE "games"."reminder_due_at" is not null;--> statement-breakpoint
 CREATE INDEX "invitations_invitee_id_state_index" ON "invitations" USING btree ("invitee_id","state");--> statement-breakpoint
+CREATE INDEX "notices_user_id_seq_index" ON "notices" USING btree ("user_id","seq");--> statement-breakpoint
+CREATE INDEX "notices_game_id_user_id_index" ON "notices" USING btree ("game_id","user_id");--> statement-breakpoint
+CREATE INDEX "notices_actor_id_index" ON "notices" USING btree ("actor_id");--> statement-breakpoint
+CREATE INDEX "notices_created_at_index" ON "notices" USING btree ("created_at");--> statement-breakpoint
 CREATE UNIQUE INDEX "users_username" ON "users" USING btree ((lower("username") collate "C"));--> statement-breakpoint
 CREATE INDEX "users_home" ON "users" USING btree ("home_lat","home_lng") WHERE "users"."discoverable";

@@ -6,7 +6,8 @@ import {
   type GameId,
   type UserId,
 } from "@rtgo/shared";
-import { index, jsonb, pgTable, text, uuid } from "drizzle-orm/pg-core";
+import { sql } from "drizzle-orm";
+import { boolean, doublePrecision, index, integer, jsonb, pgTable, text, unique, uuid } from "drizzle-orm/pg-core";
 import { battlefields } from "../battlefields/schema";
 import { instant } from "../db/columns";
 import { users } from "../users/schema";
@@ -31,13 +32,27 @@ export const games = pgTable(
     state: text({ enum: GAME_STATES }).notNull().default("planned"),
     liveStartedAt: instant(),
     liveEndedAt: instant(),
+    clientId: text(),
+    /** Counts edits, so that a calendar knows which copy of the game is the newer. */
+    revision: integer().notNull().default(0),
+    remindedAt: instant(),
+    /** Null once the automatic reminder is sent, or when the start is too near for one. */
+    reminderDueAt: instant(),
+    /** The organizer deleted it once it was over. Its players keep it. */
+    hiddenFromOrganizer: boolean().notNull().default(false),
   },
   (game) => [
     index().on(game.organizerId, game.startAt),
     index().on(game.battlefieldId),
     index().on(game.state, game.startAt),
+    index()
+      .on(game.reminderDueAt)
+      .where(sql`${game.reminderDueAt} is not null`),
+    unique().on(game.organizerId, game.clientId),
   ],
 );
+
+export type GameRow = typeof games.$inferSelect;
 
 /** A column whose row is deleted with the game that it names. */
 export const gameColumn = () =>
@@ -49,5 +64,9 @@ export const gameColumn = () =>
 /** The battlefield as it was when the game started. */
 export const gameBattlefields = pgTable("game_battlefields", {
   gameId: gameColumn().primaryKey(),
+  // Lists read these three, and so never unpack the features.
+  name: text().notNull(),
+  centerLat: doublePrecision().notNull(),
+  centerLng: doublePrecision().notNull(),
   battlefield: jsonb().notNull().$type<Battlefield>(),
 });

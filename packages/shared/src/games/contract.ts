@@ -1,5 +1,12 @@
 import { z } from "zod";
-import { gameIdSchema } from "../common/ids";
+import { battlefieldSchema } from "../battlefields/contract";
+import type { EndpointTable } from "../common/endpoint";
+import { instantSchema, pageOf, pageQuerySchema, typedText } from "../common/fields";
+import { battlefieldIdSchema, clientIdSchema, gameIdSchema, userIdSchema } from "../common/ids";
+import { invitationSchema } from "../invitations/contract";
+import { personSchema } from "../users/contract";
+import { GAME_STATES } from "./rules";
+import { timeZoneSchema } from "./time-zone";
 
 export const ACTIVITY_TYPES = [
   "airsoft",
@@ -16,7 +23,154 @@ export const ACTIVITY_TYPES = [
 ] as const;
 export type ActivityType = (typeof ACTIVITY_TYPES)[number];
 
-export const GAME_STATES = ["planned", "live", "ended", "cancelled"] as const;
-export type GameState = (typeof GAME_STATES)[number];
+/** A game as one caller sees it. It is enough to draw an invitation's card. */
+export const gameSchema = z
+  .object({
+    id: gameIdSchema,
+    /** Null once the organizer's account is deleted. */
+    organizerId: userIdSchema.nullable(),
+    organizer: personSchema.nullable(),
+    title: z.string(),
+    activityType: z.enum(ACTIVITY_TYPES),
+    startAt: z.string(),
+    endAt: z.string().nullable(),
+    timeZone: z.string(),
+    battlefieldId: battlefieldIdSchema.nullable(),
+    battlefield: battlefieldSchema.pick({ name: true, centerLat: true, centerLng: true }).nullable(),
+    notes: z.string().nullable(),
+    state: z.enum(GAME_STATES),
+    liveStartedAt: z.string().nullable(),
+    liveEndedAt: z.string().nullable(),
+    /** The caller's own. Null for the organizer. */
+    invitation: invitationSchema.nullable(),
+    /** Those who accepted, apart from the caller: how many, and the first few. */
+    othersGoing: z.object({ count: z.number(), first: z.array(personSchema) }),
+    /** People in this game whom the caller has blocked. */
+    blockedPlayers: z.array(personSchema),
+  })
+  .meta({ id: "Game" });
+export type Game = z.infer<typeof gameSchema>;
+
+const participantSchema = z.object({
+  person: personSchema,
+  state: invitationSchema.shape.state,
+  /** For the organizer alone. */
+  invitation: invitationSchema.nullable(),
+});
+export type Participant = z.infer<typeof participantSchema>;
+
+const gameDetailSchema = gameSchema
+  .extend({
+    /** The organizer sees everyone who is invited. An invitee sees who is going. */
+    participants: z.array(participantSchema),
+    /** For the organizer: when they last reminded those who haven't answered. */
+    remindedAt: z.string().nullable(),
+  })
+  .meta({ id: "GameDetail" });
+export type GameDetail = z.infer<typeof gameDetailSchema>;
+
+export const gameInputSchema = z.object({
+  title: typedText(1, 60),
+  activityType: z.enum(ACTIVITY_TYPES),
+  startAt: instantSchema,
+  endAt: instantSchema.nullish(),
+  /** UTC unless given. */
+  timeZone: timeZoneSchema.optional(),
+  battlefieldId: battlefieldIdSchema.nullish(),
+  notes: typedText(0, 500).nullish(),
+});
+export type GameInput = z.infer<typeof gameInputSchema>;
+
+const gameViewSchema = z.enum(["own", "open", "past"]);
+export type GameView = z.infer<typeof gameViewSchema>;
 
 export const gameParamsSchema = z.object({ id: gameIdSchema });
+
+const onGame = { access: "free", params: gameParamsSchema } as const;
+
+export const gameEndpoints = {
+  listGames: {
+    method: "get",
+    path: "/games",
+    summary:
+      "`own`: games that the caller organizes or accepted, latest first. `past`: those of them " +
+      "that are over. `open`: every upcoming or live game, whatever the answer, soonest first.",
+    access: "free",
+    query: pageQuerySchema.extend({ view: gameViewSchema.default("own") }),
+    response: pageOf(gameSchema),
+  },
+  createGame: {
+    method: "post",
+    path: "/games",
+    summary: "Plan a game. A repeated `clientId` gives the same game.",
+    access: "free",
+    body: gameInputSchema.extend({ clientId: clientIdSchema.optional() }),
+    response: gameDetailSchema,
+  },
+  getGame: {
+    ...onGame,
+    method: "get",
+    path: "/games/{id}",
+    summary: "A game, for its organizer and invitees",
+    response: gameDetailSchema,
+  },
+  updateGame: {
+    ...onGame,
+    method: "patch",
+    path: "/games/{id}",
+    summary: "Edit a game. A new start, end or battlefield asks its players to reconfirm.",
+    body: gameInputSchema.partial(),
+    response: gameDetailSchema,
+  },
+  deleteGame: {
+    ...onGame,
+    method: "delete",
+    path: "/games/{id}",
+    summary: "Cancel a planned game, or take one that is over off the organizer's lists",
+    response: gameDetailSchema,
+  },
+  startGame: {
+    ...onGame,
+    method: "post",
+    path: "/games/{id}/start",
+    summary: "Go live, with a copy of the battlefield as it is now",
+    access: "gated:start",
+    response: gameDetailSchema,
+  },
+  endGame: {
+    ...onGame,
+    method: "post",
+    path: "/games/{id}/end",
+    summary: "End a live game",
+    response: gameDetailSchema,
+  },
+  remindInvitees: {
+    ...onGame,
+    method: "post",
+    path: "/games/{id}/remind",
+    summary: "Remind those who haven't answered, at most once a day",
+    rate: "invite",
+    response: z.object({ reminded: z.number() }),
+  },
+  getGameBattlefield: {
+    ...onGame,
+    method: "get",
+    path: "/games/{id}/battlefield",
+    summary: "The game's battlefield: the copy made at the start, once it has started",
+    response: z.object({ battlefield: battlefieldSchema.nullable() }),
+  },
+  getGameCalendar: {
+    ...onGame,
+    method: "get",
+    path: "/games/{id}/calendar",
+    summary: "The game as an iCalendar file, whose id stays the same when the game moves",
+    response: "file",
+  },
+  getLastPlayers: {
+    ...onGame,
+    method: "get",
+    path: "/games/{id}/last-players",
+    summary: "Who accepted the game that the organizer held before this one",
+    response: z.object({ title: z.string().nullable(), userIds: z.array(userIdSchema) }),
+  },
+} as const satisfies EndpointTable;

@@ -1,4 +1,46 @@
-import { HOUR } from "../common/time";
+import { DAY, HOUR } from "../common/time";
+
+export const GAME_STATES = ["planned", "live", "ended", "cancelled"] as const;
+export type GameState = (typeof GAME_STATES)[number];
 
 /** A live game ends by itself this long after it was started. */
 export const LONGEST_LIVE_MS = 24 * HOUR;
+/** How long a game with no end is taken to last. */
+export const USUAL_LENGTH_MS = 3 * HOUR;
+/** A planned game counts as never started this long after its end, or its start if it has none. */
+export const LAPSE_AFTER_MS = DAY;
+export const REMINDER_LEAD_MS = 48 * HOUR;
+export const REMINDER_PAUSE_MS = DAY;
+
+export const isOpen = (state: GameState): boolean => state === "planned" || state === "live";
+
+interface Timed {
+  startAt: string;
+  endAt: string | null;
+}
+
+interface Staged extends Timed {
+  state: GameState;
+  liveStartedAt: string | null;
+}
+
+export type GamePhase = GameState | "never_started";
+
+/** The state as users see it, which time alone can move on. */
+export function phaseOf(game: Staged, now: number): GamePhase {
+  if (game.state === "live" && game.liveStartedAt) {
+    return Date.parse(game.liveStartedAt) + LONGEST_LIVE_MS <= now ? "ended" : "live";
+  }
+  const lapsed = Date.parse(game.endAt ?? game.startAt) + LAPSE_AFTER_MS <= now;
+  return game.state === "planned" && lapsed ? "never_started" : game.state;
+}
+
+export const expectedEnd = ({ startAt, endAt }: Timed): number =>
+  endAt ? Date.parse(endAt) : Date.parse(startAt) + USUAL_LENGTH_MS;
+
+/** One game may start at the moment when the other ends. */
+export const clash = (a: Timed, b: Timed): boolean =>
+  Date.parse(a.startAt) < expectedEnd(b) && Date.parse(b.startAt) < expectedEnd(a);
+
+export const endsAfterStart = ({ startAt, endAt }: Timed): boolean =>
+  endAt === null || Date.parse(endAt) > Date.parse(startAt);

@@ -1,2 +1,128 @@
-export const INVITATION_STATES = ["invited", "accepted", "declined", "removed"] as const;
-export type InvitationState = (typeof INVITATION_STATES)[number];
+import { z } from "zod";
+import type { EndpointTable } from "../common/endpoint";
+import { instantSchema, pageOf, pageQuerySchema, typedText } from "../common/fields";
+import { clientIdSchema, gameIdSchema, invitationIdSchema, userIdSchema } from "../common/ids";
+import { LIMITS } from "../common/limits";
+import { planSchema } from "../games/plan";
+import { INVITATION_STATES } from "./table";
+
+export const invitationSchema = z
+  .object({
+    id: invitationIdSchema,
+    gameId: gameIdSchema,
+    inviteeId: userIdSchema,
+    state: z.enum(INVITATION_STATES),
+    /** Rises with each move, and with each change of the game's start, end or battlefield. */
+    version: z.number(),
+    needsReconfirm: z.boolean(),
+    /** What the invitee accepted, while they need to reconfirm. */
+    acceptedPlan: planSchema.nullable(),
+    declineReason: z.string().nullable(),
+    seen: z.boolean(),
+    askedAgain: z.boolean(),
+    updatedAt: z.string(),
+  })
+  .meta({ id: "Invitation" });
+export type Invitation = z.infer<typeof invitationSchema>;
+
+export const answerSchema = z.enum(["accepted", "declined"]);
+export type Answer = z.infer<typeof answerSchema>;
+
+export const DECLINE_REASON_LENGTH = 140;
+
+/** Orders one phone's answers, so that its change of mind is never stale and never overtaken. */
+const phoneSchema = z.object({ id: clientIdSchema, turn: z.int32().min(0) });
+
+export const answerInputSchema = z.object({
+  answer: answerSchema,
+  version: z.int32().min(0),
+  clientId: clientIdSchema,
+  /** Kept with a decline, for the organizer alone. */
+  reason: typedText(0, DECLINE_REASON_LENGTH).nullish(),
+  phone: phoneSchema.optional(),
+});
+export type AnswerInput = z.infer<typeof answerInputSchema>;
+
+export const undoInputSchema = z.object({
+  /** The `clientId` of the answer to take back. */
+  answerClientId: clientIdSchema,
+  /** When Undo was tapped, if it then waited for signal. */
+  madeAt: instantSchema.optional(),
+  phone: phoneSchema.optional(),
+});
+export type UndoInput = z.infer<typeof undoInputSchema>;
+
+const inviteResultSchema = z.object({
+  items: z.array(invitationSchema),
+  skipped: z.array(
+    z.object({ userId: userIdSchema, code: z.enum(["not_friends", "already_asked_again"]) }),
+  ),
+});
+export type InviteResult = z.infer<typeof inviteResultSchema>;
+
+const params = z.object({ id: invitationIdSchema });
+
+export const invitationEndpoints = {
+  invite: {
+    method: "post",
+    path: "/invitations",
+    summary:
+      "Invite friends, and ask again those who declined. Refused only if nobody can be invited.",
+    access: "free",
+    rate: "invite",
+    body: z.object({
+      gameId: gameIdSchema,
+      inviteeIds: z.array(userIdSchema).min(1).max(LIMITS.friends),
+    }),
+    response: inviteResultSchema,
+  },
+  listInvitations: {
+    method: "get",
+    path: "/invitations",
+    summary: "The invitations that the caller was sent, newest first",
+    access: "free",
+    query: pageQuerySchema,
+    response: pageOf(invitationSchema),
+  },
+  markInvitationsSeen: {
+    method: "post",
+    path: "/invitations/seen",
+    summary: "Tell the organizers that the caller has seen these invitations",
+    access: "free",
+    body: z.object({ ids: z.array(invitationIdSchema).min(1).max(LIMITS.mostPageItems) }),
+  },
+  getInvitation: {
+    method: "get",
+    path: "/invitations/{id}",
+    summary: "An invitation, for its invitee or the organizer",
+    access: "free",
+    params,
+    response: invitationSchema,
+  },
+  answerInvitation: {
+    method: "post",
+    path: "/invitations/{id}/answer",
+    summary: "Accept, reconfirm, decline or leave",
+    access: "free",
+    params,
+    body: answerInputSchema,
+    response: invitationSchema,
+  },
+  undoAnswer: {
+    method: "post",
+    path: "/invitations/{id}/undo",
+    summary: "Take back an answer just after giving it, also one that has not arrived yet",
+    access: "free",
+    params,
+    body: undoInputSchema,
+    response: invitationSchema,
+  },
+  removeInvitee: {
+    method: "delete",
+    path: "/invitations/{id}",
+    summary: "The organizer removes the invitee",
+    access: "free",
+    params,
+    response: invitationSchema,
+  },
+} as const satisfies EndpointTable;

@@ -1,0 +1,55 @@
+import { type Battlefield, type BattlefieldId, type Plan, Refusal, type UserId } from "@rtgo/shared";
+import { and, eq } from "drizzle-orm";
+import { battlefields } from "../battlefields/schema";
+import type { Context } from "../context";
+import { gameBattlefields, type GameRow } from "./schema";
+
+/** Also keeps the battlefield from being deleted until the transaction ends. */
+export async function requireOwnBattlefield(tx: Context, userId: UserId, id: BattlefieldId) {
+  const [own] = await tx.db
+    .select({ id: battlefields.id })
+    .from(battlefields)
+    .where(and(eq(battlefields.id, id), eq(battlefields.ownerId, userId)))
+    .for("key share");
+  if (!own) throw new Refusal("not_found", "No such battlefield", { field: "battlefieldId" });
+}
+
+async function currentBattlefield(ctx: Context, id: BattlefieldId | null) {
+  if (!id) return null;
+  const [row] = await ctx.db.select().from(battlefields).where(eq(battlefields.id, id));
+  return row ? { ...row, updatedAt: row.updatedAt.toISOString() } : null;
+}
+
+export async function snapshotBattlefield(tx: Context, game: GameRow) {
+  const battlefield = await currentBattlefield(tx, game.battlefieldId);
+  if (!battlefield) return;
+  const { name, centerLat, centerLng } = battlefield;
+  await tx.db
+    .insert(gameBattlefields)
+    .values({ gameId: game.id, name, centerLat, centerLng, battlefield });
+}
+
+export async function battlefieldOf(ctx: Context, game: GameRow): Promise<Battlefield | null> {
+  if (!game.liveStartedAt) return currentBattlefield(ctx, game.battlefieldId);
+  const [snapshot] = await ctx.db
+    .select()
+    .from(gameBattlefields)
+    .where(eq(gameBattlefields.gameId, game.id));
+  return snapshot?.battlefield ?? null;
+}
+
+export async function planOf(ctx: Context, game: GameRow): Promise<Plan> {
+  const { startAt, endAt, battlefieldId } = game;
+  const [battlefield] = battlefieldId
+    ? await ctx.db
+        .select({ name: battlefields.name })
+        .from(battlefields)
+        .where(eq(battlefields.id, battlefieldId))
+    : [];
+  return {
+    startAt: startAt.toISOString(),
+    endAt: endAt?.toISOString() ?? null,
+    battlefieldId,
+    battlefieldName: battlefield?.name ?? null,
+  };
+}

@@ -1,0 +1,101 @@
+import {
+  type AnswerInput,
+  type InvitationAction,
+  obstacleTo,
+  Refusal,
+  UNDO_WINDOW_MS,
+  type UndoInput,
+} from "@rtgo/shared";
+import type { GameRow } from "../games/schema";
+import { outdatedPlan } from "./present";
+import { refusalFor, staleAnswer } from "./refusals";
+import type { InvitationRow } from "./schema";
+import { factsOf } from "./store";
+
+export interface Situation {
+  game: GameRow;
+  row: InvitationRow;
+  friends: boolean;
+  now: Date;
+}
+
+/** Refuses what the table forbids. Repeating an answer is no move, and so is let through. */
+function check(action: InvitationAction, { game, row, friends }: Situation) {
+  const obstacle = obstacleTo(action, factsOf(game, row, friends));
+  if (obstacle && obstacle !== "no_such_move") throw refusalFor(obstacle, game);
+}
+
+const newAnswer = ({ row, now }: Situation) => ({
+  version: row.version + 1,
+  answerVersion: row.version + 1,
+  updatedAt: now,
+});
+
+/** The invitation after an answer. Its version is the same when the answer was no news. */
+export function applyAnswer(situation: Situation, input: AnswerInput): InvitationRow {
+  const { row, now } = situation;
+  const { answer, version, phone, clientId } = input;
+  const repeats = row.state === answer;
+  check(answer === "declined" ? "decline" : repeats ? "reconfirm" : "accept", situation);
+  if (version > row.version) {
+    throw new Refusal("invalid_input", "version: Not one that it has had", { field: "version" });
+  }
+
+  const lastTurn = phone && row.answerPhone?.id === phone.id ? row.answerPhone.turn : null;
+  if (phone && lastTurn !== null && phone.turn <= lastTurn) return row;
+  const behind = version < row.answerVersion && lastTurn === null;
+  if (behind && !repeats) throw staleAnswer();
+
+  const declineReason = (answer === "declined" && input.reason) || null;
+  const answered: InvitationRow = {
+    ...row,
+    ...newAnswer(situation),
+    state: answer,
+    seen: true,
+    declineReason,
+    answeredAt: now,
+    answeredOnVersion: version,
+    answerPhone: phone ?? null,
+    undoPoint: {
+      clientId,
+      state: row.state,
+      declineReason: row.declineReason,
+      answeredAt: row.answeredAt?.getTime() ?? null,
+      answeredOnVersion: row.answeredOnVersion,
+    },
+  };
+  const reconfirms = outdatedPlan(row) !== null && outdatedPlan(answered) === null;
+  if (!repeats || reconfirms) return answered;
+  return {
+    ...row,
+    declineReason: declineReason ?? row.declineReason,
+    answerPhone: phone ?? row.answerPhone,
+  };
+}
+
+/** `arrived` is false when the undo has overtaken its answer, which then never applies. */
+export function applyUndo(situation: Situation, input: UndoInput, arrived: boolean): InvitationRow {
+  const { row, now } = situation;
+  if (!arrived) return row;
+  check("undo", situation);
+  if (row.state === "invited") return row;
+  if (row.undoPoint?.clientId !== input.answerClientId) throw staleAnswer();
+  const madeAt = input.madeAt ? Date.parse(input.madeAt) : now.getTime();
+  if (madeAt - (row.answeredAt?.getTime() ?? 0) > UNDO_WINDOW_MS) {
+    throw new Refusal("undo_expired", "It is too late to undo. Change the answer instead.");
+  }
+
+  const { state, declineReason, answeredAt, answeredOnVersion } = row.undoPoint;
+  return {
+    ...row,
+    ...newAnswer(situation),
+    // With no answer standing, there is none that another phone could overwrite.
+    ...(state === "invited" && { answerVersion: 0 }),
+    state,
+    declineReason,
+    answeredAt: answeredAt === null ? null : new Date(answeredAt),
+    answeredOnVersion,
+    answerPhone: input.phone ?? null,
+    undoPoint: null,
+  };
+}

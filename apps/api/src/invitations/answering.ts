@@ -1,0 +1,58 @@
+import {
+  type AnswerInput,
+  type Invitation,
+  type InvitationId,
+  Refusal,
+  type UndoInput,
+  type UserId,
+} from "@rtgo/shared";
+import { type Context, currentDate, inTransaction } from "../context";
+import { announceRoster } from "../games/audience";
+import { markRead } from "../notices/inbox";
+import { tellOrganizer } from "./answers-notice";
+import { applyAnswer, applyUndo, type Situation } from "./answer-rules";
+import { toInvitation } from "./present";
+import { answerReceipts, type InvitationRow } from "./schema";
+import { lockInvitation, saveMove, selectFriendships } from "./store";
+
+async function isFirstArrival(tx: Context, receipt: typeof answerReceipts.$inferInsert) {
+  const written = await tx.db.insert(answerReceipts).values(receipt).onConflictDoNothing().returning();
+  return written.length > 0;
+}
+
+function respond(
+  ctx: Context,
+  userId: UserId,
+  receipt: typeof answerReceipts.$inferInsert & { invitationId: InvitationId },
+  decide: (tx: Context, situation: Situation) => Promise<InvitationRow>,
+): Promise<Invitation> {
+  return inTransaction(ctx, async (tx) => {
+    const { game, row } = await lockInvitation(tx, userId, receipt.invitationId);
+    if (row.inviteeId !== userId) throw new Refusal("forbidden", "Only the invitee can answer");
+    if (!(await isFirstArrival(tx, receipt))) return toInvitation(row);
+
+    const friendships = game.organizerId ? await selectFriendships(tx, userId, [game.organizerId]) : [];
+    const next = await decide(tx, { game, row, friends: friendships.length > 0, now: currentDate(tx) });
+    await saveMove(tx, row, next);
+    const moved = next.version !== row.version;
+    if (moved) {
+      await markRead(tx, userId, game.id);
+      await tellOrganizer(tx, game, receipt.kind === "answer" ? next.answeredAt : null);
+    }
+    if (moved || next.declineReason !== row.declineReason) await announceRoster(tx, game, [userId]);
+    return toInvitation(next);
+  });
+}
+
+export function answer(ctx: Context, userId: UserId, id: InvitationId, input: AnswerInput) {
+  const receipt = { invitationId: id, kind: "answer", clientId: input.clientId } as const;
+  return respond(ctx, userId, receipt, async (_, situation) => applyAnswer(situation, input));
+}
+
+export function undo(ctx: Context, userId: UserId, id: InvitationId, input: UndoInput) {
+  const receipt = { invitationId: id, kind: "undo", clientId: input.answerClientId } as const;
+  return respond(ctx, userId, receipt, async (tx, situation) => {
+    const overtook = await isFirstArrival(tx, { ...receipt, kind: "answer" });
+    return applyUndo(situation, input, !overtook);
+  });
+}

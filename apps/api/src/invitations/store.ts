@@ -1,0 +1,87 @@
+import { type InvitationFacts, type InvitationId, Refusal, type UserId } from "@rtgo/shared";
+import { and, eq, getTableColumns, inArray, or, sql } from "drizzle-orm";
+import { toSnakeCase } from "drizzle-orm/casing";
+import { type Context, currentDate } from "../context";
+import { theRow } from "../db/rows";
+import { friendships } from "../friends/schema";
+import { lockGames } from "../games/access";
+import { type GameRow, games } from "../games/schema";
+import { type InvitationRow, invitations } from "./schema";
+
+export const NO_ANSWER = {
+  declineReason: null,
+  answeredAt: null,
+  answeredOnVersion: 0,
+  answerVersion: 0,
+  undoPoint: null,
+} satisfies Partial<InvitationRow>;
+
+export const factsOf = (game: GameRow, row: InvitationRow | undefined, friends: boolean) =>
+  ({
+    gameState: game.state,
+    state: row?.state ?? "none",
+    friends,
+    askedAgain: row?.askedAgain ?? false,
+    removedAfterDeclining: row?.removedAfterDeclining ?? false,
+  }) satisfies InvitationFacts;
+
+export const nextVersion = (ctx: Context, row: InvitationRow) => ({
+  version: row.version + 1,
+  updatedAt: currentDate(ctx),
+});
+
+export const selectFriendships = ({ db }: Context, userId: UserId, otherIds: UserId[]) =>
+  db
+    .select({ requesterId: friendships.requesterId, addresseeId: friendships.addresseeId })
+    .from(friendships)
+    .where(
+      and(
+        eq(friendships.state, "accepted"),
+        or(
+          and(eq(friendships.requesterId, userId), inArray(friendships.addresseeId, otherIds)),
+          and(eq(friendships.addresseeId, userId), inArray(friendships.requesterId, otherIds)),
+        ),
+      ),
+    );
+
+/** An invitation is for its invitee and the organizer to see. */
+export async function visibleInvitation(ctx: Context, userId: UserId, id: InvitationId) {
+  const [found] = await ctx.db
+    .select({ row: invitations })
+    .from(invitations)
+    .innerJoin(games, eq(games.id, invitations.gameId))
+    .where(
+      and(eq(invitations.id, id), or(eq(invitations.inviteeId, userId), eq(games.organizerId, userId))),
+    );
+  if (!found) throw new Refusal("not_found", "No such invitation");
+  return found.row;
+}
+
+/** Reads the invitation again once its game is locked, since it may have moved meanwhile. */
+export async function lockInvitation(tx: Context, userId: UserId, id: InvitationId) {
+  const { gameId } = await visibleInvitation(tx, userId, id);
+  const game = theRow(await lockGames(tx, eq(games.id, gameId)));
+  return { game, row: await visibleInvitation(tx, userId, id) };
+}
+
+/** Writes any number of invitations in one statement. Their game must be locked. */
+export async function saveInvitations(tx: Context, rows: (typeof invitations.$inferInsert)[]) {
+  if (rows.length === 0) return [];
+  const proposed = Object.keys(getTableColumns(invitations))
+    .filter((name) => !["id", "gameId", "inviteeId"].includes(name))
+    .map((name) => [name, sql`excluded.${sql.identifier(toSnakeCase(name))}`]);
+  return tx.db
+    .insert(invitations)
+    .values(rows)
+    .onConflictDoUpdate({ target: invitations.id, set: Object.fromEntries(proposed) })
+    .returning();
+}
+
+/** Saves one invitation, and tells the live game if the invitee has joined or left the team. */
+export async function saveMove(tx: Context, before: InvitationRow, after: InvitationRow) {
+  await saveInvitations(tx, [after]);
+  const member = after.state === "accepted";
+  if (member !== (before.state === "accepted")) {
+    tx.publish("membershipChanged", { gameId: after.gameId, userId: after.inviteeId, member });
+  }
+}

@@ -1,0 +1,65 @@
+import { MINUTE } from "../common/time";
+import { type GameState, isOpen } from "../games/rules";
+
+export const INVITATION_STATES = ["invited", "accepted", "declined", "removed"] as const;
+export type InvitationState = (typeof INVITATION_STATES)[number];
+
+interface Row {
+  by: "organizer" | "invitee" | "either";
+  from: readonly (InvitationState | "none")[];
+  to: InvitationState | "the state before";
+}
+
+const ANY = INVITATION_STATES;
+
+/** Every move that an invitation can make. `obstacleTo` adds the conditions on all of them. */
+// prettier-ignore
+export const INVITATION_TABLE = {
+  invite:    { by: "organizer", from: ["none", "removed"],      to: "invited" },
+  accept:    { by: "invitee",   from: ["invited", "declined"],  to: "accepted" },
+  decline:   { by: "invitee",   from: ["invited", "accepted"],  to: "declined" },
+  reconfirm: { by: "invitee",   from: ["accepted"],             to: "accepted" },
+  undo:      { by: "invitee",   from: ["accepted", "declined"], to: "the state before" },
+  askAgain:  { by: "organizer", from: ["declined"],             to: "invited" },
+  remove:    { by: "organizer", from: ANY,                      to: "removed" },
+  unfriend:  { by: "either",    from: ["invited", "declined"],  to: "removed" },
+  block:     { by: "either",    from: ANY,                      to: "removed" },
+} as const satisfies Record<string, Row>;
+
+export type InvitationAction = keyof typeof INVITATION_TABLE;
+
+/** How long after an answer it can be undone. */
+export const UNDO_WINDOW_MS = 5 * MINUTE;
+
+export interface InvitationFacts {
+  gameState: GameState;
+  state: InvitationState | "none";
+  /** Whether the organizer and the invitee are friends now. */
+  friends: boolean;
+  /** The invitee had declined when they were removed, so to invite them is to ask again. */
+  removedAfterDeclining: boolean;
+  askedAgain: boolean;
+}
+
+export type Obstacle =
+  | "invitation_removed"
+  | "game_over"
+  | "no_such_move"
+  | "not_friends"
+  | "already_asked_again";
+
+export const asksAgain = (action: InvitationAction, facts: InvitationFacts): boolean =>
+  action === "askAgain" || (action === "invite" && facts.removedAfterDeclining);
+
+/** What stops this move, or null when it is allowed. */
+export function obstacleTo(action: InvitationAction, facts: InvitationFacts): Obstacle | null {
+  const { by, from, to }: Row = INVITATION_TABLE[action];
+  if (by === "invitee" && facts.state === "removed") return "invitation_removed";
+  if (!isOpen(facts.gameState)) return "game_over";
+  if (!from.includes(facts.state)) return "no_such_move";
+
+  const leavesDeclined = facts.state === "declined" && to !== "removed";
+  if ((action === "invite" || leavesDeclined) && !facts.friends) return "not_friends";
+  if (asksAgain(action, facts) && facts.askedAgain) return "already_asked_again";
+  return null;
+}
