@@ -95,6 +95,15 @@ CREATE TABLE "friendships" (
 	"responded_at" timestamp (3) with time zone
 );
 --> statement-breakpoint
+CREATE TABLE "reports" (
+	"id" integer PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "reports_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 2147483647 START WITH 1 CACHE 1),
+	"reporter_id" uuid NOT NULL,
+	"reported_id" uuid NOT NULL,
+	"reason" text NOT NULL,
+	"details" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "game_battlefields" (
 	"game_id" uuid PRIMARY KEY NOT NULL,
 	"name" text NOT NULL,
@@ -157,6 +166,15 @@ CREATE TABLE "job_runs" (
 	"next_run_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "media" (
+	"key" text PRIMARY KEY NOT NULL,
+	"owner_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"content_type" text NOT NULL,
+	"content" "bytea" NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "notices" (
 	"id" uuid NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -201,12 +219,15 @@ ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocker_id_users_id_fk" FOREIGN KEY 
 ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocked_id_users_id_fk" FOREIGN KEY ("blocked_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "friendships" ADD CONSTRAINT "friendships_requester_id_users_id_fk" FOREIGN KEY ("requester_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "friendships" ADD CONSTRAINT "friendships_addressee_id_users_id_fk" FOREIGN KEY ("addressee_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reports" ADD CONSTRAINT "reports_reporter_id_users_id_fk" FOREIGN KEY ("reporter_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reports" ADD CONSTRAINT "reports_reported_id_users_id_fk" FOREIGN KEY ("reported_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "game_battlefields" ADD CONSTRAINT "game_battlefields_game_id_games_id_fk" FOREIGN KEY ("game_id") REFERENCES "public"."games"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "games" ADD CONSTRAINT "games_organizer_id_users_id_fk" FOREIGN KEY ("organizer_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "games" ADD CONSTRAINT "games_battlefield_id_battlefields_id_fk" FOREIGN KEY ("battlefield_id") REFERENCES "public"."battlefields"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "answer_receipts" ADD CONSTRAINT "answer_receipts_invitation_id_invitations_id_fk" FOREIGN KEY ("invitation_id") REFERENCES "public"."invitations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invitations" ADD CONSTRAINT "invitations_game_id_games_id_fk" FOREIGN KEY ("game_id") REFERENCES "public"."games"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invitations" ADD CONSTRAINT "invitations_invitee_id_users_id_fk" FOREIGN KEY ("invitee_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "media" ADD CONSTRAINT "media_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notices" ADD CONSTRAINT "notices_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notices" ADD CONSTRAINT "notices_game_id_games_id_fk" FOREIGN KEY ("game_id") REFERENCES "public"."games"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notices" ADD CONSTRAINT "notices_actor_id_users_id_fk" FOREIGN KEY ("actor_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -222,14 +243,17 @@ CREATE INDEX "blocks_blocked_id_index" ON "blocks" USING btree ("blocked_id");--
 CREATE UNIQUE INDEX "friendships_pair" ON "friendships" USING btree (least("requester_id", "addressee_id"),greatest("requester_id", "addressee_id"));--> statement-breakpoint
 CREATE INDEX "friendships_requester_id_addressee_id_index" ON "friendships" USING btree ("requester_id","addressee_id");--> statement-breakpoint
 CREATE INDEX "friendships_addressee_id_requester_id_index" ON "friendships" USING btree ("addressee_id","requester_id");--> statement-breakpoint
+CREATE INDEX "reports_reporter_id_index" ON "reports" USING btree ("reporter_id");--> statement-breakpoint
+CREATE INDEX "reports_reported_id_index" ON "reports" USING btree ("reported_id");--> statement-breakpoint
 CREATE INDEX "games_organizer_id_start_at_index" ON "games" USING btree ("organizer_id","start_at");--> statement-breakpoint
 CREATE INDEX "games_battlefield_id_index" ON "games" USING btree ("battlefield_id");--> statement-breakpoint
 CREATE INDEX "games_state_start_at_index" ON "games" USING btree ("state","start_at");--> statement-breakpoint
 CREATE INDEX "games_reminder_due_at_index" ON "games" USING btree ("reminder_due_at") WHERE "games"."reminder_due_at" is not null;--> statement-breakpoint
 CREATE INDEX "invitations_invitee_id_state_index" ON "invitations" USING btree ("invitee_id","state");--> statement-breakpoint
+CREATE INDEX "media_owner_id_index" ON "media" USING btree ("owner_id");--> statement-breakpoint
 CREATE INDEX "notices_user_id_seq_index" ON "notices" USING btree ("user_id","seq");--> statement-breakpoint
 CREATE INDEX "notices_game_id_user_id_index" ON "notices" USING btree ("game_id","user_id");--> statement-breakpoint
 CREATE INDEX "notices_actor_id_index" ON "notices" USING btree ("actor_id");--> statement-breakpoint
 CREATE INDEX "notices_created_at_index" ON "notices" USING btree ("created_at");--> statement-breakpoint
 CREATE UNIQUE INDEX "users_username" ON "users" USING btree ((lower("username") collate "C"));--> statement-breakpoint
-CREATE INDEX "users_home" ON "users" USING btree ("home_lat","home_lng") WHERE "users"."discoverable";
+CREATE INDEX "users_home" ON "users" USING btree ("home_lat","home_lng","id") WHERE "users"."discoverable";

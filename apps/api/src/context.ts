@@ -8,6 +8,7 @@ import type { Publish } from "./bus";
 import type { Config } from "./config";
 import type { Db } from "./db/open";
 import type { Store } from "./entitlements/verifier";
+import type { Gazetteer } from "./places/gazetteer";
 import type { RateLimiter } from "./rate-limit/limiter";
 
 /** What every service is given. `startServer` builds one, so that servers share nothing. */
@@ -23,6 +24,7 @@ export interface Context {
   passwords: Passwords;
   mailer: Mailer;
   facebook: Facebook;
+  gazetteer: Gazetteer;
   limiter: RateLimiter;
 }
 

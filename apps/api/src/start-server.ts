@@ -16,6 +16,7 @@ import { drain, listen } from "./http/listen";
 import { JOBS } from "./jobs/list";
 import { startScheduler } from "./jobs/scheduler";
 import { createLog } from "./log";
+import { createGazetteer } from "./places/gazetteer";
 import { createRateLimiter } from "./rate-limit/limiter";
 
 /** Parts that a test or a deployment supplies in place of the defaults. */
@@ -51,6 +52,7 @@ export async function startServer(config: Config, supplied: Supplied = {}): Prom
     log,
     publish: bus.publish,
     tokens: await createTokens(await signingSecret(config, db), clock),
+    gazetteer: createGazetteer(),
     passwords: createPasswords(),
     mailer: createMailer(config, log),
     facebook: createFacebook(config, clock, supplied.facebookAddresses),

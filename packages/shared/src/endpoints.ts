@@ -3,7 +3,11 @@ import { battlefieldEndpoints } from "./battlefields/contract";
 import { chatEndpoints } from "./chat/contract";
 import { entitlementEndpoints } from "./entitlements/contract";
 import { friendEndpoints } from "./friends/contract";
+import { safetyEndpoints } from "./friends/safety";
+import { userSearchEndpoints } from "./friends/search";
 import { liveEndpoints } from "./live/endpoints";
+import { mediaEndpoints } from "./media/contract";
+import { placeEndpoints } from "./places/contract";
 import { serverEndpoints } from "./server/contract";
 import { userEndpoints } from "./users/contract";
 
@@ -13,6 +17,10 @@ export const ENDPOINTS = {
   ...authEndpoints,
   ...userEndpoints,
   ...friendEndpoints,
+  ...placeEndpoints,
+  ...mediaEndpoints,
+  ...userSearchEndpoints,
+  ...safetyEndpoints,
   ...entitlementEndpoints,
   ...battlefieldEndpoints,
   ...liveEndpoints,

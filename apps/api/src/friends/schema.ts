@@ -1,6 +1,6 @@
-import type { FriendshipId } from "@rtgo/shared";
+import { type FriendshipId, REPORT_REASONS } from "@rtgo/shared";
 import { sql } from "drizzle-orm";
-import { index, pgTable, primaryKey, text, uniqueIndex, uuid } from "drizzle-orm/pg-core";
+import { index, integer, pgTable, primaryKey, text, uniqueIndex, uuid } from "drizzle-orm/pg-core";
 import { instant } from "../db/columns";
 import { userColumn } from "../users/schema";
 
@@ -32,4 +32,18 @@ export const blocks = pgTable(
     index().on(blockedId),
   ],
 );
+
+export const reports = pgTable(
+  "reports",
+  {
+    id: integer().primaryKey().generatedAlwaysAsIdentity(),
+    reporterId: userColumn(),
+    reportedId: userColumn(),
+    reason: text({ enum: REPORT_REASONS }).notNull(),
+    details: text().notNull(),
+    createdAt: instant().notNull(),
+  },
+  ({ reporterId, reportedId }) => [index().on(reporterId), index().on(reportedId)],
+);
+
 export type FriendshipRow = typeof friendships.$inferSelect;

@@ -3,6 +3,8 @@ import { battlefieldRoutes } from "../battlefields/routes";
 import { authRoutes } from "../auth/routes";
 import { entitlementRoutes } from "../entitlements/routes";
 import { friendRoutes } from "../friends/routes";
+import { mediaRoutes } from "../media/routes";
+import { placeRoutes } from "../places/routes";
 import { serverRoutes } from "../server/routes";
 import { userRoutes } from "../users/routes";
 import type { Handlers } from "./handlers";
@@ -14,4 +16,6 @@ export const ROUTES = {
   ...authRoutes,
   ...userRoutes,
   ...friendRoutes,
+  ...placeRoutes,
+  ...mediaRoutes,
 } satisfies Partial<Handlers<Endpoints>>;

@@ -20,6 +20,8 @@ export const ALLOWANCES = {
   invite: { most: 120, windowMs: MINUTE },
   /** Each one costs a call to the store. */
   proof: { most: 30, windowMs: MINUTE },
+  report: { most: 20, windowMs: DAY, shared: true },
+  dailyUpload: { most: 1500, windowMs: DAY, shared: true },
   upload: { most: 30, windowMs: MINUTE },
 } as const satisfies Record<string, Allowance>;
 

@@ -1,4 +1,4 @@
-import { type Person, Refusal, type UserId } from "@rtgo/shared";
+import { mediaUrlOf, type Person, Refusal, type UserId } from "@rtgo/shared";
 import { eq } from "drizzle-orm";
 import type { Context } from "../context";
 import { users } from "./schema";
@@ -17,7 +17,7 @@ export const toPerson = ({ id, username, displayName, avatarKey }: PersonRow): P
   id,
   username: username ?? "",
   displayName: displayName || (username ?? ""),
-  avatarUrl: avatarKey && `/media/${avatarKey}`,
+  avatarUrl: avatarKey && mediaUrlOf(avatarKey),
 });
 
 export async function loadPerson(ctx: Context, userId: UserId): Promise<Person> {

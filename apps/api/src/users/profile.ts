@@ -1,4 +1,5 @@
 import {
+  mediaKeyOf,
   type ProfileChange,
   Refusal,
   roundHomeDegrees,
@@ -7,6 +8,8 @@ import {
 } from "@rtgo/shared";
 import { DrizzleQueryError, eq } from "drizzle-orm";
 import { askToRefresh, type Context, inTransaction } from "../context";
+import { media } from "../media/schema";
+import { requireOwnUpload } from "../media/upload";
 import { toPerson } from "./person";
 import { users } from "./schema";
 
@@ -31,6 +34,21 @@ function homeColumns({ homeLat, homeLng }: ProfileChange) {
   return { homeLat: roundHomeDegrees(homeLat), homeLng: roundHomeDegrees(homeLng) };
 }
 
+/** Checks the new picture, and deletes the one that it replaces. */
+async function replaceAvatar(tx: Context, userId: UserId, avatarUrl: string | null) {
+  const avatarKey = avatarUrl && mediaKeyOf(avatarUrl);
+  const [before] = await tx.db
+    .select()
+    .from(users)
+    .where(eq(users.id, userId))
+    .for("no key update");
+  if (avatarKey) await requireOwnUpload(tx, userId, avatarKey, "picture");
+  if (before?.avatarKey && before.avatarKey !== avatarKey) {
+    await tx.db.delete(media).where(eq(media.key, before.avatarKey));
+  }
+  return { avatarKey };
+}
+
 function explainClash(error: unknown): never {
   const cause = error instanceof DrizzleQueryError && (error.cause as { constraint?: string });
   if (!cause || cause.constraint !== "users_username") throw error;
@@ -40,9 +58,11 @@ function explainClash(error: unknown): never {
 export function updateProfile(ctx: Context, userId: UserId, change: ProfileChange): Promise<User> {
   if (Object.keys(change).length === 0) return loadUser(ctx, userId);
   return inTransaction(ctx, async (tx) => {
+    const { avatarUrl, ...fields } = change;
+    const avatar = avatarUrl === undefined ? {} : await replaceAvatar(tx, userId, avatarUrl);
     const [row] = await tx.db
       .update(users)
-      .set({ ...change, ...homeColumns(change) })
+      .set({ ...fields, ...avatar, ...homeColumns(change) })
       .where(eq(users.id, userId))
       .returning()
       .catch(explainClash);

@@ -29,7 +29,7 @@ export const users = pgTable(
     // The C collation lets this one index serve both uniqueness and prefix search.
     uniqueIndex("users_username").on(sql`(lower(${user.username}) collate "C")`),
     index("users_home")
-      .on(user.homeLat, user.homeLng)
+      .on(user.homeLat, user.homeLng, user.id)
       .where(sql`${user.discoverable}`),
   ],
 );

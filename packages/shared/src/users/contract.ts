@@ -43,6 +43,11 @@ export const profileChangeSchema = z
   .object({
     username: usernameSchema,
     displayName: displayNameSchema,
+    /** `/media/` and the key of an uploaded picture, or null for none. */
+    avatarUrl: z
+      .string()
+      .regex(/^\/media\/[\w.-]{1,80}$/, "Use /media/ and a key")
+      .nullable(),
     discoverable: z.boolean(),
     homeLat: latSchema.nullable(),
     homeLng: lngSchema.nullable(),
@@ -54,6 +59,9 @@ export const profileChangeSchema = z
     error: "Give homeLat and homeLng together",
   });
 export type ProfileChange = z.infer<typeof profileChangeSchema>;
+
+export const confirmsUsername = (typed: string, username: string | null): boolean =>
+  typed.trim().replace(/^@/, "").toLowerCase() === (username ?? "").toLowerCase();
 
 export const userEndpoints = {
   getMe: {
@@ -70,5 +78,12 @@ export const userEndpoints = {
     access: "free",
     body: profileChangeSchema,
     response: userSchema,
+  },
+  deleteMe: {
+    method: "delete",
+    path: "/users/me",
+    summary: "Delete the account and all that it holds, confirmed by its username",
+    access: "free",
+    body: z.object({ username: z.string().max(60) }),
   },
 } as const satisfies EndpointTable;

@@ -1,0 +1,32 @@
+import { Refusal, type UserId } from "@rtgo/shared";
+import { eq } from "drizzle-orm";
+import type { Context } from "../context";
+import { requireEntitlement } from "../entitlements/access";
+import { users } from "../users/schema";
+import { media } from "./schema";
+
+const noSuchFile = () => new Refusal("not_found", "No such file");
+
+interface FileRef {
+  key: string;
+  ownerId: UserId;
+}
+
+async function admitListener(ctx: Context, userId: UserId, { ownerId }: FileRef) {
+  if (ownerId !== userId) throw noSuchFile();
+  await requireEntitlement(ctx, userId);
+}
+
+/** A picture is seen by its owner, and by any signed-in user while it is the owner's avatar. */
+export async function loadFile(ctx: Context, userId: UserId, key: string) {
+  const [found] = await ctx.db
+    .select({ file: media, avatarKey: users.avatarKey })
+    .from(media)
+    .innerJoin(users, eq(users.id, media.ownerId))
+    .where(eq(media.key, key));
+  if (!found) throw noSuchFile();
+  const { file, avatarKey } = found;
+  if (file.kind === "voice") await admitListener(ctx, userId, file);
+  else if (file.ownerId !== userId && avatarKey !== key) throw noSuchFile();
+  return file;
+}

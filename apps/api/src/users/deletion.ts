@@ -1,0 +1,38 @@
+import { confirmsUsername, Refusal, type UserId } from "@rtgo/shared";
+import { eq } from "drizzle-orm";
+import { emailLogins, mailedCodes } from "../auth/schema";
+import { endEverySession } from "../auth/sessions";
+import { askToRefresh, type Context, inTransaction } from "../context";
+import { friendshipsOf, otherThan } from "../friends/relations";
+import { friendships } from "../friends/schema";
+import { users } from "./schema";
+
+/** Whatever else names the user, files included, goes with their row through `userColumn`. */
+export const deleteAccount = (ctx: Context, userId: UserId, typedUsername: string) =>
+  inTransaction(ctx, async (tx) => {
+    const [user] = await tx.db
+      .select()
+      .from(users)
+      .where(eq(users.id, userId))
+      .for("no key update");
+    if (!user) return;
+    if (!confirmsUsername(typedUsername, user.username)) {
+      throw new Refusal("invalid_input", "username: Type your own", { field: "username" });
+    }
+
+    await endEverySession(tx, userId);
+    const friends = await tx.db
+      .delete(friendships)
+      .where(friendshipsOf(userId))
+      .returning({ id: otherThan(userId) });
+    const [login] = await tx.db.select().from(emailLogins).where(eq(emailLogins.userId, userId));
+    if (login) await tx.db.delete(mailedCodes).where(eq(mailedCodes.email, login.email));
+    await tx.db.delete(users).where(eq(users.id, userId));
+
+    askToRefresh(
+      tx,
+      friends.map(({ id }) => id),
+      "friends",
+    );
+    tx.publish("accountDeleted", { userId });
+  });

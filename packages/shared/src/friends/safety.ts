@@ -1,0 +1,74 @@
+import { z } from "zod";
+import type { EndpointTable } from "../common/endpoint";
+import { pageOf, pageQuerySchema, typedText } from "../common/fields";
+import { userIdSchema } from "../common/ids";
+import { personSchema } from "../users/contract";
+
+export const REPORT_REASONS = [
+  "harassment",
+  "spam",
+  "offensive",
+  "impersonation",
+  "other",
+] as const;
+export type ReportReason = (typeof REPORT_REASONS)[number];
+
+export const LONGEST_REPORT = 1000;
+
+export const newReportSchema = z.object({
+  userId: userIdSchema,
+  reason: z.enum(REPORT_REASONS),
+  details: typedText(0, LONGEST_REPORT).default(""),
+});
+export type NewReport = z.infer<typeof newReportSchema>;
+
+export const reportSchema = z
+  .object({
+    reporter: personSchema,
+    reported: personSchema,
+    reason: z.enum(REPORT_REASONS),
+    details: z.string(),
+    createdAt: z.string(),
+  })
+  .meta({ id: "Report" });
+export type Report = z.infer<typeof reportSchema>;
+
+export const safetyEndpoints = {
+  listBlocked: {
+    method: "get",
+    path: "/blocks",
+    summary: "The people whom the caller has blocked",
+    access: "free",
+    query: pageQuerySchema,
+    response: pageOf(personSchema),
+  },
+  blockUser: {
+    method: "post",
+    path: "/blocks",
+    summary: "Block someone, which also ends a friendship",
+    access: "free",
+    body: z.object({ userId: userIdSchema }),
+  },
+  unblockUser: {
+    method: "delete",
+    path: "/blocks/{userId}",
+    summary: "Lift a block. The friendship does not come back.",
+    access: "free",
+    params: z.object({ userId: userIdSchema }),
+  },
+  reportUser: {
+    method: "post",
+    path: "/reports",
+    summary: "Report someone to the operator",
+    access: "free",
+    body: newReportSchema,
+  },
+  listReports: {
+    method: "get",
+    path: "/operator/reports",
+    summary: "Reports, newest first",
+    access: "operator",
+    query: pageQuerySchema,
+    response: pageOf(reportSchema),
+  },
+} as const satisfies EndpointTable;

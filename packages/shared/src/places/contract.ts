@@ -1,0 +1,20 @@
+import { z } from "zod";
+import type { EndpointTable } from "../common/endpoint";
+import { pageOf, typedText } from "../common/fields";
+
+export const placeSchema = z
+  .object({ label: z.string(), lat: z.number(), lng: z.number() })
+  .meta({ id: "Place" });
+export type Place = z.infer<typeof placeSchema>;
+
+export const placeEndpoints = {
+  searchPlaces: {
+    method: "get",
+    path: "/places",
+    summary: "The towns that best match a name, from GeoNames (CC BY 4.0)",
+    access: "free",
+    rate: "search",
+    query: z.object({ q: typedText(1, 200) }),
+    response: pageOf(placeSchema),
+  },
+} as const satisfies EndpointTable;
