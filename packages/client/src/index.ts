@@ -2,6 +2,7 @@ export type * from "./ports";
 export type { Account } from "./account/account";
 export type { ListName, ReadName } from "./cache/queries";
 export { createQueryClient } from "./cache/query-client";
+export * from "./chat";
 export * from "./client";
 export { isRefusal, isTemporary, NoConnection } from "./common/failures";
 export type { ConnectionStatus } from "./connection/connection";

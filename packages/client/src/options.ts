@@ -1,4 +1,5 @@
 import type { Clock } from "@rtgo/shared";
+import type { Recordings } from "./chat";
 import type { Device } from "./ports";
 
 export interface ClientOptions {
@@ -10,4 +11,6 @@ export interface ClientOptions {
   onError(error: unknown): void;
   /** How long to wait for an answer before taking the link for dead. 15 s unless given. */
   timeoutMs?: number;
+  /** Only a client that sends voice messages needs it. */
+  recordings?: Recordings;
 }

@@ -1,4 +1,11 @@
-import { type GameId, type GameState, isOpen, LONGEST_LIVE_MS, Refusal, type UserId } from "@rtgo/shared";
+import {
+  type GameId,
+  type GameState,
+  isOpen,
+  LONGEST_LIVE_MS,
+  Refusal,
+  type UserId,
+} from "@rtgo/shared";
 import { and, eq, type SQL } from "drizzle-orm";
 import { type Context, inTransaction } from "../context";
 import { type InvitationRow, invitations } from "../invitations/schema";

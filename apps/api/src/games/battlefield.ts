@@ -1,4 +1,10 @@
-import { type Battlefield, type BattlefieldId, type Plan, Refusal, type UserId } from "@rtgo/shared";
+import {
+  type Battlefield,
+  type BattlefieldId,
+  type Plan,
+  Refusal,
+  type UserId,
+} from "@rtgo/shared";
 import { and, eq } from "drizzle-orm";
 import { battlefields } from "../battlefields/schema";
 import type { Context } from "../context";

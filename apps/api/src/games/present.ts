@@ -106,13 +106,11 @@ async function participantsOf(ctx: Context, id: GameId, forOrganizer: boolean) {
     .innerJoin(users, eq(users.id, invitations.inviteeId))
     .where(and(eq(invitations.gameId, id), shown))
     .orderBy(sql`lower(${users.displayName})`, users.id);
-  return rows.map(
-    ({ invitation, person }): Participant => ({
-      person: toPerson(person),
-      state: invitation.state,
-      invitation: forOrganizer ? toInvitation(invitation) : null,
-    }),
-  );
+  return rows.map(({ invitation, person }): Participant => ({
+    person: toPerson(person),
+    state: invitation.state,
+    invitation: forOrganizer ? toInvitation(invitation) : null,
+  }));
 }
 
 export async function getGame(ctx: Context, userId: UserId, id: GameId): Promise<GameDetail> {

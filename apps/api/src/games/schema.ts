@@ -7,7 +7,17 @@ import {
   type UserId,
 } from "@rtgo/shared";
 import { sql } from "drizzle-orm";
-import { boolean, doublePrecision, index, integer, jsonb, pgTable, text, unique, uuid } from "drizzle-orm/pg-core";
+import {
+  boolean,
+  doublePrecision,
+  index,
+  integer,
+  jsonb,
+  pgTable,
+  text,
+  unique,
+  uuid,
+} from "drizzle-orm/pg-core";
 import { battlefields } from "../battlefields/schema";
 import { instant } from "../db/columns";
 import { users } from "../users/schema";

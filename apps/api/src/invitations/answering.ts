@@ -16,7 +16,11 @@ import { answerReceipts, type InvitationRow } from "./schema";
 import { lockInvitation, saveMove, selectFriendships } from "./store";
 
 async function isFirstArrival(tx: Context, receipt: typeof answerReceipts.$inferInsert) {
-  const written = await tx.db.insert(answerReceipts).values(receipt).onConflictDoNothing().returning();
+  const written = await tx.db
+    .insert(answerReceipts)
+    .values(receipt)
+    .onConflictDoNothing()
+    .returning();
   return written.length > 0;
 }
 
@@ -31,8 +35,15 @@ function respond(
     if (row.inviteeId !== userId) throw new Refusal("forbidden", "Only the invitee can answer");
     if (!(await isFirstArrival(tx, receipt))) return toInvitation(row);
 
-    const friendships = game.organizerId ? await selectFriendships(tx, userId, [game.organizerId]) : [];
-    const next = await decide(tx, { game, row, friends: friendships.length > 0, now: currentDate(tx) });
+    const friendships = game.organizerId
+      ? await selectFriendships(tx, userId, [game.organizerId])
+      : [];
+    const next = await decide(tx, {
+      game,
+      row,
+      friends: friendships.length > 0,
+      now: currentDate(tx),
+    });
     await saveMove(tx, row, next);
     const moved = next.version !== row.version;
     if (moved) {

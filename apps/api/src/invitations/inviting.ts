@@ -84,7 +84,9 @@ export function invite(
     // Held to the commit, so an unfriending or a block comes wholly before or wholly after.
     const friendships = await selectFriendships(tx, userId, inviteeIds).for("share");
     const friends = new Set(
-      friendships.map((pair) => (pair.requesterId === userId ? pair.addresseeId : pair.requesterId)),
+      friendships.map((pair) =>
+        pair.requesterId === userId ? pair.addresseeId : pair.requesterId,
+      ),
     );
     const game = await lockOwnGame(tx, userId, gameId);
     requireOpen(game);

@@ -25,7 +25,10 @@ export const remindInvitees = (ctx: Context, userId: UserId, id: GameId) =>
     }
     const reminded = await remind(tx, game);
     if (reminded > 0) {
-      await tx.db.update(games).set({ remindedAt: currentDate(tx) }).where(eq(games.id, id));
+      await tx.db
+        .update(games)
+        .set({ remindedAt: currentDate(tx) })
+        .where(eq(games.id, id));
       askToRefresh(tx, [userId], "games", id);
     }
     return { reminded };

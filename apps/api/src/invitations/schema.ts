@@ -1,4 +1,9 @@
-import { INVITATION_STATES, type InvitationId, type InvitationState, type Plan } from "@rtgo/shared";
+import {
+  INVITATION_STATES,
+  type InvitationId,
+  type InvitationState,
+  type Plan,
+} from "@rtgo/shared";
 import {
   boolean,
   index,

@@ -51,7 +51,10 @@ export async function visibleInvitation(ctx: Context, userId: UserId, id: Invita
     .from(invitations)
     .innerJoin(games, eq(games.id, invitations.gameId))
     .where(
-      and(eq(invitations.id, id), or(eq(invitations.inviteeId, userId), eq(games.organizerId, userId))),
+      and(
+        eq(invitations.id, id),
+        or(eq(invitations.inviteeId, userId), eq(games.organizerId, userId)),
+      ),
     );
   if (!found) throw new Refusal("not_found", "No such invitation");
   return found.row;

@@ -1,4 +1,11 @@
-import { DAY, type GameId, type Notice, type Page, type PageQuery, type UserId } from "@rtgo/shared";
+import {
+  DAY,
+  type GameId,
+  type Notice,
+  type Page,
+  type PageQuery,
+  type UserId,
+} from "@rtgo/shared";
 import { and, desc, eq, inArray, lt, ne } from "drizzle-orm";
 import { z } from "zod";
 import type { Context } from "../context";

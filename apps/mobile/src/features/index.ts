@@ -1,3 +1,4 @@
 // Each line adds a feature's screens, tab, strip and overlay to the app.
 export { demoFeature } from "./demo/feature";
 export { battlefieldsFeature } from "./battlefields/feature";
+export { chatFeature } from "./chat/feature";

@@ -1,3 +1,4 @@
+import type { DownloadedFile, Recordings } from "@rtgo/client";
 import type { LocalFile } from "./local-file";
 
 export interface VoiceRecorder {
@@ -25,3 +26,11 @@ export interface Playback {
 
 /** Clear for speech, and a minute is about 240 KB on a weak signal. */
 export const VOICE_BITS_PER_SECOND = 32_000;
+
+export interface VoiceFiles extends Recordings {
+  /** Moves a fresh recording to where it outlives the app, and returns its name there. */
+  keep(file: LocalFile): Promise<string>;
+  recordingUri(name: string): Promise<string>;
+  /** Something to play. A player can't be trusted to send the access token, so the app fetches. */
+  downloadedUri(key: string, download: () => Promise<DownloadedFile>): Promise<string>;
+}

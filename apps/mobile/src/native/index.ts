@@ -13,3 +13,4 @@ export { pickPhoto } from "./photo-picker";
 export { canPlayAudio, playAudio } from "./player";
 export { useVoiceRecorder } from "./recorder";
 export { openAppSettings } from "./settings";
+export { voiceFiles } from "./voice-files";

@@ -1,7 +1,7 @@
 import { createClient } from "@rtgo/client";
 import { systemClock } from "@rtgo/shared";
 import { startI18n } from "../i18n";
-import { createCrashReporter, createDevice } from "../native";
+import { createCrashReporter, createDevice, voiceFiles } from "../native";
 import { serverUrl } from "./server-url";
 
 export type Services = ReturnType<typeof createServices>;
@@ -14,6 +14,7 @@ export function createServices() {
   const client = createClient({
     baseUrl: serverUrl,
     device,
+    recordings: voiceFiles,
     clock: systemClock,
     onError: crashReporter.report,
   });

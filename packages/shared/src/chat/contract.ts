@@ -41,7 +41,7 @@ export const chatSendSchema = z
     channel: channelSchema,
     recipientId: userIdSchema.nullish(),
     kind: kindSchema,
-    text: typedText(1, 1000).nullish(),
+    text: typedText(1, LIMITS.messageCharacters).nullish(),
     audioKey: z
       .string()
       .regex(/^[\w.-]{1,80}$/)

@@ -7,6 +7,7 @@ export const LIMITS = {
   verticesPerBattlefield: 20_000,
   friends: 2000,
   photoBytes: 10 * MEGABYTE,
+  messageCharacters: 1000,
   voiceBytes: 2 * MEGABYTE,
   voiceSeconds: 60,
   jsonBytes: MEGABYTE,

@@ -36,7 +36,9 @@ export const gameSchema = z
     endAt: z.string().nullable(),
     timeZone: z.string(),
     battlefieldId: battlefieldIdSchema.nullable(),
-    battlefield: battlefieldSchema.pick({ name: true, centerLat: true, centerLng: true }).nullable(),
+    battlefield: battlefieldSchema
+      .pick({ name: true, centerLat: true, centerLng: true })
+      .nullable(),
     notes: z.string().nullable(),
     state: z.enum(GAME_STATES),
     liveStartedAt: z.string().nullable(),

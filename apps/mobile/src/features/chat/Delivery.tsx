@@ -1,0 +1,64 @@
+import type { OutgoingMessage } from "@rtgo/client";
+import CircleAlert from "lucide-react-native/icons/circle-alert";
+import Clock from "lucide-react-native/icons/clock";
+import Trash from "lucide-react-native/icons/trash-2";
+import { useTranslation } from "react-i18next";
+import { Pressable, StyleSheet, View } from "react-native";
+import { useAccount } from "../../client-context";
+import { space, target, useTheme } from "../../theme";
+import { IconButton, Text, useConfirm, useErrorText } from "../../ui";
+
+/** Under a message that the server does not have: that it waits, or why it failed. */
+export function Delivery({ message: { clientId, failure } }: { message: OutgoingMessage }) {
+  const { t } = useTranslation();
+  const { chat } = useAccount();
+  const { colors } = useTheme();
+  const confirm = useConfirm();
+  const errorText = useErrorText();
+
+  if (!failure) {
+    return (
+      <View style={styles.line}>
+        <Clock size={12} color={colors.mutedText} />
+        <Text variant="caption" color="mutedText">
+          {t("common.waitingToSend")}
+        </Text>
+      </View>
+    );
+  }
+
+  async function discard() {
+    const question = { title: t("chat.deleteQuestion"), confirmLabel: t("common.delete") };
+    if (await confirm({ ...question, destructive: true })) chat.discard(clientId);
+  }
+
+  return (
+    <View style={styles.line}>
+      <Pressable
+        role="button"
+        onPress={() => chat.retry(clientId)}
+        style={({ pressed }) => [styles.retry, pressed && styles.pressed]}
+      >
+        <View style={styles.line}>
+          <CircleAlert size={16} color={colors.errorText} />
+          <Text variant="secondary" bold color="errorText" aria-live="polite" style={styles.shrink}>
+            {t("chat.notSent")}
+          </Text>
+        </View>
+        {failure !== "unavailable" && (
+          <Text variant="caption" color="mutedText">
+            {errorText({ code: failure })}
+          </Text>
+        )}
+      </Pressable>
+      <IconButton icon={Trash} label={t("chat.deleteUnsent")} color="mutedText" onPress={discard} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { flexDirection: "row", alignItems: "center", gap: space.xs },
+  retry: { flex: 1, minHeight: target.least, justifyContent: "center" },
+  shrink: { flexShrink: 1 },
+  pressed: { opacity: 0.6 },
+});

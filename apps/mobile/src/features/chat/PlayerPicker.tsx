@@ -1,0 +1,62 @@
+import type { Person } from "@rtgo/shared";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { space } from "../../theme";
+import { Avatar, ListRow, SheetField, Text } from "../../ui";
+
+const MOST_SHOWN = 30;
+const SEARCH_FROM = 9;
+
+/** Case and accents don't count. */
+const fold = (text: string) =>
+  text
+    .normalize("NFD")
+    .replace(/[\u0300-\u036f]/g, "")
+    .toLowerCase();
+
+export function PlayerPicker(props: { players: Person[]; onChoose(player: Person): void }) {
+  const { players, onChoose } = props;
+  const { t } = useTranslation();
+  const [typed, setTyped] = useState("");
+  const wanted = fold(typed.trim());
+  const found = players
+    .filter(({ displayName, username }) => fold(`${displayName} @${username}`).includes(wanted))
+    .sort((a, b) => a.displayName.localeCompare(b.displayName));
+  const hidden = found.length - MOST_SHOWN;
+
+  return (
+    <>
+      {players.length >= SEARCH_FROM && (
+        <View style={styles.padded}>
+          <SheetField
+            label={t("chat.findPlayer")}
+            value={typed}
+            onChangeText={setTyped}
+            autoCorrect={false}
+          />
+        </View>
+      )}
+      {found.slice(0, MOST_SHOWN).map((player) => (
+        <ListRow
+          key={player.id}
+          title={player.displayName}
+          subtitle={`@${player.username}`}
+          leading={<Avatar person={player} />}
+          onPress={() => onChoose(player)}
+        />
+      ))}
+      {(hidden > 0 || found.length === 0) && (
+        <Text color="mutedText" style={styles.padded}>
+          {hidden > 0
+            ? t("chat.morePlayers", { count: hidden })
+            : t(wanted ? "chat.noMatch" : "chat.noPlayers")}
+        </Text>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  padded: { paddingHorizontal: space.lg, paddingVertical: space.sm },
+});

@@ -1,0 +1,100 @@
+import type { DeviceFix } from "@rtgo/client";
+import { arrowDeg, clockHour, compassPoint, guideTo, type LatLng } from "@rtgo/shared";
+import Locate from "lucide-react-native/icons/locate";
+import LocateOff from "lucide-react-native/icons/locate-off";
+import MapPinCheck from "lucide-react-native/icons/map-pin-check";
+import { useTranslation } from "react-i18next";
+import { useClient } from "../../client-context";
+import { formatDistance } from "../../format";
+import { useTheme } from "../../theme";
+import { Text } from "../../ui";
+import { CompassPanel } from "./CompassPanel";
+import { Dial, DialFace } from "./Dial";
+import { useHeading } from "./use-heading";
+import { useOwnFix } from "./use-own-fix";
+
+interface CompassOverlayProps {
+  target: LatLng & { name: string };
+  onClose(): void;
+}
+
+/** Points from the phone to a place. The live map shows it only to a player with access. */
+export function CompassOverlay(props: CompassOverlayProps) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const { fix, denied, old } = useOwnFix(useClient().device.location);
+  if (fix) return <Guide {...props} fix={fix} old={old} />;
+
+  const Icon = denied ? LocateOff : Locate;
+  const dial = (
+    <DialFace>
+      <Icon size={40} color={colors.mutedText} />
+    </DialFace>
+  );
+  return (
+    <CompassPanel name={props.target.name} onClose={props.onClose} dial={dial}>
+      <Text color="secondaryText">{t(denied ? "compass.noPermission" : "compass.locating")}</Text>
+    </CompassPanel>
+  );
+}
+
+function Guide(props: CompassOverlayProps & { fix: DeviceFix; old: boolean }) {
+  const { target, onClose, fix, old } = props;
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const heading = useHeading(fix);
+  const { distanceM, bearingDeg, arrived } = guideTo(fix, target);
+  const degrees = Math.round(bearingDeg) % 360;
+  const arrow = arrowDeg(bearingDeg, heading ?? 0);
+
+  const dial = arrived ? (
+    <DialFace>
+      <MapPinCheck size={48} color={colors.successText} />
+    </DialFace>
+  ) : (
+    <Dial
+      arrowDeg={arrow}
+      northDeg={-(heading ?? 0)}
+      label={
+        heading == null
+          ? t("compass.northUpLabel", { degrees })
+          : t("compass.arrowLabel", { hour: clockHour(arrow) })
+      }
+    />
+  );
+
+  return (
+    <CompassPanel name={target.name} onClose={onClose} dial={dial}>
+      {arrived ? (
+        <Text variant="heading" color="successText" aria-live="polite">
+          {t("compass.here")}
+        </Text>
+      ) : (
+        <>
+          <Text variant="display">{formatDistance(distanceM)}</Text>
+          <Text color="secondaryText">
+            {t("compass.bearing", {
+              degrees,
+              point: t(`compass.points.${compassPoint(bearingDeg)}`),
+            })}
+          </Text>
+        </>
+      )}
+      {heading === null && !arrived && (
+        <>
+          <Text variant="secondary" bold color="warningText">
+            {t("compass.noSensor")}
+          </Text>
+          <Text variant="caption" color="mutedText">
+            {t("compass.noSensorHint")}
+          </Text>
+        </>
+      )}
+      {old && (
+        <Text variant="secondary" color="warningText">
+          {t("compass.oldFix")}
+        </Text>
+      )}
+    </CompassPanel>
+  );
+}

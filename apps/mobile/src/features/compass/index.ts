@@ -1,0 +1,1 @@
+export { CompassOverlay } from "./CompassOverlay";

@@ -1,0 +1,51 @@
+import type { DeviceFix, LocationSource } from "@rtgo/client";
+import { SECOND } from "@rtgo/shared";
+import { useEffect, useState } from "react";
+
+const ASK_EVERY_MS = 3 * SECOND;
+const OLD_AFTER_MS = 45 * SECOND;
+
+interface OwnFix {
+  fix: DeviceFix | null;
+  denied: boolean;
+  /** The GPS has given nothing for a while. */
+  old: boolean;
+}
+
+/** Follows the fixes that sharing takes, and asks for its own while sharing is off. */
+export function useOwnFix(location: LocationSource): OwnFix {
+  const [own, setOwn] = useState<OwnFix>({ fix: null, denied: false, old: false });
+
+  useEffect(() => {
+    let heardAt = -Infinity;
+    let open = true;
+    let timer: ReturnType<typeof setTimeout>;
+
+    function take(fix: DeviceFix | null | undefined) {
+      // 0, 0 is what a receiver says when it has no fix.
+      if (!fix || (fix.lat === 0 && fix.lng === 0)) return;
+      heardAt = performance.now();
+      setOwn({ fix, denied: false, old: false });
+    }
+
+    async function ask() {
+      if (performance.now() - heardAt >= ASK_EVERY_MS) {
+        const denied = (await location.permission()).foreground !== "granted";
+        if (!denied) take(await location.current());
+        const old = performance.now() - heardAt > OLD_AFTER_MS;
+        setOwn(({ fix }) => ({ fix: denied ? null : fix, denied, old }));
+      }
+      if (open) timer = setTimeout(ask, ASK_EVERY_MS);
+    }
+
+    void ask();
+    const stopListening = location.onFixes(async (fixes) => take(fixes.at(-1)));
+    return () => {
+      open = false;
+      clearTimeout(timer);
+      stopListening();
+    };
+  }, [location]);
+
+  return own;
+}

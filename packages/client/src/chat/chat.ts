@@ -1,0 +1,103 @@
+import { type ChatMessage, type GameId, SECOND } from "@rtgo/shared";
+import { z } from "zod";
+import type { AccountScope } from "../account/scope";
+import type { Live } from "../live/live";
+import { createHistory, type History } from "./history";
+import { createHistoryCache } from "./history-cache";
+import type { Recordings } from "./outgoing";
+import { createSender } from "./sender";
+import { allMessages, countUnread, type ThreadId } from "./threads";
+
+export type Chat = ReturnType<typeof createChat>;
+
+const SAVE_DELAY_MS = SECOND;
+
+const threadKey = (gameId: GameId, thread: ThreadId) => `${gameId}/${thread}`;
+
+export function createChat(scope: AccountScope, live: Live, recordings?: Recordings) {
+  const { clock, connection, userId } = scope;
+  const cache = createHistoryCache(scope.records);
+  const histories = new Map<GameId, History>();
+  const readMarks = scope.keptStore("chat/read", z.record(z.string(), z.number()), {});
+  const drafts = scope.keptStore("chat/drafts", z.record(z.string(), z.string()), {});
+  const take = (message: ChatMessage) => history(message.gameId).take([message]);
+  const sender = createSender(scope, recordings, take);
+
+  const unsaved = new Set<GameId>();
+  let cancelSave = () => {};
+  let signedOut = false;
+
+  function save() {
+    cancelSave();
+    for (const gameId of signedOut ? [] : unsaved) {
+      cache.write(gameId, history(gameId).store.getState().threads);
+    }
+    unsaved.clear();
+  }
+
+  /** However a message comes back, by ack, push or catch-up, it stops being outgoing. */
+  function settleOutgoing(messages: ChatMessage[]) {
+    const arrived = new Set(
+      messages.filter(({ senderId }) => senderId === userId).map(({ clientId }) => clientId),
+    );
+    for (const { clientId } of sender.outgoing.getState()) {
+      if (arrived.has(clientId)) sender.discard(clientId);
+    }
+  }
+
+  function history(gameId: GameId): History {
+    const known = histories.get(gameId);
+    if (known) return known;
+    const opened = createHistory(scope, gameId, cache.read(gameId));
+    histories.set(gameId, opened);
+    opened.store.subscribe(({ threads }, before) => {
+      if (threads === before.threads) return;
+      if (sender.outgoing.getState().length > 0) settleOutgoing(allMessages(threads));
+      if (unsaved.size === 0) cancelSave = clock.after(SAVE_DELAY_MS, save);
+      unsaved.add(gameId);
+    });
+    return opened;
+  }
+
+  connection.on("chat", take);
+  live.onJoined((gameId) => history(gameId).catchUp());
+  live.store.subscribe((game) => {
+    const shutOut = game.phase === "locked" || (game.phase === "over" && game.why === "removed");
+    if (shutOut) history(game.gameId).forget();
+  });
+  scope.onDispose(save);
+  scope.onSignOut(() => {
+    signedOut = true;
+    cache.clear();
+  });
+
+  return {
+    ...sender,
+    history,
+    readMarks,
+
+    /** Each thread that has any, with its count of messages from others that are not yet read. */
+    unread(gameId: GameId): Partial<Record<ThreadId, number>> {
+      const { threads } = history(gameId).store.getState();
+      const counts = (Object.keys(threads) as ThreadId[]).map((thread) => {
+        const readSeq = readMarks.getState()[threadKey(gameId, thread)] ?? 0;
+        return [thread, countUnread(threads[thread], readSeq, userId)] as const;
+      });
+      return Object.fromEntries(counts.filter(([, count]) => count > 0));
+    },
+
+    markRead(gameId: GameId, thread: ThreadId) {
+      const key = threadKey(gameId, thread);
+      const seq = history(gameId).store.getState().threads[thread]?.[0]?.seq ?? 0;
+      if (seq > (readMarks.getState()[key] ?? 0)) readMarks.setState({ [key]: seq });
+    },
+
+    draft: (gameId: GameId, thread: ThreadId) => drafts.getState()[threadKey(gameId, thread)] ?? "",
+
+    saveDraft(gameId: GameId, thread: ThreadId, text: string) {
+      const next = { ...drafts.getState(), [threadKey(gameId, thread)]: text };
+      if (!text) delete next[threadKey(gameId, thread)];
+      drafts.setState(next, true);
+    },
+  };
+}

@@ -1,0 +1,3 @@
+export { hasOlder } from "./history";
+export type { OutgoingMessage, Recordings } from "./outgoing";
+export type { ThreadId } from "./threads";
