@@ -5,9 +5,12 @@ import { entitlementEndpoints } from "./entitlements/contract";
 import { friendEndpoints } from "./friends/contract";
 import { safetyEndpoints } from "./friends/safety";
 import { userSearchEndpoints } from "./friends/search";
+import { gameEndpoints } from "./games/contract";
+import { invitationEndpoints } from "./invitations/contract";
 import { liveEndpoints } from "./live/endpoints";
 import { mediaEndpoints } from "./media/contract";
 import { placeEndpoints } from "./places/contract";
+import { noticeEndpoints } from "./notices/contract";
 import { serverEndpoints } from "./server/contract";
 import { userEndpoints } from "./users/contract";
 
@@ -23,6 +26,9 @@ export const ENDPOINTS = {
   ...safetyEndpoints,
   ...entitlementEndpoints,
   ...battlefieldEndpoints,
+  ...gameEndpoints,
+  ...invitationEndpoints,
+  ...noticeEndpoints,
   ...liveEndpoints,
   ...chatEndpoints,
 };

@@ -4,6 +4,7 @@ export * from "./entitle";
 export * from "./eventually";
 export * from "./faulty-link";
 export * from "./free-port";
+export * from "./games";
 export * from "./postgres";
 export * from "./raw-socket";
 export * from "./rest";

@@ -13,19 +13,21 @@ import { gameBattlefields, games } from "./schema";
 
 const FACES_ON_A_CARD = 3;
 
-const placeColumns = (table: typeof battlefields | typeof gameBattlefields) => ({
-  name: table.name,
-  centerLat: table.centerLat,
-  centerLng: table.centerLng,
-});
-
 const selectHosts = (ctx: Context, gameIds: GameId[]) =>
   ctx.db
     .select({
       gameId: games.id,
       organizer: personColumns,
-      current: placeColumns(battlefields),
-      snapshot: placeColumns(gameBattlefields),
+      current: {
+        name: battlefields.name,
+        centerLat: battlefields.centerLat,
+        centerLng: battlefields.centerLng,
+      },
+      snapshot: {
+        name: gameBattlefields.name,
+        centerLat: gameBattlefields.centerLat,
+        centerLng: gameBattlefields.centerLng,
+      },
     })
     .from(games)
     .leftJoin(users, eq(users.id, games.organizerId))

@@ -5,6 +5,9 @@ import { entitlementRoutes } from "../entitlements/routes";
 import { friendRoutes } from "../friends/routes";
 import { mediaRoutes } from "../media/routes";
 import { placeRoutes } from "../places/routes";
+import { gameRoutes } from "../games/routes";
+import { invitationRoutes } from "../invitations/routes";
+import { noticeRoutes } from "../notices/routes";
 import { serverRoutes } from "../server/routes";
 import { userRoutes } from "../users/routes";
 import type { Handlers } from "./handlers";
@@ -18,4 +21,7 @@ export const ROUTES = {
   ...friendRoutes,
   ...placeRoutes,
   ...mediaRoutes,
+  ...gameRoutes,
+  ...invitationRoutes,
+  ...noticeRoutes,
 } satisfies Partial<Handlers<Endpoints>>;

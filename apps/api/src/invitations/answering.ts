@@ -6,14 +6,18 @@ import {
   type UndoInput,
   type UserId,
 } from "@rtgo/shared";
+import { and, eq } from "drizzle-orm";
 import { type Context, currentDate, inTransaction } from "../context";
+import { friendshipOf } from "../friends/relations";
+import { friendships } from "../friends/schema";
+import type { GameRow } from "../games/schema";
 import { announceRoster } from "../games/audience";
 import { markRead } from "../notices/inbox";
 import { tellOrganizer } from "./answers-notice";
 import { applyAnswer, applyUndo, type Situation } from "./answer-rules";
 import { toInvitation } from "./present";
 import { answerReceipts, type InvitationRow } from "./schema";
-import { lockInvitation, saveMove, selectFriendships } from "./store";
+import { lockInvitation, saveMove } from "./store";
 
 async function isFirstArrival(tx: Context, receipt: typeof answerReceipts.$inferInsert) {
   const written = await tx.db
@@ -22,6 +26,13 @@ async function isFirstArrival(tx: Context, receipt: typeof answerReceipts.$infer
     .onConflictDoNothing()
     .returning();
   return written.length > 0;
+}
+
+/** Takes no lock: an unfriending under way waits for the game's, and so comes after the answer. */
+async function isFriendOfOrganizer(tx: Context, { organizerId }: GameRow, userId: UserId) {
+  if (!organizerId) return false;
+  const standing = and(friendshipOf(organizerId, userId), eq(friendships.state, "accepted"));
+  return (await tx.db.$count(friendships, standing)) > 0;
 }
 
 function respond(
@@ -35,15 +46,8 @@ function respond(
     if (row.inviteeId !== userId) throw new Refusal("forbidden", "Only the invitee can answer");
     if (!(await isFirstArrival(tx, receipt))) return toInvitation(row);
 
-    const friendships = game.organizerId
-      ? await selectFriendships(tx, userId, [game.organizerId])
-      : [];
-    const next = await decide(tx, {
-      game,
-      row,
-      friends: friendships.length > 0,
-      now: currentDate(tx),
-    });
+    const friends = await isFriendOfOrganizer(tx, game, userId);
+    const next = await decide(tx, { game, row, friends, now: currentDate(tx) });
     await saveMove(tx, row, next);
     const moved = next.version !== row.version;
     if (moved) {

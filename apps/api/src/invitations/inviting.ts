@@ -11,6 +11,7 @@ import {
 import { and, count, eq, inArray, ne } from "drizzle-orm";
 import { askToRefresh, type Context, currentDate, inTransaction } from "../context";
 import { theRow } from "../db/rows";
+import { friendsAmong } from "../friends/relations";
 import { lockOwnGame, requireOpen } from "../games/access";
 import { planOf } from "../games/battlefield";
 import type { GameRow } from "../games/schema";
@@ -18,7 +19,7 @@ import { sendNotice } from "../notices/send";
 import { toInvitation } from "./present";
 import { refusalFor } from "./refusals";
 import { type InvitationRow, invitations } from "./schema";
-import { factsOf, NO_ANSWER, saveInvitations, selectFriendships } from "./store";
+import { factsOf, NO_ANSWER, saveInvitations } from "./store";
 
 interface Invitee {
   inviteeId: UserId;
@@ -82,12 +83,7 @@ export function invite(
 ): Promise<InviteResult> {
   return inTransaction(ctx, async (tx) => {
     // Held to the commit, so an unfriending or a block comes wholly before or wholly after.
-    const friendships = await selectFriendships(tx, userId, inviteeIds).for("share");
-    const friends = new Set(
-      friendships.map((pair) =>
-        pair.requesterId === userId ? pair.addresseeId : pair.requesterId,
-      ),
-    );
+    const friends = await friendsAmong(tx, userId, inviteeIds);
     const game = await lockOwnGame(tx, userId, gameId);
     requireOpen(game);
     const known = await tx.db

@@ -1,9 +1,8 @@
 import { type InvitationFacts, type InvitationId, Refusal, type UserId } from "@rtgo/shared";
-import { and, eq, getTableColumns, inArray, or, sql } from "drizzle-orm";
+import { and, eq, getTableColumns, or, sql } from "drizzle-orm";
 import { toSnakeCase } from "drizzle-orm/casing";
 import { type Context, currentDate } from "../context";
 import { theRow } from "../db/rows";
-import { friendships } from "../friends/schema";
 import { lockGames } from "../games/access";
 import { type GameRow, games } from "../games/schema";
 import { type InvitationRow, invitations } from "./schema";
@@ -29,20 +28,6 @@ export const nextVersion = (ctx: Context, row: InvitationRow) => ({
   version: row.version + 1,
   updatedAt: currentDate(ctx),
 });
-
-export const selectFriendships = ({ db }: Context, userId: UserId, otherIds: UserId[]) =>
-  db
-    .select({ requesterId: friendships.requesterId, addresseeId: friendships.addresseeId })
-    .from(friendships)
-    .where(
-      and(
-        eq(friendships.state, "accepted"),
-        or(
-          and(eq(friendships.requesterId, userId), inArray(friendships.addresseeId, otherIds)),
-          and(eq(friendships.addresseeId, userId), inArray(friendships.requesterId, otherIds)),
-        ),
-      ),
-    );
 
 /** An invitation is for its invitee and the organizer to see. */
 export async function visibleInvitation(ctx: Context, userId: UserId, id: InvitationId) {

@@ -1,4 +1,12 @@
 import { forgetExpiredSignIns } from "../auth/jobs";
+import { endOverdueGames } from "../games/lifecycle";
+import { sendDueReminders } from "../invitations/reminders";
+import { forgetOldNotices } from "../notices/inbox";
 import type { Job } from "./job";
 
-export const JOBS: Job[] = [forgetExpiredSignIns];
+export const JOBS: Job[] = [
+  endOverdueGames,
+  sendDueReminders,
+  forgetOldNotices,
+  forgetExpiredSignIns,
+];

@@ -23,8 +23,13 @@ export const errors = {
   username_taken: "That username is taken.",
 
   game_not_live: "This game isn’t live.",
+  game_live: "That can’t be done while the game is live.",
   game_over: "This game is over.",
 
   invitation_removed: "The organizer withdrew this invitation.",
+  not_friends: "Invitations are for friends, and you are no longer friends.",
+  already_asked_again: "Someone who declined can be asked again only once.",
+  undo_expired: "It was too late to undo. You can still change your answer.",
+  reminded_recently: "You can send one reminder a day.",
   stale_answer: "You already answered on another phone.",
 } as const satisfies Record<ErrorCode | "offline" | "unknown", string>;

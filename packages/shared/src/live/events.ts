@@ -11,7 +11,7 @@ import {
   type UserId,
 } from "../common/ids";
 import { LIMITS } from "../common/limits";
-import type { GameState } from "../games/contract";
+import type { GameState } from "../games/rules";
 import type { Notice } from "../notices/contract";
 import { fixSchema, type LiveMarker, type LiveSnapshot, type Player } from "./contract";
 
