@@ -9,6 +9,7 @@ export type { ConnectionStatus } from "./connection/connection";
 export type { MarkerDraft, ShownMarker, UndoneMarker } from "./live/markers";
 export type { SharingState } from "./live/sharing";
 export type { LiveState } from "./live/state";
+export * from "./entitlements";
 export type { ClientOptions } from "./options";
 export type { Queued } from "./outbox/kinds";
 export type { Api, ApiInput, ApiResult } from "./rest/api";

@@ -1,10 +1,13 @@
 import type { Clock } from "@rtgo/shared";
 import type { Recordings } from "./chat";
+import type { Billing } from "./entitlements/billing";
 import type { Device } from "./ports";
 
 export interface ClientOptions {
   baseUrl: string;
   device: Device;
+  /** The store's billing. Without it the app has only the test store. */
+  billing?: Billing;
   /** The phone's own clock. */
   clock: Clock;
   /** Receives errors that no screen is waiting on. */

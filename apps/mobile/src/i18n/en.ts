@@ -5,3 +5,5 @@ export { map } from "../map/en";
 export { battlefields } from "../features/battlefields/en";
 export { compass } from "../features/compass/en";
 export { chat } from "../features/chat/en";
+export { entitlements } from "../features/entitlements/en";
+export { legal } from "../features/entitlements/legal-en";

@@ -28,7 +28,9 @@ export type Routes = {
   BattlefieldEditor: { battlefieldId?: BattlefieldId } | undefined;
   LiveMap: { gameId: GameId };
 
-  Paywall: undefined;
+  Paywall: { to?: string } | undefined;
+  Legal: { document: string };
+  TestStore: undefined;
 
   Chat: { gameId: GameId; withUserId?: UserId };
 };

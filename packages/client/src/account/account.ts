@@ -1,4 +1,5 @@
 import { createChat } from "../chat/chat";
+import { createGate } from "../entitlements/gate";
 import { createLive } from "../live/live";
 import type { ClientOptions } from "../options";
 import type { AccountScope } from "./scope";
@@ -6,9 +7,15 @@ import type { AccountScope } from "./scope";
 /** Builds every feature of a signed-in account. */
 export function composeAccount(scope: AccountScope, options: ClientOptions) {
   const live = createLive(scope);
+  const gate = createGate(scope, options.billing);
+  gate.onAccessChange((has) => (has ? void live.regainAccess() : live.loseAccess()));
+  live.store.subscribe(({ phase }, before) => {
+    if (phase === "locked" && before.phase !== "locked") gate.noteRefusal();
+  });
   return {
     ...scope,
     live,
+    gate,
     chat: createChat(scope, live, options.recordings),
   };
 }

@@ -1,0 +1,82 @@
+import { useIsFocused } from "@react-navigation/native";
+import { isRefusal } from "@rtgo/client";
+import type { GameId } from "@rtgo/shared";
+import { useQuery } from "@tanstack/react-query";
+import CircleOff from "lucide-react-native/icons/circle-off";
+import Lock from "lucide-react-native/icons/lock";
+import { useEffect, useRef, useState, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { useStore } from "zustand";
+import { useAccount } from "../../client-context";
+import { EmptyState, LoadingState, Screen, useErrorText } from "../../ui";
+import type { Intent } from "./intent";
+import { useEntitlement, useLocked } from "./use-entitlement";
+import { useGate } from "./use-gate";
+import { useStatusText } from "./use-status-text";
+
+type GameIntent = Intent & { gameId: GameId };
+
+/** Stands in for a gated screen without access: opened by a link, or when access ends on it. */
+export function GatedScreen({ intent, children }: { intent: GameIntent; children: ReactNode }) {
+  const { gate } = useAccount();
+  const locked = useLocked();
+  const [hadAccess, setHadAccess] = useState(false);
+  const active = useEntitlement()?.active;
+  if (active && !hadAccess) setHadAccess(true);
+  useEffect(() => void gate.check(), [gate]);
+  return locked ? <LockedScreen intent={intent} lostHere={hadAccess} /> : children;
+}
+
+/** Why the game could not be entered even with access, if the server knows of a reason. */
+function useOtherObstacle({ to, gameId }: GameIntent) {
+  const { api } = useAccount();
+  const params = { id: gameId };
+  return useQuery({
+    queryKey: ["obstacle", to, gameId],
+    gcTime: 0,
+    queryFn: () =>
+      (to === "chat" ? api.listMessages({ params }) : api.getLiveSnapshot({ params })).then(
+        () => null,
+        (error) =>
+          isRefusal(error, "not_found", "forbidden", "game_over", "game_not_live") ? error : null,
+      ),
+  }).data;
+}
+
+function LockedScreen({ intent, lostHere }: { intent: GameIntent; lostHere: boolean }) {
+  const { t } = useTranslation();
+  const errorText = useErrorText();
+  const enter = useGate();
+  const obstacle = useOtherObstacle(intent);
+  const { detail } = useStatusText(useEntitlement());
+  const wasPlaying = useStore(useAccount().live.store, ({ gameId }) => gameId === intent.gameId);
+  const focused = useIsFocused();
+
+  // Someone who came by a link goes straight on to the Paywall, once.
+  const offered = useRef(lostHere);
+  useEffect(() => {
+    if (offered.current || obstacle !== null || !focused) return;
+    offered.current = true;
+    void enter(intent);
+  }, [enter, focused, intent, obstacle]);
+
+  if (obstacle === undefined && !lostHere) return <LoadingState />;
+  return (
+    <Screen>
+      {obstacle ? (
+        <EmptyState
+          icon={CircleOff}
+          title={t("entitlements.lost.cannotOpen")}
+          message={errorText(obstacle)}
+        />
+      ) : (
+        <EmptyState
+          icon={Lock}
+          title={t(`entitlements.heading.${intent.to}`)}
+          message={wasPlaying ? `${detail} ${t("entitlements.lost.sharingStopped")}` : detail}
+          action={{ label: t("entitlements.seePlans"), onPress: () => void enter(intent) }}
+        />
+      )}
+    </Screen>
+  );
+}

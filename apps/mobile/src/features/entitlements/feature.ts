@@ -1,0 +1,18 @@
+import type { Feature } from "../../navigation";
+import { AccessLostStrip } from "./AccessLostStrip";
+import { LegalScreen } from "./LegalScreen";
+import { PaywallScreen } from "./paywall/PaywallScreen";
+import { TestStoreScreen } from "./TestStoreScreen";
+
+export const entitlementsFeature: Feature = {
+  screens: {
+    Paywall: {
+      component: PaywallScreen,
+      path: "subscribe",
+      options: { animation: "slide_from_bottom" },
+    },
+    Legal: { component: LegalScreen, path: "legal/:document" },
+    TestStore: { component: TestStoreScreen, path: "test-store" },
+  },
+  Strip: AccessLostStrip,
+};

@@ -1,0 +1,128 @@
+import { type Entitlement, type ErrorCode, type PlanId, Refusal } from "@rtgo/shared";
+import { z } from "zod";
+import { createStore } from "zustand/vanilla";
+import type { AccountScope } from "../account/scope";
+import { backoffMs } from "../common/backoff";
+import { isTemporary } from "../common/failures";
+import type { Billing, Receipt } from "./billing";
+import { mayBuy } from "./offer";
+import type { Standing } from "./standing";
+
+type Errand = "purchase" | "restore";
+
+/**
+ * idle → atStore → activating → settled, or refused. From atStore also back to idle (cancelled),
+ * to failed, and to nothingFound. Only atStore and activating bar another errand.
+ */
+export type CheckoutState =
+  | { step: "idle" | "nothingFound" }
+  | { step: "atStore" | "failed"; errand: Errand }
+  /** `delayed` once the server could not be reached. The proof is kept, and sent again. */
+  | { step: "activating"; errand: Errand; delayed: boolean }
+  /** The server took the proof. Without `active`, the entitlement's status says why. */
+  | { step: "settled"; errand: Errand; active: boolean }
+  | { step: "refused"; code: ErrorCode };
+
+const keptSchema = z.object({
+  /** The store was opened for this account, and may have charged without our hearing of it. */
+  mayHavePaid: z.boolean(),
+  unsent: z.object({ proof: z.string(), errand: z.enum(["purchase", "restore"]) }).nullable(),
+});
+
+export type Checkout = ReturnType<typeof createCheckout>;
+
+export function createCheckout(scope: AccountScope, billing: Billing, standing: Standing) {
+  const kept = scope.keptStore("checkout", keptSchema, { mayHavePaid: false, unsent: null });
+  const leftOver = kept.getState().unsent;
+  const store = createStore<CheckoutState>(() =>
+    leftOver ? { step: "activating", errand: leftOver.errand, delayed: true } : { step: "idle" },
+  );
+  const moveTo = (state: CheckoutState) => store.setState(state, true);
+  const isBusy = () => ["atStore", "activating"].includes(store.getState().step);
+  const submit = (proof: string): Promise<Entitlement> =>
+    standing.learn(() => scope.api.submitProof({ body: { proof } }));
+
+  let sending: Promise<void> | null = null;
+  let failures = 0;
+  let closed = false;
+  let cancelRetry = () => {};
+  scope.onDispose(() => {
+    closed = true;
+    cancelRetry();
+  });
+
+  async function sendKept() {
+    const { unsent } = kept.getState();
+    if (!unsent) return;
+    const { proof, errand } = unsent;
+    cancelRetry();
+    try {
+      const { active } = await submit(proof);
+      moveTo({ step: "settled", errand, active });
+    } catch (error) {
+      if (!(error instanceof Refusal) || isTemporary(error)) {
+        if (!closed) cancelRetry = scope.clock.after(backoffMs(failures++), activate);
+        return moveTo({ step: "activating", errand, delayed: true });
+      }
+      moveTo({ step: "refused", code: error.code });
+    }
+    failures = 0;
+    kept.setState({ unsent: null });
+  }
+
+  const activate = () => (sending ??= sendKept().finally(() => (sending = null)));
+
+  async function keepAndSend({ proof }: Receipt, errand: Errand) {
+    kept.setState({ mayHavePaid: false, unsent: { proof, errand } });
+    moveTo({ step: "activating", errand, delayed: false });
+    await scope.records.stored();
+    await activate();
+  }
+
+  async function run(errand: Errand, atStore: () => Promise<Receipt | CheckoutState>) {
+    if (isBusy()) return;
+    moveTo({ step: "atStore", errand });
+    const result = await atStore().catch((): CheckoutState => ({ step: "failed", errand }));
+    if ("step" in result) moveTo(result);
+    else await keepAndSend(result, errand);
+  }
+
+  let lastSentProof: string | null = null;
+
+  return {
+    store,
+    activate,
+
+    buy: (planId: PlanId) =>
+      run("purchase", async () => {
+        const { entitlement } = standing.store.getState();
+        if (!mayBuy(entitlement)) return { step: "idle" };
+        kept.setState({ mayHavePaid: true });
+        await scope.records.stored();
+        const result = await billing.purchase(planId, { withTrial: !entitlement?.trialUsed });
+        if (result.outcome !== "cancelled") return result.receipt;
+        kept.setState({ mayHavePaid: false });
+        return { step: "idle" };
+      }),
+
+    restore: () =>
+      run("restore", async () => (await billing.restore()) ?? { step: "nothingFound" }),
+
+    /** Clears the last errand's result. One that is under way goes on. */
+    dismiss() {
+      if (!isBusy()) moveTo({ step: "idle" });
+    },
+
+    /** Passes on what the store knows, if it is this account's. Another's is left to Restore. */
+    async follow(receipt: Receipt) {
+      if (isBusy()) return;
+      if (kept.getState().mayHavePaid) return keepAndSend(receipt, "purchase");
+      const { entitlement } = standing.store.getState();
+      if (receipt.purchaseId !== entitlement?.purchaseId) return;
+      // Some stores keep one proof through every change, so without access it is always sent.
+      if (entitlement.active && receipt.proof === lastSentProof) return;
+      await submit(receipt.proof);
+      lastSentProof = receipt.proof;
+    },
+  };
+}

@@ -1,0 +1,71 @@
+import { MINUTE, SECOND } from "@rtgo/shared";
+import type { AccountScope } from "../account/scope";
+import type { Billing, Receipt } from "./billing";
+import type { Checkout } from "./checkout";
+import type { Standing } from "./standing";
+
+const CHECK_EVERY_MS = 15 * MINUTE;
+const STORE_PATIENCE_MS = 5 * SECOND;
+
+/** Checks on every occasion that needs no screen, and returns the check for those that do. */
+export function startChecks(
+  scope: AccountScope,
+  billing: Billing,
+  standing: Standing,
+  checkout: Checkout,
+): () => Promise<void> {
+  const { clock, connection, report } = scope;
+  let lastCheckAt = -Infinity;
+  let waiting: Promise<void> | null = null;
+  let running = Promise.resolve();
+  let closed = false;
+  let cancelTimer = () => {};
+
+  /** A store that fails or stays silent is treated as one with nothing to say. */
+  const askStore = () =>
+    new Promise<Receipt | null>((resolve) => {
+      const cancel = clock.after(STORE_PATIENCE_MS, () => resolve(null));
+      void billing
+        .getEntitlement()
+        .then(resolve, () => resolve(null))
+        .finally(cancel);
+    });
+
+  async function checkNow() {
+    waiting = null;
+    if (closed) return;
+    lastCheckAt = clock.now();
+    planNext();
+    await checkout.activate();
+    await standing.learn(scope.api.getEntitlement);
+    const receipt = await askStore();
+    if (receipt) await checkout.follow(receipt);
+  }
+
+  /** Whoever asks during a check shares the next one, which starts after their reason for asking. */
+  const check = () => (waiting ??= running = running.then(checkNow).catch(report));
+
+  function planNext() {
+    cancelTimer();
+    if (closed) return;
+    const { active, expiresAt } = standing.store.getState().entitlement ?? {};
+    const leftMs = active && expiresAt ? Date.parse(expiresAt) - clock.now() + SECOND : 0;
+    cancelTimer = clock.after(
+      leftMs > 0 ? Math.min(leftMs, CHECK_EVERY_MS) : CHECK_EVERY_MS,
+      check,
+    );
+  }
+
+  planNext();
+  standing.store.subscribe(planNext);
+  connection.onConnected(check);
+  connection.on("refresh", ({ topic }) => topic === "entitlement" && void check());
+  // Timers stand still in the background, so each wake-up looks at the time.
+  scope.onWake(() => Math.abs(clock.now() - lastCheckAt) >= CHECK_EVERY_MS && check());
+  scope.onDispose(scope.device.foreground.onChange((onScreen) => onScreen && void check()));
+  scope.onDispose(() => {
+    closed = true;
+    cancelTimer();
+  });
+  return check;
+}

@@ -1,0 +1,50 @@
+import { type Entitlement, entitlementSchema, toIso } from "@rtgo/shared";
+import { z } from "zod";
+import type { AccountScope } from "../account/scope";
+
+export type Standing = ReturnType<typeof createStanding>;
+
+/**
+ * The server's last word on this account's access. Only the server changes it: no clock, failed
+ * call or answer from the store does, so nobody is locked out for want of signal.
+ */
+export function createStanding({ keptStore, clock, userId }: AccountScope) {
+  const schema = z.object({ entitlement: entitlementSchema.nullable() });
+  const store = keptStore("entitlement", schema, { entitlement: null });
+  let turns: Promise<unknown> = Promise.resolve();
+  let refusals = 0;
+
+  return {
+    store,
+
+    /** Calls take turns, so that an older answer never replaces a newer one. */
+    learn(call: () => Promise<Entitlement>): Promise<Entitlement> {
+      const result = turns.then(async () => {
+        const refusalsBefore = refusals;
+        const entitlement = await call();
+        if (refusals === refusalsBefore) store.setState({ entitlement });
+        return entitlement;
+      });
+      turns = result.catch(() => {});
+      return result;
+    },
+
+    /** The server refused something gated. Access ends now, and the next check tells why. */
+    noteRefusal() {
+      const known = store.getState().entitlement;
+      if (known?.active === false) return;
+      refusals += 1;
+      store.setState({
+        entitlement: {
+          ...(known ?? { userId, plan: null, trialUsed: false, purchaseId: null }),
+          status: known ? "expired" : "never",
+          active: false,
+          inTrial: false,
+          renews: false,
+          expiresAt: null,
+          checkedAt: toIso(clock.now()),
+        },
+      });
+    },
+  };
+}
