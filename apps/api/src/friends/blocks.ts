@@ -1,11 +1,13 @@
 import { type Page, type PageQuery, type Person, type UserId, userIdSchema } from "@rtgo/shared";
 import { and, eq, gt } from "drizzle-orm";
+import { z } from "zod";
 import { askToRefresh, type Context, currentDate } from "../context";
 import { readCursor, toPage } from "../db/paging";
+import { partWays } from "../invitations/removal";
 import { personColumns, toPerson } from "../users/person";
 import { users } from "../users/schema";
 import { changePair } from "./pair";
-import { endFriendship } from "./requests";
+import { dropFriendship } from "./requests";
 import { blocks } from "./schema";
 
 export const blockUser = (ctx: Context, blockerId: UserId, blockedId: UserId) =>
@@ -14,7 +16,8 @@ export const blockUser = (ctx: Context, blockerId: UserId, blockedId: UserId) =>
       .insert(blocks)
       .values({ blockerId, blockedId, createdAt: currentDate(tx) })
       .onConflictDoNothing();
-    if (friendship) await endFriendship(tx, friendship);
+    if (friendship) await dropFriendship(tx, friendship);
+    await partWays(tx, blockerId, blockedId, "block");
   });
 
 export async function unblockUser(ctx: Context, blockerId: UserId, blockedId: UserId) {
@@ -29,7 +32,7 @@ export async function listBlocked(
   blockerId: UserId,
   query: PageQuery,
 ): Promise<Page<Person>> {
-  const after = readCursor<UserId>(query, userIdSchema);
+  const after = readCursor(query, z.object({ id: userIdSchema }))?.id;
   const rows = await ctx.db
     .select(personColumns)
     .from(blocks)
@@ -37,5 +40,5 @@ export async function listBlocked(
     .where(and(eq(blocks.blockerId, blockerId), after ? gt(blocks.blockedId, after) : undefined))
     .orderBy(blocks.blockedId)
     .limit(query.limit + 1);
-  return toPage(rows.map(toPerson), query, ({ id }) => id);
+  return toPage(rows.map(toPerson), query, ({ id }) => ({ id }));
 }

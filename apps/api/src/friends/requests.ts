@@ -2,8 +2,10 @@ import { type Friendship, type FriendshipId, LIMITS, Refusal, type UserId } from
 import { and, eq, or } from "drizzle-orm";
 import { askToRefresh, type Context, currentDate } from "../context";
 import { theRow } from "../db/rows";
+import { partWays } from "../invitations/removal";
 import { loadPerson } from "../users/person";
 import { toFriendship } from "./list";
+import { announceAcceptance, announceRequest, retractNotices } from "./notices";
 import { changePair, noSuchUser } from "./pair";
 import { friendshipsOf, isBlockedBetween, otherThan } from "./relations";
 import { type FriendshipRow, friendships } from "./schema";
@@ -34,6 +36,8 @@ async function settle(tx: Context, request: FriendshipRow, state: Answer): Promi
     .set({ state, respondedAt: currentDate(tx) })
     .where(eq(friendships.id, request.id))
     .returning();
+  await retractNotices(tx, request);
+  if (state === "accepted") await announceAcceptance(tx, request);
   return theRow(settled);
 }
 
@@ -44,6 +48,7 @@ async function open(tx: Context, requesterId: UserId, addresseeId: UserId) {
     .values({ requesterId, addresseeId, state: "pending", createdAt: currentDate(tx) })
     .returning();
   askToRefresh(tx, [addresseeId], "friends");
+  await announceRequest(tx, { requesterId, addresseeId });
   return theRow(opened);
 }
 
@@ -92,13 +97,16 @@ export async function answerRequest(
   return toFriendship(row, await loadPerson(ctx, otherId));
 }
 
-export async function endFriendship(tx: Context, { id }: FriendshipRow) {
-  await tx.db.delete(friendships).where(eq(friendships.id, id));
+export async function dropFriendship(tx: Context, friendship: FriendshipRow) {
+  await tx.db.delete(friendships).where(eq(friendships.id, friendship.id));
+  await retractNotices(tx, friendship);
 }
 
 export async function removeFriend(ctx: Context, userId: UserId, id: FriendshipId) {
   const otherId = await otherUserOf(ctx, userId, id);
   await changePair(ctx, [userId, otherId], async (tx, friendship) => {
-    if (friendship?.id === id) await endFriendship(tx, friendship);
+    if (friendship?.id !== id) return;
+    await dropFriendship(tx, friendship);
+    if (friendship.state === "accepted") await partWays(tx, userId, otherId, "unfriend");
   });
 }

@@ -1,5 +1,6 @@
 import { type LatLng, Refusal, type UserId, userIdSchema, type UserSearch } from "@rtgo/shared";
 import { and, eq, sql } from "drizzle-orm";
+import { z } from "zod";
 import type { Context } from "../context";
 import { readCursor, toPage } from "../db/paging";
 import { personColumns } from "../users/person";
@@ -18,7 +19,7 @@ async function resumePoint(
   userId: UserId,
   query: UserSearch,
 ): Promise<Cursor | undefined> {
-  const id = readCursor<UserId>(query, userIdSchema);
+  const id = readCursor(query, z.object({ id: userIdSchema }))?.id;
   if (!id) return undefined;
   const [last] = await ctx.db
     .select({ lat: users.homeLat, lng: users.homeLng })
@@ -93,5 +94,5 @@ export async function searchNearby(
     ...row,
     distanceKm: Math.round(toHomeArea(center, row).distanceM / 1000),
   }));
-  return toPage(rows, query, ({ id }) => id);
+  return toPage(rows, query, ({ id }) => ({ id }));
 }

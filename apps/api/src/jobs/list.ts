@@ -1,6 +1,7 @@
 import { forgetExpiredSignIns } from "../auth/jobs";
 import { endOverdueGames } from "../games/lifecycle";
 import { sendDueReminders } from "../invitations/reminders";
+import { deleteUnusedUploads } from "../media/jobs";
 import { forgetOldNotices } from "../notices/inbox";
 import type { Job } from "./job";
 
@@ -9,4 +10,5 @@ export const JOBS: Job[] = [
   sendDueReminders,
   forgetOldNotices,
   forgetExpiredSignIns,
+  deleteUnusedUploads,
 ];

@@ -1,7 +1,9 @@
 import { Refusal, type UserId } from "@rtgo/shared";
 import { eq } from "drizzle-orm";
+import { gameOfAudio } from "../chat/audience";
 import type { Context } from "../context";
 import { requireEntitlement } from "../entitlements/access";
+import { admit } from "../entitlements/guard";
 import { users } from "../users/schema";
 import { media } from "./schema";
 
@@ -12,9 +14,14 @@ interface FileRef {
   ownerId: UserId;
 }
 
-async function admitListener(ctx: Context, userId: UserId, { ownerId }: FileRef) {
-  if (ownerId !== userId) throw noSuchFile();
-  await requireEntitlement(ctx, userId);
+async function admitListener(ctx: Context, userId: UserId, { key, ownerId }: FileRef) {
+  if (ownerId === userId) return void (await requireEntitlement(ctx, userId));
+  const gameId = await gameOfAudio(ctx, key, userId);
+  if (!gameId) throw noSuchFile();
+  await admit(ctx, userId, gameId, "history").catch((error) => {
+    const outsider = error instanceof Refusal && ["forbidden", "not_found"].includes(error.code);
+    throw outsider ? noSuchFile() : error;
+  });
 }
 
 /** A picture is seen by its owner, and by any signed-in user while it is the owner's avatar. */

@@ -1,6 +1,8 @@
 import { parse as parseRange } from "range-parser";
 import type { media } from "./schema";
 
+const UNSATISFIABLE = 2;
+
 type StoredFile = Pick<typeof media.$inferSelect, "kind" | "contentType" | "content">;
 
 /** The file, or the one range of it that was asked for, marked so that no browser runs it. */
@@ -14,12 +16,12 @@ export function respondWithFile({ kind, contentType, content }: StoredFile, rang
     "cache-control": kind === "picture" ? "private, max-age=31536000, immutable" : "no-store",
   });
 
-  const ranges = range?.startsWith("bytes=") ? parseRange(size, range, { combine: true }) : -2;
-  if (ranges === -1) {
+  const { type, code, ranges } = parseRange(size, range ?? "");
+  if (type === "bytes" && code === UNSATISFIABLE && ranges.length === 0) {
     headers.set("content-range", `bytes */${size}`);
     return new Response(null, { status: 416, headers });
   }
-  const part = ranges !== -2 && ranges.length === 1 ? ranges[0] : undefined;
+  const part = type === "bytes" && code === 0 && ranges.length === 1 ? ranges[0] : undefined;
   const body = part ? content.subarray(part.start, part.end + 1) : content;
   if (part) headers.set("content-range", `bytes ${part.start}-${part.end}/${size}`);
   headers.set("content-type", contentType);

@@ -5,6 +5,7 @@ import { endEverySession } from "../auth/sessions";
 import { askToRefresh, type Context, inTransaction } from "../context";
 import { friendshipsOf, otherThan } from "../friends/relations";
 import { friendships } from "../friends/schema";
+import { windUpGames } from "../games/wind-up";
 import { users } from "./schema";
 
 /** Whatever else names the user, files included, goes with their row through `userColumn`. */
@@ -20,6 +21,7 @@ export const deleteAccount = (ctx: Context, userId: UserId, typedUsername: strin
       throw new Refusal("invalid_input", "username: Type your own", { field: "username" });
     }
 
+    await windUpGames(tx, userId);
     await endEverySession(tx, userId);
     const friends = await tx.db
       .delete(friendships)
