@@ -166,6 +166,54 @@ CREATE TABLE "job_runs" (
 	"next_run_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "live_counters" (
+	"game_id" uuid PRIMARY KEY NOT NULL,
+	"seats" integer DEFAULT 0 NOT NULL,
+	"markers" integer DEFAULT 0 NOT NULL,
+	"messages" integer DEFAULT 0 NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "markers" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"game_id" uuid NOT NULL,
+	"creator_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"category" text NOT NULL,
+	"lat" double precision NOT NULL,
+	"lng" double precision NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"deleted_at" timestamp (3) with time zone,
+	"client_id" text NOT NULL,
+	CONSTRAINT "markers_gameId_creatorId_clientId_unique" UNIQUE("game_id","creator_id","client_id")
+);
+--> statement-breakpoint
+CREATE TABLE "positions" (
+	"seat_id" integer NOT NULL,
+	"client_id" text NOT NULL,
+	"recorded_at" timestamp (3) with time zone NOT NULL,
+	"lat" double precision NOT NULL,
+	"lng" double precision NOT NULL,
+	"accuracy_m" real NOT NULL,
+	"speed_mps" real,
+	"heading_deg" real,
+	"battery_pct" smallint,
+	"charging" boolean NOT NULL,
+	CONSTRAINT "positions_seat_id_client_id_pk" PRIMARY KEY("seat_id","client_id")
+);
+--> statement-breakpoint
+CREATE TABLE "seats" (
+	"id" integer PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "seats_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 2147483647 START WITH 1 CACHE 1),
+	"game_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"seat" integer NOT NULL,
+	"newest" jsonb,
+	"heard_at" timestamp (3) with time zone NOT NULL,
+	"erased_before" timestamp (3) with time zone,
+	"paused_by" text,
+	"version" integer DEFAULT 0 NOT NULL,
+	CONSTRAINT "seats_gameId_userId_unique" UNIQUE("game_id","user_id")
+);
+--> statement-breakpoint
 CREATE TABLE "media" (
 	"key" text PRIMARY KEY NOT NULL,
 	"owner_id" uuid NOT NULL,
@@ -227,6 +275,12 @@ ALTER TABLE "games" ADD CONSTRAINT "games_battlefield_id_battlefields_id_fk" FOR
 ALTER TABLE "answer_receipts" ADD CONSTRAINT "answer_receipts_invitation_id_invitations_id_fk" FOREIGN KEY ("invitation_id") REFERENCES "public"."invitations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invitations" ADD CONSTRAINT "invitations_game_id_games_id_fk" FOREIGN KEY ("game_id") REFERENCES "public"."games"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invitations" ADD CONSTRAINT "invitations_invitee_id_users_id_fk" FOREIGN KEY ("invitee_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "live_counters" ADD CONSTRAINT "live_counters_game_id_games_id_fk" FOREIGN KEY ("game_id") REFERENCES "public"."games"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "markers" ADD CONSTRAINT "markers_game_id_games_id_fk" FOREIGN KEY ("game_id") REFERENCES "public"."games"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "markers" ADD CONSTRAINT "markers_creator_id_users_id_fk" FOREIGN KEY ("creator_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "positions" ADD CONSTRAINT "positions_seat_id_seats_id_fk" FOREIGN KEY ("seat_id") REFERENCES "public"."seats"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "seats" ADD CONSTRAINT "seats_game_id_games_id_fk" FOREIGN KEY ("game_id") REFERENCES "public"."games"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "seats" ADD CONSTRAINT "seats_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "media" ADD CONSTRAINT "media_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notices" ADD CONSTRAINT "notices_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notices" ADD CONSTRAINT "notices_game_id_games_id_fk" FOREIGN KEY ("game_id") REFERENCES "public"."games"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -250,6 +304,8 @@ CREATE INDEX "games_battlefield_id_index" ON "games" USING btree ("battlefield_i
 CREATE INDEX "games_state_start_at_index" ON "games" USING btree ("state","start_at");--> statement-breakpoint
 CREATE INDEX "games_reminder_due_at_index" ON "games" USING btree ("reminder_due_at") WHERE "games"."reminder_due_at" is not null;--> statement-breakpoint
 CREATE INDEX "invitations_invitee_id_state_index" ON "invitations" USING btree ("invitee_id","state");--> statement-breakpoint
+CREATE INDEX "markers_creator_id_index" ON "markers" USING btree ("creator_id");--> statement-breakpoint
+CREATE INDEX "seats_user_id_index" ON "seats" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "media_owner_id_index" ON "media" USING btree ("owner_id");--> statement-breakpoint
 CREATE INDEX "notices_user_id_seq_index" ON "notices" USING btree ("user_id","seq");--> statement-breakpoint
 CREATE INDEX "notices_game_id_user_id_index" ON "notices" USING btree ("game_id","user_id");--> statement-breakpoint

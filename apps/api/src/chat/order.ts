@@ -1,0 +1,51 @@
+import { type ChatMessage, type GameId, LIMITS } from "@rtgo/shared";
+import { eq, gt } from "drizzle-orm";
+import type { Context } from "../context";
+import { liveCounters } from "../live/schema";
+import { readMessages } from "./read";
+import { messages } from "./schema";
+
+/**
+ * Delivers a game's new messages once each, in order. Numbers rise in commit order, so a message
+ * that overtook another shows that the other can already be read from the database.
+ */
+export function createChatOrder(ctx: Context, gameId: GameId, deliver: (message: ChatMessage) => void) {
+  let lastSeq = 0;
+
+  async function begin() {
+    const [counts] = await ctx.db.select().from(liveCounters).where(eq(liveCounters.gameId, gameId));
+    lastSeq = counts?.messages ?? 0;
+  }
+
+  function pass(message: ChatMessage) {
+    lastSeq = message.seq;
+    deliver(message);
+  }
+
+  async function readOn() {
+    const limit = LIMITS.mostPageItems;
+    const missed = await readMessages(ctx, gameId, { where: gt(messages.seq, lastSeq), limit });
+    missed.forEach(pass);
+    if (missed.length === limit) await readOn();
+  }
+
+  const ready = begin();
+  let line = ready;
+
+  function inLine(step: () => void | Promise<void>) {
+    const done = line.then(step);
+    line = done.catch(() => {});
+    return done;
+  }
+
+  return {
+    /** Messages committed before this settles are history, and are not delivered. */
+    ready,
+    catchUp: () => inLine(readOn),
+    offer: (message: ChatMessage) =>
+      inLine(async () => {
+        if (message.seq === lastSeq + 1) pass(message);
+        else if (message.seq > lastSeq) await readOn();
+      }),
+  };
+}

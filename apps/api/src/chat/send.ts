@@ -1,0 +1,58 @@
+import { type ChatMessage, type chatSendSchema, type GameId, Refusal, type UserId } from "@rtgo/shared";
+import { and, eq, sql } from "drizzle-orm";
+import type { z } from "zod";
+import { type Context, currentDate, inTransaction } from "../context";
+import { theRow } from "../db/rows";
+import { isBlockedBetween } from "../friends/relations";
+import { raiseCount } from "../live/counters";
+import { readPlayer } from "../live/roster";
+import { attachVoice } from "../media/voice";
+import { readMessages } from "./read";
+import { messages } from "./schema";
+
+type Sent = z.output<typeof chatSendSchema>;
+
+async function checkRecipient(ctx: Context, gameId: GameId, senderId: UserId, recipientId: UserId) {
+  const field = "recipientId";
+  if (recipientId === senderId) {
+    throw new Refusal("invalid_input", "recipientId: Choose another player", { field });
+  }
+  if (!(await readPlayer(ctx, gameId, recipientId))) {
+    throw new Refusal("not_found", "That player is not in this game", { field });
+  }
+  if (await isBlockedBetween(ctx, senderId, recipientId)) {
+    throw new Refusal("forbidden", "You can't message this player", { field });
+  }
+}
+
+/** Takes the game's next number in the same statement, so that numbers rise in commit order. */
+async function insertMessage(ctx: Context, senderId: UserId, sent: Sent) {
+  const next = ctx.db.$with("next").as(raiseCount(ctx.db, sent.gameId, "messages"));
+  const durationS = sent.kind === "voice" ? sent.durationS : null;
+  await ctx.db
+    .with(next)
+    .insert(messages)
+    .values({ ...sent, senderId, durationS, seq: sql`(select * from ${next})`, sentAt: currentDate(ctx) })
+    .onConflictDoNothing();
+}
+
+/** Sending the same `clientId` again answers the first message, and changes nothing. */
+export async function sendMessage(ctx: Context, senderId: UserId, sent: Sent): Promise<ChatMessage> {
+  const { gameId, recipientId, audioKey } = sent;
+  const where = and(eq(messages.senderId, senderId), eq(messages.clientId, sent.clientId));
+  const findStored = () => readMessages(ctx, gameId, { where, limit: 1 });
+
+  const [known] = await findStored();
+  if (known) return known;
+  if (recipientId) await checkRecipient(ctx, gameId, senderId, recipientId);
+  if (audioKey) {
+    await inTransaction(ctx, async (tx) => {
+      await attachVoice(tx, senderId, audioKey, gameId);
+      await insertMessage(tx, senderId, sent);
+    });
+  } else await insertMessage(ctx, senderId, sent);
+
+  const message = theRow(await findStored());
+  ctx.publish("messageSent", message);
+  return message;
+}

@@ -1,0 +1,56 @@
+import { type ErrorBody, type Fix, fixSchema, invalidInput, Refusal, toIso } from "@rtgo/shared";
+import { sendMessage } from "../chat/send";
+import type { Context } from "../context";
+import type { EventHandlers } from "../sockets/dispatcher";
+import type { Feeds } from "./feeds";
+import { addMarker, removeMarker } from "./markers";
+import type { Passes } from "./passes";
+import type { PositionIntake } from "./positions";
+import { turnSharingOff } from "./sharing";
+
+export const createEventHandlers = (
+  ctx: Context,
+  passes: Passes,
+  feeds: Feeds,
+  intake: PositionIntake,
+): EventHandlers => ({
+  async "game:join"({ socket, userId }, { gameId }, pass) {
+    if (!socket) throw new Refusal("invalid_input", "event: Needs a socket", { field: "event" });
+    const snapshot = await feeds.follow(socket, gameId, async () => {
+      await passes.obtain(userId, gameId);
+      pass.assertNotLost();
+    });
+    return { ...snapshot, serverTime: toIso(ctx.clock.now()) };
+  },
+
+  async "game:leave"({ socket }, { gameId }) {
+    if (socket) feeds.unfollow(socket, gameId);
+  },
+
+  "sharing:off": ({ userId }, { gameId, clientId }) => turnSharingOff(ctx, gameId, userId, clientId),
+
+  async position(_, fix, pass) {
+    const [fault] = await intake.receive(pass, [fix]);
+    if (fault) throw fault;
+  },
+
+  async "position:batch"(_, { fixes }, pass) {
+    const refused: { index: number; error: ErrorBody }[] = [];
+    const parsed: { index: number; fix: Fix }[] = [];
+    for (const [index, sent] of fixes.entries()) {
+      const { data, error } = fixSchema.safeParse(sent);
+      if (error) refused.push({ index, error: invalidInput(error).body });
+      else parsed.push({ index, fix: data });
+    }
+    const faults = await intake.receive(pass, parsed.map(({ fix }) => fix));
+    for (const [at, { index }] of parsed.entries()) {
+      const fault = faults[at];
+      if (fault) refused.push({ index, error: fault.body });
+    }
+    return { refused: refused.sort((a, b) => a.index - b.index) };
+  },
+
+  "marker:add": async (_, placed, pass) => ({ marker: await addMarker(ctx, pass, placed) }),
+  "marker:remove": (_, { markerId }, pass) => removeMarker(ctx, pass, markerId),
+  "chat:send": async ({ userId }, sent) => ({ message: await sendMessage(ctx, userId, sent) }),
+});

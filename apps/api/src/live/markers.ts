@@ -1,0 +1,70 @@
+import { type GameId, LIMITS, type LiveMarker, type MarkerId, Refusal } from "@rtgo/shared";
+import { and, eq, gte, isNull, or, type SQL } from "drizzle-orm";
+import { type Context, currentDate, inTransaction } from "../context";
+import { theRow } from "../db/rows";
+import { raiseCount } from "./counters";
+import type { Pass } from "./passes";
+import { markers } from "./schema";
+
+type Placed = Pick<LiveMarker, "clientId" | "name" | "category" | "lat" | "lng">;
+
+const toMarker = (row: typeof markers.$inferSelect): LiveMarker => ({
+  ...row,
+  createdAt: row.createdAt.toISOString(),
+  deletedAt: row.deletedAt?.toISOString() ?? null,
+});
+
+const standing = isNull(markers.deletedAt);
+
+async function findMarkers(ctx: Context, gameId: GameId, ...conditions: (SQL | undefined)[]) {
+  const rows = await ctx.db
+    .select()
+    .from(markers)
+    .where(and(eq(markers.gameId, gameId), ...conditions))
+    .orderBy(markers.createdAt);
+  return rows.map(toMarker);
+}
+
+export const readMarkers = (ctx: Context, gameId: GameId) => findMarkers(ctx, gameId, standing);
+
+export function readMarkersChangedSince(ctx: Context, gameId: GameId, since: number) {
+  const then = new Date(since);
+  return findMarkers(ctx, gameId, or(gte(markers.createdAt, then), gte(markers.deletedAt, then)));
+}
+
+export const addMarker = (ctx: Context, { gameId, userId }: Pass, placed: Placed) =>
+  inTransaction(ctx, async (tx) => {
+    const everPlaced = theRow(await raiseCount(tx.db, gameId, "markers")).count;
+    const sentBefore = and(eq(markers.creatorId, userId), eq(markers.clientId, placed.clientId));
+    const [known] = await findMarkers(tx, gameId, sentBefore);
+    if (known) return known;
+
+    const most = LIMITS.markersPerGame;
+    const onTheMap = and(eq(markers.gameId, gameId), standing);
+    if (everPlaced > most && (await tx.db.$count(markers, onTheMap)) >= most) {
+      throw new Refusal("limit_reached", `A game has at most ${most} markers. Remove one first.`, {
+        reason: "markersPerGame",
+      });
+    }
+    const rows = await tx.db
+      .insert(markers)
+      .values({ ...placed, gameId, creatorId: userId, createdAt: currentDate(tx) })
+      .returning();
+    const marker = toMarker(theRow(rows));
+    tx.publish("markerChanged", marker);
+    return marker;
+  });
+
+export async function removeMarker(ctx: Context, pass: Pass, markerId: MarkerId) {
+  const [marker] = await findMarkers(ctx, pass.gameId, eq(markers.id, markerId));
+  if (!marker) throw new Refusal("not_found", "No such marker", { field: "markerId" });
+  if (pass.userId !== marker.creatorId && pass.userId !== pass.admission.organizerId) {
+    throw new Refusal("forbidden", "Only its creator or the organizer removes a marker");
+  }
+  const [removed] = await ctx.db
+    .update(markers)
+    .set({ deletedAt: currentDate(ctx) })
+    .where(and(eq(markers.id, markerId), standing))
+    .returning();
+  if (removed) ctx.publish("markerChanged", toMarker(removed));
+}

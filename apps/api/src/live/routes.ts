@@ -1,0 +1,10 @@
+import type { liveEndpoints } from "@rtgo/shared";
+import type { Handlers } from "../http/handlers";
+import { listFriendStatuses } from "./friend-status";
+import { readSnapshot } from "./snapshot";
+
+export const liveRoutes: Handlers<typeof liveEndpoints> = {
+  listFriendStatuses: ({ ctx, userId, query }) => listFriendStatuses(ctx, userId, query),
+  getLiveSnapshot: ({ ctx, params }) => readSnapshot(ctx, params.id),
+  deliverEvent: ({ ctx, userId, body }) => ctx.dispatch({ userId }, body.event, body.payload),
+};

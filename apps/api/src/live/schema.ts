@@ -1,0 +1,89 @@
+import { CATEGORIES, type MarkerId, type SeatPosition } from "@rtgo/shared";
+import {
+  boolean,
+  doublePrecision,
+  index,
+  integer,
+  jsonb,
+  pgTable,
+  primaryKey,
+  real,
+  smallint,
+  text,
+  unique,
+  uuid,
+} from "drizzle-orm/pg-core";
+import { instant } from "../db/columns";
+import { gameColumn } from "../games/schema";
+import { userColumn } from "../users/schema";
+
+/** A fix that passed its checks, with its speed worked out. */
+export type Reading = Omit<SeatPosition, "seat" | "heardAt">;
+
+/** Raising a count locks its row, which puts a game's writers in commit order. */
+export const liveCounters = pgTable("live_counters", {
+  gameId: gameColumn().primaryKey(),
+  seats: integer().notNull().default(0),
+  markers: integer().notNull().default(0),
+  messages: integer().notNull().default(0),
+});
+
+/** One player of one game, with what the map shows of them. */
+export const seats = pgTable(
+  "seats",
+  {
+    id: integer().primaryKey().generatedAlwaysAsIdentity(),
+    gameId: gameColumn(),
+    userId: userColumn(),
+    seat: integer().notNull(),
+    newest: jsonb().$type<Reading>(),
+    heardAt: instant().notNull(),
+    /** Fixes taken before this were erased by turning sharing off, and are not stored again. */
+    erasedBefore: instant(),
+    /** The `clientId` that last turned sharing off. */
+    pausedBy: text(),
+    /** Rises with each change, so that changes which overtake each other can be put in order. */
+    version: integer().notNull().default(0),
+  },
+  (seat) => [unique().on(seat.gameId, seat.userId), index().on(seat.userId)],
+);
+
+/** Every fix. It has one index and one foreign key, since each costs time on every insert. */
+export const positions = pgTable(
+  "positions",
+  {
+    seatId: integer()
+      .notNull()
+      .references(() => seats.id, { onDelete: "cascade" }),
+    clientId: text().notNull(),
+    recordedAt: instant().notNull(),
+    lat: doublePrecision().notNull(),
+    lng: doublePrecision().notNull(),
+    accuracyM: real().notNull(),
+    speedMps: real(),
+    headingDeg: real(),
+    batteryPct: smallint(),
+    charging: boolean().notNull(),
+  },
+  ({ seatId, clientId }) => [primaryKey({ columns: [seatId, clientId] })],
+);
+
+export const markers = pgTable(
+  "markers",
+  {
+    id: uuid().primaryKey().defaultRandom().$type<MarkerId>(),
+    gameId: gameColumn(),
+    creatorId: userColumn(),
+    name: text().notNull(),
+    category: text({ enum: CATEGORIES }).notNull(),
+    lat: doublePrecision().notNull(),
+    lng: doublePrecision().notNull(),
+    createdAt: instant().notNull(),
+    deletedAt: instant(),
+    clientId: text().notNull(),
+  },
+  ({ gameId, creatorId, clientId }) => [
+    unique().on(gameId, creatorId, clientId),
+    index().on(creatorId),
+  ],
+);

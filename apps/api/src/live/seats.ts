@@ -1,0 +1,50 @@
+import type { GameId, SeatPosition, UserId } from "@rtgo/shared";
+import { and, eq, sql } from "drizzle-orm";
+import { type Context, currentDate } from "../context";
+import { theRow } from "../db/rows";
+import { raiseCount } from "./counters";
+import { readPlayer } from "./roster";
+import { type Reading, seats } from "./schema";
+
+export interface Seat {
+  id: number;
+  /** The fix that the next one's speed is measured from. */
+  newest: Reading | null;
+}
+
+/** What the map shows of one seat, after a change. */
+export interface SeatChange {
+  gameId: GameId;
+  version: number;
+  position: SeatPosition;
+}
+
+export const seatOf = (gameId: GameId, userId: UserId) =>
+  and(eq(seats.gameId, gameId), eq(seats.userId, userId));
+
+export function toSeatChanges(rows: (typeof seats.$inferSelect)[]): SeatChange[] {
+  return rows.flatMap(({ gameId, version, seat, newest, heardAt }) =>
+    newest ? [{ gameId, version, position: { ...newest, seat, heardAt: heardAt.getTime() } }] : [],
+  );
+}
+
+export const readSeatChanges = async (ctx: Context, gameId: GameId) =>
+  toSeatChanges(await ctx.db.select().from(seats).where(eq(seats.gameId, gameId)));
+
+/** Finds a player's seat, or gives them one and tells the team before any frame names it. */
+export async function takeSeat(ctx: Context, gameId: GameId, userId: UserId): Promise<Seat> {
+  const columns = { id: seats.id, newest: seats.newest };
+  const [taken] = await ctx.db.select(columns).from(seats).where(seatOf(gameId, userId));
+  if (taken) return taken;
+
+  const next = ctx.db.$with("next").as(raiseCount(ctx.db, gameId, "seats"));
+  const given = await ctx.db
+    .with(next)
+    .insert(seats)
+    .values({ gameId, userId, seat: sql`(select * from ${next})`, heardAt: currentDate(ctx) })
+    .onConflictDoUpdate({ target: [seats.gameId, seats.userId], set: { userId } })
+    .returning(columns);
+  const player = await readPlayer(ctx, gameId, userId);
+  if (player) ctx.publish("playerSeated", { gameId, player });
+  return theRow(given);
+}

@@ -1,0 +1,38 @@
+import type { Bus } from "../bus";
+import type { Context } from "../context";
+import { createDispatcher, type Dispatcher } from "../sockets/dispatcher";
+import type { PlayerSocket, SocketServer } from "../sockets/types";
+import { createEventHandlers } from "./event-handlers";
+import { createFeeds } from "./feeds";
+import { createPassWatcher } from "./pass-watcher";
+import { createPasses } from "./passes";
+import { createPositionIntake } from "./positions";
+import { subscribeLive } from "./subscriptions";
+
+export interface Live extends Dispatcher {
+  /** Refuses new events, and answers those under way. */
+  stop(): Promise<void>;
+}
+
+export function startLive(ctx: Context, bus: Bus, io: SocketServer): Live {
+  const feeds = createFeeds(ctx, io);
+  const intake = createPositionIntake(ctx);
+  const passes = createPasses(ctx, createPassWatcher(ctx, feeds, intake));
+  const dispatcher = createDispatcher(ctx, passes, createEventHandlers(ctx, passes, feeds, intake));
+  subscribeLive(bus, io, passes, feeds);
+
+  io.on("connection", (socket: PlayerSocket) => {
+    socket.onAny(dispatcher.listenerFor(socket));
+    socket.on("disconnect", () => {
+      for (const gameId of socket.data.gameIds) feeds.unfollow(socket, gameId);
+    });
+  });
+
+  return {
+    ...dispatcher,
+    async stop() {
+      await Promise.all([dispatcher.drain(), intake.flush()]);
+      await passes.stop();
+    },
+  };
+}

@@ -1,0 +1,91 @@
+import type { GameId } from "@rtgo/shared";
+import { sql } from "drizzle-orm";
+import type { Db } from "../db/open";
+import type { Reading } from "./schema";
+import type { SeatChange } from "./seats";
+
+export interface CheckedFix extends Reading {
+  clientId: string;
+}
+
+/** What one player sent in one event. */
+export interface Report {
+  seatId: number;
+  heardAt: number;
+  fixes: CheckedFix[];
+}
+
+interface ChangedRow {
+  gameId: GameId;
+  seat: number;
+  version: number;
+  newest: Reading;
+  heardAt: number;
+}
+
+/**
+ * Updating the seats first locks them, so the insert sees a sharing-off that committed meanwhile.
+ * Each parameter is one JSON text, which PostgreSQL reads faster than rows of values.
+ */
+const statement = (latest: string, fixes: string) => sql`
+  with moved as (
+    update seats set
+      newest = case
+        when to_timestamp((latest.newest->'recordedAt')::float8 / 1000) < seats.erased_before
+          or latest.newest->'recordedAt' < seats.newest->'recordedAt' then seats.newest
+        else latest.newest end,
+      heard_at = greatest(seats.heard_at, to_timestamp(latest.heard / 1000)),
+      version = seats.version + 1
+    from json_to_recordset(${latest}::text::json) as latest(id int, heard float8, newest jsonb)
+    where seats.id = latest.id
+    returning seats.*
+  ), stored as (
+    insert into positions (seat_id, client_id, recorded_at, lat, lng, accuracy_m, speed_mps,
+      heading_deg, battery_pct, charging)
+    select moved.id, fix.c, to_timestamp(fix.t / 1000), fix.y, fix.x, fix.a, fix.s, fix.h, fix.b, fix.p
+    from json_to_recordset(${fixes}::text::json) as fix(id int, c text, t float8, y float8,
+      x float8, a numeric(10, 2), s numeric(10, 2), h numeric(10, 2), b smallint, p boolean)
+    join moved on moved.id = fix.id
+    where moved.erased_before is null or to_timestamp(fix.t / 1000) >= moved.erased_before
+    on conflict do nothing
+  )
+  select game_id as "gameId", seat, version, newest, date_part('epoch', heard_at) * 1000 as "heardAt"
+  from moved where newest is not null`;
+
+function latestOfEachSeat(reports: Report[]) {
+  const latest = new Map<number, { id: number; heard: number; newest: Reading }>();
+  for (const { seatId, heardAt, fixes } of reports) {
+    let newest = latest.get(seatId)?.newest;
+    for (const { clientId: _, ...reading } of fixes) {
+      if (!newest || reading.recordedAt >= newest.recordedAt) newest = reading;
+    }
+    if (newest) latest.set(seatId, { id: seatId, heard: heardAt, newest });
+  }
+  return [...latest.values()];
+}
+
+const toRows = ({ seatId, fixes }: Report) =>
+  fixes.map((fix) => ({
+    id: seatId,
+    c: fix.clientId,
+    t: fix.recordedAt,
+    y: fix.lat,
+    x: fix.lng,
+    a: fix.accuracyM,
+    s: fix.speedMps,
+    h: fix.headingDeg,
+    b: fix.batteryPct,
+    p: fix.charging,
+  }));
+
+/** Stores each fix once, in one statement, and answers what the map now shows of their senders. */
+export async function storeFixes(db: Db, reports: Report[]): Promise<SeatChange[]> {
+  const latest = JSON.stringify(latestOfEachSeat(reports));
+  const fixes = JSON.stringify(reports.flatMap(toRows));
+  const { rows } = (await db.execute(statement(latest, fixes))) as { rows: ChangedRow[] };
+  return rows.map(({ gameId, version, seat, newest, heardAt }) => ({
+    gameId,
+    version,
+    position: { ...newest, seat, heardAt: Math.round(heardAt) },
+  }));
+}

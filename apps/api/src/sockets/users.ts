@@ -1,0 +1,80 @@
+import { MINUTE, type RefreshTopic, type UserId } from "@rtgo/shared";
+import { sql } from "drizzle-orm";
+import { authenticate } from "../auth/authenticate";
+import { sessions } from "../auth/schema";
+import type { Bus } from "../bus";
+import type { Context } from "../context";
+import { toRefusal } from "../http/refusals";
+import type { PlayerSocket, SocketServer } from "./types";
+
+export const userRoom = (userId: UserId) => `user:${userId}`;
+
+const REFRESH_TOPICS: RefreshTopic[] = ["games", "friends", "entitlement"];
+
+/** Lets in signed-in users alone, and cuts their sockets when their session ends. */
+export function admitUsers(ctx: Context, bus: Bus, io: SocketServer) {
+  /** Ids of sessions and accounts, for a handshake that read its session just before it ended. */
+  const justEnded = new Set<string>();
+
+  async function identify(socket: PlayerSocket) {
+    const { token } = socket.handshake.auth;
+    const caller = await authenticate(ctx, typeof token === "string" ? token : "");
+    await ctx.limiter.spend("connect", caller.userId);
+    socket.data = { ...caller, gameIds: new Set() };
+  }
+
+  function cutIfEnded(socket: PlayerSocket | undefined) {
+    if (!socket) return;
+    const { sessionId, userId } = socket.data;
+    if (justEnded.has(sessionId) || justEnded.has(userId)) socket.disconnect(true);
+  }
+
+  function end(userId: UserId, ids: string[]) {
+    for (const id of ids) justEnded.add(id);
+    setTimeout(() => ids.forEach((id) => justEnded.delete(id)), MINUTE).unref();
+    const { adapter, sockets } = io.sockets;
+    for (const id of adapter.rooms.get(userRoom(userId)) ?? []) cutIfEnded(sockets.get(id));
+  }
+
+  io.use((socket, next) => {
+    identify(socket).then(
+      () => next(),
+      (error) => {
+        const { message, body } = toRefusal(error, ctx.log);
+        next(Object.assign(new Error(message), { data: body }));
+      },
+    );
+  });
+
+  io.on("connection", (socket) => {
+    void socket.join(userRoom(socket.data.userId));
+    cutIfEnded(socket);
+  });
+
+  bus.subscribe("sessionsEnded", ({ userId, sessionIds }) => end(userId, sessionIds));
+  bus.subscribe("accountDeleted", ({ userId }) => end(userId, [userId]));
+  bus.subscribe("eventsMissed", async () => {
+    const sockets = [...io.sockets.sockets.values()];
+    const ids = sql.param(sockets.map(({ data }) => data.sessionId));
+    const rows = await ctx.db
+      .select({ id: sessions.id })
+      .from(sessions)
+      .where(sql`${sessions.id} = any(${ids})`);
+    const open = new Set(rows.map(({ id }) => id));
+    for (const socket of sockets) if (!open.has(socket.data.sessionId)) socket.disconnect(true);
+  });
+}
+
+/** Sends users the events that are free, whichever game they follow. */
+export function informUsers(bus: Bus, io: SocketServer) {
+  function send(userIds: UserId[], event: string, payload: unknown) {
+    // With no room named, Socket.IO would send to everyone.
+    if (userIds.length > 0) io.local.to(userIds.map(userRoom)).emit(event, payload);
+  }
+
+  bus.subscribe("toUsers", ({ userIds, event, payload }) => send(userIds, event, payload));
+  bus.subscribe("gameStateChanged", ({ userIds, ...change }) => send(userIds, "game:state", change));
+  bus.subscribe("eventsMissed", () => {
+    for (const topic of REFRESH_TOPICS) io.local.emit("refresh", { topic });
+  });
+}
