@@ -1,6 +1,8 @@
 // `npm start`: the server in local mode, the web app and the demo, all in this one process.
 import { join } from "node:path";
 import { parseConfig, startServer, StartupError } from "@rtgo/api";
+import { systemClock } from "@rtgo/shared";
+import { startDemo } from "@rtgo/simulator";
 import { buildWeb, WEB_DIR } from "./lib/bundle";
 import { ROOT } from "./lib/run";
 
@@ -10,13 +12,17 @@ const stop = (code: number) => (stopping ??= parts.disposeAsync().then(() => pro
 for (const signal of ["SIGINT", "SIGTERM", "SIGHUP"]) process.on(signal, () => stop(0));
 
 try {
-  const defaults = { DATA_DIR: join(ROOT, ".data"), LOG_LEVEL: "warn" };
+  // Only these are read: a DATABASE_URL left in a .env must never get the demo's users.
+  const { PORT, HOST, MAP_TILE_URL, MAP_ATTRIBUTION } = process.env;
+  const { DATA_DIR = join(ROOT, ".data"), LOG_LEVEL = "warn" } = process.env;
+  const settings = { PORT, HOST, MAP_TILE_URL, MAP_ATTRIBUTION, DATA_DIR, LOG_LEVEL };
   // The server starts first, so that a port in use is reported before the long build.
-  const server = await startServer(
-    parseConfig({ ...defaults, ...process.env, APP_MODE: "local", WEB_DIR }),
-  );
+  const server = await startServer(parseConfig({ ...settings, APP_MODE: "local", WEB_DIR }));
   parts.defer(server.stop);
   if (!(await buildWeb())) throw new StartupError("The web app could not be built.");
+  const onError = (err: unknown) => server.ctx.log.warn({ err }, "a simulated teammate failed");
+  const demo = await startDemo({ url: server.url, clock: systemClock, onError });
+  parts.defer(demo.stop);
   console.log(`\nOpen ${server.url} and choose "Continue with Facebook". Ctrl-C stops it.\n`);
 } catch (error) {
   // Ctrl-C also interrupts the build, which is no failure.

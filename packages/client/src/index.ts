@@ -15,3 +15,4 @@ export type { Queued } from "./outbox/kinds";
 export type { Api, ApiInput, ApiResult } from "./rest/api";
 export type { DownloadedFile } from "./rest/http";
 export * from "./simulated/device";
+export { createWalker, DEMO_SITE, type Walker } from "./simulated/walker";

@@ -7,3 +7,4 @@ export { compass } from "../features/compass/en";
 export { chat } from "../features/chat/en";
 export { entitlements } from "../features/entitlements/en";
 export { legal } from "../features/entitlements/legal-en";
+export { demo } from "../features/demo/en";

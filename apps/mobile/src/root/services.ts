@@ -1,5 +1,6 @@
 import { createClient } from "@rtgo/client";
 import { systemClock } from "@rtgo/shared";
+import { withSimulatedWalk } from "../features/demo/simulated-walk";
 import { startI18n } from "../i18n";
 import { createCrashReporter, createDevice, voiceFiles } from "../native";
 import { serverUrl } from "./server-url";
@@ -11,13 +12,14 @@ export function createServices() {
   startI18n();
   const crashReporter = createCrashReporter();
   const device = createDevice();
+  const walk = withSimulatedWalk(device.location, systemClock);
   const client = createClient({
     baseUrl: serverUrl,
-    device,
+    device: { ...device, location: walk.location },
     recordings: voiceFiles,
     clock: systemClock,
     onError: crashReporter.report,
   });
   client.session.subscribe(({ account }) => crashReporter.setUser(account?.userId ?? null));
-  return { client, crashReporter };
+  return { client, crashReporter, walk };
 }

@@ -1,5 +1,8 @@
 import type { Person } from "@rtgo/shared";
+import { useQuery } from "@tanstack/react-query";
+import { Image } from "expo-image";
 import { StyleSheet, Text, View } from "react-native";
+import { useAccount } from "../client-context";
 import { avatarColors, radius, useTheme } from "../theme";
 
 interface AvatarProps {
@@ -35,8 +38,26 @@ export function Avatar({ person, size = 40 }: AvatarProps) {
       >
         {initials(person.displayName)}
       </Text>
+      {person.avatarUrl && <Photo path={person.avatarUrl} />}
     </View>
   );
+}
+
+/** The photo needs the user's token, which a browser's image element can't send. */
+function Photo({ path }: { path: string }) {
+  const { api } = useAccount();
+  const { data: uri } = useQuery({
+    queryKey: ["avatar", path],
+    // A new photo gets a new key.
+    staleTime: Infinity,
+    async queryFn() {
+      const key = path.slice(path.lastIndexOf("/") + 1);
+      const { bytes, type } = await api.getMedia({ params: { key } });
+      const binary = Array.from(bytes, (byte) => String.fromCharCode(byte)).join("");
+      return `data:${type};base64,${btoa(binary)}`;
+    },
+  });
+  return uri && <Image testID="avatar-photo" source={{ uri }} style={StyleSheet.absoluteFill} />;
 }
 
 const styles = StyleSheet.create({

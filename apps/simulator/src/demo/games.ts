@@ -1,0 +1,67 @@
+import { type ActivityType, type Answer } from "@rtgo/shared";
+import type { CastName } from "./cast";
+
+export interface ScriptedGame {
+  organizer: CastName;
+  title: string;
+  activityType: ActivityType;
+  notes?: string;
+  onBattlefield?: true;
+  /** Days from today and the hour, in this machine's zone. A game without it is live now. */
+  starts?: { inDays: number; hour: number };
+  /** What the stand-in user has answered. */
+  answer?: Answer;
+  /** What the organizer did after that. */
+  afterwards?: "moved" | "cancelled";
+}
+
+/** One invitation in each state that is worth seeing. The live game comes last, as the newest news. */
+export const GAMES: ScriptedGame[] = [
+  {
+    organizer: "otter",
+    title: "Dawn fishing on the Rhône",
+    activityType: "boat_fishing",
+    starts: { inDays: 5, hour: 6 },
+    answer: "declined",
+  },
+  {
+    organizer: "lynx",
+    title: "Night exercise",
+    activityType: "search_and_rescue",
+    starts: { inDays: 6, hour: 21 },
+    answer: "accepted",
+    afterwards: "cancelled",
+  },
+  {
+    organizer: "lynx",
+    title: "Paintball league, round 2",
+    activityType: "paintball",
+    starts: { inDays: 3, hour: 10 },
+    answer: "accepted",
+  },
+  {
+    organizer: "otter",
+    title: "Search drill in the woods",
+    activityType: "search_and_rescue",
+    notes: "Bring a whistle and a head torch.",
+    onBattlefield: true,
+    starts: { inDays: 9, hour: 9 },
+    answer: "accepted",
+    afterwards: "moved",
+  },
+  {
+    // It clashes with the paintball game.
+    organizer: "badger",
+    title: "Ridge hike",
+    activityType: "hiking",
+    notes: "About 14 km. Bring lunch and two litres of water.",
+    starts: { inDays: 3, hour: 11 },
+  },
+  {
+    organizer: "falcon",
+    title: "Capture the flag",
+    activityType: "airsoft",
+    notes: "Everyone else in this game is simulated. Meet at Base camp.",
+    onBattlefield: true,
+  },
+];

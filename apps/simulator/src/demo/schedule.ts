@@ -1,0 +1,72 @@
+import type { Account } from "@rtgo/client";
+import { type Game, HOUR, toIso } from "@rtgo/shared";
+import { answer } from "./answer";
+import { ownBattlefield } from "./battlefield";
+import { GAMES, type ScriptedGame } from "./games";
+import type { Stage } from "./stage";
+import { asStandInUser, type Team } from "./stand-in";
+
+function startOf({ starts }: ScriptedGame, now: number): number {
+  if (!starts) return now;
+  const day = new Date(now);
+  day.setDate(day.getDate() + starts.inDays);
+  return day.setHours(starts.hour, 0, 0, 0);
+}
+
+async function currentGame(organizer: Account, scripted: ScriptedGame, now: number) {
+  const view = scripted.afterwards === "cancelled" ? "past" : "open";
+  const { items } = await organizer.api.listGames({ query: { view } });
+  return items.find(
+    ({ organizerId, title, state, startAt }) =>
+      organizerId === organizer.userId &&
+      title === scripted.title &&
+      (scripted.starts ? Date.parse(startAt) > now : state === "live"),
+  );
+}
+
+/** Invites each friend who has never been invited, so a newcomer needs only to add the organizer. */
+async function inviteFriends({ api }: Account, { id }: Game) {
+  const { participants } = await api.getGame({ params: { id } });
+  const inviteeIds = (await api.listFriends({ query: { state: "accepted" } })).items
+    .map(({ person }) => person.id)
+    .filter((friendId) => !participants.some(({ person }) => person.id === friendId));
+  if (inviteeIds.length === 0) return [];
+  return (await api.invite({ body: { gameId: id, inviteeIds } })).items;
+}
+
+async function hold(scripted: ScriptedGame, organizer: Account, user: Account, now: number) {
+  const { title, activityType, notes } = scripted;
+  const startAt = startOf(scripted, now);
+  const game = await organizer.api.createGame({
+    body: {
+      ...{ title, activityType, notes, startAt: toIso(startAt) },
+      timeZone: Intl.DateTimeFormat().resolvedOptions().timeZone,
+      battlefieldId: scripted.onBattlefield && (await ownBattlefield(organizer)),
+    },
+  });
+  const params = { id: game.id };
+  if (!scripted.starts) await organizer.api.startGame({ params });
+
+  const own = (await inviteFriends(organizer, game)).find((each) => each.inviteeId === user.userId);
+  if (own && scripted.answer) await answer(user, own, scripted.answer);
+  if (scripted.afterwards === "cancelled") await organizer.api.deleteGame({ params });
+  if (scripted.afterwards === "moved") {
+    await organizer.api.updateGame({ params, body: { startAt: toIso(startAt + 2 * HOUR) } });
+  }
+}
+
+/** Holds each scripted game anew once its day has passed, so that the demo never goes out of date. */
+export async function keepSchedule(stage: Stage, team: Team) {
+  const now = stage.clock.now();
+  const due: ScriptedGame[] = [];
+  for (const scripted of GAMES) {
+    const organizer = team[scripted.organizer];
+    const game = await currentGame(organizer, scripted, now);
+    if (!game) due.push(scripted);
+    else if (game.state === "live") await inviteFriends(organizer, game);
+  }
+  if (due.length === 0) return;
+  await asStandInUser(stage, team, async (user) => {
+    for (const scripted of due) await hold(scripted, team[scripted.organizer], user, now);
+  });
+}
