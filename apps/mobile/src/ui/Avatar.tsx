@@ -1,4 +1,4 @@
-import type { Person } from "@rtgo/shared";
+import { mediaKeyOf, type Person } from "@rtgo/shared";
 import { useQuery } from "@tanstack/react-query";
 import { Image } from "expo-image";
 import { StyleSheet, Text, View } from "react-native";
@@ -51,8 +51,7 @@ function Photo({ path }: { path: string }) {
     // A new photo gets a new key.
     staleTime: Infinity,
     async queryFn() {
-      const key = path.slice(path.lastIndexOf("/") + 1);
-      const { bytes, type } = await api.getMedia({ params: { key } });
+      const { bytes, type } = await api.getMedia({ params: { key: mediaKeyOf(path) } });
       const binary = Array.from(bytes, (byte) => String.fromCharCode(byte)).join("");
       return `data:${type};base64,${btoa(binary)}`;
     },
