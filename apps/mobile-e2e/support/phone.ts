@@ -23,6 +23,9 @@ interface Movement {
   accuracyM?: number;
 }
 
+// Each phone has a session of its own, as real ones do.
+const logIn = ({ call, email, password }: Player) => call("login", { body: { email, password } });
+
 export type Phone = Awaited<ReturnType<typeof openPhone>>;
 
 /** A browser context of its own, with a location, a battery, a microphone and a signal. */
@@ -41,7 +44,7 @@ export async function openPhone(
     storageState: {
       cookies: [],
       origins: player
-        ? [{ origin: url, localStorage: await storedSession(await player.logIn()) }]
+        ? [{ origin: url, localStorage: await storedSession(await logIn(player)) }]
         : [],
     },
     ...contextOptions,

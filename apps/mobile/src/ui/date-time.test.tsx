@@ -11,6 +11,11 @@ jest.mock("@react-native-community/datetimepicker", () => ({
   DateTimePickerAndroid: { open: jest.fn() },
 }));
 
+jest.mock("@gorhom/bottom-sheet", () => ({
+  __esModule: true,
+  ...require("@gorhom/bottom-sheet/mock"),
+}));
+
 const SUGGESTED = new Date(2030, 5, 1, 10, 0);
 const PICKED = new Date(2030, 5, 2, 14, 30);
 

@@ -39,7 +39,10 @@ async function hold(scripted: ScriptedGame, organizer: Account, user: Account, n
   const startAt = startOf(scripted, now);
   const game = await organizer.api.createGame({
     body: {
-      ...{ title, activityType, notes, startAt: toIso(startAt) },
+      title,
+      activityType,
+      notes,
+      startAt: toIso(startAt),
       timeZone: Intl.DateTimeFormat().resolvedOptions().timeZone,
       battlefieldId: scripted.onBattlefield && (await ownBattlefield(organizer)),
     },
