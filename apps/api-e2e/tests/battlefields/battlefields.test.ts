@@ -1,6 +1,12 @@
 import { expect, test } from "bun:test";
 import { LIMITS, SECOND } from "@rtgo/shared";
-import { describeOnBothDatabases, makeUser } from "@rtgo/testing";
+import {
+  describeOnBothDatabases,
+  invitationOf,
+  makeLiveGame,
+  makeUser,
+  planGame,
+} from "@rtgo/testing";
 
 const coords = (count) => Array.from({ length: count }, (_, index) => [4.8 + index / 1e5, 45.7]);
 const feature = (id, kind, count, more = {}) => ({
@@ -77,6 +83,32 @@ describeOnBothDatabases("battlefields", (server) => {
     expect((await owner.call("getBattlefield", { params })).name).toBe("Quarry");
     await owner.call("deleteBattlefield", { params });
     expect(await codesFor(owner)).toEqual(["not_found", "not_found", "not_found"]);
+  });
+
+  test("deleting a battlefield detaches it from a planned game, whose players are asked again", async () => {
+    const [owner, guest] = await Promise.all([makeUser(server), makeUser(server)]);
+    const { id } = await owner.call("createBattlefield", { body: body() });
+    const game = await planGame(owner, { battlefieldId: id, accepted: [guest] });
+    await owner.call("deleteBattlefield", { params: { id } });
+    expect(await guest.call("getGame", { params: { id: game.id } })).toMatchObject({
+      state: "planned",
+      battlefieldId: null,
+    });
+    expect(await invitationOf(guest, game.id)).toMatchObject({
+      state: "accepted",
+      needsReconfirm: true,
+    });
+  });
+
+  test("a live game keeps its battlefield as it was at the start", async () => {
+    const [owner, guest] = await Promise.all([makeUser(server), makeUser(server)]);
+    const { id } = await owner.call("createBattlefield", { body: body() });
+    const game = await makeLiveGame(owner, [guest], { battlefieldId: id });
+    await owner.call("updateBattlefield", { params: { id }, body: { features: [] } });
+    await owner.call("deleteBattlefield", { params: { id } });
+    const { battlefield } = await guest.call("getGameBattlefield", { params: { id: game.id } });
+    expect(battlefield).toMatchObject(body());
+    expect((await invitationOf(guest, game.id)).needsReconfirm).toBe(false);
   });
 
   test("bad input is refused with its field named, and nothing is stored", async () => {

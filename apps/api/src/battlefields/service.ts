@@ -16,6 +16,7 @@ import { z } from "zod";
 import { type Context, currentDate, inTransaction } from "../context";
 import { readCursor, toPage } from "../db/paging";
 import { theRow } from "../db/rows";
+import { detachBattlefield } from "../games/planning";
 import { battlefields } from "./schema";
 
 const LIMIT_UNITS = { featuresPerBattlefield: "features", verticesPerBattlefield: "vertices" };
@@ -84,6 +85,7 @@ export function deleteBattlefield(ctx: Context, ownerId: UserId, id: Battlefield
   return inTransaction(ctx, async (tx) => {
     // The lock keeps a game from taking the battlefield between the detach and the delete.
     found(await tx.db.select().from(battlefields).where(ownedBy(ownerId, id)).for("update"));
+    await detachBattlefield(tx, id);
     await tx.db.delete(battlefields).where(eq(battlefields.id, id));
   });
 }

@@ -3,3 +3,4 @@ export { demoFeature } from "./demo/feature";
 export { battlefieldsFeature } from "./battlefields/feature";
 export { chatFeature } from "./chat/feature";
 export { entitlementsFeature } from "./entitlements/feature";
+export { liveFeature } from "./live/feature";

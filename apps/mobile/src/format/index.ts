@@ -41,3 +41,13 @@ export function formatSpeed(metresPerSecond: number): string {
   const kmh = Math.round(metresPerSecond * 36) / 10;
   return `${kmh < 10 ? kmh.toFixed(1) : Math.round(kmh)} km/h`;
 }
+
+/** "AL" for "Ana Lopez" */
+export function initials(name: string): string {
+  const words = name.split(/\s+/).filter((word) => /^[\p{L}\p{N}]/u.test(word));
+  return words
+    .slice(0, 2)
+    .map((word) => Array.from(word)[0])
+    .join("")
+    .toUpperCase();
+}

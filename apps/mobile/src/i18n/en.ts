@@ -8,3 +8,4 @@ export { chat } from "../features/chat/en";
 export { entitlements } from "../features/entitlements/en";
 export { legal } from "../features/entitlements/legal-en";
 export { demo } from "../features/demo/en";
+export { live } from "../features/live/en";

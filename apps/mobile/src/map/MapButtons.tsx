@@ -39,6 +39,17 @@ export function MapButtons({ actions, onCamera }: MapButtonsProps) {
 }
 
 const useStyles = makeStyles((colors) => ({
-  column: { position: "absolute", top: space.sm, right: space.sm, gap: space.xs },
+  // On a short map the last buttons start a second column.
+  column: {
+    position: "absolute",
+    top: space.sm,
+    right: space.sm,
+    bottom: space.sm,
+    left: 0,
+    flexWrap: "wrap-reverse",
+    alignContent: "flex-start",
+    gap: space.xs,
+    pointerEvents: "box-none",
+  },
   button: { borderRadius: radius.button, borderWidth: 1, borderColor: colors.outline },
 }));

@@ -1,6 +1,6 @@
 import BatteryLow from "lucide-react-native/icons/battery-low";
 import { StyleSheet, Text, View } from "react-native";
-import { CHIP_COLORS, inkOn, type MapPalette, withOpacity } from "./palette";
+import { TONE_COLORS, inkOn, type MapPalette, withOpacity } from "./palette";
 import { PinSymbolView } from "./PinSymbolView";
 import type { MapPin } from "./scene";
 
@@ -36,7 +36,7 @@ export function PinView({ pin, palette }: { pin: MapPin; palette: MapPalette }) 
         <PinSymbolView symbol={pin.symbol} color={pin.color} />
         {pin.lowBattery && (
           <View style={styles.battery}>
-            <BatteryLow size={12} color={inkOn(CHIP_COLORS.danger)} strokeWidth={2.5} />
+            <BatteryLow size={12} color={inkOn(TONE_COLORS.danger)} strokeWidth={2.5} />
           </View>
         )}
       </View>
@@ -61,7 +61,7 @@ export function PinView({ pin, palette }: { pin: MapPin; palette: MapPalette }) 
               numberOfLines={1}
               style={[
                 styles.text,
-                { color: inkOn(CHIP_COLORS[tone]), backgroundColor: CHIP_COLORS[tone] },
+                { color: inkOn(TONE_COLORS[tone]), backgroundColor: TONE_COLORS[tone] },
               ]}
             >
               {text}
@@ -96,7 +96,7 @@ const styles = StyleSheet.create({
     right: 4,
     padding: 3,
     borderRadius: 9,
-    backgroundColor: CHIP_COLORS.danger,
+    backgroundColor: TONE_COLORS.danger,
   },
   chips: { flexDirection: "row", gap: 2 },
   text: {

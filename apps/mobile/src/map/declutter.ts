@@ -1,5 +1,6 @@
+import { onceEach } from "./once-each";
 import type { MapPin } from "./scene";
-import { offsetIn, type Viewport } from "./viewport";
+import { isInView, offsetIn, type Viewport } from "./viewport";
 
 /** With more pins than this in view, labels would hide the map. */
 const CROWD = 40;
@@ -10,13 +11,6 @@ const LABEL_BOTTOM = 32;
 const labelReach = (label: string) => Math.min(label.length * 3.6 + 4, 66);
 
 const withoutLabel = (pin: MapPin): MapPin => ({ ...pin, label: undefined, chips: undefined });
-
-function isWithin(viewport: Viewport, pin: MapPin, screens: number): boolean {
-  const { x, y } = offsetIn(viewport, pin.at);
-  return (
-    Math.abs(x) <= (viewport.width * screens) / 2 && Math.abs(y) <= (viewport.height * screens) / 2
-  );
-}
 
 /** Hands out the screen cell by cell, to whoever asks first. */
 function createScreenSpace() {
@@ -36,17 +30,12 @@ function createScreenSpace() {
 
 /** Decides which pins and labels are worth drawing. An unchanged pin stays the same object. */
 export function createDeclutter() {
-  const bareOf = new WeakMap<MapPin, MapPin>();
-  function bare(pin: MapPin): MapPin {
-    const known = bareOf.get(pin) ?? withoutLabel(pin);
-    bareOf.set(pin, known);
-    return known;
-  }
+  const bare = onceEach(withoutLabel);
 
   return {
     /** Drops places far off screen and labels that collide; in a crowd, buried places too. */
     places(pins: MapPin[], viewport: Viewport): MapPin[] {
-      const near = pins.filter((pin) => isWithin(viewport, pin, 2));
+      const near = pins.filter((pin) => isInView(viewport, pin.at, 2));
       const claimForSymbol = createScreenSpace();
       const claimForLabel = createScreenSpace();
       return near.flatMap((pin) => {
@@ -68,7 +57,7 @@ export function createDeclutter() {
 
     /** Every player is drawn, always. In a crowd they go by their initials alone. */
     players(pins: MapPin[], viewport: Viewport): MapPin[] {
-      const crowded = pins.filter((pin) => isWithin(viewport, pin, 1)).length > CROWD;
+      const crowded = pins.filter((pin) => isInView(viewport, pin.at)).length > CROWD;
       return crowded ? pins.map((pin) => (pin.highlighted ? pin : bare(pin))) : pins;
     },
   };

@@ -1,3 +1,5 @@
+import { darkColors, lightColors } from "../theme/colors";
+
 const light = {
   dark: false,
   land: "#f1f2ea",
@@ -8,7 +10,7 @@ const light = {
   /** The halo that parts a line, a pin or a label from what is beneath. */
   casing: "#ffffff",
   ink: "#111827",
-  accuracy: "#1264a3",
+  accuracy: lightColors.accentText,
 };
 
 export type MapPalette = typeof light;
@@ -22,7 +24,7 @@ const dark: MapPalette = {
   majorGrid: "#3c4740",
   casing: "#0d0f12",
   ink: "#f9fafb",
-  accuracy: "#7ab8ee",
+  accuracy: darkColors.accentText,
 };
 
 export const MAP_PALETTES = { light, dark };
@@ -38,7 +40,9 @@ export const PIN_COLORS = {
   grey: "#6b7280",
 } as const;
 
-export const CHIP_COLORS = { danger: "#dc2626", warning: "#f59e0b", neutral: "#4b5563" };
+const { accent, success, warning, danger } = lightColors;
+/** The theme's fills, which are the same in light and dark. */
+export const TONE_COLORS = { accent, success, warning, danger, neutral: "#4b5563" };
 
 /** Black or white, whichever has the greater WCAG contrast on a `#rrggbb` fill. */
 export function inkOn(fill: string): string {

@@ -22,6 +22,14 @@ export const offsetIn = ({ center, worldWidth }: Viewport, at: LatLng) => ({
   y: (mercatorY(center.lat) - mercatorY(at.lat)) * worldWidth,
 });
 
+/** With `screens` above 1, the view is taken to be that many times as wide and as high. */
+export function isInView(viewport: Viewport, at: LatLng, screens = 1): boolean {
+  const { x, y } = offsetIn(viewport, at);
+  return (
+    2 * Math.abs(x) <= viewport.width * screens && 2 * Math.abs(y) <= viewport.height * screens
+  );
+}
+
 export const metresPerPoint = ({ center, worldWidth }: Viewport): number =>
   (2 * Math.PI * EARTH_RADIUS_M * Math.cos(toRadians(center.lat))) / worldWidth;
 

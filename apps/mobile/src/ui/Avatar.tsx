@@ -3,20 +3,12 @@ import { useQuery } from "@tanstack/react-query";
 import { Image } from "expo-image";
 import { StyleSheet, Text, View } from "react-native";
 import { useAccount } from "../client-context";
+import { initials } from "../format";
 import { avatarColors, radius, useTheme } from "../theme";
 
 interface AvatarProps {
   person: Pick<Person, "id" | "displayName" | "avatarUrl">;
   size?: number;
-}
-
-function initials(name: string): string {
-  const words = name.split(/\s+/).filter((word) => /^[\p{L}\p{N}]/u.test(word));
-  return words
-    .slice(0, 2)
-    .map((word) => Array.from(word)[0])
-    .join("")
-    .toUpperCase();
 }
 
 function colorOf(id: string) {

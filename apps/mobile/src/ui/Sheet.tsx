@@ -46,12 +46,14 @@ export function Sheet({ open, title, onClose, flush, children }: SheetProps) {
 type Titled = Pick<SheetProps, "title" | "onClose">;
 
 interface ListSheetProps<Item> extends Titled {
+  header?: ReactNode;
   items: Item[];
   renderRow(item: Item): ReactElement;
 }
 
 /** A sheet of rows, open while it is mounted. Only the rows in view are rendered. */
 export function ListSheet<Item extends { id: string }>({
+  header,
   items,
   renderRow,
   ...titled
@@ -64,7 +66,12 @@ export function ListSheet<Item extends { id: string }>({
           data={items}
           renderItem={({ item }: { item: Item }) => renderRow(item)}
           windowSize={3}
-          ListHeaderComponent={<Header {...titled} />}
+          ListHeaderComponent={
+            <>
+              <Header {...titled} />
+              {header}
+            </>
+          }
           contentContainerStyle={{ paddingBottom: insets.bottom + space.lg }}
         />
       </Frame>

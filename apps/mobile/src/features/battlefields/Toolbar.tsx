@@ -9,7 +9,7 @@ import X from "lucide-react-native/icons/x";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { MapBar } from "../../map";
-import { space } from "../../theme";
+import { space, textScale } from "../../theme";
 import { Text } from "../../ui";
 import type { Drawing } from "./use-drawing";
 
@@ -28,7 +28,14 @@ export function Toolbar({ drawing, far, onFinish, onListFeatures }: ToolbarProps
   const { draft } = drawing;
   return (
     <>
-      <Text aria-live="polite" variant="secondary" color="secondaryText" center style={styles.hint}>
+      <Text
+        aria-live="polite"
+        maxFontSizeMultiplier={textScale.chrome}
+        variant="secondary"
+        color="secondaryText"
+        center
+        style={styles.hint}
+      >
         {t(`battlefields.hints.${draft?.kind ?? (far ? "far" : "idle")}`)}
       </Text>
       {draft ? (

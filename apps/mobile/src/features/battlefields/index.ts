@@ -1,1 +1,2 @@
 export { BattlefieldPreview } from "./BattlefieldPreview";
+export { battlefieldExtent, featurePin, featureShapes } from "./battlefield-scene";

@@ -1,0 +1,78 @@
+import { useNavigation } from "@react-navigation/native";
+import type { GameId, UserId } from "@rtgo/shared";
+import CircleStop from "lucide-react-native/icons/circle-stop";
+import Compass from "lucide-react-native/icons/compass";
+import MessageSquare from "lucide-react-native/icons/message-square";
+import Radio from "lucide-react-native/icons/radio";
+import RadioOff from "lucide-react-native/icons/radio-off";
+import Users from "lucide-react-native/icons/users";
+import { useTranslation } from "react-i18next";
+import { useStore } from "zustand";
+import { useAccount } from "../../client-context";
+import { MapBar } from "../../map";
+import { useToast } from "../../ui";
+import { useUnreadCount } from "../chat";
+import { useGate } from "../entitlements";
+import { useEndGame } from "./use-end-game";
+
+interface LiveBarProps {
+  gameId: GameId;
+  organizerId: UserId;
+  teamSize: number;
+  compassOn: boolean;
+  onTeam(): void;
+  onCompass(): void;
+}
+
+export function LiveBar({
+  gameId,
+  organizerId,
+  teamSize,
+  compassOn,
+  onTeam,
+  onCompass,
+}: LiveBarProps) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const gate = useGate();
+  const toast = useToast();
+  const { live, userId, report } = useAccount();
+  const sharing = useStore(live.sharing, ({ on }) => on);
+  const unread = useUnreadCount(gameId);
+  const endGame = useEndGame(gameId);
+
+  async function toggleSharing() {
+    await live.setSharing(!sharing);
+    if (sharing) toast({ message: t("live.sharing.stopped") });
+    else if (!live.sharing.getState().on) toast({ message: t("live.location.viewOnlyMessage") });
+  }
+
+  const end = { icon: CircleStop, label: t("live.end.action"), onPress: endGame };
+  return (
+    <MapBar
+      buttons={[
+        { icon: Users, label: t("live.team", { count: teamSize }), onPress: onTeam },
+        {
+          icon: MessageSquare,
+          label: t("live.chat"),
+          badge: unread,
+          onPress: () =>
+            gate({ to: "chat", gameId }, () => navigation.navigate("Chat", { gameId })),
+        },
+        {
+          icon: Compass,
+          label: t("live.compass"),
+          fill: compassOn ? "accent" : undefined,
+          onPress: onCompass,
+        },
+        {
+          icon: sharing ? Radio : RadioOff,
+          label: t(sharing ? "live.sharing.on" : "live.sharing.off"),
+          fill: sharing ? "success" : undefined,
+          onPress: () => toggleSharing().catch(report),
+        },
+        ...(userId === organizerId ? [end] : []),
+      ]}
+    />
+  );
+}

@@ -1,0 +1,102 @@
+import { useIsFocused } from "@react-navigation/native";
+import type { GameId, LatLng, UserId } from "@rtgo/shared";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { SceneMap } from "../../map";
+import { useScreenAwake, vibrate } from "../../native";
+import { space } from "../../theme";
+import { CompassOverlay } from "../compass";
+import { useGate } from "../entitlements";
+import { LiveBar } from "./LiveBar";
+import { LiveButtons } from "./LiveButtons";
+import { LiveSheet, type OpenSheet, type Target } from "./LiveSheet";
+import { LocationBanner } from "./LocationBanner";
+import { isPlaced } from "./team";
+import { useBackgroundAsk } from "./use-background-ask";
+import { useLiveCamera } from "./use-live-camera";
+import { useGameGround } from "./use-game-ground";
+import { SPOT_PIN_ID, useLiveScene } from "./use-live-scene";
+import { useTeam } from "./use-team";
+
+export function LiveMap({ gameId, organizerId }: { gameId: GameId; organizerId: UserId }) {
+  const { t } = useTranslation();
+  const gate = useGate();
+  useScreenAwake(useIsFocused());
+  useBackgroundAsk();
+  const [sheet, setSheet] = useState<OpenSheet>();
+  const [target, setTarget] = useState<Target>();
+
+  const { features, ground } = useGameGround(gameId);
+  const { team, now } = useTeam();
+  const placed = team.filter(isPlaced);
+  const view = useLiveCamera(placed, ground);
+  const targetSpot = target && "spot" in target ? target.spot : undefined;
+  const spot = sheet?.kind === "newMarker" ? sheet.at : targetSpot;
+  const { scene, places } = useLiveScene(placed, features, spot);
+
+  const pins = [...(scene.players ?? []), ...scene.places];
+  const targetPin =
+    target && "pinId" in target ? pins.find(({ id }) => id === target.pinId) : undefined;
+  const aim = targetPin?.at ?? targetSpot;
+
+  function chooseSpot(at: LatLng) {
+    vibrate("tap");
+    setSheet({ kind: "newMarker", at });
+  }
+
+  function pointCompass(at: Target) {
+    setSheet(undefined);
+    gate({ to: "compass", gameId }, () => setTarget(at));
+  }
+
+  return (
+    <>
+      <LocationBanner />
+      <SceneMap
+        scene={scene}
+        camera={view.camera}
+        onViewport={view.onViewport}
+        onDrag={view.release}
+        onLongPress={chooseSpot}
+        onPinPress={(pinId) =>
+          pinId === SPOT_PIN_ID && spot ? chooseSpot(spot) : setSheet({ kind: "pin", pinId })
+        }
+      >
+        <LiveButtons
+          view={view}
+          placed={placed}
+          everything={() => [...pins.map(({ at }) => at), ...ground]}
+          onAddMarker={chooseSpot}
+        />
+      </SceneMap>
+      {aim && (
+        <View style={styles.compass}>
+          <CompassOverlay
+            target={{ ...aim, name: targetPin?.label ?? t("live.spot") }}
+            onClose={() => setTarget(undefined)}
+          />
+        </View>
+      )}
+      <LiveBar
+        gameId={gameId}
+        organizerId={organizerId}
+        teamSize={team.length}
+        compassOn={Boolean(aim)}
+        onTeam={() => setSheet({ kind: "team" })}
+        onCompass={() => (aim ? setTarget(undefined) : setSheet({ kind: "targets" }))}
+      />
+      {sheet && (
+        <LiveSheet
+          {...{ sheet, gameId, organizerId, team, places, now, view }}
+          onOpen={setSheet}
+          onPointCompass={pointCompass}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  compass: { paddingHorizontal: space.sm, paddingTop: space.sm },
+});

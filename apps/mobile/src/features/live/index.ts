@@ -1,0 +1,1 @@
+export { useEndGame } from "./use-end-game";

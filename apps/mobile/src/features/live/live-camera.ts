@@ -1,0 +1,89 @@
+import { distanceM, type LatLng, type UserId } from "@rtgo/shared";
+import { createStore } from "zustand/vanilla";
+import { type Camera, cameraFitting, isInView, type Viewport } from "../../map";
+import type { PlacedTeammate } from "./team";
+
+const NEARBY_M = 10_000;
+
+interface Sighting {
+  placed: PlacedTeammate[];
+  /** The battlefield's extent: the same array for as long as it is the same battlefield. */
+  ground: LatLng[];
+}
+
+/**
+ * Whether a point is where the game is played: amid the teammates, or else on the battlefield, or
+ * else by the user. Someone who joins from home must not shrink the field to a dot.
+ */
+function fieldOfPlay({ placed, ground }: Sighting) {
+  const others = placed.filter(({ isMe }) => !isMe).map(({ position }) => position);
+  const middle = others.sort((a, b) => a.lat - b.lat)[others.length >> 1];
+  const anchor = middle ?? ground[0] ?? placed[0]?.position;
+  return (point: LatLng) => anchor !== undefined && distanceM(anchor, point) <= NEARBY_M;
+}
+
+const positionsOf = ({ placed }: Sighting) => placed.map(({ position }) => position);
+
+const framing = (sighting: Sighting) =>
+  cameraFitting([...positionsOf(sighting), ...sighting.ground].filter(fieldOfPlay(sighting)));
+
+/** Keeps the field of play in view, until the user moves the map or follows one player. */
+export function createLiveCamera(first: Sighting) {
+  const store = createStore<{ camera: Camera; followId?: UserId }>(() => ({
+    camera: framing(first),
+  }));
+  let last = first;
+  let isAutomatic = true;
+  /** Unknown while the camera is on its way. */
+  let viewport: Viewport | undefined;
+
+  function centerOn(id: UserId) {
+    const position = last.placed.find((teammate) => teammate.id === id)?.position;
+    if (position) store.setState({ camera: { center: { lat: position.lat, lng: position.lng } } });
+  }
+
+  function someoneWalkedOff(sighting: Sighting) {
+    const shown = viewport;
+    const unseen = shown ? positionsOf(sighting).filter((at) => !isInView(shown, at)) : [];
+    return unseen.length > 0 && unseen.some(fieldOfPlay(sighting));
+  }
+
+  function release() {
+    isAutomatic = false;
+    store.setState({ followId: undefined });
+  }
+
+  return {
+    store,
+    release,
+    center: () => viewport?.center,
+    onViewport: (settled: Viewport) => void (viewport = settled),
+
+    observe(sighting: Sighting) {
+      const before = last;
+      last = sighting;
+      const { followId } = store.getState();
+      const followed = ({ placed }: Sighting) => placed.find(({ id }) => id === followId);
+      if (followId && followed(before) !== followed(sighting)) centerOn(followId);
+      if (!isAutomatic) return;
+      const isFirstFix = before.placed.length === 0 && sighting.placed.length > 0;
+      if (isFirstFix || before.ground !== sighting.ground || someoneWalkedOff(sighting)) {
+        viewport = undefined;
+        store.setState({ camera: framing(sighting) });
+      }
+    },
+
+    follow(followId: UserId) {
+      isAutomatic = false;
+      store.setState({ followId });
+      centerOn(followId);
+    },
+
+    move(camera: Camera) {
+      isAutomatic = false;
+      // Zooming goes on following a player.
+      if (!("zoomBy" in camera)) release();
+      store.setState({ camera });
+    },
+  };
+}

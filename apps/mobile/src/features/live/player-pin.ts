@@ -1,0 +1,60 @@
+import type { TFunction } from "i18next";
+import { formatSpeed, initials } from "../../format";
+import { TONE_COLORS, type MapPin, type PinChip } from "../../map";
+import type { PlacedTeammate, Teammate } from "./team";
+
+export const playerPinId = ({ id }: Pick<Teammate, "id">) => `player-${id}`;
+
+export const playerName = ({ isMe, player }: Teammate, t: TFunction) =>
+  isMe ? t("live.you") : player.displayName;
+
+/** "Moving", "Still", "Stale", "Lost" or "Paused". */
+export function stateWord({ presence, moving }: PlacedTeammate, t: TFunction): string {
+  if (presence !== "current") return t(`live.player.${presence}`);
+  return t(moving ? "live.player.moving" : "live.player.still");
+}
+
+/** The state, the speed of someone who moves, and the battery, for a screen reader. */
+function statusParts(teammate: PlacedTeammate, t: TFunction): string[] {
+  const { speedMps, batteryPct } = teammate.position;
+  const parts = [stateWord(teammate, t)];
+  if (teammate.moving && speedMps !== null) parts.push(formatSpeed(speedMps));
+  if (batteryPct === null) return parts;
+  const battery = teammate.lowBattery ? "lowBattery" : "batteryLevel";
+  return [...parts, t(`live.player.${battery}`, { percent: batteryPct })];
+}
+
+function colorOf({ presence, isMe }: PlacedTeammate): string {
+  if (presence === "current") return isMe ? TONE_COLORS.success : TONE_COLORS.accent;
+  return presence === "stale" ? TONE_COLORS.warning : TONE_COLORS.neutral;
+}
+
+export function playerPin(teammate: PlacedTeammate, t: TFunction): MapPin {
+  const { position, presence, lowBattery } = teammate;
+  const label = playerName(teammate, t);
+  const chips: PinChip[] = [];
+  if (presence !== "current") {
+    chips.push({
+      text: stateWord(teammate, t),
+      tone: presence === "stale" ? "warning" : "neutral",
+    });
+  }
+  if (lowBattery)
+    chips.push({
+      text: t("live.player.percent", { percent: position.batteryPct ?? 0 }),
+      tone: "danger",
+    });
+  return {
+    id: playerPinId(teammate),
+    at: { lat: position.lat, lng: position.lng },
+    symbol: { kind: "player", initials: initials(teammate.player.displayName), state: presence },
+    color: colorOf(teammate),
+    label,
+    chips,
+    lowBattery,
+    // A phone that stands still reports its last course, or noise.
+    headingDeg: (teammate.moving ? position.headingDeg : null) ?? undefined,
+    highlighted: teammate.isMe,
+    description: [label, ...statusParts(teammate, t)].join(", "),
+  };
+}

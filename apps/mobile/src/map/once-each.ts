@@ -1,0 +1,9 @@
+/** Builds once for each object, so that an unchanged input keeps giving the very same result. */
+export function onceEach<Item extends object, Result>(build: (item: Item) => Result) {
+  const results = new WeakMap<Item, Result>();
+  return (item: Item): Result => {
+    const result = results.get(item) ?? build(item);
+    results.set(item, result);
+    return result;
+  };
+}
