@@ -1,4 +1,5 @@
 export * from "./befriend";
+export * from "./billing-contract";
 export * from "./data-dir";
 export * from "./entitle";
 export * from "./eventually";

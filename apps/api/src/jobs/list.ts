@@ -1,4 +1,5 @@
 import { forgetExpiredSignIns } from "../auth/jobs";
+import { warnOfEndingTrials } from "../entitlements/trial-notice";
 import { endOverdueGames } from "../games/lifecycle";
 import { sendDueReminders } from "../invitations/reminders";
 import { deleteUnusedUploads } from "../media/jobs";
@@ -8,6 +9,7 @@ import type { Job } from "./job";
 export const JOBS: Job[] = [
   endOverdueGames,
   sendDueReminders,
+  warnOfEndingTrials,
   forgetOldNotices,
   forgetExpiredSignIns,
   deleteUnusedUploads,

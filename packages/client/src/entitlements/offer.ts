@@ -1,9 +1,4 @@
-import {
-  type Entitlement,
-  type EntitlementStatus,
-  LONGEST_LIVE_MS,
-  monthsAfter,
-} from "@rtgo/shared";
+import { type Entitlement, type EntitlementStatus, expectedEnd, monthsAfter } from "@rtgo/shared";
 import type { Plan } from "./billing";
 
 const WITHOUT_SUBSCRIPTION: EntitlementStatus[] = ["never", "granted", "expired", "refunded"];
@@ -30,8 +25,7 @@ export function offerOf(plan: Plan, entitlement: Entitlement | null, now: number
 
 export interface GameTimes {
   startAt: string;
-  endAt?: string | null;
-  liveStartedAt?: string | null;
+  endAt: string | null;
 }
 
 /** Whether access that nothing will renew ends before a game, or while it may be running. */
@@ -41,8 +35,6 @@ export function lapseAround(
 ): "before" | "during" | null {
   if (!active || renews || !expiresAt) return null;
   const lapsesAt = Date.parse(expiresAt);
-  const startsAt = Date.parse(game.liveStartedAt ?? game.startAt);
-  const endsAt = game.endAt ? Date.parse(game.endAt) : startsAt + LONGEST_LIVE_MS;
-  if (lapsesAt <= startsAt) return "before";
-  return lapsesAt < endsAt ? "during" : null;
+  if (lapsesAt <= Date.parse(game.startAt)) return "before";
+  return lapsesAt < expectedEnd(game) ? "during" : null;
 }

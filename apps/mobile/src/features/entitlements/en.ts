@@ -131,7 +131,7 @@ export const entitlements = {
 
   lapse: {
     before: "Your access ends before this game",
-    during: "Your access may end during this game",
+    during: "Your access ends during this game",
     when: "It ends on {{when}}. The live map, chat and the compass stop then.",
   },
 
