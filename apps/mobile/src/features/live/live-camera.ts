@@ -45,7 +45,7 @@ export function createLiveCamera(first: Sighting) {
   function someoneWalkedOff(sighting: Sighting) {
     const shown = viewport;
     const unseen = shown ? positionsOf(sighting).filter((at) => !isInView(shown, at)) : [];
-    return unseen.length > 0 && unseen.some(fieldOfPlay(sighting));
+    return unseen.some(fieldOfPlay(sighting));
   }
 
   function release() {
