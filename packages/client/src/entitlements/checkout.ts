@@ -43,6 +43,7 @@ export function createCheckout(scope: AccountScope, billing: Billing, standing: 
     standing.learn(() => scope.api.submitProof({ body: { proof } }));
 
   let sending: Promise<void> | null = null;
+  let lastSentProof: string | null = null;
   let failures = 0;
   let closed = false;
   let cancelRetry = () => {};
@@ -87,7 +88,7 @@ export function createCheckout(scope: AccountScope, billing: Billing, standing: 
     else await keepAndSend(result, errand);
   }
 
-  let lastSentProof: string | null = null;
+  if (leftOver) void activate();
 
   return {
     store,

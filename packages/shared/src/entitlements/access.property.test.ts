@@ -1,5 +1,5 @@
 import { expect, test } from "bun:test";
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { accessAt, STORE_STATE_NAMES } from "./access";
 import { monthsAfter } from "./plans";
 import { renewTestPurchase } from "./purchase";
