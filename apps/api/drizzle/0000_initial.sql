@@ -61,6 +61,12 @@ CREATE TABLE "messages" (
 	CONSTRAINT "messages_senderId_gameId_clientId_unique" UNIQUE("sender_id","game_id","client_id")
 );
 --> statement-breakpoint
+CREATE TABLE "relay_payloads" (
+	"id" bigserial PRIMARY KEY NOT NULL,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	"payload" "bytea" NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "grants" (
 	"user_id" uuid PRIMARY KEY NOT NULL,
 	"until" timestamp (3) with time zone NOT NULL
@@ -193,9 +199,9 @@ CREATE TABLE "positions" (
 	"recorded_at" timestamp (3) with time zone NOT NULL,
 	"lat" double precision NOT NULL,
 	"lng" double precision NOT NULL,
-	"accuracy_m" real NOT NULL,
-	"speed_mps" real,
-	"heading_deg" real,
+	"accuracy_m" double precision NOT NULL,
+	"speed_mps" double precision,
+	"heading_deg" double precision,
 	"battery_pct" smallint,
 	"charging" boolean NOT NULL,
 	CONSTRAINT "positions_seat_id_client_id_pk" PRIMARY KEY("seat_id","client_id")

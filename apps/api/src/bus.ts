@@ -1,7 +1,16 @@
-import type { GameId, GameState, ServerPayloads, UserId } from "@rtgo/shared";
+import type {
+  ChatMessage,
+  GameId,
+  GameState,
+  LiveMarker,
+  Player,
+  ServerPayloads,
+  UserId,
+} from "@rtgo/shared";
 import type { Logger } from "pino";
+import type { SeatChange } from "./live/seats";
 
-type Personal = "notice" | "refresh";
+type Personal = "notice" | "refresh" | "entitlement:stopped";
 
 /** What one feature tells the others, on every server. Payloads are plain JSON. */
 export interface BusEvents {
@@ -17,6 +26,14 @@ export interface BusEvents {
   profileChanged: { userId: UserId };
   sessionsEnded: { userId: UserId; sessionIds: string[] };
   accountDeleted: { userId: UserId };
+  playerSeated: { gameId: GameId; player: Player };
+  seatsChanged: SeatChange[];
+  markerChanged: LiveMarker;
+  messageSent: ChatMessage;
+  /** The relay tells its own server whether it can hear the others. */
+  relayChanged: { listening: boolean };
+  /** The relay tells its own server that events from `since` on may not have reached it. */
+  eventsMissed: { since: number };
 }
 
 export type Topic = keyof BusEvents;

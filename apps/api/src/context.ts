@@ -10,6 +10,7 @@ import type { Db } from "./db/open";
 import type { Store } from "./entitlements/verifier";
 import type { Gazetteer } from "./places/gazetteer";
 import type { RateLimiter } from "./rate-limit/limiter";
+import type { Dispatch } from "./sockets/dispatcher";
 
 /** What every service is given. `startServer` builds one, so that servers share nothing. */
 export interface Context {
@@ -26,6 +27,8 @@ export interface Context {
   facebook: Facebook;
   gazetteer: Gazetteer;
   limiter: RateLimiter;
+  /** Handles a client event, as a socket does. */
+  dispatch: Dispatch;
 }
 
 /**

@@ -7,6 +7,7 @@ import { createPasswords } from "./auth/passwords";
 import { signingSecret } from "./auth/secret";
 import { createTokens } from "./auth/tokens";
 import { createBus } from "./bus";
+import { startRelay } from "./cluster/relay";
 import type { Config } from "./config";
 import type { Context } from "./context";
 import { openDatabase } from "./db/open";
@@ -15,9 +16,12 @@ import { createHttpApp } from "./http/app";
 import { drain, listen } from "./http/listen";
 import { JOBS } from "./jobs/list";
 import { startScheduler } from "./jobs/scheduler";
+import { startLive } from "./live/start-live";
 import { createLog } from "./log";
 import { createGazetteer } from "./places/gazetteer";
 import { createRateLimiter } from "./rate-limit/limiter";
+import { closeSockets, createSocketServer } from "./sockets/server";
+import { admitUsers, informUsers } from "./sockets/users";
 
 /** Parts that a test or a deployment supplies in place of the defaults. */
 export interface Supplied {
@@ -57,12 +61,23 @@ export async function startServer(config: Config, supplied: Supplied = {}): Prom
     mailer: createMailer(config, log),
     facebook: createFacebook(config, clock, supplied.facebookAddresses),
     limiter: createRateLimiter(config, db, clock),
+    dispatch: (...event) => live.dispatch(...event),
   };
 
   const { fetch } = createHttpApp(ctx);
   const http = createServer(getRequestListener(fetch, { overrideGlobalObjects: false }));
+  const io = createSocketServer(http);
+  admitUsers(ctx, bus, io);
+  informUsers(bus, io);
+  const live = startLive(ctx, bus, io);
+  if (config.DATABASE_URL) parts.defer(await startRelay(ctx, bus, io, config.DATABASE_URL));
+
   const url = await listen(http, config);
-  parts.defer(() => drain(http));
+  parts.defer(async () => {
+    await live.stop();
+    closeSockets(io);
+    await drain(http);
+  });
 
   const scheduler = startScheduler(ctx, JOBS);
   parts.defer(scheduler.stop);

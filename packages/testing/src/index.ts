@@ -6,6 +6,7 @@ export * from "./eventually";
 export * from "./faulty-link";
 export * from "./free-port";
 export * from "./games";
+export * from "./live";
 export * from "./mailbox";
 export * from "./postgres";
 export * from "./raw-socket";

@@ -9,11 +9,18 @@ import { messages } from "./schema";
  * Delivers a game's new messages once each, in order. Numbers rise in commit order, so a message
  * that overtook another shows that the other can already be read from the database.
  */
-export function createChatOrder(ctx: Context, gameId: GameId, deliver: (message: ChatMessage) => void) {
+export function createChatOrder(
+  ctx: Context,
+  gameId: GameId,
+  deliver: (message: ChatMessage) => void,
+) {
   let lastSeq = 0;
 
   async function begin() {
-    const [counts] = await ctx.db.select().from(liveCounters).where(eq(liveCounters.gameId, gameId));
+    const [counts] = await ctx.db
+      .select()
+      .from(liveCounters)
+      .where(eq(liveCounters.gameId, gameId));
     lastSeq = counts?.messages ?? 0;
   }
 

@@ -1,4 +1,10 @@
-import { type ChatMessage, type chatSendSchema, type GameId, Refusal, type UserId } from "@rtgo/shared";
+import {
+  type ChatMessage,
+  type chatSendSchema,
+  type GameId,
+  Refusal,
+  type UserId,
+} from "@rtgo/shared";
 import { and, eq, sql } from "drizzle-orm";
 import type { z } from "zod";
 import { type Context, currentDate, inTransaction } from "../context";
@@ -6,7 +12,7 @@ import { theRow } from "../db/rows";
 import { isBlockedBetween } from "../friends/relations";
 import { raiseCount } from "../live/counters";
 import { readPlayer } from "../live/roster";
-import { attachVoice } from "../media/voice";
+import { requireOwnUpload } from "../media/upload";
 import { readMessages } from "./read";
 import { messages } from "./schema";
 
@@ -32,12 +38,22 @@ async function insertMessage(ctx: Context, senderId: UserId, sent: Sent) {
   await ctx.db
     .with(next)
     .insert(messages)
-    .values({ ...sent, senderId, durationS, seq: sql`(select * from ${next})`, sentAt: currentDate(ctx) })
+    .values({
+      ...sent,
+      senderId,
+      durationS,
+      seq: sql`(select * from ${next})`,
+      sentAt: currentDate(ctx),
+    })
     .onConflictDoNothing();
 }
 
 /** Sending the same `clientId` again answers the first message, and changes nothing. */
-export async function sendMessage(ctx: Context, senderId: UserId, sent: Sent): Promise<ChatMessage> {
+export async function sendMessage(
+  ctx: Context,
+  senderId: UserId,
+  sent: Sent,
+): Promise<ChatMessage> {
   const { gameId, recipientId, audioKey } = sent;
   const where = and(eq(messages.senderId, senderId), eq(messages.clientId, sent.clientId));
   const findStored = () => readMessages(ctx, gameId, { where, limit: 1 });
@@ -47,7 +63,7 @@ export async function sendMessage(ctx: Context, senderId: UserId, sent: Sent): P
   if (recipientId) await checkRecipient(ctx, gameId, senderId, recipientId);
   if (audioKey) {
     await inTransaction(ctx, async (tx) => {
-      await attachVoice(tx, senderId, audioKey, gameId);
+      await requireOwnUpload(tx, senderId, audioKey, "voice");
       await insertMessage(tx, senderId, sent);
     });
   } else await insertMessage(ctx, senderId, sent);

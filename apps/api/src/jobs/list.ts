@@ -2,6 +2,7 @@ import { forgetExpiredSignIns } from "../auth/jobs";
 import { warnOfEndingTrials } from "../entitlements/trial-notice";
 import { endOverdueGames } from "../games/lifecycle";
 import { sendDueReminders } from "../invitations/reminders";
+import { purgePositions } from "../live/purge";
 import { deleteUnusedUploads } from "../media/jobs";
 import { forgetOldNotices } from "../notices/inbox";
 import type { Job } from "./job";
@@ -13,4 +14,5 @@ export const JOBS: Job[] = [
   forgetOldNotices,
   forgetExpiredSignIns,
   deleteUnusedUploads,
+  purgePositions,
 ];

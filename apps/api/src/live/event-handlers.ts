@@ -27,7 +27,8 @@ export const createEventHandlers = (
     if (socket) feeds.unfollow(socket, gameId);
   },
 
-  "sharing:off": ({ userId }, { gameId, clientId }) => turnSharingOff(ctx, gameId, userId, clientId),
+  "sharing:off": ({ userId }, { gameId, clientId }) =>
+    turnSharingOff(ctx, gameId, userId, clientId),
 
   async position(_, fix, pass) {
     const [fault] = await intake.receive(pass, [fix]);
@@ -42,7 +43,10 @@ export const createEventHandlers = (
       if (error) refused.push({ index, error: invalidInput(error).body });
       else parsed.push({ index, fix: data });
     }
-    const faults = await intake.receive(pass, parsed.map(({ fix }) => fix));
+    const faults = await intake.receive(
+      pass,
+      parsed.map(({ fix }) => fix),
+    );
     for (const [at, { index }] of parsed.entries()) {
       const fault = faults[at];
       if (fault) refused.push({ index, error: fault.body });

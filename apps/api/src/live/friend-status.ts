@@ -1,4 +1,11 @@
-import { LONGEST_LIVE_MS, type Page, type PageQuery, type Position, type UserId, userIdSchema } from "@rtgo/shared";
+import {
+  LONGEST_LIVE_MS,
+  type Page,
+  type PageQuery,
+  type Position,
+  type UserId,
+  userIdSchema,
+} from "@rtgo/shared";
 import { and, desc, eq, exists, gt, isNotNull } from "drizzle-orm";
 import type { Context } from "../context";
 import { readCursor, toPage } from "../db/paging";
@@ -15,7 +22,7 @@ export async function listFriendStatuses(
   userId: UserId,
   query: PageQuery,
 ): Promise<Page<Position>> {
-  const after = readCursor(query, userIdSchema);
+  const after = readCursor(query, userIdSchema) as UserId | undefined;
   const mine = memberships(ctx, "mine");
   const theirs = memberships(ctx, "theirs");
   const stillPlays = ctx.db
@@ -37,7 +44,7 @@ export async function listFriendStatuses(
         eq(friendships.state, "accepted"),
         isNotNull(seats.newest),
         exists(stillPlays),
-        after && gt(seats.userId, after),
+        after === undefined ? undefined : gt(seats.userId, after),
       ),
     )
     .orderBy(seats.userId, desc(seats.heardAt))

@@ -9,7 +9,8 @@ import { showPaused } from "./sharing";
 export function createPassWatcher(ctx: Context, feeds: Feeds, intake: PositionIntake): PassWatcher {
   const eachSocket = (action: "hold" | "release") => (pass: Pass) => {
     const audience = feeds.of(pass.gameId)?.audience;
-    for (const socket of audience?.socketsOf(pass.userId) ?? []) audience?.[action](socket, "doubt");
+    for (const socket of audience?.socketsOf(pass.userId) ?? [])
+      audience?.[action](socket, "doubt");
   };
 
   async function pause({ gameId, userId }: Pass) {

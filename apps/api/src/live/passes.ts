@@ -75,7 +75,9 @@ export function createPasses(ctx: Context, watcher: PassWatcher): Passes {
       slot.outdated = false;
       const [answer] = await Promise.allSettled([admit(ctx, slot.userId, slot.gameId, "live")]);
       if (slot.outdated) continue;
-      return answer.status === "fulfilled" ? grant(slot, answer.value) : refuse(slot, answer.reason);
+      return answer.status === "fulfilled"
+        ? grant(slot, answer.value)
+        : refuse(slot, answer.reason);
     }
   }
 

@@ -1,4 +1,11 @@
-import { deriveMotion, type Fix, type GameId, knownOrNull, type Refusal, SECOND } from "@rtgo/shared";
+import {
+  deriveMotion,
+  type Fix,
+  type GameId,
+  knownOrNull,
+  type Refusal,
+  SECOND,
+} from "@rtgo/shared";
 import { DrizzleQueryError } from "drizzle-orm";
 import type { Context } from "../context";
 import { faultOf } from "./fix-checks";
@@ -56,7 +63,18 @@ function toChecked(fix: Fix, recordedAt: number, previous: Reading | null): Chec
   });
   const battery = knownOrNull(fix.batteryPct);
   const batteryPct = battery === null ? null : Math.round(battery);
-  return { clientId, lat, lng, accuracyM, speedMps, headingDeg, batteryPct, charging, sharing, recordedAt };
+  return {
+    clientId,
+    lat,
+    lng,
+    accuracyM,
+    speedMps,
+    headingDeg,
+    batteryPct,
+    charging,
+    sharing,
+    recordedAt,
+  };
 }
 
 export function createPositionIntake(ctx: Context): PositionIntake {

@@ -19,7 +19,8 @@ export const purgePositions: Job = {
       .where(lte(games.liveEndedAt, new Date(clock.now() - POSITIONS_KEPT_MS)))
       .limit(SEATS_AT_A_TIME);
     let purged;
-    do purged = await db.delete(seats).where(inArray(seats.id, overdue)).returning({ id: seats.id });
+    do
+      purged = await db.delete(seats).where(inArray(seats.id, overdue)).returning({ id: seats.id });
     while (purged.length > 0);
   },
 };

@@ -1,4 +1,11 @@
-import { type GameId, type LiveSnapshot, type Position, Refusal, toIso, type UserId } from "@rtgo/shared";
+import {
+  type GameId,
+  type LiveSnapshot,
+  type Position,
+  Refusal,
+  toIso,
+  type UserId,
+} from "@rtgo/shared";
 import { eq } from "drizzle-orm";
 import type { Context } from "../context";
 import { games } from "../games/schema";

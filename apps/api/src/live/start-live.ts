@@ -1,6 +1,6 @@
 import type { Bus } from "../bus";
 import type { Context } from "../context";
-import { createDispatcher, type Dispatcher } from "../sockets/dispatcher";
+import { createDispatcher, type Dispatch } from "../sockets/dispatcher";
 import type { PlayerSocket, SocketServer } from "../sockets/types";
 import { createEventHandlers } from "./event-handlers";
 import { createFeeds } from "./feeds";
@@ -9,7 +9,8 @@ import { createPasses } from "./passes";
 import { createPositionIntake } from "./positions";
 import { subscribeLive } from "./subscriptions";
 
-export interface Live extends Dispatcher {
+export interface Live {
+  dispatch: Dispatch;
   /** Refuses new events, and answers those under way. */
   stop(): Promise<void>;
 }
@@ -20,6 +21,7 @@ export function startLive(ctx: Context, bus: Bus, io: SocketServer): Live {
   const passes = createPasses(ctx, createPassWatcher(ctx, feeds, intake));
   const dispatcher = createDispatcher(ctx, passes, createEventHandlers(ctx, passes, feeds, intake));
   subscribeLive(bus, io, passes, feeds);
+  bus.subscribe("relayChanged", ({ listening }) => dispatcher.trustPasses(listening));
 
   io.on("connection", (socket: PlayerSocket) => {
     socket.onAny(dispatcher.listenerFor(socket));
@@ -29,7 +31,7 @@ export function startLive(ctx: Context, bus: Bus, io: SocketServer): Live {
   });
 
   return {
-    ...dispatcher,
+    dispatch: dispatcher.dispatch,
     async stop() {
       await Promise.all([dispatcher.drain(), intake.flush()]);
       await passes.stop();

@@ -44,7 +44,7 @@ const statement = (latest: string, fixes: string) => sql`
       heading_deg, battery_pct, charging)
     select moved.id, fix.c, to_timestamp(fix.t / 1000), fix.y, fix.x, fix.a, fix.s, fix.h, fix.b, fix.p
     from json_to_recordset(${fixes}::text::json) as fix(id int, c text, t float8, y float8,
-      x float8, a numeric(10, 2), s numeric(10, 2), h numeric(10, 2), b smallint, p boolean)
+      x float8, a float8, s float8, h float8, b smallint, p boolean)
     join moved on moved.id = fix.id
     where moved.erased_before is null or to_timestamp(fix.t / 1000) >= moved.erased_before
     on conflict do nothing

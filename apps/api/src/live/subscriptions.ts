@@ -12,7 +12,9 @@ export function subscribeLive(bus: Bus, io: SocketServer, passes: Passes, feeds:
     }
   });
   bus.subscribe("playerSeated", ({ gameId, player }) => feeds.of(gameId)?.showPlayer(player));
-  bus.subscribe("markerChanged", (marker) => feeds.of(marker.gameId)?.audience.send("marker", marker));
+  bus.subscribe("markerChanged", (marker) =>
+    feeds.of(marker.gameId)?.audience.send("marker", marker),
+  );
   bus.subscribe("messageSent", (message) => {
     const feed = feeds.of(message.gameId);
     return feed && feeds.keepUp(feed, feed.chat.offer(message));

@@ -16,6 +16,11 @@ export const ALLOWANCES = {
   passwordTry: { most: 10, windowMs: 10 * MINUTE, shared: true },
   read: { most: 1200, windowMs: MINUTE },
   write: { most: 600, windowMs: MINUTE },
+  connect: { most: 120, windowMs: MINUTE },
+  join: { most: 120, windowMs: MINUTE },
+  /** An hour's queue of 720 fixes gets through even one at a time. */
+  position: { most: 1500, windowMs: MINUTE },
+  positionBatch: { most: 120, windowMs: MINUTE },
   search: { most: 120, windowMs: MINUTE },
   invite: { most: 120, windowMs: MINUTE },
   /** Each one costs a call to the store. */

@@ -35,7 +35,11 @@ export type EventHandlers = {
 type AnyHandler = (origin: Origin, payload: unknown, pass?: Pass) => Promise<object | void>;
 
 /** Never throws: a refusal is an ack too. */
-export type Dispatch = (origin: Origin, event: unknown, payload: unknown) => Promise<Ack<"position">>;
+export type Dispatch = (
+  origin: Origin,
+  event: unknown,
+  payload: unknown,
+) => Promise<Ack<"position">>;
 
 export interface Dispatcher {
   dispatch: Dispatch;
@@ -69,7 +73,11 @@ function clientIdOf(payload: unknown): string | undefined {
 
 const unavailable = () => new Refusal("unavailable", "The server is not ready. Try again.");
 
-export function createDispatcher(ctx: Context, passes: Passes, handlers: EventHandlers): Dispatcher {
+export function createDispatcher(
+  ctx: Context,
+  passes: Passes,
+  handlers: EventHandlers,
+): Dispatcher {
   const lastInLine = new WeakMap<PlayerSocket, Promise<unknown>>();
   let underWay = 0;
   let trusted = true;
@@ -84,7 +92,13 @@ export function createDispatcher(ctx: Context, passes: Passes, handlers: EventHa
 
   function inLine<T>(socket: PlayerSocket, work: () => Promise<T>): Promise<T> {
     const done = (lastInLine.get(socket) ?? Promise.resolve()).then(work);
-    lastInLine.set(socket, done.then(() => {}, () => {}));
+    lastInLine.set(
+      socket,
+      done.then(
+        () => {},
+        () => {},
+      ),
+    );
     return done;
   }
 

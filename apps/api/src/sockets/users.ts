@@ -73,7 +73,9 @@ export function informUsers(bus: Bus, io: SocketServer) {
   }
 
   bus.subscribe("toUsers", ({ userIds, event, payload }) => send(userIds, event, payload));
-  bus.subscribe("gameStateChanged", ({ userIds, ...change }) => send(userIds, "game:state", change));
+  bus.subscribe("gameStateChanged", ({ userIds, ...change }) =>
+    send(userIds, "game:state", change),
+  );
   bus.subscribe("eventsMissed", () => {
     for (const topic of REFRESH_TOPICS) io.local.emit("refresh", { topic });
   });

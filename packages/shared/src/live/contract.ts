@@ -54,7 +54,7 @@ export const liveMarkerSchema = z
 export type LiveMarker = z.infer<typeof liveMarkerSchema>;
 
 export const playerSchema = personSchema.extend({
-  /** Stands for this player of this game in position frames. Null until they first join. */
+  /** Stands for this player of this game in position frames. Null until they first send. */
   seat: z.number().nullable(),
 });
 export type Player = z.infer<typeof playerSchema>;

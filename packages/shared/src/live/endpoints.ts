@@ -1,10 +1,19 @@
 import { z } from "zod";
 import type { EndpointTable } from "../common/endpoint";
+import { pageOf, pageQuerySchema } from "../common/fields";
 import { gameParamsSchema } from "../games/contract";
-import { liveSnapshotSchema } from "./contract";
+import { liveSnapshotSchema, positionSchema } from "./contract";
 import { CLIENT_EVENTS, type ClientEventName } from "./events";
 
 export const liveEndpoints = {
+  listFriendStatuses: {
+    method: "get",
+    path: "/friends/status",
+    summary: "The newest position of each friend who is in a live game with the caller",
+    access: "gated:account",
+    query: pageQuerySchema,
+    response: pageOf(positionSchema),
+  },
   getLiveSnapshot: {
     method: "get",
     path: "/games/{id}/live",
