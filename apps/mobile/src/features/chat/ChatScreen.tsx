@@ -8,6 +8,7 @@ import { useAccount } from "../../client-context";
 import { type ScreenProps, useHeader } from "../../navigation";
 import { space } from "../../theme";
 import { Banner, Screen, Sheet } from "../../ui";
+import { GatedScreen } from "../entitlements";
 import { Composer } from "./Composer";
 import { MessageList } from "./MessageList";
 import { PlayerPicker } from "./PlayerPicker";
@@ -18,7 +19,7 @@ import { useVoicePlayer } from "./use-voice-player";
 export function ChatScreen(props: ScreenProps<"Chat">) {
   const { t } = useTranslation();
   useHeader(t("chat.title"));
-  return <Conversation {...props} />;
+  return (<GatedScreen intent={{ to: "chat", gameId: props.route.params.gameId }}><Conversation {...props} /></GatedScreen>);
 }
 
 function Conversation({ route, navigation }: ScreenProps<"Chat">) {
