@@ -75,7 +75,10 @@ test("chat and its draft open from a cold start with no signal", async () => {
   phone.device.network.set(false);
   await phone.launch();
   expect(shown()).toEqual(["Rally at the mill"]);
-  expect([chat().draft(gameId, bo.id), chat().draft(gameId, "public")]).toEqual(["Half a thou", ""]);
+  expect([chat().draft(gameId, bo.id), chat().draft(gameId, "public")]).toEqual([
+    "Half a thou",
+    "",
+  ]);
 });
 
 test("a deleted account's messages leave the cache at the next start", async () => {

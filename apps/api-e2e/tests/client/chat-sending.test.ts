@@ -41,7 +41,8 @@ test("text and voice made with no signal survive a killed app, and go out in ord
 });
 
 test("a voice upload is retried 3 times, holds up no text, and then waits for a tap", async () => {
-  const { bo, chat, files, link, phone, outgoing, shown, speak, storedFor, write } = await startGame();
+  const { bo, chat, files, link, phone, outgoing, shown, speak, storedFor, write } =
+    await startGame();
   link.decide = ({ name }) => (name === UPLOAD ? "cut" : "pass");
   await speak();
   await write("Did you get that?");

@@ -13,7 +13,9 @@ export function chatGames(server) {
   });
 
   return async function startGame({ join = true } = {}) {
-    const [ana, bo, cy] = await Promise.all(["Ana", "Bo", "Cy"].map((name) => makeUser(server, name)));
+    const [ana, bo, cy] = await Promise.all(
+      ["Ana", "Bo", "Cy"].map((name) => makeUser(server, name)),
+    );
     const { id: gameId } = await makeLiveGame(bo, [ana, cy]);
     const files = new Map();
     const recordings = {
@@ -44,7 +46,9 @@ export function chatGames(server) {
       enter,
       /** Oldest first. */
       shown: (thread = "public") =>
-        (chat().history(gameId).store.getState().threads[thread] ?? []).map(({ text }) => text).reverse(),
+        (chat().history(gameId).store.getState().threads[thread] ?? [])
+          .map(({ text }) => text)
+          .reverse(),
       outgoing: () => chat().outgoing.getState(),
       write: (text, thread = "public") => chat().send({ kind: "text", gameId, thread, text }),
       async speak(thread = "public") {
@@ -53,7 +57,9 @@ export function chatGames(server) {
         await chat().send({ kind: "voice", gameId, thread, recording, durationS: 3 });
       },
       async say(sender, text, recipient?) {
-        const address = recipient ? { channel: "private", recipientId: recipient.id } : { channel: "public" };
+        const address = recipient
+          ? { channel: "private", recipientId: recipient.id }
+          : { channel: "public" };
         const payload = { gameId, clientId: crypto.randomUUID(), kind: "text", text, ...address };
         const ack = await sender.call("deliverEvent", { body: { event: "chat:send", payload } });
         expect(ack).toMatchObject({ ok: true });

@@ -19,7 +19,11 @@ import { useVoicePlayer } from "./use-voice-player";
 export function ChatScreen(props: ScreenProps<"Chat">) {
   const { t } = useTranslation();
   useHeader(t("chat.title"));
-  return (<GatedScreen intent={{ to: "chat", gameId: props.route.params.gameId }}><Conversation {...props} /></GatedScreen>);
+  return (
+    <GatedScreen intent={{ to: "chat", gameId: props.route.params.gameId }}>
+      <Conversation {...props} />
+    </GatedScreen>
+  );
 }
 
 function Conversation({ route, navigation }: ScreenProps<"Chat">) {
