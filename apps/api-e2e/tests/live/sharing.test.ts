@@ -1,5 +1,5 @@
 import { expect, test } from "bun:test";
-import { MINUTE, SECOND } from "@rtgo/shared";
+import { MINUTE, SECOND, toIso } from "@rtgo/shared";
 import {
   accepted,
   befriend,
@@ -43,6 +43,16 @@ describeOnBothDatabases("sharing", (server) => {
     await bo.sendEvent("sharing:off");
     await bo.move(fixAt(server.clock.now() - MINUTE));
     expect((await ana.snapshot()).positions).toEqual([]);
+  });
+
+  test("a queued sharing off spares the fixes taken after sharing was turned on again", async () => {
+    const { ana, bo } = await makeTeam(server);
+    const at = server.clock.now() - MINUTE;
+    await bo.sendEvent("sharing:off", { at: toIso(at) });
+    await bo.move(fixAt(at - SECOND));
+    await bo.move(fixAt(at + SECOND, { clientId: "after" }));
+    expect(await storedFixes(server, bo)).toEqual(["after"]);
+    expect((await ana.snapshot()).positions).toMatchObject([{ sharing: true }]);
   });
 
   test("a fix that says sharing is off pauses the player too", async () => {

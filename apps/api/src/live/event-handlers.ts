@@ -27,8 +27,7 @@ export const createEventHandlers = (
     if (socket) feeds.unfollow(socket, gameId);
   },
 
-  "sharing:off": ({ userId }, { gameId, clientId }) =>
-    turnSharingOff(ctx, gameId, userId, clientId),
+  "sharing:off": ({ userId }, sent) => turnSharingOff(ctx, userId, sent),
 
   async position(_, fix, pass) {
     const [fault] = await intake.receive(pass, [fix]);

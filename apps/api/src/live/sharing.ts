@@ -51,16 +51,15 @@ export const eraseTrail = (ctx: Context, gameId: GameId, userId: UserId, until: 
 /** Keeps one paused position. It answers anyone alike, so it tells a stranger nothing. */
 export async function turnSharingOff(
   ctx: Context,
-  gameId: GameId,
   userId: UserId,
-  clientId: string,
+  { gameId, clientId, at }: { gameId: GameId; clientId: string; at?: string },
 ) {
-  const now = ctx.clock.now();
+  const offAt = Math.min(ctx.clock.now(), at ? Date.parse(at) : Infinity);
   // Without a seat, there would be nowhere to note that fixes still on their way are unwanted.
   if (await readPlayer(ctx, gameId, userId)) await takeSeat(ctx, gameId, userId);
   await changeSeat(ctx, gameId, userId, (seat) => {
     if (seat.pausedBy === clientId) return undefined;
-    const before = Math.max(now, (seat.newest?.recordedAt ?? 0) + 1);
+    const before = Math.max(offAt, (seat.newest?.recordedAt ?? 0) + 1);
     return { ...erase(seat, before), pausedBy: clientId };
   });
 }

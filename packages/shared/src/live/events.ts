@@ -2,7 +2,7 @@ import { z } from "zod";
 import { type ChatMessage, chatSendSchema } from "../chat/contract";
 import type { Access } from "../common/endpoint";
 import type { ErrorBody } from "../common/errors";
-import { categorySchema, latSchema, lngSchema, typedText } from "../common/fields";
+import { categorySchema, instantSchema, latSchema, lngSchema, typedText } from "../common/fields";
 import {
   clientIdSchema,
   type GameId,
@@ -23,7 +23,8 @@ export const CLIENT_EVENTS = {
   "game:join": { access: "gated:live", payload: inGame },
   /** Stops this socket's feed of the game. It leaves sharing and the invitation as they are. */
   "game:leave": { access: "free", payload: inGame },
-  "sharing:off": { access: "free", payload: write },
+  /** `at` is when the player turned it off, which can be long ago if it was queued. */
+  "sharing:off": { access: "free", payload: write.extend({ at: instantSchema.optional() }) },
   position: { access: "gated:live", payload: fixSchema.extend(write.shape) },
   /** Each fix is parsed by itself, so that a bad one fails alone. */
   "position:batch": {
