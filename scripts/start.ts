@@ -17,8 +17,15 @@ try {
   const { DATA_DIR = join(ROOT, ".data"), LOG_LEVEL = "warn" } = process.env;
   const settings = { PORT, HOST, MAP_TILE_URL, MAP_ATTRIBUTION, DATA_DIR, LOG_LEVEL };
   // The server starts first, so that a port in use is reported before the long build.
-  const server = await startServer(parseConfig({ ...settings, APP_MODE: "local", WEB_DIR }));
-  parts.defer(server.stop);
+  const starting = startServer(parseConfig({ ...settings, APP_MODE: "local", WEB_DIR }));
+  // An early Ctrl-C waits for the start to finish, so that it leaves no half-made database.
+  parts.defer(() =>
+    starting.then(
+      ({ stop: stopServer }) => stopServer(),
+      () => {},
+    ),
+  );
+  const server = await starting;
   if (!(await buildWeb())) throw new StartupError("The web app could not be built.");
   const onError = (err: unknown) => server.ctx.log.warn({ err }, "a simulated teammate failed");
   const demo = await startDemo({ url: server.url, clock: systemClock, onError });

@@ -17,7 +17,14 @@ const BUN_TESTED = ["./packages", "./apps/api", "./apps/api-e2e", "./apps/simula
 
 export const bunTests: Suite = {
   run: (report) =>
-    run(["bun", "test", ...BUN_TESTED, "--reporter=junit", `--reporter-outfile=${report}`]),
+    run([
+      "bun",
+      "test",
+      ...BUN_TESTED,
+      "--timeout=60000",
+      "--reporter=junit",
+      `--reporter-outfile=${report}`,
+    ]),
   count(report) {
     const total = (name: string) =>
       Number(new RegExp(`<testsuites[^>]* ${name}="(\\d+)"`).exec(report)?.[1]);

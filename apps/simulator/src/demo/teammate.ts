@@ -1,4 +1,4 @@
-import type { Account } from "@rtgo/client";
+import { type Account, isRefusal } from "@rtgo/client";
 import { DAY, type GameId, MINUTE, toIso } from "@rtgo/shared";
 import { answer } from "./answer";
 import type { Role } from "./cast";
@@ -9,6 +9,11 @@ import type { Running, Stage } from "./stage";
 
 export interface Teammate extends Running {
   account: Account;
+}
+
+/** The organizer may cancel or withdraw between reading an invitation and answering it. */
+function unlessOvertaken(error: unknown) {
+  if (!isRefusal(error, "game_over", "invitation_removed", "not_found")) throw error;
 }
 
 /** A simulated user who accepts every request and invitation, and plays every game that is live. */
@@ -32,7 +37,7 @@ export async function startTeammate(stage: Stage, role: Role): Promise<Teammate>
     const { items: games } = await api.listGames({ query: { view: "open" } });
     for (const { invitation } of games) {
       if (invitation?.state === "invited" || invitation?.needsReconfirm) {
-        await answer(account, invitation, "accepted");
+        await answer(account, invitation, "accepted").catch(unlessOvertaken);
       }
     }
 
