@@ -29,10 +29,11 @@ export function GatedScreen({ intent, children }: { intent: GameIntent; children
 
 /** Why the game could not be entered even with access, if the server knows of a reason. */
 function useOtherObstacle({ to, gameId }: GameIntent) {
-  const { api } = useAccount();
+  const { api, live } = useAccount();
+  const phase = useStore(live.store, (game) => game.phase);
   const params = { id: gameId };
   return useQuery({
-    queryKey: ["obstacle", to, gameId],
+    queryKey: ["obstacle", to, gameId, phase],
     gcTime: 0,
     queryFn: () =>
       (to === "chat" ? api.listMessages({ params }) : api.getLiveSnapshot({ params })).then(
