@@ -1,5 +1,5 @@
 export { type Environment, parseConfig, StartupError } from "./config";
-export { MIGRATIONS_FOLDER } from "./db/open";
+export { MIGRATIONS_FOLDER } from "./migrations-folder";
 export { applyStoreUpdate } from "./entitlements/purchases";
 export type { PurchaseVerifier } from "./entitlements/verifier";
 export { type RunningServer, startServer, type Supplied } from "./start-server";

@@ -6,6 +6,7 @@ import type { PgDatabase, PgQueryResultHKT } from "drizzle-orm/pg-core";
 import { Pool } from "pg";
 import type { Logger } from "pino";
 import { type Config, StartupError } from "../config";
+import { MIGRATIONS_FOLDER } from "../migrations-folder";
 import { lockFolder } from "./folder-lock";
 
 export type Db = PgDatabase<PgQueryResultHKT>;
@@ -15,7 +16,6 @@ export interface OpenDatabase {
   close(): Promise<void>;
 }
 
-export const MIGRATIONS_FOLDER = join(import.meta.dir, "../../drizzle");
 const MIGRATION_LOCK = 7_001;
 const migrations = { migrationsFolder: MIGRATIONS_FOLDER };
 const naming = { casing: "snake_case" } as const;
