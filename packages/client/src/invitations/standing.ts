@@ -1,0 +1,51 @@
+import {
+  answerSchema,
+  gameIdSchema,
+  type Invitation,
+  invitationIdSchema,
+  invitationSchema,
+} from "@rtgo/shared";
+import { z } from "zod";
+import type { Queued } from "../outbox/kinds";
+
+const standingSchema = invitationSchema.pick({
+  state: true,
+  needsReconfirm: true,
+  acceptedPlan: true,
+  declineReason: true,
+});
+
+const stepSchema = z.object({
+  invitationId: invitationIdSchema,
+  gameId: gameIdSchema,
+  gameTitle: z.string(),
+  turn: z.number(),
+  /** What the phone shows until the server has answered. */
+  shows: standingSchema,
+});
+
+/** An answer or an undo, as it waits in the outbox. */
+export const queuedStepSchema = z.discriminatedUnion("type", [
+  stepSchema.extend({ type: z.literal("answer"), answer: answerSchema, version: z.number() }),
+  stepSchema.extend({ type: z.literal("undo"), answerClientId: z.string() }),
+]);
+export type Step = z.infer<typeof queuedStepSchema>;
+
+export interface ShownInvitation extends Invitation {
+  /** The answer has not reached the server yet. */
+  waiting: boolean;
+}
+
+/** An invitation as it was fetched, overlaid with what this phone has answered since. */
+export function showInvitation(
+  fetched: Invitation,
+  acknowledged: readonly Invitation[],
+  waiting: readonly Queued<Step>[],
+): ShownInvitation {
+  const acked = acknowledged.find(({ id }) => id === fetched.id);
+  const known = acked && acked.version >= fetched.version ? acked : fetched;
+  const step = waiting.findLast(({ payload }) => payload.invitationId === fetched.id)?.payload;
+  return step ? { ...known, ...step.shows, waiting: true } : { ...known, waiting: false };
+}
+
+export const standingOf = (invitation: Invitation) => standingSchema.parse(invitation);

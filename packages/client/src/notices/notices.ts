@@ -1,0 +1,84 @@
+import { type GameId, LIMITS, type Notice } from "@rtgo/shared";
+import { z } from "zod";
+import type { AccountScope } from "../account/scope";
+import type { Notifier } from "./notifier";
+
+type Announce = (notices: Notice[]) => void;
+
+/** The server sums up a game's unread answers in one notice, so a new one replaces the last. */
+const replaces = (newer: Notice, older: Notice) =>
+  newer.id === older.id ||
+  (newer.kind === "answers" &&
+    older.kind === "answers" &&
+    newer.gameId === older.gameId &&
+    older.status !== "read");
+
+const withNotice = (notices: Notice[], notice: Notice) => [
+  notice,
+  ...notices.filter((older) => !replaces(notice, older)),
+];
+
+/** Announces each notice once, while the app is on screen, and keeps the list of them current. */
+export function createNotices(scope: AccountScope, notifier: Notifier) {
+  const { api, device, queries, queryClient, report } = scope;
+  const inbox = queries.paged("listNotices");
+  // The server keeps this too, but the call that tells it can be lost.
+  const shownIds = scope.keptStore("notices/shown", z.array(z.string()), []);
+  let held: Notice[] = [];
+  let announce: Announce | null = null;
+
+  function markShown(notices: Notice[]) {
+    if (notices.length === 0) return;
+    const ids = notices.map(({ id }) => id);
+    const kept = [...new Set([...shownIds.getState(), ...ids])];
+    shownIds.setState(kept.slice(-LIMITS.mostPageItems), true);
+    api.markNoticesShown({ body: { ids } }).catch(report);
+  }
+
+  function announceHeld() {
+    if (!announce || held.length === 0 || !device.foreground.current()) return;
+    const due = held;
+    held = [];
+    announce(due);
+    markShown(due);
+  }
+
+  /** Saves a fetch for each of a large game's answers. */
+  function addToInbox(notice: Notice) {
+    if (queryClient.isFetching(inbox) > 0) return void queries.invalidate("listNotices");
+    queryClient.setQueryData(inbox.queryKey, (list) => {
+      const [first, ...rest] = list?.pages ?? [];
+      if (!list || !first || first.items.some(({ id }) => id === notice.id)) return undefined;
+      return { ...list, pages: [{ ...first, items: withNotice(first.items, notice) }, ...rest] };
+    });
+  }
+
+  function receive(notices: Notice[]) {
+    const shown = new Set(shownIds.getState());
+    markShown(notices.filter(({ id }) => shown.has(id)));
+    for (const notice of notices) if (!shown.has(notice.id)) held = withNotice(held, notice);
+    held = held.slice(0, LIMITS.mostPageItems);
+    const [only, ...more] = notices;
+    if (only && more.length === 0) addToInbox(only);
+    else void queries.invalidate("listNotices");
+    announceHeld();
+  }
+
+  scope.onDispose(notifier.onMessage(receive));
+  scope.onDispose(device.foreground.onChange(announceHeld));
+  notifier.register().catch(report);
+
+  return {
+    /** `show` is given what has not been shown yet, newest first. Until one is set, they wait. */
+    announceWith(show: Announce) {
+      announce = show;
+      announceHeld();
+      return () => void (announce = null);
+    },
+    /** All of them, or those about one game. */
+    async markRead(gameId?: GameId) {
+      await api.markNoticesRead({ body: { gameId } });
+      await queries.invalidate("listNotices");
+    },
+  };
+}
