@@ -1,6 +1,7 @@
 import type { Clock } from "@rtgo/shared";
 import type { Recordings } from "./chat";
 import type { Billing } from "./entitlements/billing";
+import type { Notifier } from "./notices/notifier";
 import type { Device } from "./ports";
 
 export interface ClientOptions {
@@ -8,6 +9,8 @@ export interface ClientOptions {
   device: Device;
   /** The store's billing. Without it the app has only the test store. */
   billing?: Billing;
+  /** A push service. Without it, notices arrive only while the app is open. */
+  notifier?: Notifier;
   /** The phone's own clock. */
   clock: Clock;
   /** Receives errors that no screen is waiting on. */

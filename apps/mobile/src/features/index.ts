@@ -4,3 +4,6 @@ export { battlefieldsFeature } from "./battlefields/feature";
 export { chatFeature } from "./chat/feature";
 export { entitlementsFeature } from "./entitlements/feature";
 export { liveFeature } from "./live/feature";
+export { gamesFeature } from "./games/feature";
+export { invitationsFeature } from "./invitations/feature";
+export { noticesFeature } from "./notices/feature";

@@ -9,3 +9,6 @@ export { entitlements } from "../features/entitlements/en";
 export { legal } from "../features/entitlements/legal-en";
 export { demo } from "../features/demo/en";
 export { live } from "../features/live/en";
+export { games } from "../features/games/en";
+export { invitations } from "../features/invitations/en";
+export { notices } from "../features/notices/en";

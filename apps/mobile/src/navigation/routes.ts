@@ -24,6 +24,7 @@ export type Routes = {
   GameDetail: { gameId: GameId };
   GameEditor: { gameId?: GameId } | undefined;
   InviteFriends: { gameId: GameId };
+  Notices: undefined;
 
   BattlefieldEditor: { battlefieldId?: BattlefieldId } | undefined;
   LiveMap: { gameId: GameId };

@@ -1,6 +1,9 @@
 import { createChat } from "../chat/chat";
 import { createGate } from "../entitlements/gate";
+import { createInvitations } from "../invitations/invitations";
 import { createLive } from "../live/live";
+import { createNotices } from "../notices/notices";
+import { createLocalNotifier } from "../notices/notifier";
 import type { ClientOptions } from "../options";
 import type { AccountScope } from "./scope";
 
@@ -16,6 +19,8 @@ export function composeAccount(scope: AccountScope, options: ClientOptions) {
     ...scope,
     live,
     gate,
+    invitations: createInvitations(scope, live),
+    notices: createNotices(scope, options.notifier ?? createLocalNotifier(scope)),
     chat: createChat(scope, live, options.recordings),
   };
 }

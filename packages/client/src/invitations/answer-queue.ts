@@ -48,7 +48,8 @@ export function createAnswerQueue(scope: AccountScope) {
     name: "answer",
     schema: queuedStepSchema,
     lane: ({ invitationId }) => `answer/${invitationId}`,
-    replaces: (newer, older) => older.type === "answer" && older.invitationId === newer.invitationId,
+    replaces: (newer, older) =>
+      older.type === "answer" && older.invitationId === newer.invitationId,
     async send(item) {
       const invitation = await deliver(item);
       const others = acknowledged.getState().filter(({ id }) => id !== invitation.id);

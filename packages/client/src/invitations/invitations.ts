@@ -73,7 +73,10 @@ export function createInvitations(scope: AccountScope, live: Live) {
       offerUndo(gameId, repeats ? undefined : back);
 
       const shows = { state: answer, declineReason, needsReconfirm: false, acceptedPlan: null };
-      await take({ ...about, type: "answer", answer, version: invitation.version, shows }, clientId);
+      await take(
+        { ...about, type: "answer", answer, version: invitation.version, shows },
+        clientId,
+      );
     },
 
     async undo(gameId: GameId) {

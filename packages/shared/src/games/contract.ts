@@ -71,15 +71,18 @@ const gameDetailSchema = gameSchema
   .meta({ id: "GameDetail" });
 export type GameDetail = z.infer<typeof gameDetailSchema>;
 
+export const TITLE_LENGTH = 60;
+export const NOTES_LENGTH = 500;
+
 export const gameInputSchema = z.object({
-  title: typedText(1, 60),
+  title: typedText(1, TITLE_LENGTH),
   activityType: z.enum(ACTIVITY_TYPES),
   startAt: instantSchema,
   endAt: instantSchema.nullish(),
   /** UTC unless given. */
   timeZone: timeZoneSchema.optional(),
   battlefieldId: battlefieldIdSchema.nullish(),
-  notes: typedText(0, 500).nullish(),
+  notes: typedText(0, NOTES_LENGTH).nullish(),
 });
 export type GameInput = z.infer<typeof gameInputSchema>;
 

@@ -1,0 +1,79 @@
+import { distanceM, type Game, phaseOf } from "@rtgo/shared";
+import type { TFunction } from "i18next";
+import CalendarDays from "lucide-react-native/icons/calendar-days";
+import MapPin from "lucide-react-native/icons/map-pin";
+import Users from "lucide-react-native/icons/users";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { useMe } from "../../client-context";
+import { formatDistance, formatRelative } from "../../format";
+import { space } from "../../theme";
+import { ACTIVITY_ICONS } from "./activity-icons";
+import { Fact } from "./Fact";
+import { formatSpan, startInGameZone } from "./game-time";
+
+/** The home area is rounded to about this, so anything nearer would be false precision. */
+const HOME_AREA_M = 1500;
+
+function howSoon(game: Game, now: number, t: TFunction) {
+  const phase = phaseOf(game, now);
+  if (phase === "live" && game.liveStartedAt) {
+    const started = Date.parse(game.liveStartedAt);
+    return t("games.startedAgo", { ago: formatRelative(started, Math.max(now, started + 1000)) });
+  }
+  if (phase !== "planned") return null;
+  const relative = formatRelative(game.startAt, now);
+  return Date.parse(game.startAt) > now
+    ? t("games.starts", { soon: relative })
+    : t("games.wasDue", { ago: relative });
+}
+
+function whoIsGoing({ othersGoing: { count, first } }: Game, t: TFunction) {
+  if (count === 0) return t("games.going.nobody");
+  const names = first.map(({ displayName }) => displayName).join(", ");
+  return count > first.length
+    ? t("games.going.more", { names, count: count - first.length })
+    : t("games.going.named", { names, count });
+}
+
+function useDistanceFromHome({ battlefield }: Game) {
+  const { t } = useTranslation();
+  const { homeLat, homeLng } = useMe();
+  if (!battlefield || homeLat === null || homeLng === null) return null;
+  const place = { lat: battlefield.centerLat, lng: battlefield.centerLng };
+  const metres = distanceM({ lat: homeLat, lng: homeLng }, place);
+  if (metres < HOME_AREA_M) return t("games.nearHome");
+  return t("games.fromHome", { distance: formatDistance(metres) });
+}
+
+interface GameFactsProps {
+  game: Game;
+  now: number;
+  /** A card sums up who is going, where Game detail lists them and adds the distance. */
+  on: "card" | "detail";
+}
+
+export function GameFacts({ game, now, on }: GameFactsProps) {
+  const { t } = useTranslation();
+  const inZone = startInGameZone(game);
+  const distance = useDistanceFromHome(game);
+  return (
+    <View style={styles.facts}>
+      <Fact
+        icon={CalendarDays}
+        text={formatSpan(game)}
+        more={[howSoon(game, now, t), inZone && t("games.inZone", inZone)]}
+      />
+      <Fact
+        icon={ACTIVITY_ICONS[game.activityType]}
+        text={t(`games.activity.${game.activityType}`)}
+      />
+      {game.battlefield && (
+        <Fact icon={MapPin} text={game.battlefield.name} more={[on === "detail" && distance]} />
+      )}
+      {on === "card" && <Fact icon={Users} text={whoIsGoing(game, t)} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ facts: { gap: space.xs } });

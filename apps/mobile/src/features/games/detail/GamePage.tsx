@@ -1,0 +1,53 @@
+import type { AgendaEntry } from "@rtgo/client";
+import { type Game, type GameDetail, phaseOf } from "@rtgo/shared";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { useAccount } from "../../../client-context";
+import { space } from "../../../theme";
+import { Banner, LoadingState, Screen } from "../../../ui";
+import { Roster } from "../../invitations/Roster";
+import { JoinButton } from "../JoinButton";
+import { useServerNow } from "../use-server-now";
+import { GameSummary } from "./GameSummary";
+import { OrganizerFooter } from "./OrganizerFooter";
+
+interface GamePageProps {
+  entry: AgendaEntry<Game & Partial<GameDetail>>;
+  rosterFailed: boolean;
+}
+
+export function GamePage({ entry, rosterFailed }: GamePageProps) {
+  const { t } = useTranslation();
+  const { queries } = useAccount();
+  const { game, invitation } = entry;
+  const now = useServerNow();
+  const phase = phaseOf(game, now);
+
+  function footer() {
+    if (phase === "ended" || phase === "cancelled") return null;
+    if (!invitation) return <OrganizerFooter game={game} />;
+    return phase === "live" && invitation.state === "accepted" && <JoinButton gameId={game.id} />;
+  }
+
+  const retry = { label: t("common.retry"), onPress: () => void queries.invalidate("getGame") };
+  const rosterMissing = rosterFailed ? (
+    <View style={styles.failure}>
+      <Banner tone="neutral" message={t("games.detail.noRoster")} action={retry} />
+    </View>
+  ) : (
+    <LoadingState />
+  );
+
+  return (
+    <Screen scroll={false} footer={footer()}>
+      <Roster
+        entry={entry}
+        open={phase === "planned" || phase === "live"}
+        header={<GameSummary entry={entry} now={now} />}
+        footer={game.participants ? null : rosterMissing}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ failure: { padding: space.lg } });

@@ -1,0 +1,62 @@
+import type { AgendaEntry } from "@rtgo/client";
+import { type Game, type GameDetail, phaseOf } from "@rtgo/shared";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { space } from "../../../theme";
+import { Text } from "../../../ui";
+import { AccessEndsWarning } from "../../entitlements";
+import { AnswerPanel } from "../../invitations/AnswerPanel";
+import { InviteActions } from "../../invitations/InviteActions";
+import { RefusedAnswers } from "../../invitations/RefusedAnswers";
+import { GameFacts } from "../GameFacts";
+import { GameHeading } from "../GameHeading";
+import { GameMap } from "./GameMap";
+import { Outcome } from "./Outcome";
+
+interface GameSummaryProps {
+  entry: AgendaEntry<Game & Partial<GameDetail>>;
+  now: number;
+}
+
+/** All that Game detail shows above the list of players. */
+export function GameSummary({ entry, now }: GameSummaryProps) {
+  const { t } = useTranslation();
+  const { game, invitation } = entry;
+  const phase = phaseOf(game, now);
+  const open = phase === "planned" || phase === "live";
+  const name = game.organizer?.displayName ?? t("games.deletedAccount");
+  const byline = invitation ? t("games.organizedBy", { name }) : t("games.youOrganize");
+  return (
+    <>
+      <RefusedAnswers gameId={game.id} />
+      <View style={styles.summary}>
+        <GameHeading game={game} now={now} byline={byline} variant="heading" />
+        {!open && <Outcome entry={entry} phase={phase} />}
+        <GameFacts game={game} now={now} on="detail" />
+        {open &&
+          (invitation ? (
+            <AnswerPanel entry={entry} on="detail" />
+          ) : (
+            <InviteActions game={game} now={now} />
+          ))}
+        {open && (!invitation || invitation.state === "accepted") && (
+          <AccessEndsWarning game={game} />
+        )}
+        {game.notes ? (
+          <View style={styles.notes}>
+            <Text role="heading" variant="secondary" color="secondaryText" bold>
+              {t("games.detail.notes")}
+            </Text>
+            <Text selectable>{game.notes}</Text>
+          </View>
+        ) : null}
+        {game.battlefield && <GameMap gameId={game.id} />}
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { gap: space.lg, padding: space.lg },
+  notes: { gap: space.xs },
+});

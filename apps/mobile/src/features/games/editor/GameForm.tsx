@@ -1,0 +1,77 @@
+import { changedParts, type GameDetail } from "@rtgo/shared";
+import { useMutation } from "@tanstack/react-query";
+import { useState } from "react";
+import { useForm, useWatch } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import { useAccount } from "../../../client-context";
+import { Banner, Button, Screen, useErrorText, useUnsavedGuard } from "../../../ui";
+import { phoneTimeZone } from "../game-time";
+import { useKeepGame } from "../use-game";
+import { BattlefieldField } from "./BattlefieldField";
+import { changesBetween, type Draft, draftOf } from "./draft";
+import { ScheduleFields } from "./ScheduleFields";
+import { ActivityField, NotesField, TitleField } from "./TextFields";
+
+interface GameFormProps {
+  /** The game to edit. Without it the form plans a new one. */
+  game?: GameDetail;
+  onSaved(game: GameDetail): void;
+}
+
+export function GameForm({ game, onSaved }: GameFormProps) {
+  const { t } = useTranslation();
+  const { api, clock, device } = useAccount();
+  const errorText = useErrorText();
+  const keep = useKeepGame();
+  const [initial] = useState(() => draftOf(game, clock.now()));
+  // A Save whose answer was lost can then be repeated without making a second game.
+  const [clientId] = useState(device.newId);
+  const { control, handleSubmit, formState } = useForm({ defaultValues: initial });
+  const allowLeaving = useUnsavedGuard(formState.isDirty);
+
+  const save = useMutation({
+    mutationFn: (draft: Draft) =>
+      game
+        ? api.updateGame({ params: { id: game.id }, body: changesBetween(initial, draft) })
+        : api.createGame({ body: { ...draft, timeZone: phoneTimeZone(), clientId } }),
+    onSuccess(saved) {
+      keep(saved);
+      allowLeaving();
+      onSaved(saved);
+    },
+  });
+
+  const [startAt, endAt, battlefieldId] = useWatch({
+    control,
+    name: ["startAt", "endAt", "battlefieldId"],
+  });
+  const moved = changedParts(initial, { startAt, endAt, battlefieldId }).length > 0;
+  const accepted = game?.othersGoing.count ?? 0;
+
+  return (
+    <Screen
+      padded
+      footer={
+        <>
+          {save.error && <Banner tone="danger" message={errorText(save.error)} />}
+          <Button
+            label={t("common.save")}
+            busy={save.isPending}
+            onPress={() => handleSubmit((draft) => save.mutate(draft))()}
+          />
+        </>
+      }
+    >
+      <TitleField control={control} />
+      <ActivityField control={control} />
+      <ScheduleFields control={control} timeZone={game?.timeZone} />
+      {game?.state !== "live" && (
+        <BattlefieldField control={control} current={game?.battlefield?.name} />
+      )}
+      {moved && accepted > 0 && (
+        <Banner tone="warning" message={t("games.form.asksAgain", { count: accepted })} />
+      )}
+      <NotesField control={control} />
+    </Screen>
+  );
+}

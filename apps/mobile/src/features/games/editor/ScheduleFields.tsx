@@ -1,0 +1,69 @@
+import { endsAfterStart, expectedEnd, instantSchema } from "@rtgo/shared";
+import { type Control, useController } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import { DateTimeField } from "../../../ui";
+import { startInGameZone } from "../game-time";
+import { useServerNow } from "../use-server-now";
+import type { Draft } from "./draft";
+
+export function ScheduleFields({
+  control,
+  timeZone,
+}: {
+  control: Control<Draft>;
+  timeZone?: string;
+}) {
+  const { t } = useTranslation();
+  const now = useServerNow();
+  const inRange = (at: string) => instantSchema.safeParse(at).success || t("games.form.badTime");
+  const start = useController({
+    control,
+    name: "startAt",
+    rules: { validate: inRange, deps: "endAt" },
+  });
+  const end = useController({
+    control,
+    name: "endAt",
+    rules: {
+      validate(endAt, { startAt }) {
+        if (endAt === null) return true;
+        return endsAfterStart({ startAt, endAt }) ? inRange(endAt) : t("games.form.endBeforeStart");
+      },
+    },
+  });
+  const startAt = start.field.value;
+  const endAt = end.field.value;
+
+  /** Moving the start moves the end with it, as in a calendar. */
+  function moveStart(to: Date) {
+    const shiftMs = to.getTime() - Date.parse(startAt);
+    start.field.onChange(to.toISOString());
+    if (endAt) end.field.onChange(new Date(Date.parse(endAt) + shiftMs).toISOString());
+  }
+
+  function startHint() {
+    if (Date.parse(startAt) < now) return t("games.form.startPassed");
+    const inZone = timeZone && startInGameZone({ startAt, timeZone });
+    return inZone ? `${t("games.form.ownZone")} ${t("games.inZone", inZone)}` : undefined;
+  }
+
+  return (
+    <>
+      <DateTimeField
+        label={t("games.form.start")}
+        hint={startHint()}
+        error={start.fieldState.error?.message}
+        value={new Date(startAt)}
+        onChange={moveStart}
+      />
+      <DateTimeField
+        label={t("games.form.end")}
+        error={end.fieldState.error?.message}
+        value={endAt ? new Date(endAt) : null}
+        suggestion={new Date(expectedEnd({ startAt, endAt: null }))}
+        onChange={(to) => end.field.onChange(to.toISOString())}
+        onClear={() => end.field.onChange(null)}
+      />
+    </>
+  );
+}

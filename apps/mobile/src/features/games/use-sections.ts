@@ -1,0 +1,40 @@
+import { useFocusEffect } from "@react-navigation/native";
+import { type AgendaEntry, type AgendaPlace, placeOf } from "@rtgo/client";
+import type { Game, GameId } from "@rtgo/shared";
+import { useCallback, useState } from "react";
+
+export type SectionName = AgendaPlace | "past";
+
+const ORDER: SectionName[] = ["live", "invitations", "upcoming", "declined", "past"];
+
+/**
+ * Sorts games into the tab's sections. A card that is answered keeps its place until the user
+ * leaves the tab, so that the next one does not slide under their thumb.
+ */
+export function useSections(agenda: AgendaEntry[], past: AgendaEntry[], now: number) {
+  const [answered, setAnswered] = useState<GameId[]>([]);
+  useFocusEffect(useCallback(() => () => setAnswered([]), []));
+
+  const entries = new Map(ORDER.map((name) => [name, [] as AgendaEntry[]]));
+  const placed = new Set<GameId>();
+  let unanswered = 0;
+  for (const entry of agenda) {
+    const place = placeOf(entry, now);
+    if (!place) continue;
+    if (place === "invitations") unanswered += 1;
+    placed.add(entry.game.id);
+    entries.get(answered.includes(entry.game.id) ? "invitations" : place)?.push(entry);
+  }
+  entries.set(
+    "past",
+    past.filter(({ game }) => !placed.has(game.id)),
+  );
+
+  return {
+    unanswered,
+    sections: Array.from(entries, ([key, data]) => ({ key, data })).filter(
+      ({ data }) => data.length > 0,
+    ),
+    keepInPlace: ({ id }: Game) => setAnswered((ids) => [...ids, id]),
+  };
+}

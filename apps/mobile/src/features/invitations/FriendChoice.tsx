@@ -1,0 +1,48 @@
+import type { InvitationState, Person } from "@rtgo/shared";
+import { useTranslation } from "react-i18next";
+import { Avatar, Chip, ChipRow, ChoiceRow, ListRow } from "../../ui";
+
+const plain = (text: string) =>
+  text
+    .normalize("NFD")
+    .replace(/[\u0300-\u036f]/g, "")
+    .toLowerCase();
+
+/** Ignores case, accents and the spaces around what was typed. */
+export const matchesSearch = ({ displayName, username }: Person, search: string): boolean =>
+  plain(`${displayName} @${username}`).includes(plain(search.trim()));
+
+interface FriendChoiceProps {
+  person: Person;
+  /** Set when they are in the game already. */
+  state: InvitationState | undefined;
+  checked: boolean;
+  onChange(checked: boolean): void;
+}
+
+export function FriendChoice({ person, state, checked, onChange }: FriendChoiceProps) {
+  const { t } = useTranslation();
+  const row = { leading: <Avatar person={person} />, title: person.displayName };
+  if (!state || state === "removed") {
+    const toggle = () => onChange(!checked);
+    return (
+      <ChoiceRow
+        {...row}
+        subtitle={`@${person.username}`}
+        multiple
+        checked={checked}
+        onPress={toggle}
+      />
+    );
+  }
+  return (
+    <ListRow {...row}>
+      <ChipRow>
+        <Chip
+          tone={state === "accepted" ? "success" : "neutral"}
+          label={t(`invitations.invite.state.${state}`)}
+        />
+      </ChipRow>
+    </ListRow>
+  );
+}

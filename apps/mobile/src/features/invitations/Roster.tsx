@@ -1,0 +1,89 @@
+import { type AgendaEntry, groupRoster, ROSTER_GROUPS } from "@rtgo/client";
+import type { Game, GameDetail, Participant, User, UserId } from "@rtgo/shared";
+import type { TFunction } from "i18next";
+import { type ReactElement, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { SectionList } from "react-native";
+import { useMe } from "../../client-context";
+import { Avatar, ListRow, SectionHeader } from "../../ui";
+import { InviteeSheet } from "./InviteeSheet";
+
+interface RosterProps {
+  entry: AgendaEntry<Game & Partial<GameDetail>>;
+  /** Whether invitations can still change. */
+  open: boolean;
+  header: ReactElement;
+  footer: ReactElement | null;
+}
+
+function statusOf({ state, invitation }: Participant, t: TFunction): string {
+  if (state === "accepted") {
+    return t(`invitations.roster.${invitation?.needsReconfirm ? "beforeChange" : "accepted"}`);
+  }
+  if (state === "invited") return t(`invitations.roster.${invitation?.seen ? "seen" : "notSeen"}`);
+  const reason = invitation?.declineReason;
+  return reason
+    ? t("invitations.roster.declinedBecause", { reason })
+    : t("invitations.roster.declined");
+}
+
+/** An invitee's own row follows their answer at once, sent or not. */
+function participantsOf({ game, invitation }: RosterProps["entry"], me: User): Participant[] {
+  const others = game.participants?.filter(({ person }) => person.id !== me.id) ?? [];
+  if (!game.participants || invitation?.state !== "accepted") return others;
+  const person = { ...me, username: me.username ?? "" };
+  return [{ person, state: "accepted", invitation: null }, ...others];
+}
+
+/** The players, grouped by answer. It is the page's one scrolling list, so 500 stay quick. */
+export function Roster({ entry, open, header, footer }: RosterProps) {
+  const { t } = useTranslation();
+  const me = useMe();
+  const [chosenId, setChosenId] = useState<UserId | null>(null);
+  const participants = participantsOf(entry, me);
+  const groups = groupRoster(participants);
+  const manages = open && !entry.invitation;
+  const chosen = manages ? participants.find(({ person }) => person.id === chosenId) : undefined;
+
+  return (
+    <>
+      <SectionList
+        testID="roster"
+        sections={ROSTER_GROUPS.map((key) => ({ key, data: groups[key] })).filter(
+          ({ data }) => data.length > 0,
+        )}
+        keyExtractor={({ person }) => person.id}
+        stickySectionHeadersEnabled={false}
+        ListHeaderComponent={header}
+        ListFooterComponent={footer}
+        renderSectionHeader={({ section: { key, data } }) => (
+          <SectionHeader
+            title={t(`invitations.roster.${key === "going" && !open ? "accepted" : key}`)}
+            count={data.length}
+          />
+        )}
+        renderItem={({ item, item: { person } }) => (
+          <ListRow
+            testID={`participant-${person.id}`}
+            leading={<Avatar person={person} />}
+            title={
+              person.id === me.id
+                ? t("invitations.roster.you", { name: person.displayName || person.username })
+                : person.displayName
+            }
+            subtitle={statusOf(item, t)}
+            chevron={manages}
+            onPress={manages ? () => setChosenId(person.id) : undefined}
+          />
+        )}
+      />
+      {chosen?.invitation && (
+        <InviteeSheet
+          person={chosen.person}
+          invitation={chosen.invitation}
+          onClose={() => setChosenId(null)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,59 @@
+import type { Answer, Game } from "@rtgo/shared";
+import { useTranslation } from "react-i18next";
+import { AccessibilityInfo } from "react-native";
+import { useStore } from "zustand";
+import { useAccount } from "../../client-context";
+import { vibrate } from "../../native";
+import { useConfirm, useToast } from "../../ui";
+import { useJoin } from "../games/use-join";
+
+export type Answering = ReturnType<typeof useAnswering>;
+
+/** All that an invitee can do about one game. `onAnswer` runs before the screen changes. */
+export function useAnswering(game: Game, onAnswer?: () => void) {
+  const { t } = useTranslation();
+  const { invitations } = useAccount();
+  const toast = useToast();
+  const confirm = useConfirm();
+  const join = useJoin(game.id);
+  const { id, title, invitation } = game;
+
+  function announce(outcome: Answer | "undone") {
+    const result = t(`invitations.result.${outcome}`);
+    AccessibilityInfo.announceForAccessibility(t("invitations.result.spoken", { result, title }));
+    vibrate(outcome === "accepted" ? "success" : "tap");
+  }
+
+  async function answer(given: Answer, reason?: string) {
+    if (!invitation) return;
+    onAnswer?.();
+    announce(given);
+    await invitations.answer({ id, title, invitation }, given, reason);
+  }
+
+  return {
+    canUndo: useStore(invitations.undoable, (steps) => steps[id] !== undefined),
+    accept: () => answer("accepted"),
+    decline: (reason?: string) => answer("declined", reason),
+    undo() {
+      announce("undone");
+      return invitations.undo(id);
+    },
+    /** The acceptance stands whether or not the Paywall then lets the user in. */
+    async acceptAndJoin() {
+      await answer("accepted");
+      const delivery = await invitations.deliver(id);
+      if (delivery === "delivered") await join();
+      if (delivery === "waiting") toast({ message: t("invitations.joinNeedsSignal") });
+    },
+    async leaveLiveGame() {
+      const confirmed = await confirm({
+        title: t("invitations.leaveLive.title"),
+        message: t("invitations.leaveLive.message"),
+        confirmLabel: t("invitations.leave"),
+        destructive: true,
+      });
+      if (confirmed) await answer("declined");
+    },
+  };
+}

@@ -1,0 +1,27 @@
+import { useEffect } from "react";
+import { useTranslation } from "react-i18next";
+import { useAccount } from "../../client-context";
+import { useToast } from "../../ui";
+import { useOpenNotice } from "./use-open-notice";
+import { wordNotice } from "./wording";
+
+export function NoticeAnnouncer() {
+  const { t } = useTranslation();
+  const { notices } = useAccount();
+  const toast = useToast();
+  const open = useOpenNotice();
+  useEffect(
+    () =>
+      notices.announceWith(([newest, ...older]) => {
+        if (!newest) return;
+        const first = wordNotice(newest, t);
+        const count = older.length;
+        toast({
+          message: count > 0 ? t("notices.several", { first, count }) : first,
+          action: { label: t("notices.open"), onPress: () => open(count > 0 ? undefined : newest) },
+        });
+      }),
+    [notices, open, t, toast],
+  );
+  return null;
+}

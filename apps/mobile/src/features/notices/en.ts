@@ -1,0 +1,27 @@
+export const notices = {
+  title: "Notices",
+  unread: "Notices, {{count}} unread",
+  new: "New",
+  open: "Open",
+  several: "{{first}} (+{{count}} more)",
+  someone: "Someone",
+  empty: { title: "No notices yet", message: "Invitations, answers and changes arrive here." },
+  kind: {
+    invited: "{{name}} invited you to “{{title}}”",
+    asked_again: "{{name}} is asking again about “{{title}}”",
+    reminder: "{{name}} is waiting for your answer to “{{title}}”",
+    invitation_withdrawn: "{{name}} withdrew your invitation to “{{title}}”",
+    game_changed: "{{name}} changed “{{title}}”",
+    game_started: "“{{title}}” is live now",
+    game_cancelled: "“{{title}}” was cancelled",
+    friend_request: "{{name}} sent you a friend request",
+    friend_accepted: "{{name}} accepted your friend request",
+    trial_ending: "Your free trial ends on {{when}}",
+  },
+  reconfirm: "{{name}} changed “{{title}}”. Still coming?",
+  answers: {
+    accepted: "{{name}} is going to “{{title}}”",
+    declined: "{{name}} can’t go to “{{title}}”",
+    several: "{{count}} answers to “{{title}}”: {{tally}}",
+  },
+} as const;

@@ -1,0 +1,8 @@
+import type { Feature } from "../../navigation";
+import { NoticeAnnouncer } from "./NoticeAnnouncer";
+import { NoticesScreen } from "./NoticesScreen";
+
+export const noticesFeature: Feature = {
+  screens: { Notices: { component: NoticesScreen, path: "inbox" } },
+  Overlay: NoticeAnnouncer,
+};

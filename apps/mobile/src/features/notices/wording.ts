@@ -1,0 +1,27 @@
+import type { Notice } from "@rtgo/shared";
+import type { TFunction } from "i18next";
+import { formatDayTime } from "../../format";
+
+function wordAnswers(notice: Extract<Notice, { kind: "answers" }>, name: string, t: TFunction) {
+  const { accepted, declined, latest, gameTitle: title } = notice;
+  const count = accepted + declined;
+  if (count === 1) return t(`notices.answers.${latest}`, { name, title });
+  const tally = [
+    accepted > 0 && t("invitations.roster.count.going", { count: accepted }),
+    declined > 0 && t("invitations.roster.count.declined", { count: declined }),
+  ];
+  return t("notices.answers.several", { count, title, tally: tally.filter(Boolean).join(", ") });
+}
+
+export function wordNotice(notice: Notice, t: TFunction): string {
+  const name = notice.actor?.displayName ?? t("notices.someone");
+  const title = "gameTitle" in notice ? notice.gameTitle : "";
+  if (notice.kind === "answers") return wordAnswers(notice, name, t);
+  if (notice.kind === "trial_ending") {
+    return t("notices.kind.trial_ending", { when: formatDayTime(notice.endsAt) });
+  }
+  if (notice.kind === "game_changed" && notice.needsReconfirm) {
+    return t("notices.reconfirm", { name, title });
+  }
+  return t(`notices.kind.${notice.kind}`, { name, title });
+}
