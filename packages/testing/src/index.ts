@@ -12,6 +12,7 @@ export * from "./postgres";
 export * from "./raw-socket";
 export * from "./rest";
 export * from "./sample-files";
+export * from "./server-process";
 export * from "./suites";
 export * from "./test-clock";
 export * from "./test-phone";

@@ -38,7 +38,8 @@ export async function makeUser(server: { url: string }, name = "Player"): Promis
     username,
     tokens,
     async connect(to = server) {
-      await user.send("getMe");
+      // Renews an expired token. The user's own server may be gone when they turn to another.
+      await user.send("getMe").catch(() => {});
       return connectRawSocket(to.url, user.tokens.accessToken);
     },
   };
