@@ -70,7 +70,7 @@ export interface MapEvents {
   onPress(at: LatLng): void;
   onLongPress(at: LatLng): void;
   onPinPress(id: string): void;
-  /** The user has started to drag the map. */
+  /** The user has started to drag or pinch the map. */
   onDrag(): void;
   /** The camera has come to rest. */
   onViewport(viewport: Viewport): void;

@@ -28,10 +28,9 @@ export function listenToGestures(map: MapLibre, events: MapEvents): void {
   canvas.addEventListener("touchend", (event) => longPressed && event.preventDefault());
 
   map.on("remove", cancel);
-  map.on("dragstart", () => {
-    cancel();
-    events.onDrag();
-  });
+  // Only a move that the user began has an original event.
+  map.on("movestart", ({ originalEvent }) => originalEvent && events.onDrag());
+  map.on("dragstart", cancel);
   map.on("click", ({ lngLat, originalEvent }) => {
     if (!longPressed && originalEvent.target === canvas) events.onPress(plain(lngLat));
   });

@@ -63,6 +63,8 @@ export function PlatformRenderer({
         events.onViewport(viewportOf(settled, size.current));
       }}
       onPanDrag={events.onDrag}
+      // Apple's map has no event of its own for a pinch.
+      onTouchMove={({ nativeEvent }) => nativeEvent.touches.length > 1 && events.onDrag()}
       onPress={({ nativeEvent }) => {
         if (nativeEvent.action !== "marker-press")
           events.onPress(fromCoordinate(nativeEvent.coordinate));

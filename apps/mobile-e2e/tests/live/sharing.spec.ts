@@ -1,0 +1,117 @@
+import { expect, type Phone, test } from "../../support";
+import { liveGame, mapPath, pinOf, reportFrom } from "./live-map";
+
+const sharingStrip = (phone: Phone) => phone.text("Sharing your location");
+
+/** Counts the page's open position watches, which stand for a GPS that is on. */
+async function openWatchingGps(phone: Phone, path: string) {
+  await phone.page.addInitScript(() => {
+    const { geolocation } = navigator;
+    const [watch, clear] = [
+      geolocation.watchPosition.bind(geolocation),
+      geolocation.clearWatch.bind(geolocation),
+    ];
+    const open = (globalThis.openWatches = new Set());
+    geolocation.watchPosition = (...options) => {
+      const id = watch(...options);
+      open.add(id);
+      return id;
+    };
+    geolocation.clearWatch = (id) => {
+      open.delete(id);
+      clear(id);
+    };
+  });
+  await phone.page.goto(path);
+  return () => phone.page.evaluate(() => globalThis.openWatches.size > 0);
+}
+
+test("Acceptance check 10: location denied", async ({ world, phone }) => {
+  const { ana, bo, game } = await liveGame(world);
+  await reportFrom(ana, game, 0, 50);
+  const bos = await phone(bo, { path: mapPath(game), at: "denied" });
+  await expect(bos.text("View only")).toBeVisible();
+  await expect(pinOf(bos, ana)).toBeInViewport();
+  await expect(bos.button("Sharing off")).toBeVisible();
+  await expect(sharingStrip(bos)).toBeHidden();
+  await bos.screenshot("live-view-only");
+  await bos.button("Open settings").click();
+  await expect(bos.text(/browser’s settings/)).toBeVisible();
+  const { positions } = await ana.call("getLiveSnapshot", { params: { id: game.id } });
+  expect(positions.map(({ userId }) => userId)).toEqual([ana.id]);
+});
+
+test("Acceptance check 11: ending a game", async ({ world, phone }) => {
+  const { ana, bo, game } = await liveGame(world);
+  const [anas, bos] = [await phone(ana), await phone(bo)];
+  const gpsIsOn = [
+    await openWatchingGps(anas, mapPath(game)),
+    await openWatchingGps(bos, mapPath(game)),
+  ];
+  await expect(pinOf(anas, bo)).toBeVisible();
+  for (const isOn of gpsIsOn) await expect.poll(isOn).toBe(true);
+  await expect(bos.button("End game")).toBeHidden();
+  await bos.button("Back").click();
+  await expect(sharingStrip(bos)).toBeVisible();
+  await bos.screenshot("live-strip");
+
+  await anas.button("End game").click();
+  await anas.page.getByRole("alertdialog").getByRole("button", { name: "End game" }).click();
+  await expect(anas.text("Your location is no longer shared.")).toBeVisible();
+  await expect(bos.text("The game has ended. Sharing has stopped.")).toBeVisible();
+  await anas.screenshot("live-ended");
+  for (const isOn of gpsIsOn) await expect.poll(isOn).toBe(false);
+  expect((await bo.call("getGame", { params: { id: game.id } })).state).toBe("ended");
+
+  await anas.button("Back to games").click();
+  for (const each of [anas, bos]) {
+    await expect(sharingStrip(each)).toBeHidden();
+    await expect(each.text(/^Past/)).toBeVisible();
+    await expect(each.button(/Sunday skirmish.*Ended/)).toBeVisible();
+  }
+});
+
+test("sharing off shows as paused, and the strip stops it from any screen", async ({
+  world,
+  phone,
+}) => {
+  const { ana, bo, game } = await liveGame(world);
+  const anas = await phone(ana, { path: mapPath(game) });
+  const bos = await phone(bo);
+  const gpsIsOn = await openWatchingGps(bos, mapPath(game));
+  await expect(pinOf(anas, bo)).toHaveAccessibleName(/^Bo, Still/);
+
+  await bos.button("Sharing on").click();
+  await expect(pinOf(anas, bo)).toContainText("Paused");
+  await expect.poll(gpsIsOn).toBe(false);
+  await bos.button("Sharing off").click();
+  await bos.walk(20);
+  await expect(pinOf(anas, bo)).not.toContainText("Paused");
+
+  await bos.button("Back").click();
+  await bos.button("Sharing your location").click();
+  await expect(bos.button("Sharing on")).toBeVisible();
+  await bos.button("Back").click();
+  await bos.button("Stop").click();
+  await expect(pinOf(anas, bo)).toContainText("Paused");
+  await expect(sharingStrip(bos)).toBeHidden();
+});
+
+test("a removed player is told, stops sharing and leaves the team's map", async ({
+  world,
+  phone,
+}) => {
+  const { ana, bo, game } = await liveGame(world);
+  const anas = await phone(ana, { path: mapPath(game) });
+  const bos = await phone(bo);
+  const gpsIsOn = await openWatchingGps(bos, mapPath(game));
+  await expect(pinOf(anas, bo)).toBeVisible();
+
+  const [invitation] = (await bo.request("get", "/invitations")).items;
+  await ana.request("delete", `/invitations/${invitation.id}`);
+  await expect(bos.text("You’re no longer in this game")).toBeVisible();
+  await expect.poll(gpsIsOn).toBe(false);
+  await expect(pinOf(anas, bo)).toBeHidden();
+  await bos.page.reload();
+  await expect(bos.button("Back to games")).toBeVisible();
+});
