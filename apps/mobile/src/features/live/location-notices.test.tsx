@@ -7,6 +7,8 @@ import { ConfirmProvider } from "../../ui/Confirm";
 import { LocationBanner } from "./LocationBanner";
 import { useBackgroundAsk } from "./use-background-ask";
 
+jest.mock("expo-audio", () => ({ RecordingPresets: {} }));
+
 beforeAll(startI18n);
 
 function accountWith(permission) {
