@@ -7,3 +7,6 @@ export { liveFeature } from "./live/feature";
 export { gamesFeature } from "./games/feature";
 export { invitationsFeature } from "./invitations/feature";
 export { noticesFeature } from "./notices/feature";
+export { authFeature } from "./auth/feature";
+export { usersFeature } from "./users/feature";
+export { friendsFeature } from "./friends/feature";

@@ -12,3 +12,7 @@ export { live } from "../features/live/en";
 export { games } from "../features/games/en";
 export { invitations } from "../features/invitations/en";
 export { notices } from "../features/notices/en";
+export { auth } from "../features/auth/en";
+export { users } from "../features/users/en";
+export { friends } from "../features/friends/en";
+export { places } from "../features/places/en";

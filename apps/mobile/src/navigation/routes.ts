@@ -14,12 +14,15 @@ export type Routes = {
   Home: NavigatorScreenParams<TabRoutes> | undefined;
 
   Welcome: undefined;
-  Email: undefined;
-  Code: { email: string };
-  ResetPassword: { email?: string } | undefined;
+  Email: { intent: "signUp" | "signIn" };
+  /** Signed-out screens have no links, so the password stays in memory. */
+  Code: { email: string; password: string };
+  ResetPassword: { email: string };
   ProfileSetup: undefined;
   ProfileEdit: undefined;
+  DeleteAccount: undefined;
   FindFriends: undefined;
+  BlockedPeople: undefined;
 
   GameDetail: { gameId: GameId };
   GameEditor: { gameId?: GameId } | undefined;

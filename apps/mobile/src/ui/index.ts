@@ -12,6 +12,7 @@ export { useConfirm } from "./Confirm";
 export { DateTimeField } from "./DateTimeField";
 export { Divider } from "./Divider";
 export { Field } from "./Field";
+export { FormField, type FormFieldProps } from "./FormField";
 export { HeaderBand } from "./HeaderBand";
 export { IconButton } from "./IconButton";
 export { ListRow } from "./ListRow";

@@ -1,0 +1,47 @@
+import type { Friendship } from "@rtgo/shared";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { useAccount } from "../../client-context";
+import { ButtonRow, Chip, ChipRow } from "../../ui";
+import { ChangeButton } from "./ChangeButton";
+import { PersonRow } from "./PersonRow";
+import { standingOf } from "./standing";
+
+interface FriendRowProps {
+  friendship: Friendship;
+  /** Chips for a friend who is in a live game with the user. */
+  status?: ReactNode;
+  onPress(): void;
+}
+
+export function FriendRow({ friendship, status, onPress }: FriendRowProps) {
+  const { t } = useTranslation();
+  const standing = standingOf(friendship, useAccount().userId);
+  const { id, person } = friendship;
+  const answers = standing === "incoming" && (
+    <ButtonRow>
+      <ChangeButton
+        person={person}
+        variant="secondary"
+        label={t("friends.decline")}
+        write={(api) => api.declineFriend({ params: { id } })}
+      />
+      <ChangeButton
+        person={person}
+        label={t("friends.accept")}
+        write={(api) => api.acceptFriend({ params: { id } })}
+      />
+    </ButtonRow>
+  );
+  return (
+    <PersonRow person={person} onPress={onPress} action={answers} stacked>
+      <ChipRow>
+        {standing === "accepted" ? (
+          (status ?? <Chip label={t("friends.friend")} />)
+        ) : (
+          <Chip tone="warning" label={t("friends.pending")} />
+        )}
+      </ChipRow>
+    </PersonRow>
+  );
+}

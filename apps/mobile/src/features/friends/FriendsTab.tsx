@@ -1,0 +1,67 @@
+import { useNavigation } from "@react-navigation/native";
+import type { FriendshipId } from "@rtgo/shared";
+import { useInfiniteQuery } from "@tanstack/react-query";
+import UserPlus from "lucide-react-native/icons/user-plus";
+import Users from "lucide-react-native/icons/users";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { SectionList, StyleSheet } from "react-native";
+import { useAccount } from "../../client-context";
+import { Divider, EmptyState, HeaderBand, Loaded, Screen, SectionHeader } from "../../ui";
+import { FriendRow } from "./FriendRow";
+import { PersonSheet } from "./PersonSheet";
+import { STANDINGS, standingOf } from "./standing";
+
+export function FriendsTab() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { queries, userId } = useAccount();
+  const list = useInfiniteQuery(queries.paged("listFriends"));
+  const [openId, setOpenId] = useState<FriendshipId | null>(null);
+
+  const friendships = list.data?.pages.flatMap((page) => page.items) ?? [];
+  const opened = friendships.find(({ id }) => id === openId);
+  const sections = STANDINGS.map((key) => ({
+    key,
+    data: friendships.filter((each) => standingOf(each, userId) === key),
+  })).filter(({ data }) => data.length > 0);
+  const find = { label: t("friends.find"), onPress: () => navigation.navigate("FindFriends") };
+
+  return (
+    <Screen scroll={false}>
+      <HeaderBand title={t("common.tabs.Friends")} actions={[{ ...find, icon: UserPlus }]} />
+      <Loaded query={list}>
+        {() => (
+          <SectionList
+            role="list"
+            sections={sections}
+            contentContainerStyle={styles.content}
+            ItemSeparatorComponent={Divider}
+            onEndReached={() => list.hasNextPage && !list.isFetching && list.fetchNextPage()}
+            ListEmptyComponent={
+              <EmptyState
+                icon={Users}
+                title={t("friends.empty.title")}
+                message={t("friends.empty.message")}
+                action={find}
+              />
+            }
+            renderSectionHeader={({ section }) => (
+              <SectionHeader title={t(`friends.sections.${section.key}`)} />
+            )}
+            renderItem={({ item }) => (
+              <FriendRow friendship={item} onPress={() => setOpenId(item.id)} />
+            )}
+          />
+        )}
+      </Loaded>
+      <PersonSheet
+        person={opened?.person ?? null}
+        friendship={opened}
+        onClose={() => setOpenId(null)}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ content: { flexGrow: 1 } });

@@ -1,0 +1,11 @@
+import type { FoundUser, UserId } from "@rtgo/shared";
+
+export type FriendshipRef = NonNullable<FoundUser["friendship"]>;
+
+export const STANDINGS = ["incoming", "outgoing", "accepted"] as const;
+
+/** How a friendship looks from the user's side. */
+export function standingOf({ state, requesterId }: FriendshipRef, userId: UserId) {
+  if (state === "accepted") return "accepted";
+  return requesterId === userId ? "outgoing" : "incoming";
+}
