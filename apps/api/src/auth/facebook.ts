@@ -29,7 +29,13 @@ export interface Facebook {
 
 const inspectionSchema = z.object({
   data: z
-    .object({ is_valid: z.boolean(), app_id: z.string(), type: z.string(), user_id: z.string() })
+    .object({
+      is_valid: z.boolean(),
+      app_id: z.string(),
+      type: z.string(),
+      user_id: z.string(),
+      expires_at: z.number(),
+    })
     .partial(),
 });
 const claimsSchema = z.object({ sub: z.string(), nonce: z.string(), name: z.string().optional() });
@@ -67,6 +73,8 @@ export function createFacebook(config: Config, clock: Clock, addresses = FACEBOO
     if (!data?.is_valid || data.app_id !== appId || data.type !== "USER" || !data.user_id) {
       throw refusedByFacebook();
     }
+    // Zero means that it never expires.
+    if (data.expires_at && data.expires_at * SECOND <= clock.now()) throw refusedByFacebook();
     return { id: data.user_id };
   }
 

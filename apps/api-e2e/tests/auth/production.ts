@@ -1,0 +1,33 @@
+import { afterAll, beforeAll } from "bun:test";
+import {
+  type Mailbox,
+  startMailbox,
+  startTestServer,
+  type TestPostgres,
+  type TestServer,
+} from "@rtgo/testing";
+
+/** A production-mode server that mails its codes to an SMTP server on loopback. */
+export function productionForTests(postgres: TestPostgres) {
+  const running = {} as { server: TestServer; mailbox: Mailbox };
+  beforeAll(async () => {
+    running.mailbox = await startMailbox();
+    running.server = await startTestServer({
+      env: {
+        APP_MODE: undefined,
+        RATE_LIMITS: undefined,
+        LOG_LEVEL: "silent",
+        HOST: "127.0.0.1",
+        DATABASE_URL: await postgres.createDatabase(),
+        AUTH_SECRET: crypto.randomUUID(),
+        SMTP_URL: running.mailbox.url,
+        MAIL_FROM: "Outdoor <codes@example.org>",
+      },
+    });
+  });
+  afterAll(async () => {
+    await running.server.stop();
+    await running.mailbox.stop();
+  });
+  return running;
+}
