@@ -1,4 +1,5 @@
 // `npm start`: the server in local mode, the web app and the demo, all in this one process.
+import { mkdirSync } from "node:fs";
 import { join } from "node:path";
 import { parseConfig, startServer, StartupError } from "@rtgo/api";
 import { systemClock } from "@rtgo/shared";
@@ -16,6 +17,7 @@ try {
   const { PORT, HOST, MAP_TILE_URL, MAP_ATTRIBUTION } = process.env;
   const { DATA_DIR = join(ROOT, ".data"), LOG_LEVEL = "warn" } = process.env;
   const settings = { PORT, HOST, MAP_TILE_URL, MAP_ATTRIBUTION, DATA_DIR, LOG_LEVEL };
+  mkdirSync(WEB_DIR, { recursive: true });
   // The server starts first, so that a port in use is reported before the long build.
   const starting = startServer(parseConfig({ ...settings, APP_MODE: "local", WEB_DIR }));
   // An early Ctrl-C waits for the start to finish, so that it leaves no half-made database.
