@@ -5,6 +5,7 @@ import type { StoreApi } from "zustand/vanilla";
 import { CACHE_PREFIX, persistQueries } from "../cache/persist";
 import { createQueries, type Queries } from "../cache/queries";
 import { createQueryClient } from "../cache/query-client";
+import { createRefresher, refetch } from "../cache/refreshes";
 import { createHooks } from "../common/hooks";
 import { type Connection, createConnection } from "../connection/connection";
 import type { ServerClock } from "../connection/server-clock";
@@ -65,6 +66,7 @@ export function openScope(options: ScopeOptions) {
   const outbox = createOutbox(options);
   const queryClient = createQueryClient();
   const queries = createQueries(api, queryClient);
+  const refresher = createRefresher(queryClient, clock);
   const stopPersisting = persistQueries(queryClient, records);
   void records.write(PROFILE_RECORD, options.user);
   const user = createKeptStore(records, PROFILE_RECORD, userSchema, options.user);
@@ -78,12 +80,13 @@ export function openScope(options: ScopeOptions) {
   connection.onConnected(outbox.flush);
   connection.onConnected(refreshProfile);
   connection.onConnected(() => clock.setBy(api.getServerInfo));
-  connection.onConnected(() => queryClient.invalidateQueries());
-  connection.on("refresh", ({ topic }) => {
-    void queries.invalidateTopic(topic);
-    if (topic === "profile") refreshProfile().catch(report);
+  connection.onConnected(() => refetch(queryClient, () => true));
+  connection.on("refresh", (change) => {
+    refresher.refresh(change);
+    if (change.topic === "profile") refreshProfile().catch(report);
   });
-  connection.on("game:state", () => void queries.invalidateTopic("games"));
+  connection.on("game:state", ({ gameId }) => refresher.refresh({ topic: "games", gameId }));
+  disposing.add(refresher.stop);
   disposing.add(device.network.onChange((hasNetwork) => hasNetwork && void outbox.flush()));
   disposing.add(device.foreground.onChange((onScreen) => onScreen && void outbox.flush()));
 

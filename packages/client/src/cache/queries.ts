@@ -1,5 +1,4 @@
 import {
-  type Endpoint,
   type EndpointName,
   ENDPOINTS,
   type Endpoints,
@@ -10,6 +9,7 @@ import { infiniteQueryOptions, type QueryClient, queryOptions } from "@tanstack/
 import type { Api, ApiArgs, ApiResult } from "../rest/api";
 import type { CallParts } from "../rest/http";
 import { isKept } from "./persist";
+import { refetch, refetchTopics } from "./refreshes";
 
 export type ReadName = {
   [Name in EndpointName]: Endpoints[Name]["method"] extends "get" ? Name : never;
@@ -18,14 +18,6 @@ export type ReadName = {
 export type ListName = {
   [Name in ReadName]: ApiResult<Name> extends Page<unknown> ? Name : never;
 }[ReadName];
-
-/** The paths that each topic makes stale. */
-const TOPIC_PATHS: Record<RefreshTopic, RegExp> = {
-  games: /^\/(games|invitations)(?!.*\/(messages|live)$)/,
-  friends: /^\/(friends|blocks|users$)/,
-  entitlement: /^\/(entitlement|friends)/,
-  profile: /^\/users\/me/,
-};
 
 export type Queries = ReturnType<typeof createQueries>;
 
@@ -57,16 +49,8 @@ export function createQueries(api: Api, queryClient: QueryClient) {
 
     /** Marks every copy of these reads stale, and fetches those on screen again. */
     invalidate: (...names: ReadName[]) =>
-      queryClient.invalidateQueries({
-        predicate: ({ queryKey }) => names.includes(queryKey[0] as ReadName),
-      }),
+      refetch(queryClient, ([name]) => names.includes(name as ReadName)),
 
-    invalidateTopic: (topic: RefreshTopic) =>
-      queryClient.invalidateQueries({
-        predicate({ queryKey }) {
-          const endpoint: Endpoint | undefined = ENDPOINTS[queryKey[0] as EndpointName];
-          return TOPIC_PATHS[topic].test(endpoint?.path ?? "");
-        },
-      }),
+    invalidateTopic: (topic: RefreshTopic) => refetchTopics(queryClient, [{ topic }]),
   };
 }

@@ -14,7 +14,7 @@ interface FeedOptions {
 /** Keeps the socket in the game's room while the app is on screen, and out of it otherwise. */
 export function createFeed(scope: AccountScope, options: FeedOptions) {
   const { connection, api, clock, device } = scope;
-  /** For each snapshot on its way, the events that came meanwhile and may be newer than it. */
+  // An event can be handled before the snapshot that it follows, so it is applied again after it.
   const replays = new Set<(() => void)[]>();
   let cancelRetry = () => {};
   scope.onDispose(() => cancelRetry());
