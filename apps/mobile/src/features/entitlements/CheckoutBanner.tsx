@@ -4,7 +4,6 @@ import { useStore } from "zustand";
 import { useAccount } from "../../client-context";
 import { Banner, useErrorText } from "../../ui";
 import { useEntitlement } from "./use-entitlement";
-import { useStatusText } from "./use-status-text";
 
 /** How the last purchase or restore went. A cancelled one says nothing. */
 export function CheckoutBanner() {
@@ -12,7 +11,7 @@ export function CheckoutBanner() {
   const { checkout } = useAccount().gate;
   const state = useStore(checkout.store);
   const errorText = useErrorText();
-  const { detail } = useStatusText(useEntitlement());
+  const expired = useEntitlement()?.status === "expired";
 
   switch (state.step) {
     case "activating":
@@ -40,7 +39,7 @@ export function CheckoutBanner() {
       );
     case "settled":
       return state.errand === "restore" && !state.active ? (
-        <Banner tone="warning" title={t("restoredInactive")} message={detail} />
+        <Banner tone="warning" message={t(expired ? "restoredExpired" : "restoredInactive")} />
       ) : null;
     default:
       return null;
