@@ -1,4 +1,5 @@
 import { grant, revoke } from "./access-commands";
 import type { Command } from "./command";
+import { reports } from "./report-command";
 
-export const COMMANDS: Record<string, Command> = { grant, revoke };
+export const COMMANDS: Record<string, Command> = { grant, revoke, reports };

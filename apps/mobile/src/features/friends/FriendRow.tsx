@@ -1,20 +1,20 @@
-import type { Friendship } from "@rtgo/shared";
-import type { ReactNode } from "react";
+import type { Friendship, Position } from "@rtgo/shared";
 import { useTranslation } from "react-i18next";
 import { useAccount } from "../../client-context";
 import { ButtonRow, Chip, ChipRow } from "../../ui";
 import { ChangeButton } from "./ChangeButton";
+import { FriendStatus } from "./FriendStatus";
 import { PersonRow } from "./PersonRow";
 import { standingOf } from "./standing";
 
 interface FriendRowProps {
   friendship: Friendship;
-  /** Chips for a friend who is in a live game with the user. */
-  status?: ReactNode;
+  /** Known only of a friend who is in a live game with the user. */
+  position?: Position;
   onPress(): void;
 }
 
-export function FriendRow({ friendship, status, onPress }: FriendRowProps) {
+export function FriendRow({ friendship, position, onPress }: FriendRowProps) {
   const { t } = useTranslation();
   const standing = standingOf(friendship, useAccount().userId);
   const { id, person } = friendship;
@@ -37,7 +37,11 @@ export function FriendRow({ friendship, status, onPress }: FriendRowProps) {
     <PersonRow person={person} onPress={onPress} action={answers} stacked>
       <ChipRow>
         {standing === "accepted" ? (
-          (status ?? <Chip label={t("friends.friend")} />)
+          position ? (
+            <FriendStatus position={position} />
+          ) : (
+            <Chip label={t("friends.friend")} />
+          )
         ) : (
           <Chip tone="warning" label={t("friends.pending")} />
         )}

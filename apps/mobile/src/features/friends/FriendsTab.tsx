@@ -10,17 +10,21 @@ import { useAccount } from "../../client-context";
 import { Divider, EmptyState, HeaderBand, Loaded, Screen, SectionHeader } from "../../ui";
 import { FriendRow } from "./FriendRow";
 import { PersonSheet } from "./PersonSheet";
+import { LockedStatusRow, ShowOnMapRow } from "./StatusRows";
 import { STANDINGS, standingOf } from "./standing";
+import { useFriendStatuses } from "./use-friend-statuses";
 
 export function FriendsTab() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { queries, userId } = useAccount();
   const list = useInfiniteQuery(queries.paged("listFriends"));
+  const statuses = useFriendStatuses();
   const [openId, setOpenId] = useState<FriendshipId | null>(null);
 
   const friendships = list.data?.pages.flatMap((page) => page.items) ?? [];
   const opened = friendships.find(({ id }) => id === openId);
+  const openedStatus = opened && statuses.get(opened.person.id);
   const sections = STANDINGS.map((key) => ({
     key,
     data: friendships.filter((each) => standingOf(each, userId) === key),
@@ -35,6 +39,7 @@ export function FriendsTab() {
           <SectionList
             role="list"
             sections={sections}
+            stickySectionHeadersEnabled={false}
             contentContainerStyle={styles.content}
             ItemSeparatorComponent={Divider}
             onEndReached={() => list.hasNextPage && !list.isFetching && list.fetchNextPage()}
@@ -47,10 +52,17 @@ export function FriendsTab() {
               />
             }
             renderSectionHeader={({ section }) => (
-              <SectionHeader title={t(`friends.sections.${section.key}`)} />
+              <>
+                <SectionHeader title={t(`friends.sections.${section.key}`)} />
+                {section.key === "accepted" && <LockedStatusRow />}
+              </>
             )}
             renderItem={({ item }) => (
-              <FriendRow friendship={item} onPress={() => setOpenId(item.id)} />
+              <FriendRow
+                friendship={item}
+                position={statuses.get(item.person.id)}
+                onPress={() => setOpenId(item.id)}
+              />
             )}
           />
         )}
@@ -59,7 +71,11 @@ export function FriendsTab() {
         person={opened?.person ?? null}
         friendship={opened}
         onClose={() => setOpenId(null)}
-      />
+      >
+        {openedStatus && (
+          <ShowOnMapRow gameId={openedStatus.gameId} onPress={() => setOpenId(null)} />
+        )}
+      </PersonSheet>
     </Screen>
   );
 }

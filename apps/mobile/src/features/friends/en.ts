@@ -15,16 +15,7 @@ export const friends = {
   status: {
     locked: "See friends’ live status",
     lockedDetail: "Position, speed and battery in games that you share",
-    live: "Live",
-    stale: "Stale",
-    lost: "Lost",
-    paused: "Paused",
-    moving: "Moving · {{speed}}",
-    still: "Still",
-    battery: "{{percent}}%",
-    lowBattery: "Low · {{percent}}%",
-    away: "{{distance}} away",
-    showOnMap: "Show on the live map",
+    showOnMap: "Join them on the live map",
   },
   search: {
     mode: "Search by",

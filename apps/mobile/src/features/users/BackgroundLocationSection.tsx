@@ -7,6 +7,7 @@ import { useAccount } from "../../client-context";
 import { hasBackgroundLocation, openAppSettings } from "../../native";
 import { space } from "../../theme";
 import { Banner, SectionHeader, SwitchRow, useConfirm, useToast } from "../../ui";
+import { SimulatedWalkRow } from "../demo";
 
 export function BackgroundLocationSection() {
   const { t } = useTranslation();
@@ -55,6 +56,7 @@ export function BackgroundLocationSection() {
         message={t("users.location.warning")}
         style={styles.warning}
       />
+      <SimulatedWalkRow />
     </>
   );
 }

@@ -1,0 +1,29 @@
+import { LIMITS, type Report } from "@rtgo/shared";
+import type { Command } from "./command";
+import { UsageError } from "./errors";
+
+/** A user's text could otherwise move the terminal's cursor, or pass for another report. */
+const onOneLine = (text: string) => text.replace(/[\p{Cc}\p{Bidi_Control}]+/gu, " ");
+
+function describe({ createdAt, reporter, reported, reason, details }: Report): string {
+  const [by, about] = [reporter, reported].map(({ id, username }) =>
+    username ? `@${username}` : id,
+  );
+  const summary = `${createdAt} ${by} reported ${about} for ${reason}`;
+  return details ? `${summary}: ${onOneLine(details)}` : summary;
+}
+
+export const reports: Command = {
+  usage: "",
+  summary: "List what users have reported, newest first",
+  async *run(args, call) {
+    if (args.length > 0) throw new UsageError("This command takes no arguments.");
+    let cursor: string | undefined;
+    do {
+      const page = await call("listReports", { query: { cursor, limit: LIMITS.mostPageItems } });
+      if (!cursor && page.items.length === 0) yield "No reports.";
+      yield* page.items.map(describe);
+      cursor = page.nextCursor;
+    } while (cursor);
+  },
+};

@@ -1,0 +1,50 @@
+import { distanceM, playerStatus, type Position, SECOND } from "@rtgo/shared";
+import Battery from "lucide-react-native/icons/battery-medium";
+import Gauge from "lucide-react-native/icons/gauge";
+import MapPin from "lucide-react-native/icons/map-pin";
+import { useTranslation } from "react-i18next";
+import { useStore } from "zustand";
+import { useAccount } from "../../client-context";
+import { formatDistance, formatSpeed } from "../../format";
+import { Chip, useNow } from "../../ui";
+
+const TONES = { current: "success", stale: "warning", lost: "danger", paused: "neutral" } as const;
+
+/** Movement, speed, battery and location, as chips. */
+export function FriendStatus({ position }: { position: Position }) {
+  const { t } = useTranslation();
+  const { clock, live, userId } = useAccount();
+  const own = useStore(live.positions, (positions) => positions[userId]);
+  // Redraws as the position ages, also when no newer one can be fetched.
+  useNow(5 * SECOND);
+  const now = clock.now();
+  const status = playerStatus(position, now);
+  const { speedMps, batteryPct, lat, lng } = position;
+  const where =
+    own && playerStatus(own, now).presence === "current"
+      ? t("live.away", { distance: formatDistance(distanceM(own, position)) })
+      : `${lat.toFixed(4)}, ${lng.toFixed(4)}`;
+
+  return (
+    <>
+      <Chip
+        tone={TONES[status.presence]}
+        label={t(
+          `live.player.${status.presence !== "current" ? status.presence : status.moving ? "moving" : "still"}`,
+        )}
+      />
+      {status.lowBattery && (
+        <Chip
+          solid
+          tone="danger"
+          label={t("live.player.lowBattery", { percent: batteryPct ?? 0 })}
+        />
+      )}
+      {status.moving && speedMps !== null && <Chip icon={Gauge} label={formatSpeed(speedMps)} />}
+      {!status.lowBattery && batteryPct !== null && (
+        <Chip icon={Battery} label={t("live.player.batteryLevel", { percent: batteryPct })} />
+      )}
+      <Chip icon={MapPin} label={where} />
+    </>
+  );
+}

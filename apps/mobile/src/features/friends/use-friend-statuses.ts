@@ -1,0 +1,33 @@
+import { useIsFocused } from "@react-navigation/native";
+import { isRefusal } from "@rtgo/client";
+import { LIMITS, type Position, SECOND, type UserId } from "@rtgo/shared";
+import { useQuery } from "@tanstack/react-query";
+import { useEffect, useSyncExternalStore } from "react";
+import { useAccount } from "../../client-context";
+import { useLocked } from "../entitlements";
+
+const WHILE_PLAYING_MS = 5 * SECOND;
+const OTHERWISE_MS = 30 * SECOND;
+
+/** The friends who are in a live game with the user. It asks only while the tab is on screen. */
+export function useFriendStatuses(): Map<UserId, Position> {
+  const { queries, gate, device } = useAccount();
+  const isLocked = useLocked();
+  const isFocused = useIsFocused();
+  const isInForeground = useSyncExternalStore(
+    device.foreground.onChange,
+    device.foreground.current,
+  );
+  const { data, error } = useQuery({
+    ...queries.one("listFriendStatuses", { query: { limit: LIMITS.playersPerGame } }),
+    enabled: isFocused && isInForeground && !isLocked,
+    staleTime: 0,
+    refetchInterval: ({ state }) => (state.data?.items.length ? WHILE_PLAYING_MS : OTHERWISE_MS),
+  });
+  useEffect(() => {
+    if (isRefusal(error, "entitlement_required")) gate.noteRefusal();
+  }, [error, gate]);
+
+  const positions = isLocked ? [] : (data?.items ?? []);
+  return new Map(positions.map((position) => [position.userId, position]));
+}
