@@ -5,6 +5,7 @@ import {
   gameIdSchema,
   LIMITS,
   type Refusal,
+  toIso,
 } from "@rtgo/shared";
 import { z } from "zod";
 import type { AccountScope } from "../account/scope";
@@ -64,7 +65,8 @@ export function createPositionQueue({ outbox, connection }: AccountScope, listen
     name: "sharing:off",
     schema: z.object({ gameId: gameIdSchema }),
     lane,
-    send: ({ clientId, payload }) => connection.deliver("sharing:off", { ...payload, clientId }),
+    send: ({ clientId, payload, queuedAt }) =>
+      connection.deliver("sharing:off", { ...payload, clientId, at: toIso(queuedAt) }),
     // It is refused only when the player is out of the game, and so shares nothing anyway.
     onRefused() {},
   });
