@@ -28,4 +28,4 @@ export const ROUTES = {
   ...gameRoutes,
   ...invitationRoutes,
   ...noticeRoutes,
-} satisfies Partial<Handlers<Endpoints>>;
+} satisfies Handlers<Endpoints>;

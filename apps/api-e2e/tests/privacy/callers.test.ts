@@ -1,0 +1,104 @@
+import { beforeAll, expect, test } from "bun:test";
+import { CLIENT_EVENTS, ENDPOINTS } from "@rtgo/shared";
+import { connectRawSocket, serverForTests, visitorOf } from "@rtgo/testing";
+import { EVENT_ROWS, expectedOf, ROUTE_ROWS } from "./calls";
+import { makeWorld, ROLES, SECRETS } from "./world";
+
+const server = serverForTests();
+let shared;
+beforeAll(async () => void (shared = await makeWorld(server)));
+const worldFor = (row) => (row.spoils ? makeWorld(server) : shared);
+
+const PLAYERS = ["member", "organizer"];
+const MAY_LEARN = {
+  livePosition: PLAYERS,
+  publicMessage: PLAYERS,
+  markerName: PLAYERS,
+  privateMessage: ["member"],
+  declineReason: ["declined", "organizer"],
+  gameNotes: ["invited", "declined", "free", ...PLAYERS],
+  homeArea: [],
+};
+
+function leaksIn(text, role, { people }) {
+  // Times are dropped, since a time's seconds can look like a coordinate.
+  const told = text.replace(/\d{4}-\d\d-\d\dT[\d:.]+Z/g, "");
+  const secrets = Object.keys(SECRETS).filter(
+    (name) => told.includes(SECRETS[name]) && !MAY_LEARN[name].includes(role),
+  );
+  const addresses = Object.keys(people).filter(
+    (name) => name !== role && told.includes(people[name].email),
+  );
+  return [...secrets, ...addresses.map((name) => `${name}'s address`)].map(
+    (what) => `${role} got ${what}`,
+  );
+}
+
+async function overRest(caller, name, input) {
+  const response = await caller.send(name, input);
+  const text = await response.text();
+  const json = response.headers.get("content-type")?.includes("json") ? JSON.parse(text) : {};
+  return { text, outcome: json.error?.code ?? "ok" };
+}
+
+async function overSocket(caller, name, payload) {
+  const raw = await caller.connect();
+  const ack = await raw.emit(name, payload);
+  raw.socket.close();
+  return { text: JSON.stringify(ack), outcome: ack.error?.code ?? "ok" };
+}
+
+async function checkEveryRole(row, world, call) {
+  const outcomes = {};
+  const leaks = [];
+  for (const role of ROLES) {
+    const me = world.people[role];
+    const { text, outcome } = await call(me, row.name, row.input(world, me));
+    outcomes[role] = outcome;
+    leaks.push(...leaksIn(text, role, world));
+  }
+  expect(outcomes).toEqual(expectedOf(row));
+  expect(leaks).toEqual([]);
+}
+
+test("every route and event has a row", () => {
+  const named = (rows) => [...new Set(rows.map(({ name }) => name))].sort();
+  expect(named(ROUTE_ROWS)).toEqual(Object.keys(ENDPOINTS).sort());
+  expect(named(EVENT_ROWS)).toEqual(Object.keys(CLIENT_EVENTS).sort());
+});
+
+test("each secret is there to be found by those who may learn it", async () => {
+  const { live, people } = shared;
+  const read = async (caller, name) =>
+    (await overRest(caller, name, { params: { id: live.id } })).text;
+  const told = [
+    await read(people.member, "getLiveSnapshot"),
+    await read(people.member, "listMessages"),
+    await read(people.organizer, "getGame"),
+    await read(people.teammate, "getMe"),
+  ].join();
+  expect(Object.values(SECRETS).filter((secret) => !told.includes(secret))).toEqual([]);
+});
+
+test("a signed-out caller gets no socket", async () => {
+  await expect(connectRawSocket(server.url, "")).rejects.toThrow();
+});
+
+for (const row of ROUTE_ROWS) {
+  test(`${row.name} tells each kind of caller only what is theirs`, async () => {
+    const world = await worldFor(row);
+    const signedOut = await overRest(
+      visitorOf(server),
+      row.name,
+      row.input(world, world.people.member),
+    );
+    expect(signedOut.outcome).toBe(row.open ? row.outcomes.others : "unauthenticated");
+    await checkEveryRole(row, world, overRest);
+  });
+}
+
+for (const row of EVENT_ROWS) {
+  test(`the ${row.name} event tells each kind of caller only what is theirs`, async () => {
+    await checkEveryRole(row, await worldFor(row), overSocket);
+  });
+}
