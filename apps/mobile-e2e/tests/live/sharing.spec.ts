@@ -107,8 +107,8 @@ test("a removed player is told, stops sharing and leaves the team's map", async 
   const gpsIsOn = await openWatchingGps(bos, mapPath(game));
   await expect(pinOf(anas, bo)).toBeVisible();
 
-  const [invitation] = (await bo.request("get", "/invitations")).items;
-  await ana.request("delete", `/invitations/${invitation.id}`);
+  const [invitation] = (await bo.call("listInvitations", { query: {} })).items;
+  await ana.call("removeInvitee", { params: { id: invitation.id } });
   await expect(bos.text("You’re no longer in this game")).toBeVisible();
   await expect.poll(gpsIsOn).toBe(false);
   await expect(pinOf(anas, bo)).toBeHidden();

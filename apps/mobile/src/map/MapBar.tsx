@@ -1,6 +1,6 @@
 import type { LucideIcon } from "lucide-react-native";
 import { Pressable, type PressableProps, View } from "react-native";
-import { makeStyles, radius, space, target, textScale, useTheme } from "../theme";
+import { makeStyles, radius, space, target, useTheme } from "../theme";
 import { Badge, Text } from "../ui";
 
 interface MapBarButton extends Pick<
@@ -14,7 +14,10 @@ interface MapBarButton extends Pick<
   badge?: number;
 }
 
-/** The row of glove-sized buttons under a map. Like a tab bar's, its labels grow only a little. */
+/** Any more, and a word no longer fits a fifth of a small phone. */
+const LABEL_GROWTH = 1.15;
+
+/** The row of glove-sized buttons under a map. */
 export function MapBar({ buttons }: { buttons: MapBarButton[] }) {
   const { colors } = useTheme();
   const styles = useStyles();
@@ -39,7 +42,7 @@ export function MapBar({ buttons }: { buttons: MapBarButton[] }) {
               variant="caption"
               bold
               center
-              maxFontSizeMultiplier={textScale.chrome}
+              maxFontSizeMultiplier={LABEL_GROWTH}
               style={{ color: ink }}
             >
               {label}
@@ -53,7 +56,7 @@ export function MapBar({ buttons }: { buttons: MapBarButton[] }) {
 }
 
 const useStyles = makeStyles((colors) => ({
-  bar: { flexDirection: "row", gap: space.sm, padding: space.sm },
+  bar: { flexDirection: "row", gap: space.xs, padding: space.sm },
   button: {
     flex: 1,
     alignItems: "center",

@@ -83,10 +83,11 @@ const styles = StyleSheet.create({
   },
   ring: { position: "absolute", width: 38, height: 38, borderRadius: 19, borderWidth: 2 },
   direction: { position: "absolute", width: SYMBOL_BOX, height: SYMBOL_BOX, alignItems: "center" },
+  // Its base is hidden behind the symbol, so that only one corner can be read as the tip.
   arrow: {
-    borderLeftWidth: 10,
-    borderRightWidth: 10,
-    borderBottomWidth: 15,
+    borderLeftWidth: 11,
+    borderRightWidth: 11,
+    borderBottomWidth: 25,
     borderLeftColor: "transparent",
     borderRightColor: "transparent",
   },
