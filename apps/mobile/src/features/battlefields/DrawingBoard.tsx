@@ -1,11 +1,13 @@
 import type { Battlefield, BattlefieldFeature, LatLng } from "@rtgo/shared";
 import LocateFixed from "lucide-react-native/icons/locate-fixed";
 import Scan from "lucide-react-native/icons/scan";
+import Search from "lucide-react-native/icons/search";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Keyboard } from "react-native";
 import { cameraFitting, MapButtons, metresPerPoint, SceneMap } from "../../map";
 import { useToast } from "../../ui";
+import { PlaceSheet } from "../places";
 import { featurePinId, featurePoints } from "./battlefield-scene";
 import { FeatureListSheet } from "./FeatureListSheet";
 import { FeatureSheet } from "./FeatureSheet";
@@ -29,7 +31,7 @@ interface DrawingBoardProps {
 export function DrawingBoard({ saved, features, drawing, onChange, onLookAt }: DrawingBoardProps) {
   const { t } = useTranslation();
   const toast = useToast();
-  const { camera, setCamera, goToMyLocation } = useEditorCamera(saved);
+  const { camera, setCamera, goTo, goToMyLocation } = useEditorCamera(saved);
   const scene = useEditorScene(features, drawing.draft);
   const [editing, setEditing] = useState<BattlefieldFeature>();
   const [sheet, setSheet] = useState<"features" | "places">();
@@ -84,6 +86,7 @@ export function DrawingBoard({ saved, features, drawing, onChange, onLookAt }: D
         <MapButtons
           onCamera={setCamera}
           actions={[
+            { icon: Search, label: t("battlefields.findPlace"), onPress: () => setSheet("places") },
             { icon: LocateFixed, label: t("battlefields.myLocation"), onPress: goToMyLocation },
             ...(features.length > 0 ? [showAll] : []),
           ]}
@@ -114,6 +117,12 @@ export function DrawingBoard({ saved, features, drawing, onChange, onLookAt }: D
           }}
         />
       )}
+      <PlaceSheet
+        open={sheet === "places"}
+        title={t("battlefields.findPlace")}
+        onClose={() => setSheet(undefined)}
+        onPick={goTo}
+      />
     </>
   );
 }
