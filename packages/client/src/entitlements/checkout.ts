@@ -39,8 +39,6 @@ export function createCheckout(scope: AccountScope, billing: Billing, standing: 
   );
   const moveTo = (state: CheckoutState) => store.setState(state, true);
   const isBusy = () => ["atStore", "activating"].includes(store.getState().step);
-  const submit = (proof: string): Promise<Entitlement> =>
-    standing.learn(() => scope.api.submitProof({ body: { proof } }));
 
   let sending: Promise<void> | null = null;
   let lastSentProof: string | null = null;
@@ -51,6 +49,12 @@ export function createCheckout(scope: AccountScope, billing: Billing, standing: 
     closed = true;
     cancelRetry();
   });
+
+  async function submit(proof: string): Promise<Entitlement> {
+    const entitlement = await standing.learn(() => scope.api.submitProof({ body: { proof } }));
+    lastSentProof = proof;
+    return entitlement;
+  }
 
   async function sendKept() {
     const { unsent } = kept.getState();
@@ -123,7 +127,6 @@ export function createCheckout(scope: AccountScope, billing: Billing, standing: 
       // Some stores keep one proof through every change, so without access it is always sent.
       if (entitlement.active && receipt.proof === lastSentProof) return;
       await submit(receipt.proof);
-      lastSentProof = receipt.proof;
     },
   };
 }
