@@ -64,7 +64,10 @@ export function applyAnswer(situation: Situation, input: AnswerInput): Invitatio
       answeredOnVersion: row.answeredOnVersion,
     },
   };
-  const reconfirms = outdatedPlan(row) !== null && outdatedPlan(answered) === null;
+  const sawNewerPlan = row.plans.some(
+    (entry) => entry.version > row.answeredOnVersion && entry.version <= version,
+  );
+  const reconfirms = outdatedPlan(row) !== null && sawNewerPlan;
   if (!repeats || reconfirms) return answered;
   return {
     ...row,

@@ -3,16 +3,17 @@ import { eq } from "drizzle-orm";
 import type { Context } from "../context";
 import type { GameRow } from "../games/schema";
 import { sendNotice } from "../notices/send";
-import { outdatedPlan } from "./present";
+import { answeredPlan, outdatedPlan } from "./present";
 import { type InvitationRow, invitations } from "./schema";
 import { nextVersion, saveInvitations } from "./store";
 
 const RECENT_PLANS = 5;
 
 /** The recent plans, for an answer still on its way, and the one that the invitee answered. */
-function plansWorthKeeping({ plans, answeredOnVersion }: InvitationRow) {
-  const answered = plans.findLast(({ version }) => version <= answeredOnVersion) ?? plans[0];
-  return plans.filter((entry, at) => entry === answered || at >= plans.length - RECENT_PLANS);
+function plansWorthKeeping(row: InvitationRow) {
+  const answered = answeredPlan(row);
+  const firstRecent = row.plans.length - RECENT_PLANS;
+  return row.plans.filter(({ plan }, at) => plan === answered || at >= firstRecent);
 }
 
 /**

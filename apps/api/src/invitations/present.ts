@@ -1,12 +1,16 @@
 import { changedParts, type Invitation, type Plan } from "@rtgo/shared";
 import type { InvitationRow } from "./schema";
 
+/** The plan that was on the invitee's screen when they answered. */
+export const answeredPlan = ({ plans, answeredOnVersion }: InvitationRow): Plan | undefined =>
+  (plans.findLast(({ version }) => version <= answeredOnVersion) ?? plans[0])?.plan;
+
 /** The plan that an invitee accepted, when it is no longer the game's. */
-export function outdatedPlan({ state, plans, answeredOnVersion }: InvitationRow): Plan | null {
-  const accepted = plans.findLast(({ version }) => version <= answeredOnVersion) ?? plans[0];
-  const current = plans.at(-1);
-  if (state !== "accepted" || !accepted || !current) return null;
-  return changedParts(accepted.plan, current.plan).length > 0 ? accepted.plan : null;
+export function outdatedPlan(row: InvitationRow): Plan | null {
+  const accepted = answeredPlan(row);
+  const current = row.plans.at(-1)?.plan;
+  if (row.state !== "accepted" || !accepted || !current) return null;
+  return changedParts(accepted, current).length > 0 ? accepted : null;
 }
 
 export function toInvitation(row: InvitationRow): Invitation {

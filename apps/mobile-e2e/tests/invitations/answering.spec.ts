@@ -1,0 +1,139 @@
+import { readFile } from "node:fs/promises";
+import { expect, test } from "../../support";
+import { cardOf, expectStored, pathOf, readNotices, rowOf, toastOf } from "../games/support";
+
+test("an answer is one tap, a double tap is one answer, and Undo takes it back", async ({
+  world,
+  phone,
+}) => {
+  const [ana, bo] = [await world.player("Ana"), await world.player("Bo")];
+  const game = await world.game(ana, { invited: [bo] });
+  const [a, b] = [await phone(ana, { path: pathOf(game) }), await phone(bo)];
+
+  await b.button("Accept").dblclick();
+  await expect(cardOf(b, game).getByRole("status")).toHaveText("You’re going");
+  await expect(b.text("Playing live needs a subscription")).toBeVisible();
+  await expect(rowOf(a, bo)).toContainText("Accepted");
+  await expectStored(bo, game, { state: "accepted", version: 2 });
+
+  const download = b.page.waitForEvent("download");
+  await b.button("Add to calendar").click();
+  expect(await readFile(await (await download).path(), "utf8")).toContain(`UID:${game.id}`);
+
+  await b.button("Undo").click();
+  await expect(b.button("Accept")).toBeVisible();
+  await expect(rowOf(a, bo)).toContainText("Seen");
+});
+
+test("a decline carries a reason, and can be changed from the folded section", async ({
+  world,
+  phone,
+}) => {
+  const [ana, bo] = [await world.player("Ana"), await world.player("Bo")];
+  const game = await world.game(ana, { invited: [bo] });
+  await readNotices(bo);
+  const [a, b] = [await phone(ana, { path: pathOf(game) }), await phone(bo)];
+
+  await b.button("Decline").click();
+  await b.button("Add a reason").click();
+  await b.field("Reason").fill("Knee injury");
+  await b.screenshot("decline-reason");
+  await b.button("Send").click();
+  await expect(rowOf(a, bo)).toContainText("Declined: “Knee injury”");
+
+  await b.tab("Battlefields").click();
+  await b.tab("Games").click();
+  await expect(cardOf(b, game)).toBeHidden();
+  await b.button("Declined · 1").click();
+  await cardOf(b, game).click();
+  await b.screenshot("detail-declined");
+  await b.button("Accept").click();
+  await expect(rowOf(a, bo)).toContainText("Accepted");
+});
+
+test("an accept with no signal survives a killed app, and is undone when it meets a removal", async ({
+  world,
+  phone,
+}) => {
+  const [ana, bo] = [await world.player("Ana"), await world.player("Bo")];
+  const game = await world.game(ana, { invited: [bo] });
+  await readNotices(bo);
+  const [a, b] = [await phone(ana, { path: pathOf(game) }), await phone(bo)];
+  await expect(b.button("Accept")).toBeVisible();
+
+  await b.setOffline(true);
+  await b.button("Accept").click();
+  await expect(b.text("Waiting to send")).toBeVisible();
+  await b.screenshot("card-waiting");
+  await b.page.reload();
+  await expect(cardOf(b, game)).toContainText("Waiting to send");
+  await cardOf(b, game).click();
+  await expect(b.text("You’re going")).toBeVisible();
+  await b.screenshot("detail-offline");
+  await b.button("Back").click();
+
+  await rowOf(a, bo).click();
+  await a.button("Remove from game").click();
+  await a.button("Remove").click();
+  await expect(rowOf(a, bo)).toBeHidden();
+
+  await b.setOffline(false);
+  await expect(b.page.getByRole("alert").filter({ hasText: "was undone" })).toContainText(
+    "The organizer withdrew this invitation.",
+  );
+  await expect(cardOf(b, game)).toBeHidden();
+  await b.screenshot("answer-refused");
+});
+
+test("a new start asks those who accepted, shows old and new, and spares those who declined", async ({
+  world,
+  phone,
+}) => {
+  const [ana, bo, cy] = await Promise.all(["Ana", "Bo", "Cy"].map((name) => world.player(name)));
+  const startAt = "2031-06-01T08:00:00Z";
+  const game = await world.game(ana, { startAt, accepted: [bo], invited: [cy] });
+  await world.answer(cy, game.id, "declined");
+  const [a, b, c] = [await phone(ana, { path: pathOf(game) }), await phone(bo), await phone(cy)];
+
+  await a.button("Edit game").click();
+  await a.field("Start").fill("2031-06-01T14:00");
+  await expect(a.text("will be asked “Still coming?”")).toBeVisible();
+  await a.button("Save").click();
+  await expect(a.text("1 to reconfirm")).toBeVisible();
+
+  await expect(toastOf(b)).toContainText("Ana changed “Sunday skirmish”. Still coming?");
+  await expect(
+    b.page.getByLabel("Start: was Sun 1 Jun 2031, 10:00, now Sun 1 Jun 2031, 14:00"),
+  ).toBeVisible();
+  await b.button("Yes, still coming").click();
+  await expect(a.text(/^1 going$/)).toBeVisible();
+
+  await c.button("Declined · 1").click();
+  await expect(cardOf(c, game)).toContainText("14:00");
+  await expect(toastOf(c)).toBeEmpty();
+});
+
+test("Accept and join keeps the acceptance when the Paywall is closed, and joins with access", async ({
+  world,
+  phone,
+}) => {
+  const [ana, bo] = [await world.player("Ana"), await world.player("Bo")];
+  const cy = await world.player("Cy", { subscribed: true });
+  const game = await world.game(ana, { invited: [bo, cy], live: true });
+  const [b, c] = [await phone(bo), await phone(cy)];
+
+  await b.button("Accept and join").click();
+  await expect(b.button(/^Restore/)).toBeVisible();
+  await b.page.goBack();
+  await expect(b.button("Join live")).toBeVisible();
+  await expectStored(bo, game, { state: "accepted" });
+  await expect(b.text("Sharing your location")).toBeHidden();
+
+  await c.button("Accept and join").click();
+  await expect(c.text("Sharing your location")).toBeVisible();
+  await c.page.goto(pathOf(game));
+  await c.button("Leave game").click();
+  await c.page.getByRole("alertdialog").getByRole("button", { name: "Leave game" }).click();
+  await expect(c.text("Sharing your location")).toBeHidden();
+  await expectStored(cy, game, { state: "declined" });
+});

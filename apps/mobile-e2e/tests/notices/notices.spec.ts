@@ -1,0 +1,43 @@
+import { expect, test } from "../../support";
+import { at, pathOf, readNotices, toastOf } from "../games/support";
+
+test("a notice sent while the app was closed shows once, and opens its game", async ({
+  world,
+  phone,
+}) => {
+  const [ana, bo] = [await world.player("Ana"), await world.player("Bo")];
+  await world.befriend(ana, bo);
+  await readNotices(bo);
+  const game = await world.game(ana, { invited: [bo] });
+  const b = await phone(bo);
+  await expect(toastOf(b)).toContainText("Ana invited you to “Sunday skirmish”");
+  await b.screenshot("notice-toast");
+
+  await b.page.reload();
+  await expect(b.button("Notices, 1 unread")).toBeVisible();
+  await expect(toastOf(b)).toBeEmpty();
+
+  await ana.call("updateGame", { params: { id: game.id }, body: { startAt: at(9) } });
+  await expect(toastOf(b)).toHaveText("Ana changed “Sunday skirmish”Open");
+  await b.button("Notices, 2 unread").click();
+  await expect(b.text("Start: was")).toBeVisible();
+  await b.screenshot("notices");
+  await b.button(/Ana invited you to/).click();
+  await expect(b.page).toHaveURL(pathOf(game));
+  await b.page.goto("/");
+  await expect(b.button("Notices")).toBeVisible();
+});
+
+test("the organizer's answers arrive as one notice", async ({ world, phone }) => {
+  const [ana, bo, cy] = await Promise.all(["Ana", "Bo", "Cy"].map((name) => world.player(name)));
+  const game = await world.game(ana, { invited: [bo, cy] });
+  await readNotices(ana);
+  const a = await phone(ana);
+  await world.answer(bo, game.id, "accepted");
+  await expect(toastOf(a)).toContainText("Bo is going to “Sunday skirmish”");
+  await world.answer(cy, game.id, "declined");
+  await expect(toastOf(a)).toContainText("2 answers to “Sunday skirmish”: 1 going, 1 declined");
+  await expect(a.button("Notices, 1 unread")).toBeVisible();
+  await a.button("Open").click();
+  await expect(a.page).toHaveURL(pathOf(game));
+});
