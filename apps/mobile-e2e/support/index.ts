@@ -13,10 +13,12 @@ interface Fixtures {
   phone(player: Player | null, options?: PhoneOptions): Promise<Phone>;
 }
 
-export const test = base.extend<Fixtures, { server: Server }>({
+export const test = base.extend<Fixtures, { server: Server; serverScript: string }>({
+  serverScript: ["apps/api/src/main.ts", { scope: "worker", option: true }],
+
   server: [
-    async ({}, use) => {
-      const server = await startServer("apps/api/src/main.ts", { RATE_LIMITS: "off" });
+    async ({ serverScript }, use) => {
+      const server = await startServer(serverScript, { RATE_LIMITS: "off" });
       await use(server);
       await server.stop();
     },

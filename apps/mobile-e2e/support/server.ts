@@ -9,12 +9,10 @@ import { BUN, ROOT, WEB_DIR } from "./paths";
 
 export interface Server {
   url: string;
-  /** Everything that it has printed. */
-  output(): string;
   stop(): Promise<void>;
 }
 
-/** Runs `script` in local mode, on a free port and an empty database, until it is healthy. */
+/** Runs `script` in local mode, on a free port and an empty database, until it prints its address. */
 export async function startServer(script: string, settings = {}): Promise<Server> {
   const PORT = String(await getPort({ host: "127.0.0.1" }));
   const DATA_DIR = await mkdtemp(join(tmpdir(), "rtgo-e2e-"));
@@ -34,8 +32,7 @@ export async function startServer(script: string, settings = {}): Promise<Server
     await exited;
     await rm(DATA_DIR, { recursive: true });
   };
-  const settled = async () =>
-    child.exitCode !== null || (await fetch(`${url}/health`).catch(() => null))?.ok;
+  const settled = () => child.exitCode !== null || output.includes(url);
   try {
     await expect.poll(settled, { timeout: 90_000, intervals: [200] }).toBe(true);
     expect(child.exitCode, output).toBeNull();
@@ -43,5 +40,5 @@ export async function startServer(script: string, settings = {}): Promise<Server
     await stop();
     throw error;
   }
-  return { url, output: () => output, stop };
+  return { url, stop };
 }

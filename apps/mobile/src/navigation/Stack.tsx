@@ -29,11 +29,11 @@ export function Stack({ stage, onFocus }: { stage: Stage; onFocus(screen: string
   return (
     <Navigator
       screenOptions={screenOptions}
-      initialRouteName={screens.some(([name]) => name === "Welcome") ? "Welcome" : undefined}
+      initialRouteName={stage === "signedOutScreens" ? "Welcome" : undefined}
       screenListeners={({ route }) => ({ focus: () => onFocus(route.name) })}
       screenLayout={withWayBack}
     >
-      {(stage === "screens" || screens.length === 0) && (
+      {stage === "screens" && (
         <Screen name="Home" component={Tabs} options={{ headerShown: false }} />
       )}
       {screens.map(([name, { component, options }]) => (

@@ -13,7 +13,7 @@ type TabName = keyof TabRoutes;
 
 const icons = { Games: CalendarDays, Friends: Users, Battlefields: MapIcon, Account: CircleUser };
 
-export function TabBar(props: BottomTabBarProps & { tabs: Partial<Record<TabName, Tab>> }) {
+export function TabBar(props: BottomTabBarProps & { tabs: Record<TabName, Tab> }) {
   const { state, navigation, insets, tabs } = props;
   const styles = useStyles();
   return (
@@ -22,7 +22,7 @@ export function TabBar(props: BottomTabBarProps & { tabs: Partial<Record<TabName
         <TabButton
           key={route.key}
           name={route.name as TabName}
-          Badge={tabs[route.name as TabName]?.Badge}
+          Badge={tabs[route.name as TabName].Badge}
           selected={index === state.index}
           onPress={() => {
             navigation.emit({ type: "tabPress", target: route.key, canPreventDefault: true });

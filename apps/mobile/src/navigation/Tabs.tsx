@@ -1,5 +1,4 @@
 import { type BottomTabBarProps, createBottomTabNavigator } from "@react-navigation/bottom-tabs";
-import { View } from "react-native";
 import { TAB_PATHS, tabs } from "./registry";
 import type { TabRoutes } from "./routes";
 import { TabBar } from "./TabBar";
@@ -8,13 +7,12 @@ const { Navigator, Screen } = createBottomTabNavigator<TabRoutes>();
 const NAMES = Object.keys(TAB_PATHS) as (keyof TabRoutes)[];
 
 const tabBar = (props: BottomTabBarProps) => <TabBar {...props} tabs={tabs} />;
-const Unregistered = () => <View />;
 
 export function Tabs() {
   return (
     <Navigator screenOptions={{ headerShown: false }} tabBar={tabBar}>
       {NAMES.map((name) => (
-        <Screen key={name} name={name} component={tabs[name]?.component ?? Unregistered} />
+        <Screen key={name} name={name} component={tabs[name].component} />
       ))}
     </Navigator>
   );

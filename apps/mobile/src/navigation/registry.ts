@@ -11,7 +11,7 @@ export type Stage = "signedOutScreens" | "profileSetupScreens" | "screens";
 export const screensOf = (stage: Stage) =>
   features.flatMap((feature) => Object.entries(feature[stage] ?? {}));
 
-export const tabs: Partial<Record<keyof TabRoutes, Tab>> = Object.assign(
+export const tabs: Record<keyof TabRoutes, Tab> = Object.assign(
   {},
   ...features.map((feature) => feature.tabs),
 );

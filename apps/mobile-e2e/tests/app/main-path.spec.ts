@@ -1,0 +1,31 @@
+import { destination } from "@rtgo/shared";
+import { expect, LYON, test } from "../../support";
+import { expectMetresNorth, fact, pinOf } from "../live/live-map";
+
+test("one creates a game and invites, the other accepts, subscribes and is seen walking 100 m", async ({ world, phone }) => {
+  const [ana, bo] = [await world.player("Ana", { subscribed: true }), await world.player("Bo")];
+  await world.befriend(ana, bo);
+  const anas = await phone(ana, { at: destination(LYON, 180, 60) });
+  const bos = await phone(bo, { batteryPct: 64 });
+
+  await anas.button("Create game").click();
+  await anas.field("Title").fill("Sunday skirmish");
+  await anas.button("Save").click();
+  await anas.button("Invite friends").click();
+  await anas.page.getByRole("checkbox", { name: "Bo" }).click();
+  await anas.button("Invite 1 friend").click();
+
+  await bos.button("Accept").click();
+  await anas.button("Start live").click();
+  await anas.page.getByRole("alertdialog").getByRole("button", { name: /^Start/ }).click();
+
+  await bos.button(/^Join live/).click();
+  await bos.button("Start free trial").click();
+  await expectMetresNorth(anas, ana, bo, 60);
+
+  await bos.walk(100);
+  await expectMetresNorth(anas, ana, bo, 160);
+  await pinOf(anas, bo).click();
+  await expect(fact(anas, "speed")).toContainText("5.0 km/h");
+  await expect(fact(anas, "battery")).toContainText("64%");
+});

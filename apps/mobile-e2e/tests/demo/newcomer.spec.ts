@@ -1,0 +1,50 @@
+import { expect, test, type Phone } from "../../support";
+
+test.use({ serverScript: "scripts/start.ts" });
+test.describe.configure({ mode: "default" });
+
+const pin = (phone: Phone, name: string) => phone.button(new RegExp(`^${name}\\b.*, `));
+
+async function joinOnTrial(phone: Phone) {
+  await phone.button("Accept and join").click();
+  await phone.screenshot("demo-paywall");
+  await phone.button("Start free trial").click();
+  await expect(phone.page.getByTestId(/^pin-player-/).filter({ hasText: "simulated" })).toHaveCount(5);
+}
+
+test("a newcomer signs in, accepts, starts the trial and watches the team move", async ({ phone }) => {
+  const visitor = await phone(null, { at: "denied" });
+  await visitor.screenshot("demo-welcome");
+  await visitor.button("Continue with Facebook").click();
+  await expect(visitor.text("Capture the flag").first()).toBeVisible();
+  await visitor.screenshot("demo-games");
+  await joinOnTrial(visitor);
+
+  const runner = pin(visitor, "Lynx");
+  await expect(runner).toHaveAccessibleName(/Moving, Low battery/);
+  const gap = async () => {
+    const [a, b] = [await runner.boundingBox(), await visitor.button(/^Flag, /).boundingBox()];
+    return [Math.round(a!.x - b!.x), Math.round(a!.y - b!.y)];
+  };
+  const before = await gap();
+  await expect.poll(gap).not.toEqual(before);
+  await visitor.screenshot("demo-live-view-only");
+
+  await expect(visitor.text("View only")).toBeVisible();
+  await visitor.button(/^Team/).click();
+  await visitor.page.getByRole("switch", { name: "Simulate my walk" }).click();
+  await visitor.screenshot("demo-team");
+  await visitor.button("Close").click();
+  await expect(visitor.text("View only")).toBeHidden();
+  await expect(pin(visitor, "You")).toHaveAccessibleName(/Moving/);
+  await visitor.screenshot("demo-live");
+});
+
+test("someone who registers by e-mail finds Falcon, and is invited to the live game", async ({ world, phone }) => {
+  const visitor = await phone(await world.player("Newcomer"), { path: "/find-friends" });
+  await visitor.page.getByRole("textbox").fill("sim_f");
+  await visitor.button(/^Add/).click();
+  await visitor.button("Back").click();
+  await joinOnTrial(visitor);
+  await visitor.screenshot("demo-live-own-location");
+});
