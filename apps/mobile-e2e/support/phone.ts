@@ -88,6 +88,8 @@ export async function openPhone(
     async setOffline(offline: boolean) {
       await context.setOffline(offline);
       if (!offline) return context.unrouteAll();
+      // Chromium takes a page that the test serves for a public one, which must ask to reach loopback.
+      await context.grantPermissions(["local-network-access"]);
       await context.route(`${url}/**`, (route) => {
         const { pathname } = new URL(route.request().url());
         const file = join(WEB_DIR, route.request().isNavigationRequest() ? "index.html" : pathname);

@@ -20,7 +20,16 @@ export async function startServer(script: string, settings = {}): Promise<Server
   const { PATH, HOME } = process.env;
   const child = spawn(BUN, ["--no-env-file", script], {
     cwd: ROOT,
-    env: { PATH, HOME, APP_MODE: "local", PORT, DATA_DIR, WEB_DIR, ...settings },
+    env: {
+      PATH,
+      HOME,
+      TZ: "Europe/Paris",
+      APP_MODE: "local",
+      PORT,
+      DATA_DIR,
+      WEB_DIR,
+      ...settings,
+    },
   });
   const exited = once(child, "exit");
   let output = "";

@@ -8,7 +8,10 @@ async function signIn(phone: Phone, { email, password }: Player) {
   await phone.button("Sign in").click();
 }
 
-test("a game's link opens after sign-in, leads back to Games, and is not reopened for the next user", async ({ world, phone }) => {
+test("a game's link opens after sign-in, leads back to Games, and is not reopened for the next user", async ({
+  world,
+  phone,
+}) => {
   const [ana, bo] = [await world.player("Ana"), await world.player("Bo")];
   const game = await world.game(ana, { invited: [bo], notes: "Park by the barn" });
   const shared = await phone(null, { path: `/game/${game.id}` });

@@ -2,7 +2,10 @@ import { destination } from "@rtgo/shared";
 import { expect, LYON, test } from "../../support";
 import { expectMetresNorth, fact, pinOf } from "../live/live-map";
 
-test("one creates a game and invites, the other accepts, subscribes and is seen walking 100 m", async ({ world, phone }) => {
+test("one creates a game and invites, the other accepts, subscribes and is seen walking 100 m", async ({
+  world,
+  phone,
+}) => {
   const [ana, bo] = [await world.player("Ana", { subscribed: true }), await world.player("Bo")];
   await world.befriend(ana, bo);
   const anas = await phone(ana, { at: destination(LYON, 180, 60) });
@@ -17,7 +20,6 @@ test("one creates a game and invites, the other accepts, subscribes and is seen 
 
   await bos.button("Accept").click();
   await anas.button("Start live").click();
-  await anas.page.getByRole("alertdialog").getByRole("button", { name: /^Start/ }).click();
 
   await bos.button(/^Join live/).click();
   await bos.button("Start free trial").click();

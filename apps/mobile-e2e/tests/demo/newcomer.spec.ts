@@ -9,10 +9,14 @@ async function joinOnTrial(phone: Phone) {
   await phone.button("Accept and join").click();
   await phone.screenshot("demo-paywall");
   await phone.button("Start free trial").click();
-  await expect(phone.page.getByTestId(/^pin-player-/).filter({ hasText: "simulated" })).toHaveCount(5);
+  await expect(phone.page.getByTestId(/^pin-player-/).filter({ hasText: "simulated" })).toHaveCount(
+    5,
+  );
 }
 
-test("a newcomer signs in, accepts, starts the trial and watches the team move", async ({ phone }) => {
+test("a newcomer signs in, accepts, starts the trial and watches the team move", async ({
+  phone,
+}) => {
   const visitor = await phone(null, { at: "denied" });
   await visitor.screenshot("demo-welcome");
   await visitor.button("Continue with Facebook").click();
@@ -21,7 +25,7 @@ test("a newcomer signs in, accepts, starts the trial and watches the team move",
   await joinOnTrial(visitor);
 
   const runner = pin(visitor, "Lynx");
-  await expect(runner).toHaveAccessibleName(/Moving, Low battery/);
+  await expect(runner).toHaveAccessibleName(/Moving, 10 km\/h, Low battery/);
   const gap = async () => {
     const [a, b] = [await runner.boundingBox(), await visitor.button(/^Flag, /).boundingBox()];
     return [Math.round(a!.x - b!.x), Math.round(a!.y - b!.y)];
@@ -40,7 +44,10 @@ test("a newcomer signs in, accepts, starts the trial and watches the team move",
   await visitor.screenshot("demo-live");
 });
 
-test("someone who registers by e-mail finds Falcon, and is invited to the live game", async ({ world, phone }) => {
+test("someone who registers by e-mail finds Falcon, and is invited to the live game", async ({
+  world,
+  phone,
+}) => {
   const visitor = await phone(await world.player("Newcomer"), { path: "/find-friends" });
   await visitor.page.getByRole("textbox").fill("sim_f");
   await visitor.button(/^Add/).click();

@@ -1,9 +1,11 @@
 import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs";
+import { useIsFocused } from "@react-navigation/native";
 import { use, useState, type ReactNode } from "react";
 import { View } from "react-native";
 import { KeyboardAwareScrollView, KeyboardStickyView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { makeStyles, space } from "../theme";
+import { useToastsAbove } from "./Toast";
 
 interface ScreenProps {
   children: ReactNode;
@@ -40,12 +42,18 @@ export function Screen({ children, scroll = true, padded, footer }: ScreenProps)
             style={styles.footer}
             onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
           >
+            <ClearOfToasts height={footerHeight} />
             {footer}
           </View>
         </KeyboardStickyView>
       ) : null}
     </View>
   );
+}
+
+function ClearOfToasts({ height }: { height: number }) {
+  useToastsAbove(useIsFocused() ? height : 0);
+  return null;
 }
 
 const useStyles = makeStyles((colors) => ({

@@ -17,16 +17,29 @@ interface Toast {
 
 const PLAIN_MS = 4 * SECOND;
 const WITH_ACTION_MS = 8 * SECOND;
-/** Clears the tab bar, a screen's main button and the live map's bar. */
-const LIFT = 88;
+/** Clears the tab bar and the live map's bar. */
+const LEAST_LIFT = 76;
 
 const ToastContext = createContext((_toast: Toast) => {});
+
+const LiftContext = createContext((_height: number) => {});
+
+/** Keeps toasts above a bar of this height at the bottom of the screen. */
+export function useToastsAbove(height: number) {
+  const setLift = use(LiftContext);
+  useEffect(() => {
+    if (height === 0) return;
+    setLift(height);
+    return () => setLift(0);
+  }, [height, setLift]);
+}
 
 /** `toast({ message, action })` replaces the toast on show, and screen readers say it. */
 export const useToast = () => use(ToastContext);
 
 export function ToastProvider({ children }: { children: ReactNode }) {
   const [toast, setToast] = useState<Toast | null>(null);
+  const [lift, setLift] = useState(0);
   const styles = useStyles();
   const insets = useSafeAreaInsets();
 
@@ -40,9 +53,13 @@ export function ToastProvider({ children }: { children: ReactNode }) {
 
   return (
     <ToastContext value={setToast}>
-      {children}
+      <LiftContext value={setLift}>{children}</LiftContext>
       {/* A browser announces changes only inside a status region that is already there. */}
-      <View role="status" testID="toast" style={[styles.place, { bottom: insets.bottom + LIFT }]}>
+      <View
+        role="status"
+        testID="toast"
+        style={[styles.place, { bottom: insets.bottom + Math.max(lift, LEAST_LIFT) + space.md }]}
+      >
         {toast && <ToastCard {...toast} onClose={() => setToast(null)} />}
       </View>
     </ToastContext>

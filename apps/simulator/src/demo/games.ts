@@ -61,7 +61,8 @@ export const GAMES: ScriptedGame[] = [
     organizer: "falcon",
     title: "Capture the flag",
     activityType: "airsoft",
-    notes: "Everyone else in this game is simulated. Meet at Base camp.",
+    notes:
+      "Everyone else in this game is simulated. Open Team on the map to simulate your own walk.",
     onBattlefield: true,
   },
 ];

@@ -1,6 +1,7 @@
 import { createWalker, DEMO_SITE, type Walker } from "@rtgo/client";
 import { type Game, type LatLng, MINUTE, SECOND, type UserId } from "@rtgo/shared";
 import { CAST, holds, MARKERS, RADIO_LINES, type Role } from "./cast";
+import { shifted } from "./offset";
 import { asTeammate, isSimulated, openPhone } from "./phone";
 import { startRoutine } from "./routine";
 import type { Running, Stage } from "./stage";
@@ -8,6 +9,7 @@ import type { Running, Stage } from "./stage";
 const ROLES: Role[] = Object.values(CAST);
 /** The teammates take turns, so the team says one thing this often. */
 const TURN_MS = 40 * SECOND;
+const PATROL_M = 30;
 const EMPTY_BATTERY_PCT = 4;
 /** How long to wait for the organizer's position in a game that has no battlefield. */
 const FIND_ORGANIZER_MS = 10 * SECOND;
@@ -17,6 +19,7 @@ export async function play(stage: Stage, role: Role, game: Game): Promise<Runnin
   const { client, device, account } = await openPhone(stage, asTeammate(role));
   const { live, chat, userId } = account;
   const joinedAt = stage.clock.elapsed();
+  let field: LatLng | undefined;
   let walker: Walker | undefined;
   let turn = ROLES.indexOf(role);
 
@@ -30,22 +33,23 @@ export async function play(stage: Stage, role: Role, game: Game): Promise<Runnin
     return organizer ?? (elapsedMs > FIND_ORGANIZER_MS ? DEMO_SITE : undefined);
   }
 
-  async function takeTurn(at: LatLng) {
+  async function takeTurn(middle: LatLng) {
     await say(RADIO_LINES[turn % RADIO_LINES.length] ?? "");
     const marker = MARKERS[ROLES.indexOf(role)];
     if (!marker) return;
+    const { name, category, at } = marker;
     const earlier = live.markers.getState().filter(({ creatorId }) => creatorId === userId);
     for (const { key } of earlier) await live.removeMarker(key);
-    await live.addMarker({ ...marker, lat: at.lat, lng: at.lng });
+    await live.addMarker({ name, category, ...shifted(middle, at) });
   }
 
   async function tick() {
     if (live.store.getState().phase === "idle") await live.join(game.id);
     if (live.store.getState().phase !== "live") return;
     const elapsedMs = stage.clock.elapsed() - joinedAt;
-    const around = center(elapsedMs);
-    walker ??= around && createWalker(around);
-    if (!walker) return;
+    field ??= center(elapsedMs);
+    if (!field) return;
+    walker ??= createWalker(shifted(field, role.post), PATROL_M);
 
     const usedPct = Math.floor(elapsedMs / MINUTE) % (role.batteryPct - EMPTY_BATTERY_PCT);
     device.battery.reading = { batteryPct: role.batteryPct - usedPct, charging: false };
@@ -56,7 +60,7 @@ export async function play(stage: Stage, role: Role, game: Game): Promise<Runnin
 
     const dueTurn = Math.floor(elapsedMs / TURN_MS);
     if (dueTurn < turn) return;
-    await takeTurn(fix);
+    await takeTurn(field);
     turn += ROLES.length * (1 + Math.floor((dueTurn - turn) / ROLES.length));
   }
 
