@@ -2,12 +2,13 @@ import type { LucideIcon } from "lucide-react-native";
 import { View } from "react-native";
 import { makeStyles, space, target, textScale } from "../theme";
 import type { Action } from "./action";
+import { Badge } from "./Badge";
 import { IconButton } from "./IconButton";
 import { Text } from "./Text";
 
 interface HeaderBandProps {
   title: string;
-  actions?: (Action & { icon: LucideIcon })[];
+  actions?: (Action & { icon: LucideIcon; count?: number })[];
 }
 
 /** The dark heading that each tab's screen starts with. */
@@ -25,8 +26,11 @@ export function HeaderBand({ title, actions = [] }: HeaderBandProps) {
       >
         {title}
       </Text>
-      {actions.map((action) => (
-        <IconButton key={action.label} {...action} color="onBand" />
+      {actions.map(({ count = 0, ...action }) => (
+        <View key={action.label}>
+          <IconButton {...action} color="onBand" />
+          <Badge count={count} style={styles.badge} />
+        </View>
       ))}
     </View>
   );
@@ -42,4 +46,5 @@ const useStyles = makeStyles((colors) => ({
     backgroundColor: colors.band,
   },
   title: { flex: 1 },
+  badge: { position: "absolute", top: 0, right: 0, pointerEvents: "none" },
 }));
