@@ -1,6 +1,6 @@
 import { afterAll, describe, expect, test } from "bun:test";
 import { MINUTE } from "@rtgo/shared";
-import { serverForTests, visitorOf } from "@rtgo/testing";
+import { serverForTests, startTestServer, visitorOf } from "@rtgo/testing";
 import { generateKeyPair } from "jose";
 import { APP, startFacebookStandIn } from "./facebook-stand-in";
 
@@ -88,4 +88,9 @@ describe("in local mode with no Facebook app", () => {
     const second = await visitor.call("loginWithFacebook", { body: { token: "two" } });
     expect(second.user.id).toBe(first.user.id);
   });
+});
+
+test("an app id without its secret stops the server from starting", async () => {
+  const env = { FACEBOOK_APP_ID: APP.FACEBOOK_APP_ID };
+  await expect(startTestServer({ env })).rejects.toThrow("FACEBOOK_APP_SECRET");
 });

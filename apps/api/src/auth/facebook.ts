@@ -1,7 +1,7 @@
 import { type Clock, Refusal, SECOND } from "@rtgo/shared";
 import { createRemoteJWKSet, errors, jwtVerify } from "jose";
 import { z } from "zod";
-import type { Config } from "../config";
+import { type Config, StartupError } from "../config";
 
 export interface FacebookAddresses {
   graph: string;
@@ -57,6 +57,7 @@ export function createFacebook(config: Config, clock: Clock, addresses = FACEBOO
       },
     };
   }
+  if (!appSecret) throw new StartupError("FACEBOOK_APP_SECRET is required with FACEBOOK_APP_ID");
   const keys = createRemoteJWKSet(new URL(addresses.keys), { timeoutDuration: PATIENCE_MS });
 
   async function inspectAccessToken(token: string): Promise<FacebookIdentity> {

@@ -48,6 +48,9 @@ test("each mistake in a sign-up is explained, and nothing typed is lost", async 
   await expect(fresh.text("Enter an address like")).toBeVisible();
   await expect(fresh.text("Use 8 to 200 characters.")).toBeVisible();
   await fresh.screenshot("sign-up-errors");
+  await fresh.button("Terms of use").click();
+  await fresh.button("Back").click();
+  await expect(fresh.field("E-mail")).toHaveValue("ridge@");
 
   await fresh.field("E-mail").fill(`${randomUUID()}@example.org`);
   await fresh.field("Password").fill("long enough");

@@ -6,10 +6,11 @@ import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { useClient } from "../../client-context";
 import { useHeader, type ScreenProps } from "../../navigation";
-import { Button, Screen, Segments } from "../../ui";
+import { Button, ButtonRow, Screen, Segments, Text } from "../../ui";
 import { EmailField, PasswordField } from "./fields";
 import { SignInFailure } from "./SignInFailure";
 
+const LEGAL_DOCUMENTS = ["terms", "privacy"] as const;
 const INTENTS = ["signUp", "signIn"] as const;
 
 export function EmailScreen({ navigation, route }: ScreenProps<"Email">) {
@@ -61,6 +62,24 @@ export function EmailScreen({ navigation, route }: ScreenProps<"Email">) {
         isNew={isNew}
         onSubmitEditing={() => submit()}
       />
+      {isNew && (
+        <>
+          <Text variant="secondary" color="mutedText">
+            {t("auth.agreement")}
+          </Text>
+          <ButtonRow>
+            {LEGAL_DOCUMENTS.map((document) => (
+              <Button
+                key={document}
+                variant="plain"
+                size="small"
+                label={t(`legal.${document}.title`)}
+                onPress={() => navigation.navigate("Legal", { document })}
+              />
+            ))}
+          </ButtonRow>
+        </>
+      )}
       {!isNew && (
         <Button
           variant="plain"

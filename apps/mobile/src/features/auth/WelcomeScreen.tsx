@@ -17,8 +17,26 @@ export function WelcomeScreen({ navigation }: ScreenProps<"Welcome">) {
   const { signIn, isOffered, isStandIn } = useFacebookSignIn();
   const expired = useStore(useClient().session, (now) => now.status === "signedOut" && now.expired);
 
+  const actions = (
+    <>
+      {isOffered && (
+        <Button
+          label={t("auth.facebook")}
+          busy={signIn.isPending}
+          onPress={() => signIn.mutate()}
+        />
+      )}
+      <Button
+        label={t("auth.email")}
+        icon={Mail}
+        variant={isOffered ? "secondary" : "primary"}
+        onPress={() => navigation.navigate("Email", { intent: expired ? "signIn" : "signUp" })}
+      />
+    </>
+  );
+
   return (
-    <Screen padded>
+    <Screen padded footer={actions}>
       <View style={styles.intro}>
         <Logo size={112} />
         <Text role="heading" variant="display" center maxFontSizeMultiplier={1.4}>
@@ -44,26 +62,11 @@ export function WelcomeScreen({ navigation }: ScreenProps<"Welcome">) {
           )}
         />
       )}
-      <View style={styles.actions}>
-        {isStandIn && (
-          <Text variant="secondary" color="mutedText" center>
-            {t("auth.localFacebook")}
-          </Text>
-        )}
-        {isOffered && (
-          <Button
-            label={t("auth.facebook")}
-            busy={signIn.isPending}
-            onPress={() => signIn.mutate()}
-          />
-        )}
-        <Button
-          label={t("auth.email")}
-          icon={Mail}
-          variant={isOffered ? "secondary" : "primary"}
-          onPress={() => navigation.navigate("Email", { intent: expired ? "signIn" : "signUp" })}
-        />
-      </View>
+      {isStandIn && (
+        <Text variant="secondary" color="mutedText" center>
+          {t("auth.localFacebook")}
+        </Text>
+      )}
     </Screen>
   );
 }
@@ -76,5 +79,4 @@ const styles = StyleSheet.create({
     gap: space.lg,
     padding: space.lg,
   },
-  actions: { gap: space.md, paddingBottom: space.lg },
 });

@@ -18,6 +18,7 @@ export const auth = {
   signIn: "Sign in",
   wrongPassword: "Wrong e-mail or password.",
   waitMinutes: "Too many tries. Try again in {{minutes}} min.",
+  agreement: "By creating an account you accept the terms of use.",
   forgot: "Forgot password?",
   code: {
     title: "Check your e-mail",

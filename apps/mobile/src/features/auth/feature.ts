@@ -1,4 +1,5 @@
 import type { Feature } from "../../navigation";
+import { LegalScreen } from "../entitlements/LegalScreen";
 import { CodeScreen } from "./CodeScreen";
 import { EmailScreen } from "./EmailScreen";
 import { ResetPasswordScreen } from "./ResetPasswordScreen";
@@ -10,5 +11,6 @@ export const authFeature: Feature = {
     Email: { component: EmailScreen },
     Code: { component: CodeScreen },
     ResetPassword: { component: ResetPasswordScreen },
+    Legal: { component: LegalScreen },
   },
 };

@@ -1,9 +1,10 @@
 import type { Person } from "@rtgo/shared";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { Divider, Sheet } from "../../ui";
+import { StyleSheet } from "react-native";
+import { space } from "../../theme";
+import { Divider, Sheet, Text } from "../../ui";
 import { PersonActions } from "./PersonActions";
-import { PersonRow } from "./PersonRow";
 import { ReportForm } from "./ReportForm";
 import type { FriendshipRef } from "./standing";
 
@@ -42,7 +43,9 @@ function OpenSheet({
         <ReportForm person={person} onSent={onClose} />
       ) : (
         <>
-          <PersonRow person={person} />
+          <Text color="mutedText" style={styles.handle}>
+            {t("users.handle", { username: person.username })}
+          </Text>
           <Divider />
           {children}
           <PersonActions
@@ -56,3 +59,7 @@ function OpenSheet({
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  handle: { paddingHorizontal: space.lg, paddingBottom: space.md },
+});

@@ -4,7 +4,7 @@ export const friends = {
     title: "No friends yet",
     message: "Add the people you go out with, then invite them to games.",
   },
-  sections: { incoming: "Requests", outgoing: "Sent requests", accepted: "Friends" },
+  sections: { incoming: "Requests", outgoing: "Sent requests", accepted: "Your friends" },
   add: "Add",
   accept: "Accept",
   decline: "Decline",

@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import Ban from "lucide-react-native/icons/ban";
 import LogOut from "lucide-react-native/icons/log-out";
+import Shield from "lucide-react-native/icons/shield";
 import Trash from "lucide-react-native/icons/trash";
 import { useTranslation } from "react-i18next";
 import { ScrollView } from "react-native";
@@ -61,6 +62,12 @@ export function AccountTab() {
           icon={Ban}
           title={t("friends.blocked.title")}
           onPress={() => navigation.navigate("BlockedPeople")}
+        />
+        <ListRow
+          chevron
+          icon={Shield}
+          title={t("legal.privacy.title")}
+          onPress={() => navigation.navigate("Legal", { document: "privacy" })}
         />
         <ListRow icon={LogOut} title={t("users.signOut")} onPress={signOut} />
         <ListRow

@@ -9,10 +9,10 @@ export const users = {
     photoTooLarge: "That photo is too large. Choose one under 10 MB.",
     photoUnreadable: "That file can’t be used. Choose a JPEG or PNG photo.",
     username: "Username",
-    usernameHint: "Friends find you by this. 3–20 letters, digits or _.",
+    usernameHint: "Friends find you by it. Use 3–20 letters, digits or underscores.",
     usernameInvalid: "Use 3 to 20 letters, digits or underscores.",
     displayName: "Display name",
-    displayNameHint: "Shown on the map and in chat. Empty means your username.",
+    displayNameHint: "Shown on the map and in chat. Leave it empty to use your username.",
     displayNameInvalid: "Use at most 60 characters.",
     discoverable: "Discoverable by location",
     discoverableHint:
