@@ -20,7 +20,7 @@ test("expiry mid-game stops one phone and shows a pause on the other, until resu
   await expect(bos.text("Sharing stopped: access expired")).toBeVisible();
   await expect(bos.text("Sharing your location")).toHaveCount(0);
   await bos.button("Back").click();
-  await expect(bos.text(/your team sees you as paused/)).toBeVisible();
+  await expect(bos.text(/Your team sees you as paused/)).toBeVisible();
   await expect(pinOf(bos, ana)).toHaveCount(0);
   await bos.screenshot("access-lost");
 

@@ -1,5 +1,5 @@
 import { useIsFocused } from "@react-navigation/native";
-import { isRefusal } from "@rtgo/client";
+import { isRefusal, mayBuy } from "@rtgo/client";
 import type { GameId } from "@rtgo/shared";
 import { useQuery } from "@tanstack/react-query";
 import CircleOff from "lucide-react-native/icons/circle-off";
@@ -49,7 +49,10 @@ function LockedScreen({ intent, lostHere }: { intent: GameIntent; lostHere: bool
   const errorText = useErrorText();
   const enter = useGate();
   const obstacle = useOtherObstacle(intent);
-  const { detail } = useStatusText(useEntitlement());
+  const entitlement = useEntitlement();
+  const { detail } = useStatusText(entitlement);
+  const canBuy = mayBuy(entitlement);
+  const heading = t(`entitlements.${canBuy ? "heading" : "waitingHeading"}.${intent.to}`);
   const wasPlaying = useStore(useAccount().live.store, ({ gameId }) => gameId === intent.gameId);
   const focused = useIsFocused();
 
@@ -73,9 +76,12 @@ function LockedScreen({ intent, lostHere }: { intent: GameIntent; lostHere: bool
       ) : (
         <EmptyState
           icon={Lock}
-          title={t(`entitlements.heading.${intent.to}`)}
+          title={wasPlaying ? t("entitlements.lost.title") : heading}
           message={wasPlaying ? `${detail} ${t("entitlements.lost.sharingStopped")}` : detail}
-          action={{ label: t("entitlements.seePlans"), onPress: () => void enter(intent) }}
+          action={{
+            label: t(canBuy ? "entitlements.seePlans" : "entitlements.lost.regain"),
+            onPress: () => void enter(intent),
+          }}
         />
       )}
     </Screen>

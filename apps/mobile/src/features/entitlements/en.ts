@@ -20,6 +20,16 @@ export const entitlements = {
     compass: "Subscribe to use the compass",
     status: "Subscribe to see friends’ status",
   },
+  /** For someone whose subscription exists, and so must not be told to subscribe. */
+  waitingHeading: {
+    browse: "Your subscription",
+    start: "Starting your game needs an active subscription",
+    join: "Joining the live game needs an active subscription",
+    chat: "Chat needs an active subscription",
+    compass: "The compass needs an active subscription",
+    status: "Friends’ status needs an active subscription",
+  },
+  pitch: "See where everyone is, and stay in touch in the field.",
   benefits: {
     map: "Live map",
     chat: "Chat and voice",
@@ -110,8 +120,10 @@ export const entitlements = {
   },
 
   lost: {
+    title: "Sharing has stopped",
     resume: "Resume",
-    sharingStopped: "Your position is no longer shared, and your team sees you as paused.",
+    regain: "Get access",
+    sharingStopped: "Your team sees you as paused.",
     strip: "Sharing stopped: {{why}}",
     why: {
       expired: "access expired",

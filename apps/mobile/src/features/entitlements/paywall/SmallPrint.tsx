@@ -31,7 +31,7 @@ export function SmallPrint({ selling }: { selling: boolean }) {
     <View style={styles.print}>
       {terms?.store !== "none" && !(state.step === "activating" && state.delayed) && (
         <Button
-          variant="secondary"
+          variant="plain"
           label={t("entitlements.restore")}
           busy={working && state.errand === "restore"}
           disabled={working && state.errand === "purchase"}
