@@ -13,7 +13,7 @@ export async function liveGameOfThree(world) {
       ? { channel: "private", recipientId: recipient.id }
       : { channel: "public" };
     const payload = { gameId: game.id, clientId: randomUUID(), ...content, ...address };
-    const ack = await sender.request("post", "/live/events", { event: "chat:send", payload });
+    const ack = await sender.call("deliverEvent", { body: { event: "chat:send", payload } });
     expect(ack).toMatchObject({ ok: true });
   }
 
@@ -24,7 +24,7 @@ export async function liveGameOfThree(world) {
     game,
     send,
     say: (sender, text, recipient?) => send(sender, { kind: "text", text }, recipient),
-    storedFor: async (reader) => (await reader.request("get", `/games/${game.id}/messages`)).items,
+    storedFor: async (reader) => (await reader.call("listMessages", { params: { id: game.id } })).items,
   };
 }
 

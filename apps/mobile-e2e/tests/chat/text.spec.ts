@@ -106,7 +106,7 @@ test("a draft outlives a lapsed subscription, and the chat is read-only after th
   await bo.setEntitlement(true);
   await expect(p.field("Message")).toHaveValue("Half a thought");
 
-  await ana.request("post", `/games/${game.id}/end`);
+  await ana.call("endGame", { params: { id: game.id } });
   await expect(p.text("This game is over. Its chat is read-only.")).toBeVisible();
   await expect(p.text("Hold the bridge")).toBeVisible();
   await p.screenshot("chat-over");
@@ -137,5 +137,5 @@ test("a sender can be blocked from their message, and a refused message stays wi
   await p.button("Delete unsent message").click();
   await p.button("Delete").click();
   await expect(p.text("Stop that")).toHaveCount(0);
-  expect((await ana.request("get", `/games/${game.id}/messages`)).items).toHaveLength(1);
+  expect((await ana.call("listMessages", { params: { id: game.id } })).items).toHaveLength(1);
 });

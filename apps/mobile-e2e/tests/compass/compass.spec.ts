@@ -50,7 +50,7 @@ test("Acceptance check 8: compass", async ({ world, phone }) => {
   await p.button(/^Flag, /).click();
   await p.button("Point compass here").click();
 
-  const markers = async () => (await ana.request("get", `/games/${game.id}/live`)).markers;
+  const markers = async () => (await ana.call("getLiveSnapshot", { params: { id: game.id } })).markers;
   await expect.poll(markers).toHaveLength(1);
   const [flag] = await markers();
   const westOfFlag = (metres) => p.moveTo(destination(flag, 270, metres), { speedMps: 1.4 });
@@ -82,7 +82,7 @@ test("with no heading sensor, and sharing off, the compass still gives bearing a
   const game = await world.game(ana, { live: true });
   const mill = { name: "Old mill", category: "rally", ...destination(LYON, 225, 1500) };
   const payload = { gameId: game.id, clientId: randomUUID(), ...mill };
-  await ana.request("post", "/live/events", { event: "marker:add", payload });
+  await ana.call("deliverEvent", { body: { event: "marker:add", payload } });
   const p = await phone(ana, { path: `/game/${game.id}/live` });
 
   await p.button("Sharing on").click();
