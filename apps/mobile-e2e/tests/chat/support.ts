@@ -24,7 +24,8 @@ export async function liveGameOfThree(world) {
     game,
     send,
     say: (sender, text, recipient?) => send(sender, { kind: "text", text }, recipient),
-    storedFor: async (reader) => (await reader.call("listMessages", { params: { id: game.id } })).items,
+    storedFor: async (reader) =>
+      (await reader.call("listMessages", { params: { id: game.id } })).items,
   };
 }
 

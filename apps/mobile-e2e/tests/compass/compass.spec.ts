@@ -7,6 +7,7 @@ const DECLINATION_DEG = 3;
 
 /** Gives the phone a compass, and returns how to turn it towards a true heading. */
 async function fitCompass({ page }) {
+  await page.context().grantPermissions(["accelerometer", "gyroscope", "magnetometer"]);
   const devtools = await page.context().newCDPSession(page);
   const type = "absolute-orientation";
   await devtools.send("Emulation.setSensorOverrideEnabled", { type, enabled: true });
@@ -50,7 +51,8 @@ test("Acceptance check 8: compass", async ({ world, phone }) => {
   await p.button(/^Flag, /).click();
   await p.button("Point compass here").click();
 
-  const markers = async () => (await ana.call("getLiveSnapshot", { params: { id: game.id } })).markers;
+  const markers = async () =>
+    (await ana.call("getLiveSnapshot", { params: { id: game.id } })).markers;
   await expect.poll(markers).toHaveLength(1);
   const [flag] = await markers();
   const westOfFlag = (metres) => p.moveTo(destination(flag, 270, metres), { speedMps: 1.4 });

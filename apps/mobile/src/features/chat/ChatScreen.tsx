@@ -1,5 +1,6 @@
 import type { ThreadId } from "@rtgo/client";
 import type { Person } from "@rtgo/shared";
+import MessageSquareLock from "lucide-react-native/icons/message-square-lock";
 import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
@@ -7,8 +8,9 @@ import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { useAccount } from "../../client-context";
 import { type ScreenProps, useHeader } from "../../navigation";
 import { space } from "../../theme";
-import { Banner, Screen, Sheet } from "../../ui";
+import { Banner, ListRow, Screen, Sheet } from "../../ui";
 import { GatedScreen } from "../entitlements";
+import { PersonSheet } from "../friends";
 import { Composer } from "./Composer";
 import { MessageList } from "./MessageList";
 import { PlayerPicker } from "./PlayerPicker";
@@ -34,7 +36,7 @@ function Conversation({ route, navigation }: ScreenProps<"Chat">) {
   const { phase, others, nameOf } = usePlayers(gameId);
   const player = useVoicePlayer();
   const [picking, setPicking] = useState(false);
-  const [, setSender] = useState<Person | null>(null);
+  const [sender, setSender] = useState<Person | null>(null);
   const playing = phase === "live";
   const name = nameOf(thread);
 
@@ -48,6 +50,7 @@ function Conversation({ route, navigation }: ScreenProps<"Chat">) {
   function open(chosen: ThreadId) {
     player.stop();
     setPicking(false);
+    setSender(null);
     navigation.setParams({ withUserId: chosen === "public" ? undefined : chosen });
   }
 
@@ -92,6 +95,15 @@ function Conversation({ route, navigation }: ScreenProps<"Chat">) {
       <Sheet flush open={picking} title={t("chat.newPrivate")} onClose={() => setPicking(false)}>
         <PlayerPicker players={others} onChoose={({ id }) => open(id)} />
       </Sheet>
+      <PersonSheet person={sender} onClose={() => setSender(null)}>
+        {playing && sender && sender.id !== thread && (
+          <ListRow
+            icon={MessageSquareLock}
+            title={t("chat.newPrivate")}
+            onPress={() => open(sender.id)}
+          />
+        )}
+      </PersonSheet>
     </Screen>
   );
 }

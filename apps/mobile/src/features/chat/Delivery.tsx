@@ -9,7 +9,8 @@ import { space, target, useTheme } from "../../theme";
 import { IconButton, Text, useConfirm, useErrorText } from "../../ui";
 
 /** Under a message that the server does not have: that it waits, or why it failed. */
-export function Delivery({ message: { clientId, failure } }: { message: OutgoingMessage }) {
+export function Delivery({ message }: { message: OutgoingMessage }) {
+  const { clientId, failure, payload } = message;
   const { t } = useTranslation();
   const { chat } = useAccount();
   const { colors } = useTheme();
@@ -26,6 +27,10 @@ export function Delivery({ message: { clientId, failure } }: { message: Outgoing
       </View>
     );
   }
+
+  // They left the game, or one of the two has blocked the other. Which of them is not told.
+  const unreachable =
+    payload.thread !== "public" && (failure === "forbidden" || failure === "not_found");
 
   async function discard() {
     const question = { title: t("chat.deleteQuestion"), confirmLabel: t("common.delete") };
@@ -47,7 +52,7 @@ export function Delivery({ message: { clientId, failure } }: { message: Outgoing
         </View>
         {failure !== "unavailable" && (
           <Text variant="caption" color="mutedText">
-            {errorText({ code: failure })}
+            {unreachable ? t("chat.unreachable") : errorText({ code: failure })}
           </Text>
         )}
       </Pressable>

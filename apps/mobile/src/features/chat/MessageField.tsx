@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet, TextInput, View } from "react-native";
-import { font, makeStyles, radius, space, useTheme } from "../../theme";
+import { font, makeStyles, radius, space, textScale, useTheme } from "../../theme";
 import { Text } from "../../ui";
 
 interface MessageFieldProps {
@@ -30,7 +30,7 @@ export function MessageField({ value, placeholder, onChange }: MessageFieldProps
         onChangeText={onChange}
         placeholder={placeholder}
         placeholderTextColor={colors.mutedText}
-        maxFontSizeMultiplier={2}
+        maxFontSizeMultiplier={textScale.content}
         style={[StyleSheet.absoluteFill, font("body"), styles.padded, styles.input]}
       />
     </View>
@@ -41,5 +41,10 @@ const useStyles = makeStyles((colors) => ({
   capsule: { flex: 1, borderRadius: radius.composer, backgroundColor: colors.pressed },
   padded: { paddingHorizontal: space.lg, paddingTop: 13, paddingBottom: 13 },
   ruler: { opacity: 0 },
-  input: { borderRadius: radius.composer, color: colors.text, textAlignVertical: "top" },
+  input: {
+    borderRadius: radius.composer,
+    color: colors.text,
+    outlineColor: colors.accentText,
+    textAlignVertical: "top",
+  },
 }));

@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useStore } from "zustand";
 import { formatSeconds } from "../../format";
-import { makeStyles, radius, space, target, useTheme } from "../../theme";
+import { makeStyles, radius, space, target, textScale, useTheme } from "../../theme";
 import { Button, Text } from "../../ui";
 import type { Grip } from "./RecordButton";
 import type { VoiceTake } from "./voice-take";
@@ -23,7 +23,7 @@ export function RecordingStatus({ take, grip }: { take: VoiceTake; grip: Grip })
         aria-label={t(phase === "stopped" ? "chat.record.stopped" : "chat.record.recording")}
         style={[styles.dot, phase === "recording" ? styles.live : styles.still]}
       />
-      <Text role="timer" bold style={styles.timer}>
+      <Text maxFontSizeMultiplier={textScale.chrome} role="timer" bold style={styles.timer}>
         {t("chat.record.timer", {
           elapsed: formatSeconds(Math.floor(seconds)),
           limit: formatSeconds(LIMITS.voiceSeconds),
@@ -40,7 +40,11 @@ export function RecordingStatus({ take, grip }: { take: VoiceTake; grip: Grip })
       ) : (
         <View style={styles.hint}>
           {!cancelling && <ChevronLeft size={16} color={colors.mutedText} />}
-          <Text variant="secondary" color={cancelling ? "errorText" : "mutedText"}>
+          <Text
+            maxFontSizeMultiplier={textScale.chrome}
+            variant="secondary"
+            color={cancelling ? "errorText" : "mutedText"}
+          >
             {t(cancelling ? "chat.record.releaseToCancel" : "chat.record.slide")}
           </Text>
         </View>

@@ -7,7 +7,7 @@ import { useTranslation } from "react-i18next";
 import { Pressable, ScrollView, View } from "react-native";
 import { useStore } from "zustand";
 import { useAccount } from "../../client-context";
-import { makeStyles, radius, space, target, useTheme } from "../../theme";
+import { makeStyles, radius, space, target, textScale, useTheme } from "../../theme";
 import { Badge, IconButton, Text } from "../../ui";
 import { useUnread } from "./use-unread";
 
@@ -43,39 +43,46 @@ export function ThreadBar({ gameId, current, nameOf, onChoose, onNew }: ThreadBa
       <ScrollView
         key={current}
         horizontal
-        role="tablist"
-        aria-label={t("chat.threads")}
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.tabs}
+        contentContainerStyle={[styles.tabs, styles.inset]}
       >
-        {Array.from(shown, (thread) => {
-          const chosen = thread === current;
-          const count = chosen ? 0 : (unread[thread] ?? 0);
-          const name = nameOf(thread);
-          const Icon = thread === "public" ? Users : Lock;
-          const ink = chosen ? "onFill" : "secondaryText";
-          return (
-            <Pressable
-              key={thread}
-              role="tab"
-              aria-selected={chosen}
-              aria-label={count ? t("chat.threadUnread", { name, count }) : name}
-              onPress={() => onChoose(thread)}
-              style={({ pressed }) => [
-                styles.tab,
-                chosen && styles.chosen,
-                pressed && styles.pressed,
-              ]}
-            >
-              <Icon size={16} color={colors[ink]} />
-              <Text variant="secondary" bold color={ink} numberOfLines={1} style={styles.name}>
-                {name}
-              </Text>
-              <Badge count={count} />
-            </Pressable>
-          );
-        })}
+        <View role="tablist" aria-label={t("chat.threads")} style={styles.tabs}>
+          {Array.from(shown, (thread) => {
+            const chosen = thread === current;
+            const count = chosen ? 0 : (unread[thread] ?? 0);
+            const name = nameOf(thread);
+            const Icon = thread === "public" ? Users : Lock;
+            const ink = chosen ? "onFill" : "secondaryText";
+            return (
+              <Pressable
+                key={thread}
+                role="tab"
+                aria-selected={chosen}
+                aria-label={count ? t("chat.threadUnread", { name, count }) : name}
+                onPress={() => onChoose(thread)}
+                style={({ pressed }) => [
+                  styles.tab,
+                  chosen && styles.chosen,
+                  pressed && styles.pressed,
+                ]}
+              >
+                <Icon size={16} color={colors[ink]} />
+                <Text
+                  maxFontSizeMultiplier={textScale.chrome}
+                  variant="secondary"
+                  bold
+                  color={ink}
+                  numberOfLines={1}
+                  style={styles.name}
+                >
+                  {name}
+                </Text>
+                <Badge count={count} />
+              </Pressable>
+            );
+          })}
+        </View>
         {onNew && shown.size === 1 && (
           <Pressable
             role="button"
@@ -83,7 +90,12 @@ export function ThreadBar({ gameId, current, nameOf, onChoose, onNew }: ThreadBa
             style={({ pressed }) => [styles.tab, styles.invite, pressed && styles.pressed]}
           >
             <Plus size={16} color={colors.accentText} />
-            <Text variant="secondary" bold color="accentText">
+            <Text
+              maxFontSizeMultiplier={textScale.chrome}
+              variant="secondary"
+              bold
+              color="accentText"
+            >
               {t("chat.newPrivate")}
             </Text>
           </Pressable>
@@ -103,7 +115,8 @@ const useStyles = makeStyles((colors) => ({
     borderBottomWidth: 1,
     borderBottomColor: colors.border,
   },
-  tabs: { gap: space.sm, paddingHorizontal: space.md, paddingVertical: space.sm },
+  tabs: { flexDirection: "row", gap: space.sm },
+  inset: { paddingHorizontal: space.md, paddingVertical: space.sm },
   tab: {
     flexDirection: "row",
     alignItems: "center",

@@ -18,6 +18,7 @@ export const chat = {
   toNewest: "Newest messages",
   about: "Options for {{name}}",
   notSent: "Not sent – tap to retry",
+  unreachable: "You can’t message this player.",
   deleteUnsent: "Delete unsent message",
   deleteQuestion: "Delete this unsent message?",
   field: "Message",

@@ -7,9 +7,9 @@ import { useTranslation } from "react-i18next";
 import { useClient } from "../../client-context";
 import { formatDistance } from "../../format";
 import { useTheme } from "../../theme";
-import { Text } from "../../ui";
 import { CompassPanel } from "./CompassPanel";
 import { Dial, DialFace } from "./Dial";
+import { Readout } from "./Readout";
 import { useHeading } from "./use-heading";
 import { useOwnFix } from "./use-own-fix";
 
@@ -23,7 +23,7 @@ export function CompassOverlay(props: CompassOverlayProps) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { fix, denied, old } = useOwnFix(useClient().device.location);
-  if (fix) return <Guide {...props} fix={fix} old={old} />;
+  if (fix && !denied) return <Guide {...props} fix={fix} old={old} />;
 
   const Icon = denied ? LocateOff : Locate;
   const dial = (
@@ -33,7 +33,9 @@ export function CompassOverlay(props: CompassOverlayProps) {
   );
   return (
     <CompassPanel name={props.target.name} onClose={props.onClose} dial={dial}>
-      <Text color="secondaryText">{t(denied ? "compass.noPermission" : "compass.locating")}</Text>
+      <Readout color="secondaryText">
+        {t(denied ? "compass.noPermission" : "compass.locating")}
+      </Readout>
     </CompassPanel>
   );
 }
@@ -66,34 +68,34 @@ function Guide(props: CompassOverlayProps & { fix: DeviceFix; old: boolean }) {
   return (
     <CompassPanel name={target.name} onClose={onClose} dial={dial}>
       {arrived ? (
-        <Text variant="heading" color="successText" aria-live="polite">
+        <Readout variant="heading" color="successText" aria-live="polite">
           {t("compass.here")}
-        </Text>
+        </Readout>
       ) : (
         <>
-          <Text variant="display">{formatDistance(distanceM)}</Text>
-          <Text color="secondaryText">
+          <Readout variant="display">{formatDistance(distanceM)}</Readout>
+          <Readout color="secondaryText">
             {t("compass.bearing", {
               degrees,
               point: t(`compass.points.${compassPoint(bearingDeg)}`),
             })}
-          </Text>
+          </Readout>
         </>
       )}
       {heading === null && !arrived && (
         <>
-          <Text variant="secondary" bold color="warningText">
+          <Readout variant="secondary" bold color="warningText">
             {t("compass.noSensor")}
-          </Text>
-          <Text variant="caption" color="mutedText">
+          </Readout>
+          <Readout variant="caption" color="mutedText">
             {t("compass.noSensorHint")}
-          </Text>
+          </Readout>
         </>
       )}
       {old && (
-        <Text variant="secondary" color="warningText">
+        <Readout variant="secondary" color="warningText">
           {t("compass.oldFix")}
-        </Text>
+        </Readout>
       )}
     </CompassPanel>
   );

@@ -3,7 +3,8 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { makeStyles, radius, space } from "../../theme";
-import { IconButton, Text } from "../../ui";
+import { IconButton } from "../../ui";
+import { Readout } from "./Readout";
 
 interface CompassPanelProps {
   name: string;
@@ -19,9 +20,9 @@ export function CompassPanel({ name, onClose, dial, children }: CompassPanelProp
     <View role="region" aria-label={t("compass.title")} style={styles.panel}>
       {dial}
       <View style={styles.readout}>
-        <Text bold numberOfLines={1} style={styles.name}>
+        <Readout bold numberOfLines={1} style={styles.name}>
           {name}
-        </Text>
+        </Readout>
         {children}
       </View>
       <IconButton

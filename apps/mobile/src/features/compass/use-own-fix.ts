@@ -18,6 +18,7 @@ export function useOwnFix(location: LocationSource): OwnFix {
 
   useEffect(() => {
     let heardAt = -Infinity;
+    let takenAt: number | undefined;
     let open = true;
     let timer: ReturnType<typeof setTimeout>;
 
@@ -25,15 +26,18 @@ export function useOwnFix(location: LocationSource): OwnFix {
       // 0, 0 is what a receiver says when it has no fix.
       if (!fix || (fix.lat === 0 && fix.lng === 0)) return;
       heardAt = performance.now();
+      takenAt = fix.takenAt;
       setOwn({ fix, denied: false, old: false });
     }
 
     async function ask() {
       if (performance.now() - heardAt >= ASK_EVERY_MS) {
         const denied = (await location.permission()).foreground !== "granted";
-        if (!denied) take(await location.current());
+        const asked = denied ? null : await location.current();
+        // A receiver that has lost the sky hands back its last fix for ever.
+        if (asked?.takenAt !== takenAt) take(asked);
         const old = performance.now() - heardAt > OLD_AFTER_MS;
-        setOwn(({ fix }) => ({ fix: denied ? null : fix, denied, old }));
+        setOwn(({ fix }) => ({ fix, denied, old }));
       }
       if (open) timer = setTimeout(ask, ASK_EVERY_MS);
     }

@@ -1,0 +1,40 @@
+import { File, Paths } from "expo-file-system";
+import { shareAsync } from "expo-sharing";
+import { shareTextFile } from "./files";
+import { voiceFiles } from "./voice-files";
+
+jest.mock("expo-sharing", () => ({ shareAsync: jest.fn() }));
+jest.mock("./ids", () => ({ newId: () => "take-1" }));
+
+test("a recording leaves the cache, uploads by its address, and is then removed", async () => {
+  const recorded = new File(Paths.cache, "recording.m4a");
+  recorded.write("audio");
+  const name = await voiceFiles.keep({ uri: recorded.uri });
+
+  const part = await voiceFiles.open(name);
+  expect(part).toEqual({
+    uri: expect.stringContaining(Paths.document.uri),
+    name,
+    type: "audio/mp4",
+  });
+  expect(await new File(part.uri).text()).toBe("audio");
+
+  await voiceFiles.remove(name);
+  await voiceFiles.remove(name);
+  expect(new File(part.uri).exists).toBe(false);
+});
+
+test("a voice message is downloaded once, and keeps the extension that iOS needs", async () => {
+  const download = jest.fn(async () => ({ bytes: new Uint8Array([1, 2]), type: "audio/mp4" }));
+  await voiceFiles.downloadedUri("key.m4a", download);
+  expect(await voiceFiles.downloadedUri("key.m4a", download)).toMatch(/\/key\.m4a$/);
+  expect(download).toHaveBeenCalledTimes(1);
+});
+
+test("a file named after a game's title is shared from the cache folder", async () => {
+  await shareTextFile({ name: "Red/Blue #2.ics", type: "text/calendar", text: "BEGIN:VCALENDAR" });
+  const [uri, options] = shareAsync.mock.calls[0];
+  expect(uri).toBe(new File(Paths.cache, "Red-Blue-2.ics").uri);
+  expect(options).toEqual({ mimeType: "text/calendar" });
+  expect(await new File(uri).text()).toBe("BEGIN:VCALENDAR");
+});
