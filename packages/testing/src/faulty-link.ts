@@ -9,6 +9,8 @@ export interface Crossing {
   isAnswer: boolean;
   /** As JSON. */
   body: string;
+  /** For an answer, the body of what it answers. */
+  question?: string;
 }
 
 /**
@@ -28,6 +30,8 @@ export interface FaultyLink {
   /** Socket traffic and REST bodies, without TCP, TLS and HTTP headers. */
   traffic: Record<Crossing["to"], { messages: number; bytes: number }>;
   cutSockets(): void;
+  /** Closes the sockets that have gone silent, as the heartbeat would within 45 s. */
+  cutSilentSockets(): void;
   stop(): void;
 }
 
@@ -35,8 +39,8 @@ interface Pipe {
   path: string;
   upstream?: WebSocket;
   silent: boolean;
-  /** Event names by ack number. */
-  asked: Map<string, string>;
+  /** By ack number. */
+  asked: Map<string, Crossing>;
   /** Keeps each direction in order, as TCP does. */
   turns: Record<Crossing["to"], Promise<void>>;
 }
@@ -77,15 +81,16 @@ export function startFaultyLink(server: { url: string; clock: Clock }): FaultyLi
     const sent = method === "GET" ? undefined : Buffer.from(await request.arrayBuffer());
     const forward = () => fetch(server.url + pathname + search, { method, headers, body: sent });
 
-    count("server", String(sent ?? ""));
-    const there = fateOf({ to: "server", name, isAnswer: false, body: String(sent ?? "") });
+    const question = String(sent ?? "");
+    count("server", question);
+    const there = fateOf({ to: "server", name, isAnswer: false, body: question });
     if (there === "cut" || there === "silence") return lose(there, request);
     if (typeof there === "number") await Bun.sleep(there);
     const [answer] = await Promise.all([forward(), there === "duplicate" && forward()]);
     const body = Buffer.from(await answer.arrayBuffer());
 
     count("phone", String(body));
-    const back = fateOf({ to: "phone", name, isAnswer: true, body: String(body) });
+    const back = fateOf({ to: "phone", name, isAnswer: true, body: String(body), question });
     if (back === "cut" || back === "silence") return lose(back, request);
     if (typeof back === "number") await Bun.sleep(back);
     const type = answer.headers.get("content-type") ?? "text/plain";
@@ -97,9 +102,12 @@ export function startFaultyLink(server: { url: string; clock: Clock }): FaultyLi
     if (!list) return "pass";
     const isAnswer = type === "3";
     const parts = JSON.parse(list);
-    const name = isAnswer ? asked.get(ackId) : parts[0];
-    if (!isAnswer && ackId) asked.set(ackId, name);
-    return fateOf({ to, name, isAnswer, body: JSON.stringify(parts.at(-1)) });
+    const question = isAnswer ? asked.get(ackId) : undefined;
+    const name = question?.name ?? parts[0];
+    const body = JSON.stringify(parts.at(-1));
+    const crossing = { to, name, isAnswer, body, question: question?.body };
+    if (!isAnswer && ackId) asked.set(ackId, crossing);
+    return fateOf(crossing);
   }
 
   function relayPacket(phone: ServerWebSocket<Pipe>, to: Crossing["to"], packet: string) {
@@ -151,6 +159,7 @@ export function startFaultyLink(server: { url: string; clock: Clock }): FaultyLi
     log: [],
     traffic: { server: { messages: 0, bytes: 0 }, phone: { messages: 0, bytes: 0 } },
     cutSockets: () => sockets.forEach((phone) => phone.terminate()),
+    cutSilentSockets: () => sockets.forEach((phone) => phone.data.silent && phone.terminate()),
     stop() {
       link.cutSockets();
       void proxy.stop(true);

@@ -30,10 +30,13 @@ export type TestPhoneOptions = Partial<Omit<ClientOptions, "device">> & {
   device?: SimulatedDevice;
 };
 
-/** The real client on a simulated device, signed in. It shares the server's clock unless given one. */
+/**
+ * The real client on a simulated device, signed in as `user`, or else as whoever the device
+ * remembers. It shares the server's clock unless given one.
+ */
 export async function startPhone(
   server: { url: string; clock: Clock },
-  { email, password }: { email: string; password: string },
+  user: { email: string; password: string } | null,
   { device = createSimulatedDevice(), clock = server.clock, ...options }: TestPhoneOptions = {},
 ): Promise<TestPhone> {
   const errors: unknown[] = [];
@@ -72,6 +75,10 @@ export async function startPhone(
       await client.ready;
     },
   };
-  await client.signIn(await client.api.login({ body: { email, password } }));
+  await client.ready;
+  if (user) {
+    const { email, password } = user;
+    await client.signIn(await client.api.login({ body: { email, password } }));
+  }
   return phone;
 }

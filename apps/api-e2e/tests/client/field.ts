@@ -14,12 +14,6 @@ import {
 const BASE = { lat: 45.76, lng: 4.84 };
 export const north = (metres: number) => destination(BASE, 0, metres);
 
-export async function storedTrail({ ctx }: TestServer, user: TestUser) {
-  const { rows } = await ctx.db.execute(`
-    select client_id from positions join seats on seats.id = seat_id where user_id = '${user.id}'`);
-  return rows;
-}
-
 /** Starts phones on links of their own, and checks after each test that none reported an error. */
 export function fieldOn(server: TestServer) {
   const started: (TestPhone & { link: { stop(): void } })[] = [];

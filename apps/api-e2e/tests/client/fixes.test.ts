@@ -1,7 +1,8 @@
 import { expect, test } from "bun:test";
 import { DAY, HOUR, MINUTE, playerStatus, SECOND } from "@rtgo/shared";
 import { createTestClock, eventually, serverForTests } from "@rtgo/testing";
-import { fieldOn, north, storedTrail } from "./field";
+import { storedFixes } from "../live/stored";
+import { fieldOn, north } from "./field";
 
 const server = serverForTests();
 const field = fieldOn(server);
@@ -41,7 +42,7 @@ test("a fix at 0, 0 and one that is out of order leave the marker where it is", 
   await bo.walkTo(20, { takenAt: server.clock.now() - 25 * SECOND });
   await seen(ana, bo, at(50));
   expect(bo.sees(bo.user)).toMatchObject(at(50));
-  expect(await storedTrail(server, bo.user)).toHaveLength(1);
+  expect(await storedFixes(server, bo.user)).toHaveLength(1);
 });
 
 test("a fix dated tomorrow never pins the marker", async () => {
@@ -108,7 +109,7 @@ test("after 720 fixes with no signal the present goes first, and each is stored 
   const first = bo.link.log.slice(sentBefore).find(({ body }) => body.includes("recordedAt"));
   expect(first.body.match(/"lat":[\d.]+/g)).toEqual([`"lat":${+north(5040).lat.toFixed(6)}`]);
   await seen(ana, bo, at(5040));
-  expect(await storedTrail(server, bo.user)).toHaveLength(720);
+  expect(await storedFixes(server, bo.user)).toHaveLength(720);
 });
 
 test("a queued fix that the server won't take is dropped with its reason, and the rest arrive", async () => {
@@ -122,5 +123,5 @@ test("a queued fix that the server won't take is dropped with its reason, and th
   bo.device.network.set(true);
   await eventually(() => expect(bo.account.outbox.size()).toBe(0));
   expect(problems).toContain("invalid_input");
-  expect(await storedTrail(server, bo.user)).toHaveLength(2);
+  expect(await storedFixes(server, bo.user)).toHaveLength(2);
 });

@@ -2,7 +2,8 @@ import { expect, test } from "bun:test";
 import { createSimulatedDevice, NoConnection } from "@rtgo/client";
 import { HOUR, MINUTE } from "@rtgo/shared";
 import { entitle, eventually, makeLiveGame, serverForTests, setStatus } from "@rtgo/testing";
-import { fieldOn, north, storedTrail } from "./field";
+import { storedFixes } from "../live/stored";
+import { fieldOn, north } from "./field";
 
 const server = serverForTests();
 const field = fieldOn(server);
@@ -157,7 +158,7 @@ test("a woken app with an expired token sends before it sleeps, and joins no roo
   bo.link.log.length = 0;
   await bo.launch();
   await bo.walkTo(70);
-  expect(await storedTrail(server, bo.user)).toHaveLength(1);
+  expect(await storedFixes(server, bo.user)).toHaveLength(1);
   expect(bo.link.log.map(({ name }) => name)).not.toContain("game:join");
 });
 

@@ -2,12 +2,14 @@ import { type User, type UserId, userSchema } from "@rtgo/shared";
 import type { QueryClient } from "@tanstack/react-query";
 import type { z } from "zod";
 import type { StoreApi } from "zustand/vanilla";
+import { watchFailedReads } from "../cache/failed-reads";
 import { CACHE_PREFIX, persistQueries } from "../cache/persist";
 import { createQueries, type Queries } from "../cache/queries";
 import { createQueryClient } from "../cache/query-client";
 import { createRefresher, refetch } from "../cache/refreshes";
 import { createHooks } from "../common/hooks";
 import { type Connection, createConnection } from "../connection/connection";
+import { createInsist, type Insist } from "../connection/insist";
 import type { ServerClock } from "../connection/server-clock";
 import { createOutbox, type Outbox } from "../outbox/outbox";
 import type { Device, DeviceFix } from "../ports";
@@ -24,6 +26,7 @@ export interface AccountScope {
   clock: ServerClock;
   api: Api;
   connection: Connection;
+  insist: Insist;
   outbox: Outbox;
   queryClient: QueryClient;
   queries: Queries;
@@ -63,6 +66,7 @@ export function openScope(options: ScopeOptions) {
   const signingOut = createHooks(report);
   const disposing = createHooks(report);
   const connection = createConnection(options);
+  const insist = createInsist(connection, clock, report);
   const outbox = createOutbox(options);
   const queryClient = createQueryClient();
   const queries = createQueries(api, queryClient);
@@ -71,22 +75,23 @@ export function openScope(options: ScopeOptions) {
   void records.write(PROFILE_RECORD, options.user);
   const user = createKeptStore(records, PROFILE_RECORD, userSchema, options.user);
 
-  async function refreshProfile() {
+  const refreshProfile = insist(async () => {
     const before = user.getState();
     const fetched = await api.getMe();
     if (user.getState() === before) user.setState(fetched);
-  }
+  });
 
   connection.onConnected(outbox.flush);
   connection.onConnected(refreshProfile);
-  connection.onConnected(() => clock.setBy(api.getServerInfo));
+  connection.onConnected(insist(() => clock.setBy(api.getServerInfo)));
   connection.onConnected(() => refetch(queryClient, () => true));
   connection.on("refresh", (change) => {
     refresher.refresh(change);
-    if (change.topic === "profile") refreshProfile().catch(report);
+    if (change.topic === "profile") void refreshProfile();
   });
   connection.on("game:state", ({ gameId }) => refresher.refresh({ topic: "games", gameId }));
   disposing.add(refresher.stop);
+  disposing.add(watchFailedReads(queryClient, connection, clock));
   disposing.add(device.network.onChange((hasNetwork) => hasNetwork && void outbox.flush()));
   disposing.add(device.foreground.onChange((onScreen) => onScreen && void outbox.flush()));
 
@@ -97,6 +102,7 @@ export function openScope(options: ScopeOptions) {
     clock,
     api,
     connection,
+    insist,
     outbox,
     queryClient,
     queries,

@@ -1,8 +1,8 @@
 import { type Endpoint, type EndpointName, ENDPOINTS } from "@rtgo/shared";
 import type { Query, QueryClient, QueryKey } from "@tanstack/react-query";
 import { z } from "zod";
-import { isRefusal } from "../common/failures";
 import type { Records } from "../storage/records";
+import { isWithdrawn } from "./failed-reads";
 
 export const CACHE_PREFIX = "cache/";
 
@@ -69,6 +69,6 @@ export function persistQueries(queryClient: QueryClient, records: Records): () =
     if (event.type !== "updated") return;
     const { action, query } = event;
     if (action.type === "success" && schemaOf(query.queryKey)) keep(name, query);
-    if (action.type === "error" && isRefusal(action.error, "not_found", "forbidden")) forget(name);
+    if (action.type === "error" && isWithdrawn(action.error)) forget(name);
   });
 }

@@ -63,6 +63,7 @@ export function createConnection(options: ConnectionOptions): Connection {
   let token = "";
   let failures = 0;
   let attempts = 0;
+  let justRenewed = false;
   let phase: "waiting" | "trying" | "closed" = "waiting";
   let cancelTimer = () => {};
 
@@ -93,20 +94,22 @@ export function createConnection(options: ConnectionOptions): Connection {
     phase = "waiting";
     cancelTimer();
     socket.disconnect();
-    const isFirstFailure = failures === 0;
     cancelTimer = clock.after(backoffMs(failures++), connect);
-    if (cause?.code !== "unauthenticated") return store.setState({ status: "offline" });
-    if (isFirstFailure) store.setState({ status: "connecting" });
-    const rejected = token;
-    credentials.renew(rejected).then(
-      () => failures <= 3 && connect(),
-      () => phase === "waiting" && store.setState({ status: "offline" }),
-    );
+    // A token that has run out is no outage, unless its successor is turned down too.
+    const needsToken = cause?.code === "unauthenticated" && !justRenewed;
+    justRenewed = needsToken;
+    store.setState({ status: needsToken && failures === 1 ? "connecting" : "offline" });
+    if (!needsToken) return;
+    credentials.renew(token).then(connect, () => {
+      justRenewed = false;
+      if (phase === "waiting") store.setState({ status: "offline" });
+    });
   }
 
   socket.on("connect", () => {
     cancelTimer();
     failures = 0;
+    justRenewed = false;
     store.setState({ status: "online" });
     void connected.run();
   });
@@ -159,6 +162,7 @@ export function createConnection(options: ConnectionOptions): Connection {
       cancelTimer();
       for (const unsubscribe of subscriptions) unsubscribe();
       socket.disconnect();
+      store.setState({ status: "offline" });
     },
   };
 }

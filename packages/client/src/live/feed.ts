@@ -1,14 +1,13 @@
 import type { GameId, LiveSnapshot, ServerEventName, ServerPayloads } from "@rtgo/shared";
 import type { AccountScope } from "../account/scope";
-import { backoffMs } from "../common/backoff";
-import { isTemporary } from "../common/failures";
 
 interface FeedOptions {
   /** The game to follow, if any. */
   target(): GameId | null;
   onSnapshot(gameId: GameId, snapshot: LiveSnapshot): void;
   onSubscribed(gameId: GameId): void;
-  onFailure(gameId: GameId, error: unknown): void;
+  /** Returns whether the failure meant that the player is out of the game. */
+  heed(gameId: GameId, error: unknown): boolean;
 }
 
 /** Keeps the socket in the game's room while the app is on screen, and out of it otherwise. */
@@ -16,14 +15,11 @@ export function createFeed(scope: AccountScope, options: FeedOptions) {
   const { connection, api, clock, device } = scope;
   // An event can be handled before the snapshot that it follows, so it is applied again after it.
   const replays = new Set<(() => void)[]>();
-  let cancelRetry = () => {};
-  scope.onDispose(() => cancelRetry());
 
   const canSubscribe = () =>
     connection.store.getState().status === "online" && device.foreground.current();
 
   function unsubscribe(gameId: GameId) {
-    cancelRetry();
     connection.emit("game:leave", { gameId }).catch(scope.report);
   }
 
@@ -49,18 +45,13 @@ export function createFeed(scope: AccountScope, options: FeedOptions) {
     else if (canSubscribe()) void sync();
   }
 
-  async function sync(failures = 0) {
-    cancelRetry();
+  const sync = scope.insist(async () => {
     const gameId = options.target();
     if (!gameId) return;
-    try {
-      await enter(gameId, () => options.target() === gameId);
-    } catch (error) {
-      options.onFailure(gameId, error);
-      if (!isTemporary(error) || !canSubscribe()) return;
-      cancelRetry = clock.after(backoffMs(failures), () => void sync(failures + 1));
-    }
-  }
+    await enter(gameId, () => options.target() === gameId).catch((error) => {
+      if (!options.heed(gameId, error)) throw error;
+    });
+  });
 
   connection.onConnected(() => canSubscribe() && sync());
   scope.onDispose(
@@ -73,7 +64,7 @@ export function createFeed(scope: AccountScope, options: FeedOptions) {
 
   return {
     enter,
-    sync: () => sync(),
+    sync,
     unsubscribe,
     /** The listener must be safe to run twice for one event. */
     on<Name extends ServerEventName>(event: Name, apply: (payload: ServerPayloads[Name]) => void) {

@@ -34,22 +34,23 @@ export function createLive(scope: AccountScope) {
   const sharing = createSharing(scope, {
     target: () => sharedWith(state()),
     onOwnPosition: (position) => team.move([position]),
-    onRefused: heed,
+    onRefused: (gameId, refusal) => heed(gameId, refusal) || report(refusal),
   });
   const feed = createFeed(scope, {
     target: () => (isJoined(state()) ? state().gameId : null),
     onSnapshot: admit,
     onSubscribed: (gameId) => void joined.run(gameId),
-    onFailure: heed,
+    heed,
   });
   let applied = Promise.resolve();
   let cancelAutoEnd = () => {};
   let latestChoice = 0;
+  let disposed = false;
 
   function dispatch(event: LiveEvent) {
     const before = state();
     const after = nextState(before, event);
-    if (after === before) return;
+    if (after === before || disposed) return;
     store.setState(after, true);
 
     const left = playedIn(before);
@@ -83,7 +84,7 @@ export function createLive(scope: AccountScope) {
   function heed(gameId: GameId, error: unknown) {
     const type = error instanceof Refusal && interruptionOf(error);
     if (type) dispatch({ type, gameId });
-    else report(error);
+    return Boolean(type);
   }
 
   // The server is asked first, since it may be the phone's clock that is wrong.
@@ -97,7 +98,7 @@ export function createLive(scope: AccountScope) {
 
   function watchAutoEnd() {
     cancelAutoEnd();
-    if (!isJoined(state())) return;
+    if (!isJoined(state()) || disposed) return;
     cancelAutoEnd = clock.after(autoEndAt(state()) - clock.now(), () => void endIfOverdue());
   }
 
@@ -137,7 +138,10 @@ export function createLive(scope: AccountScope) {
     if (!sharing.ownPosition() && !device.foreground.current()) await feed.sync();
   });
   scope.onSignOut(leave);
-  scope.onDispose(() => cancelAutoEnd());
+  scope.onDispose(() => {
+    disposed = true;
+    cancelAutoEnd();
+  });
   scope.onDispose(device.foreground.onChange((onScreen) => onScreen && void sharing.update()));
   applied = sharing.update();
   watchAutoEnd();

@@ -1,0 +1,151 @@
+import { deepStrictEqual, ok } from "node:assert";
+import { type ChatMessage, type Fix, type GameDetail, type Position, Refusal } from "@rtgo/shared";
+import type { Actor } from "./actor";
+import type { World } from "./world";
+
+function same(what: string, actual: unknown, expected: unknown) {
+  ok(
+    Bun.deepEquals(actual, expected),
+    `${what}: ${JSON.stringify(actual)}, not ${JSON.stringify(expected)}`,
+  );
+}
+
+const rowsOf = async ({ server }: World, query: string) =>
+  ((await server.ctx.db.execute(query)) as { rows: Record<string, never>[] }).rows;
+
+async function agreesOnInvitations({ games, plannedId, chosen }: World, actor: Actor) {
+  const { invitations } = actor.phone.account;
+  for (const id of games) {
+    const truth = await actor.user.call("getGame", { params: { id } }).catch(() => undefined);
+    const shown = actor.game(id);
+    const facts = (game?: GameDetail, invitation = game?.invitation) => [
+      [game?.state, game?.startAt, invitation?.state, invitation?.needsReconfirm],
+      game?.participants.map(({ person, state }) => [person.displayName, state]),
+    ];
+    same(
+      `${actor.name}'s game`,
+      facts(shown, shown?.invitation && invitations.shown(shown.invitation)),
+      facts(truth),
+    );
+    const choice = id === plannedId && chosen.get(actor.user.id);
+    if (choice) same(`${actor.name}'s stored answer`, truth?.invitation?.state, choice);
+  }
+}
+
+async function agreesOnTheLiveGame({ liveId }: World, { name, user, phone, device }: Actor) {
+  const { live, chat } = phone.account;
+  const params = { id: liveId };
+  const state = live.store.getState();
+  same(`${name}'s GPS`, device.location.gpsOn, state.phase === "live" && state.wantsSharing);
+  const truth = await user.call("getLiveSnapshot", { params }).catch((error: Refusal) => error);
+  if (state.phase === "locked") {
+    same(`${name}'s lock`, truth instanceof Refusal && truth.code, "entitlement_required");
+  }
+  if (state.phase !== "live") {
+    return same(
+      `${name}'s leftovers`,
+      [live.positions.getState(), live.markers.getState()],
+      [{}, []],
+    );
+  }
+  ok(!(truth instanceof Refusal), `${name} still plays, though the server says ${truth}`);
+
+  const names = (markers: readonly { name: string }[]) => markers.map((each) => each.name).sort();
+  same(`${name}'s markers`, names(live.markers.getState()), names(truth.markers));
+  same(
+    `${name}'s team`,
+    Object.keys(live.players.getState()).sort(),
+    truth.players.map(({ id }) => id).sort(),
+  );
+
+  const others = (positions: Position[]) =>
+    positions
+      .filter(({ userId }) => userId !== user.id)
+      .map(({ userId, recordedAt, sharing }) => `${userId} ${recordedAt} ${sharing}`)
+      .sort();
+  same(`${name}'s map`, others(Object.values(live.positions.getState())), others(truth.positions));
+
+  const texts = (messages: ChatMessage[]) => messages.map(({ text }) => text).sort();
+  const { items } = await user.call("listMessages", { params });
+  const { threads } = chat.history(liveId).store.getState();
+  same(`${name}'s chat`, texts(Object.values(threads).flat()), texts(items));
+}
+
+async function sharesOnlyByChoice(world: World, { name, user, device }: Actor) {
+  const [seat] = await rowsOf(world, `select newest from seats where user_id = '${user.id}'`);
+  const [{ state }] = await rowsOf(world, `select state from games where id = '${world.liveId}'`);
+  const isShown = state === "live" && (seat?.newest as Position | undefined)?.sharing;
+  ok(device.location.gpsOn || !isShown, `${name} is shown as sharing with the GPS off`);
+}
+
+/** Holds once the faults have stopped and the phones have caught up. */
+export async function checkAgreement(world: World) {
+  for (const { name, phone } of world.actors) {
+    same(`${name}'s connection`, phone.account.connection.store.getState().status, "online");
+    same(`${name}'s outbox`, phone.account.outbox.size(), 0);
+  }
+  for (const actor of world.actors) {
+    const { active } = await actor.user.call("getEntitlement");
+    same(`${actor.name}'s access`, actor.phone.account.gate.hasAccess(), active);
+    await agreesOnInvitations(world, actor);
+    await agreesOnTheLiveGame(world, actor);
+  }
+  for (const player of world.players) await sharesOnlyByChoice(world, player);
+}
+
+function acknowledgedFixes({ link }: Actor): Fix[] {
+  return link.log.flatMap(({ question, body }) => {
+    if (!question?.includes('"fixes"') || !body.includes('"ok":true')) return [];
+    const asked = JSON.parse(question);
+    const refused = JSON.parse(body).refused.map(({ index }: { index: number }) => index);
+    return (asked.payload ?? asked).fixes.filter((_: Fix, at: number) => !refused.includes(at));
+  });
+}
+
+/** Each write is stored once, or its author was told that it was not. */
+export async function checkStorage(world: World) {
+  const inGame = `where game_id = '${world.liveId}'`;
+  const messages = await rowsOf(world, `select text from messages ${inGame}`);
+  for (const { by, text } of world.said) {
+    const stored = messages.filter((row) => row.text === text).length;
+    const outgoing = by.phone.account.chat.outgoing.getState();
+    const kept = outgoing.some(({ payload }) => payload.kind === "text" && payload.text === text);
+    ok(stored === 1 || (stored === 0 && kept), `${text} is stored ${stored} times`);
+  }
+
+  const markers = await rowsOf(world, `select name, deleted_at from markers ${inGame}`);
+  const undone = world.players.flatMap(({ phone }) => phone.account.live.undoneMarkers.getState());
+  for (const { name } of world.placed) {
+    const stored = markers.filter((row) => row.name === name);
+    const standing = stored.filter((row) => !row.deleted_at).length;
+    const wasUndone = undone.some((change) => change.name === name);
+    ok(stored.length <= 1, `${name} is stored ${stored.length} times`);
+    if (!wasUndone) same(`${name} on the map`, standing, world.takenDown.has(name) ? 0 : 1);
+  }
+
+  for (const player of world.players) {
+    const rows = await rowsOf(
+      world,
+      `select client_id, (extract(epoch from erased_before) * 1000)::float8 as erased
+       from seats left join positions on seats.id = seat_id where user_id = '${player.user.id}'`,
+    );
+    const stored = new Set<string>(rows.map((row) => row.client_id));
+    const missing = acknowledgedFixes(player).filter(
+      ({ clientId, recordedAt }) =>
+        !stored.has(clientId) && Date.parse(recordedAt) >= rows[0].erased,
+    );
+    same(`${player.name}'s acknowledged fixes that are not stored`, missing, []);
+  }
+}
+
+export function checkConduct({ secrets, actors }: World) {
+  deepStrictEqual(secrets.leaks, []);
+  for (const { name, phone, link } of actors) {
+    same(`${name}'s crash reports`, phone.errors.map(String), []);
+    same(
+      `${name}'s server errors`,
+      link.log.filter(({ body }) => body.includes('"code":"internal"')),
+      [],
+    );
+  }
+}

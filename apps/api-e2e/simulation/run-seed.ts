@@ -1,0 +1,44 @@
+import { SECOND } from "@rtgo/shared";
+import { eventually, type TestServer } from "@rtgo/testing";
+import { checkAgreement, checkConduct, checkStorage } from "./invariants";
+import { playMove } from "./moves";
+import { createWorld, type World } from "./world";
+
+const MOVES = 60;
+
+/** Ends the faults, and does nothing else that would make a phone fetch again. */
+async function heal(world: World) {
+  world.faulty = false;
+  for (const actor of world.actors) {
+    actor.device.network.set(true);
+    actor.device.foreground.set(true);
+    await actor.launch();
+  }
+  await eventually(async () => {
+    for (const { link } of world.actors) link.cutSilentSockets();
+    world.server.clock.advance(2 * SECOND);
+    await Bun.sleep(20);
+    await checkAgreement(world);
+  });
+}
+
+/** The seed fixes the moves and each link's luck. How they interleave is left to real time. */
+export async function runSeed(server: TestServer, seed: number) {
+  const world = await createWorld(server, seed);
+  try {
+    for (let move = 0; move < MOVES; move++) {
+      await playMove(world);
+      await Bun.sleep(world.dice.below(12));
+      server.clock.advance(world.dice.pick([0, 1, 1, 5]) * SECOND);
+    }
+    await heal(world);
+    await checkStorage(world);
+    checkConduct(world);
+  } catch (cause) {
+    const story = world.story.map((line, index) => `${index + 1} ${line}`).join(", ");
+    throw new Error(`Seed ${seed}: ${cause}\n${story}`, { cause });
+  } finally {
+    await Promise.all(world.actors.map((actor) => actor.kill()));
+    for (const { link } of world.actors) link.stop();
+  }
+}
