@@ -115,7 +115,7 @@ CREATE TABLE "game_battlefields" (
 	"name" text NOT NULL,
 	"center_lat" double precision NOT NULL,
 	"center_lng" double precision NOT NULL,
-	"battlefield" jsonb NOT NULL
+	"features" jsonb NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "games" (

@@ -1,5 +1,5 @@
 import {
-  type Battlefield,
+  type GameBattlefield,
   type BattlefieldId,
   type Plan,
   Refusal,
@@ -23,25 +23,25 @@ export async function requireOwnBattlefield(tx: Context, userId: UserId, id: Bat
 async function currentBattlefield(ctx: Context, id: BattlefieldId | null) {
   if (!id) return null;
   const [row] = await ctx.db.select().from(battlefields).where(eq(battlefields.id, id));
-  return row ? { ...row, updatedAt: row.updatedAt.toISOString() } : null;
+  return row ?? null;
 }
 
 export async function snapshotBattlefield(tx: Context, game: GameRow) {
   const battlefield = await currentBattlefield(tx, game.battlefieldId);
   if (!battlefield) return;
-  const { name, centerLat, centerLng } = battlefield;
+  const { name, centerLat, centerLng, features } = battlefield;
   await tx.db
     .insert(gameBattlefields)
-    .values({ gameId: game.id, name, centerLat, centerLng, battlefield });
+    .values({ gameId: game.id, name, centerLat, centerLng, features });
 }
 
-export async function battlefieldOf(ctx: Context, game: GameRow): Promise<Battlefield | null> {
+export async function battlefieldOf(ctx: Context, game: GameRow): Promise<GameBattlefield | null> {
   if (!game.liveStartedAt) return currentBattlefield(ctx, game.battlefieldId);
   const [snapshot] = await ctx.db
     .select()
     .from(gameBattlefields)
     .where(eq(gameBattlefields.gameId, game.id));
-  return snapshot?.battlefield ?? null;
+  return snapshot ?? null;
 }
 
 export async function planOf(ctx: Context, game: GameRow): Promise<Plan> {

@@ -1,6 +1,6 @@
 import {
   ACTIVITY_TYPES,
-  type Battlefield,
+  type BattlefieldFeature,
   type BattlefieldId,
   GAME_STATES,
   type GameId,
@@ -74,9 +74,8 @@ export const gameColumn = () =>
 /** The battlefield as it was when the game started. */
 export const gameBattlefields = pgTable("game_battlefields", {
   gameId: gameColumn().primaryKey(),
-  // Lists read these three, and so never unpack the features.
   name: text().notNull(),
   centerLat: doublePrecision().notNull(),
   centerLng: doublePrecision().notNull(),
-  battlefield: jsonb().notNull().$type<Battlefield>(),
+  features: jsonb().notNull().$type<BattlefieldFeature[]>(),
 });

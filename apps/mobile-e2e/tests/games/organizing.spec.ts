@@ -122,3 +122,23 @@ test("the organizer reminds, asks again, removes and cancels", async ({ world, p
   await a.button("Back").click();
   await expect(cardOf(a, game)).toContainText("Cancelled");
 });
+
+test("a Save whose answer was lost makes one game, with what was typed last", async ({
+  world,
+  phone,
+}) => {
+  const ana = await world.player("Ana");
+  const a = await phone(ana, { path: "/plan" });
+  await a.field("Title").fill("First thought");
+  await a.page.route(
+    (url) => url.pathname === "/games" && !url.search,
+    (route) => route.fetch().then(() => route.abort()),
+    { times: 1 },
+  );
+  await a.button("Save").click();
+  await expect(a.text("No connection.")).toBeVisible();
+  await a.field("Title").fill("Second thought");
+  await a.button("Save").click();
+  await expect(a.button("Start live")).toBeVisible();
+  expect((await ana.call("listGames")).items).toMatchObject([{ title: "Second thought" }]);
+});

@@ -108,6 +108,12 @@ test("a new start asks those who accepted, shows old and new, and spares those w
   await b.button("Yes, still coming").click();
   await expect(a.text(/^1 going$/)).toBeVisible();
 
+  // Undo takes this button's place, where the second half of a double tap would land.
+  await b.page.goto(pathOf(game));
+  await b.button("Can’t go").dblclick();
+  await expectStored(bo, game, { state: "declined" });
+  await expect(b.text("You declined")).toBeVisible();
+
   await c.button("Declined · 1").click();
   await expect(cardOf(c, game)).toContainText("14:00");
   await expect(toastOf(c)).toBeEmpty();

@@ -69,7 +69,7 @@ test("a clash, a blocked player and the game's own zone are shown before accepti
 
   await expect(cardOf(b, game)).toContainText("Clashes with “Family hike”");
   await expect(cardOf(b, game)).toContainText("you share the map and the public chat with Cy");
-  await expect(cardOf(b, game)).toContainText(/Starts .*, Paris time/);
+  await expect(cardOf(b, game)).toContainText(/0[45]:00 – .*Paris time: .* 1[01]:00/);
   await inspect(b, "card-warnings");
   await b.button("Accept").click();
   await expect(b.text("You’re going")).toBeVisible();

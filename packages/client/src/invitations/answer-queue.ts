@@ -43,6 +43,7 @@ export function createAnswerQueue(scope: AccountScope) {
 
   const withoutRefusalFor = (gameId: string) =>
     refused.getState().filter((entry) => entry.gameId !== gameId);
+  const dismissRefusal = (gameId: string) => refused.setState(withoutRefusalFor(gameId), true);
 
   const queue = outbox.register<Step>({
     name: "answer",
@@ -54,6 +55,7 @@ export function createAnswerQueue(scope: AccountScope) {
       const invitation = await deliver(item);
       const others = acknowledged.getState().filter(({ id }) => id !== invitation.id);
       acknowledged.setState([...others, invitation].slice(-MOST_KEPT), true);
+      dismissRefusal(invitation.gameId);
       void queries.invalidateTopic("games");
     },
     onRefused({ payload: { gameId, gameTitle } }, { body: error }) {
@@ -67,7 +69,7 @@ export function createAnswerQueue(scope: AccountScope) {
     queue,
     acknowledged,
     refused,
-    dismissRefusal: (gameId: string) => refused.setState(withoutRefusalFor(gameId), true),
+    dismissRefusal,
     nextTurn() {
       phone.setState(({ turn }) => ({ turn: turn + 1 }));
       return phone.getState().turn;

@@ -71,6 +71,14 @@ const gameDetailSchema = gameSchema
   .meta({ id: "GameDetail" });
 export type GameDetail = z.infer<typeof gameDetailSchema>;
 
+const gameBattlefieldSchema = battlefieldSchema.pick({
+  name: true,
+  centerLat: true,
+  centerLng: true,
+  features: true,
+});
+export type GameBattlefield = z.infer<typeof gameBattlefieldSchema>;
+
 export const TITLE_LENGTH = 60;
 export const NOTES_LENGTH = 500;
 
@@ -162,7 +170,7 @@ export const gameEndpoints = {
     method: "get",
     path: "/games/{id}/battlefield",
     summary: "The game's battlefield: the copy made at the start, once it has started",
-    response: z.object({ battlefield: battlefieldSchema.nullable() }),
+    response: z.object({ battlefield: gameBattlefieldSchema.nullable() }),
   },
   getGameCalendar: {
     ...onGame,

@@ -1,6 +1,6 @@
 import type { LucideIcon } from "lucide-react-native";
 import { StyleSheet, View } from "react-native";
-import { space, useTheme } from "../../theme";
+import { font, space, useLargeText, useTheme } from "../../theme";
 import { Text } from "../../ui";
 
 interface FactProps {
@@ -12,10 +12,11 @@ interface FactProps {
 
 export function Fact({ icon: Icon, text, more = [] }: FactProps) {
   const { colors } = useTheme();
+  const size = useLargeText() ? 26 : 18;
   return (
     <View style={styles.fact}>
-      <View aria-hidden style={styles.icon}>
-        <Icon size={18} color={colors.mutedText} />
+      <View aria-hidden style={[styles.icon, { height: font("chat").lineHeight }]}>
+        <Icon size={size} color={colors.mutedText} />
       </View>
       <View style={styles.lines}>
         <Text variant="chat">{text}</Text>
@@ -33,6 +34,6 @@ export function Fact({ icon: Icon, text, more = [] }: FactProps) {
 
 const styles = StyleSheet.create({
   fact: { flexDirection: "row", gap: space.sm },
-  icon: { paddingTop: 2 },
+  icon: { justifyContent: "center" },
   lines: { flex: 1 },
 });

@@ -1,4 +1,4 @@
-import { distanceM, type Game, phaseOf } from "@rtgo/shared";
+import { distanceM, type Game, phaseOf, SECOND } from "@rtgo/shared";
 import type { TFunction } from "i18next";
 import CalendarDays from "lucide-react-native/icons/calendar-days";
 import MapPin from "lucide-react-native/icons/map-pin";
@@ -19,7 +19,7 @@ function howSoon(game: Game, now: number, t: TFunction) {
   const phase = phaseOf(game, now);
   if (phase === "live" && game.liveStartedAt) {
     const started = Date.parse(game.liveStartedAt);
-    return t("games.startedAgo", { ago: formatRelative(started, Math.max(now, started + 1000)) });
+    return t("games.startedAgo", { ago: formatRelative(started, Math.max(now, started + SECOND)) });
   }
   if (phase !== "planned") return null;
   const relative = formatRelative(game.startAt, now);
@@ -29,11 +29,14 @@ function howSoon(game: Game, now: number, t: TFunction) {
 }
 
 function whoIsGoing({ othersGoing: { count, first } }: Game, t: TFunction) {
-  if (count === 0) return t("games.going.nobody");
-  const names = first.map(({ displayName }) => displayName).join(", ");
-  return count > first.length
-    ? t("games.going.more", { names, count: count - first.length })
-    : t("games.going.named", { names, count });
+  const names = first.map(({ displayName }) => displayName);
+  if (count > names.length) {
+    return t("games.going.more", { names: names.join(", "), count: count - names.length });
+  }
+  const last = names.pop();
+  if (last === undefined) return t("games.going.nobody");
+  if (names.length === 0) return t("games.going.one", { name: last });
+  return t("games.going.few", { names: names.join(", "), last });
 }
 
 function useDistanceFromHome({ battlefield }: Game) {
@@ -62,7 +65,7 @@ export function GameFacts({ game, now, on }: GameFactsProps) {
       <Fact
         icon={CalendarDays}
         text={formatSpan(game)}
-        more={[howSoon(game, now, t), inZone && t("games.inZone", inZone)]}
+        more={[inZone && t("games.inZone", inZone), howSoon(game, now, t)]}
       />
       <Fact
         icon={ACTIVITY_ICONS[game.activityType]}

@@ -4,6 +4,9 @@ import { space } from "../../theme";
 import { Avatar, Text } from "../../ui";
 import { PhaseChip } from "./PhaseChip";
 
+/** A title starts large, and at twice that would fill a small phone by itself. */
+const TITLE_SCALE = 1.8;
+
 interface GameHeadingProps {
   game: Game;
   now: number;
@@ -22,7 +25,11 @@ export function GameHeading({ game, now, byline, variant }: GameHeadingProps) {
         </Text>
         {phaseOf(game, now) === "live" && <PhaseChip phase="live" />}
       </View>
-      <Text role={variant === "heading" ? "heading" : undefined} variant={variant}>
+      <Text
+        role={variant === "heading" ? "heading" : undefined}
+        variant={variant}
+        maxFontSizeMultiplier={TITLE_SCALE}
+      >
         {game.title}
       </Text>
     </View>

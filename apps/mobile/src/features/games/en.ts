@@ -26,7 +26,7 @@ export const games = {
   youOrganize: "You organize",
   organizedBy: "Organized by {{name}}",
   deletedAccount: "a deleted account",
-  inZone: "Starts {{when}}, {{city}} time",
+  inZone: "{{city}} time: {{when}}",
   startedAgo: "Started {{ago}}",
   wasDue: "Was due to start {{ago}}",
   starts: "Starts {{soon}}",
@@ -35,8 +35,8 @@ export const games = {
   goingCount: "{{count}} going",
   going: {
     nobody: "Nobody else has accepted yet",
-    named_one: "{{names}} is going",
-    named_other: "{{names}} are going",
+    one: "{{name}} is going",
+    few: "{{names}} and {{last}} are going",
     more_one: "{{names}} and {{count}} other are going",
     more_other: "{{names}} and {{count}} others are going",
   },
@@ -83,7 +83,7 @@ export const games = {
   keep: "Keep game",
   form: {
     title: "Title",
-    titlePlaceholder: "Sunday skirmish",
+    titlePlaceholder: "What are you planning?",
     titleRequired: "Give the game a title.",
     tooLong: "Use at most {{count}} characters.",
     activity: "Activity",

@@ -82,7 +82,7 @@ export function AnswerPanel({ entry: { game, invitation }, on, onAnswer }: Answe
     <View>
       {/* A browser announces a change only inside a status region that was already there. */}
       <View role="status">{!asks && <AnswerResult invitation={invitation} />}</View>
-      <View style={styles.parts}>
+      <View style={[styles.parts, answering.settling && styles.settling]}>
         {acceptedPlan && <PlanChange game={game} accepted={acceptedPlan} />}
         {(asks || (state === "declined" && !undo)) && <AnswerWarnings game={game} />}
         {asks && waiting && (
@@ -98,4 +98,4 @@ export function AnswerPanel({ entry: { game, invitation }, on, onAnswer }: Answe
   );
 }
 
-const styles = StyleSheet.create({ parts: { gap: space.sm } });
+const styles = StyleSheet.create({ parts: { gap: space.sm }, settling: { pointerEvents: "none" } });

@@ -7,7 +7,6 @@ import { radius, space, target, toneColors, useTheme } from "../../theme";
 import { Text } from "../../ui";
 import { WaitingChip } from "./WaitingChip";
 
-/** It takes the place of the buttons and is not one itself, so a double tap does nothing more. */
 export function AnswerResult({ invitation }: { invitation: ShownInvitation }) {
   const { t } = useTranslation();
   const going = invitation.state === "accepted";

@@ -3,8 +3,9 @@ import type { Game, GameDetail, Participant, User, UserId } from "@rtgo/shared";
 import type { TFunction } from "i18next";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { SectionList } from "react-native";
+import { SectionList, StyleSheet } from "react-native";
 import { useMe } from "../../client-context";
+import { space } from "../../theme";
 import { Avatar, ListRow, SectionHeader } from "../../ui";
 import { InviteeSheet } from "./InviteeSheet";
 
@@ -13,7 +14,7 @@ interface RosterProps {
   /** Whether invitations can still change. */
   open: boolean;
   header: ReactElement;
-  footer: ReactElement | null;
+  footer: ReactElement;
 }
 
 function statusOf({ state, invitation }: Participant, t: TFunction): string {
@@ -48,7 +49,7 @@ export function Roster({ entry, open, header, footer }: RosterProps) {
   return (
     <>
       <SectionList
-        testID="roster"
+        contentContainerStyle={styles.content}
         sections={ROSTER_GROUPS.map((key) => ({ key, data: groups[key] })).filter(
           ({ data }) => data.length > 0,
         )}
@@ -87,3 +88,5 @@ export function Roster({ entry, open, header, footer }: RosterProps) {
     </>
   );
 }
+
+const styles = StyleSheet.create({ content: { paddingBottom: space.lg } });

@@ -1,4 +1,5 @@
 import type { Answer, Game } from "@rtgo/shared";
+import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { AccessibilityInfo } from "react-native";
 import { useStore } from "zustand";
@@ -7,7 +8,7 @@ import { vibrate } from "../../native";
 import { useConfirm, useToast } from "../../ui";
 import { useJoin } from "../games/use-join";
 
-export type Answering = ReturnType<typeof useAnswering>;
+const DOUBLE_TAP_MS = 400;
 
 /** All that an invitee can do about one game. `onAnswer` runs before the screen changes. */
 export function useAnswering(game: Game, onAnswer?: () => void) {
@@ -18,7 +19,15 @@ export function useAnswering(game: Game, onAnswer?: () => void) {
   const join = useJoin(game.id);
   const { id, title, invitation } = game;
 
+  const [settling, setSettling] = useState(false);
+  useEffect(() => {
+    if (!settling) return;
+    const timer = setTimeout(() => setSettling(false), DOUBLE_TAP_MS);
+    return () => clearTimeout(timer);
+  }, [settling]);
+
   function announce(outcome: Answer | "undone") {
+    setSettling(true);
     const result = t(`invitations.result.${outcome}`);
     AccessibilityInfo.announceForAccessibility(t("invitations.result.spoken", { result, title }));
     vibrate(outcome === "accepted" ? "success" : "tap");
@@ -32,6 +41,8 @@ export function useAnswering(game: Game, onAnswer?: () => void) {
   }
 
   return {
+    /** The buttons have just changed, and a double tap must not press a new one. */
+    settling,
     canUndo: useStore(invitations.undoable, (steps) => steps[id] !== undefined),
     accept: () => answer("accepted"),
     decline: (reason?: string) => answer("declined", reason),

@@ -1,6 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
 import Bell from "lucide-react-native/icons/bell";
-import BellDot from "lucide-react-native/icons/bell-dot";
 import { useTranslation } from "react-i18next";
 import { useInbox } from "./use-inbox";
 
@@ -10,7 +9,8 @@ export function useNoticesAction() {
   const navigation = useNavigation();
   const count = useInbox().unread.length;
   return {
-    icon: count > 0 ? BellDot : Bell,
+    icon: Bell,
+    count,
     label: count > 0 ? t("notices.unread", { count }) : t("notices.title"),
     onPress: () => navigation.navigate("Notices"),
   };

@@ -8,6 +8,7 @@ import { Banner, LoadingState, Screen } from "../../../ui";
 import { Roster } from "../../invitations/Roster";
 import { JoinButton } from "../JoinButton";
 import { useServerNow } from "../use-server-now";
+import { Briefing } from "./Briefing";
 import { GameSummary } from "./GameSummary";
 import { OrganizerFooter } from "./OrganizerFooter";
 
@@ -38,13 +39,26 @@ export function GamePage({ entry, rosterFailed }: GamePageProps) {
     <LoadingState />
   );
 
+  // An invitee decides by the briefing, so it comes first. The organizer wrote it, and wants answers.
+  const briefing = <Briefing game={game} />;
+
   return (
     <Screen scroll={false} footer={footer()}>
       <Roster
         entry={entry}
         open={phase === "planned" || phase === "live"}
-        header={<GameSummary entry={entry} now={now} />}
-        footer={game.participants ? null : rosterMissing}
+        header={
+          <>
+            <GameSummary entry={entry} now={now} />
+            {invitation && briefing}
+          </>
+        }
+        footer={
+          <>
+            {!game.participants && rosterMissing}
+            {!invitation && briefing}
+          </>
+        }
       />
     </Screen>
   );

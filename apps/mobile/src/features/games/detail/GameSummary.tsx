@@ -3,14 +3,12 @@ import { type Game, type GameDetail, phaseOf } from "@rtgo/shared";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { space } from "../../../theme";
-import { Text } from "../../../ui";
 import { AccessEndsWarning } from "../../entitlements";
 import { AnswerPanel } from "../../invitations/AnswerPanel";
 import { InviteActions } from "../../invitations/InviteActions";
 import { RefusedAnswers } from "../../invitations/RefusedAnswers";
 import { GameFacts } from "../GameFacts";
 import { GameHeading } from "../GameHeading";
-import { GameMap } from "./GameMap";
 import { Outcome } from "./Outcome";
 
 interface GameSummaryProps {
@@ -18,7 +16,7 @@ interface GameSummaryProps {
   now: number;
 }
 
-/** All that Game detail shows above the list of players. */
+/** The top of Game detail: the game, and what the user is asked to do about it. */
 export function GameSummary({ entry, now }: GameSummaryProps) {
   const { t } = useTranslation();
   const { game, invitation } = entry;
@@ -42,21 +40,11 @@ export function GameSummary({ entry, now }: GameSummaryProps) {
         {open && (!invitation || invitation.state === "accepted") && (
           <AccessEndsWarning game={game} />
         )}
-        {game.notes ? (
-          <View style={styles.notes}>
-            <Text role="heading" variant="secondary" color="secondaryText" bold>
-              {t("games.detail.notes")}
-            </Text>
-            <Text selectable>{game.notes}</Text>
-          </View>
-        ) : null}
-        {game.battlefield && <GameMap gameId={game.id} />}
       </View>
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  summary: { gap: space.lg, padding: space.lg },
-  notes: { gap: space.xs },
+  summary: { gap: space.lg, paddingHorizontal: space.lg, paddingTop: space.lg },
 });

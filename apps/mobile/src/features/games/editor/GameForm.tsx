@@ -8,7 +8,7 @@ import { Banner, Button, Screen, useErrorText, useUnsavedGuard } from "../../../
 import { phoneTimeZone } from "../game-time";
 import { useKeepGame } from "../use-game";
 import { BattlefieldField } from "./BattlefieldField";
-import { changesBetween, type Draft, draftOf } from "./draft";
+import { changesBetween, type Draft, draftOf, trimmed } from "./draft";
 import { ScheduleFields } from "./ScheduleFields";
 import { ActivityField, NotesField, TitleField } from "./TextFields";
 
@@ -29,11 +29,19 @@ export function GameForm({ game, onSaved }: GameFormProps) {
   const { control, handleSubmit, formState } = useForm({ defaultValues: initial });
   const allowLeaving = useUnsavedGuard(formState.isDirty);
 
+  async function create(draft: Draft) {
+    const made = await api.createGame({ body: { ...draft, timeZone: phoneTimeZone(), clientId } });
+    // An earlier Save may have made the game, and the form been changed since.
+    const later = changesBetween(draftOf(made, clock.now()), draft);
+    if (Object.keys(later).length === 0) return made;
+    return api.updateGame({ params: { id: made.id }, body: later });
+  }
+
   const save = useMutation({
     mutationFn: (draft: Draft) =>
       game
         ? api.updateGame({ params: { id: game.id }, body: changesBetween(initial, draft) })
-        : api.createGame({ body: { ...draft, timeZone: phoneTimeZone(), clientId } }),
+        : create(draft),
     onSuccess(saved) {
       keep(saved);
       allowLeaving();
@@ -57,7 +65,7 @@ export function GameForm({ game, onSaved }: GameFormProps) {
           <Button
             label={t("common.save")}
             busy={save.isPending}
-            onPress={() => handleSubmit((draft) => save.mutate(draft))()}
+            onPress={() => handleSubmit((draft) => save.mutate(trimmed(draft)))()}
           />
         </>
       }

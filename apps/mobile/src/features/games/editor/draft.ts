@@ -28,3 +28,9 @@ export const changesBetween = (before: Draft, after: Draft): Partial<Draft> =>
   Object.fromEntries(
     Object.entries(after).filter(([name, value]) => value !== before[name as keyof Draft]),
   );
+
+export const trimmed = (draft: Draft): Draft => ({
+  ...draft,
+  title: draft.title.trim(),
+  notes: draft.notes.trim(),
+});

@@ -1,0 +1,43 @@
+import type { Game, GameId } from "@rtgo/shared";
+import { useQuery } from "@tanstack/react-query";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { useAccount } from "../../../client-context";
+import { space } from "../../../theme";
+import { Banner, LoadingState, Text } from "../../../ui";
+import { BattlefieldPreview } from "../../battlefields";
+
+/** The notes and the map of the battlefield. */
+export function Briefing({ game }: { game: Game }) {
+  const { t } = useTranslation();
+  if (!game.notes && !game.battlefield) return null;
+  return (
+    <View style={styles.briefing}>
+      {game.notes ? (
+        <View style={styles.notes}>
+          <Text role="heading" variant="secondary" color="secondaryText" bold>
+            {t("games.detail.notes")}
+          </Text>
+          <Text selectable>{game.notes}</Text>
+        </View>
+      ) : null}
+      {game.battlefield && <Preview id={game.id} />}
+    </View>
+  );
+}
+
+function Preview({ id }: { id: GameId }) {
+  const { t } = useTranslation();
+  const query = useQuery(useAccount().queries.one("getGameBattlefield", { params: { id } }));
+  if (query.data) {
+    return query.data.battlefield && <BattlefieldPreview battlefield={query.data.battlefield} />;
+  }
+  if (!query.error) return <LoadingState />;
+  const retry = { label: t("common.retry"), onPress: () => void query.refetch() };
+  return <Banner tone="neutral" message={t("games.detail.noPreview")} action={retry} />;
+}
+
+const styles = StyleSheet.create({
+  briefing: { gap: space.lg, padding: space.lg },
+  notes: { gap: space.xs },
+});
