@@ -55,6 +55,18 @@ test.each([
   expect(gateOf(phone).hasAccess()).toBe(true);
 });
 
+test("a failed resubscription is still shown as failed after the check that follows it", async () => {
+  const device = createSimulatedDevice();
+  const purchase = () => Promise.reject(new Error("Card declined"));
+  const billing = { ...createLocalBilling(device, server.clock), purchase };
+  const phone = await phoneOf(undefined, { device, billing });
+  await billing.setState("expired");
+  await gateOf(phone).checkout.restore();
+  await gateOf(phone).checkout.buy("p3m");
+  await gateOf(phone).check();
+  expect(step(phone)).toEqual({ step: "failed", errand: "purchase" });
+});
+
 test("a pending purchase gives access at the first check after its approval", async () => {
   const phone = await phoneOf();
   await storeOf(phone).setOutcome("pending");

@@ -152,6 +152,9 @@ test("friends' status is locked, and shows after a purchase", async ({ world, ph
   await expect(p.page.getByText("64%")).toHaveCount(0);
   await startTrial(p);
   await expect(p.text(/64\s?%/)).toBeVisible();
+  await bo.setEntitlement(true, new Date(Date.now() + 1000).toISOString());
+  await expect(p.button(/See friends’ live status/)).toBeVisible();
+  await expect(p.text(/64\s?%/)).toHaveCount(0);
 });
 
 test("accepting offers the trial, and a game past the end of access warns", async ({

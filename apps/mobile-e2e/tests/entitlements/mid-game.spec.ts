@@ -57,7 +57,10 @@ test("an organizer whose access the test store expires still ends the game", asy
   expect((await ana.call("getGame", { params: { id: game.id } })).state).toBe("ended");
 });
 
-test("with no signal, a joined game opens from a cold start", async ({ world, phone }) => {
+test("with no signal, a joined game opens from a cold start, and locks when signal returns", async ({
+  world,
+  phone,
+}) => {
   const { ana, game } = await liveGameWithGuest(world);
   const p = await phone(ana, { path: `/game/${game.id}/live` });
   await expect(p.text("Sharing your location")).toBeVisible();
@@ -67,4 +70,7 @@ test("with no signal, a joined game opens from a cold start", async ({ world, ph
   await expect(map(p)).toBeVisible();
   await p.setOffline(false);
   await expect(p.text("Sharing stopped: access expired")).toBeVisible();
+  await p.button("Leave the live map").click();
+  await expect(p.button("Join live")).toBeVisible();
+  await expect(p.text("Sharing stopped: access expired")).toHaveCount(0);
 });

@@ -121,12 +121,15 @@ export function createCheckout(scope: AccountScope, billing: Billing, standing: 
     /** Passes on what the store knows, if it is this account's. Another's is left to Restore. */
     async follow(receipt: Receipt) {
       if (isBusy()) return;
-      if (kept.getState().mayHavePaid) return keepAndSend(receipt, "purchase");
       const { entitlement } = standing.store.getState();
-      if (receipt.purchaseId !== entitlement?.purchaseId) return;
+      if (receipt.purchaseId !== entitlement?.purchaseId) {
+        if (kept.getState().mayHavePaid) await keepAndSend(receipt, "purchase");
+        return;
+      }
       // Some stores keep one proof through every change, so without access it is always sent.
       if (entitlement.active && receipt.proof === lastSentProof) return;
-      await submit(receipt.proof);
+      const { renews } = await submit(receipt.proof);
+      if (renews) kept.setState({ mayHavePaid: false });
     },
   };
 }

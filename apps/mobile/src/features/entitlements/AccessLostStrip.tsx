@@ -30,6 +30,7 @@ export function AccessLostStrip() {
     <Strip
       fill="warning"
       icon={Lock}
+      onPress={openMap}
       message={t("entitlements.lost.strip", { why: t(`entitlements.lost.why.${reason}`) })}
       action={{
         label: t("entitlements.lost.resume"),

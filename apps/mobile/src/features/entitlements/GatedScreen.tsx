@@ -1,4 +1,4 @@
-import { useIsFocused } from "@react-navigation/native";
+import { useIsFocused, useNavigation } from "@react-navigation/native";
 import { isRefusal, mayBuy } from "@rtgo/client";
 import type { GameId } from "@rtgo/shared";
 import { useQuery } from "@tanstack/react-query";
@@ -8,7 +8,7 @@ import { useEffect, useRef, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { useStore } from "zustand";
 import { useAccount } from "../../client-context";
-import { EmptyState, LoadingState, Screen, useErrorText } from "../../ui";
+import { Button, EmptyState, LoadingState, Screen, useErrorText } from "../../ui";
 import type { Intent } from "./intent";
 import { useEntitlement, useLocked } from "./use-entitlement";
 import { useGate } from "./use-gate";
@@ -47,26 +47,39 @@ function useOtherObstacle({ to, gameId }: GameIntent) {
 function LockedScreen({ intent, lostHere }: { intent: GameIntent; lostHere: boolean }) {
   const { t } = useTranslation();
   const errorText = useErrorText();
+  const navigation = useNavigation();
+  const { live, report } = useAccount();
   const enter = useGate();
   const obstacle = useOtherObstacle(intent);
   const entitlement = useEntitlement();
   const { detail } = useStatusText(entitlement);
   const canBuy = mayBuy(entitlement);
   const heading = t(`entitlements.${canBuy ? "heading" : "waitingHeading"}.${intent.to}`);
-  const wasPlaying = useStore(useAccount().live.store, ({ gameId }) => gameId === intent.gameId);
+  const wasPlaying = useStore(live.store, ({ gameId }) => gameId === intent.gameId);
   const focused = useIsFocused();
 
   // Someone who came by a link goes straight on to the Paywall, once.
-  const offered = useRef(lostHere);
+  const offered = useRef(lostHere || wasPlaying);
   useEffect(() => {
     if (offered.current || obstacle !== null || !focused) return;
     offered.current = true;
     void enter(intent);
   }, [enter, focused, intent, obstacle]);
 
-  if (obstacle === undefined && !lostHere) return <LoadingState />;
+  function giveUp() {
+    navigation.navigate("Home", undefined, { pop: true });
+    live.leave().catch(report);
+  }
+
+  if (obstacle === undefined && !lostHere && !wasPlaying) return <LoadingState />;
   return (
-    <Screen>
+    <Screen
+      footer={
+        wasPlaying && (
+          <Button variant="plain" label={t("entitlements.lost.giveUp")} onPress={giveUp} />
+        )
+      }
+    >
       {obstacle ? (
         <EmptyState
           icon={CircleOff}

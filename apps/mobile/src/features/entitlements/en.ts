@@ -29,7 +29,7 @@ export const entitlements = {
     compass: "The compass needs an active subscription",
     status: "Friends’ status needs an active subscription",
   },
-  pitch: "See where everyone is, and stay in touch in the field.",
+  pitch: "See your whole team, and stay in touch.",
   benefits: {
     map: "Live map",
     chat: "Chat and voice",
@@ -122,6 +122,7 @@ export const entitlements = {
   lost: {
     title: "Sharing has stopped",
     resume: "Resume",
+    giveUp: "Leave the live map",
     regain: "Get access",
     sharingStopped: "Your team sees you as paused.",
     strip: "Sharing stopped: {{why}}",

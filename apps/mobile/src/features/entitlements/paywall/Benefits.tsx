@@ -21,9 +21,6 @@ export function Benefits() {
   const stacked = useLargeText();
   return (
     <View style={styles.grid}>
-      <Text color="secondaryText" style={styles.pitch}>
-        {t("entitlements.pitch")}
-      </Text>
       {BENEFITS.map(([name, Icon]) => (
         <View key={name} style={[styles.benefit, { width: stacked ? "100%" : "50%" }]}>
           <View style={styles.tile}>
@@ -40,7 +37,6 @@ export function Benefits() {
 
 const useStyles = makeStyles((colors) => ({
   grid: { flexDirection: "row", flexWrap: "wrap", rowGap: space.sm },
-  pitch: { width: "100%", marginTop: -space.sm, marginBottom: space.xs },
   benefit: { flexDirection: "row", alignItems: "center", gap: space.sm },
   tile: { padding: 6, borderRadius: radius.field, backgroundColor: colors.selected },
   label: { flexShrink: 1 },

@@ -2,9 +2,11 @@ import { mayBuy, offerOf, type CheckoutState } from "@rtgo/client";
 import type { PlanId } from "@rtgo/shared";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 import { useStore } from "zustand";
 import { useAccount } from "../../../client-context";
 import { useHeader, type ScreenProps } from "../../../navigation";
+import { space } from "../../../theme";
 import { Banner, Button, Screen, Text } from "../../../ui";
 import { CheckoutBanner } from "../CheckoutBanner";
 import { PURPOSES } from "../intent";
@@ -47,6 +49,7 @@ export function PaywallScreen({ route }: ScreenProps<"Paywall">) {
   const selling = mayBuy(entitlement) && !awaitsServer;
   const offers = shop.data?.plans?.map((plan) => offerOf(plan, entitlement, clock.now())) ?? [];
   const chosen = offers.find(({ id }) => id === chosenId) ?? offers[0];
+  const isNewcomer = selling && status === "never";
   const news = hasNews(checkout);
 
   const footer = selling
@@ -65,14 +68,17 @@ export function PaywallScreen({ route }: ScreenProps<"Paywall">) {
         )
       }
     >
-      <Text role="heading" variant="heading">
-        {t(`entitlements.${selling ? "heading" : "waitingHeading"}.${purpose}`)}
-      </Text>
+      <View style={{ gap: space.xs }}>
+        <Text role="heading" variant="heading">
+          {t(`entitlements.${selling ? "heading" : "waitingHeading"}.${purpose}`)}
+        </Text>
+        {isNewcomer && <Text color="secondaryText">{t("entitlements.pitch")}</Text>}
+      </View>
       {awaitsServer && <CheckoutBanner />}
       {status !== "never" && !awaitsServer && (
         <Banner tone={STATUS_TONES[status]} title={title} message={detail} />
       )}
-      {selling && status === "never" && <Benefits />}
+      {(isNewcomer || !selling) && <Benefits />}
       {selling &&
         (chosen ? (
           <PlanPicker offers={offers} chosen={chosen.id} onChoose={choose} />
