@@ -55,8 +55,6 @@ test("with no signal chat opens from a cold start, and what waited is sent once"
   await expect(p.text("Rally at the mill")).toBeVisible();
   await p.page.waitForFunction(() => JSON.stringify(localStorage).includes("Rally at the mill"));
 
-  // Chromium takes a page that the test served offline for a public one, and guards loopback from it.
-  await p.page.context().grantPermissions(["local-network-access"]);
   await p.setOffline(true);
   await write(p, "On my way");
   await expect(p.text("Waiting to send")).toBeVisible();
