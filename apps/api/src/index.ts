@@ -1,3 +1,4 @@
+export { createTokens } from "./auth/tokens";
 export { type Environment, parseConfig, StartupError } from "./config";
 export { MIGRATIONS_FOLDER } from "./migrations-folder";
 export { applyStoreUpdate } from "./entitlements/purchases";

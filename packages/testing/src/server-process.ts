@@ -25,6 +25,9 @@ export async function spawnServer(
     env: { APP_MODE: "local", RATE_LIMITS: "off", LOG_LEVEL: "silent", ...env, PORT },
     stdout: "inherit",
   });
+  const killOnExit = () => child.kill("SIGKILL");
+  process.once("exit", killOnExit);
+  void child.exited.then(() => process.off("exit", killOnExit));
   const url = `http://127.0.0.1:${PORT}`;
   const stop: ServerProcess["stop"] = (signal = "SIGTERM") => {
     child.kill(signal);
