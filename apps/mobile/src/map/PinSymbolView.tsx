@@ -8,6 +8,9 @@ import type { PinSymbol } from "./scene";
 
 const STATE_ICONS = { stale: Clock, lost: WifiOff, paused: Pause };
 
+/** A browser clips each icon unless told not to, and hundreds of clips slow down every frame. */
+export const UNCLIPPED = { overflow: "visible" } as const;
+
 /** Players are round and places square, and each state has an icon, so colour is never alone. */
 export function PinSymbolView({ symbol, color }: { symbol: PinSymbol; color: string }) {
   const fill = { backgroundColor: color };
@@ -17,7 +20,7 @@ export function PinSymbolView({ symbol, color }: { symbol: PinSymbol; color: str
     const Icon = CATEGORY_STYLE[symbol.category].icon;
     return (
       <View style={[styles.symbol, styles.place, fill]}>
-        <Icon size={16} color={ink} strokeWidth={2.5} />
+        <Icon style={UNCLIPPED} size={16} color={ink} strokeWidth={2.5} />
       </View>
     );
   }
@@ -25,7 +28,7 @@ export function PinSymbolView({ symbol, color }: { symbol: PinSymbol; color: str
   return (
     <View style={[styles.symbol, styles.player, fill]}>
       {Icon ? (
-        <Icon size={16} color={ink} strokeWidth={2.5} />
+        <Icon style={UNCLIPPED} size={16} color={ink} strokeWidth={2.5} />
       ) : (
         <Text allowFontScaling={false} style={[styles.initials, { color: ink }]}>
           {symbol.initials}

@@ -1,7 +1,7 @@
 import BatteryLow from "lucide-react-native/icons/battery-low";
 import { StyleSheet, Text, View } from "react-native";
 import { TONE_COLORS, inkOn, type MapPalette, withOpacity } from "./palette";
-import { PinSymbolView } from "./PinSymbolView";
+import { PinSymbolView, UNCLIPPED } from "./PinSymbolView";
 import type { MapPin } from "./scene";
 
 const SYMBOL_BOX = 58;
@@ -36,7 +36,12 @@ export function PinView({ pin, palette }: { pin: MapPin; palette: MapPalette }) 
         <PinSymbolView symbol={pin.symbol} color={pin.color} />
         {pin.lowBattery && (
           <View style={styles.battery}>
-            <BatteryLow size={12} color={inkOn(TONE_COLORS.danger)} strokeWidth={2.5} />
+            <BatteryLow
+              style={UNCLIPPED}
+              size={12}
+              color={inkOn(TONE_COLORS.danger)}
+              strokeWidth={2.5}
+            />
           </View>
         )}
       </View>

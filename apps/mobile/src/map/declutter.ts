@@ -5,7 +5,7 @@ import { isInView, offsetIn, type Viewport } from "./viewport";
 /** With more pins than this in view, labels would hide the map. */
 const CROWD = 40;
 const CELL = 14;
-const SYMBOL_REACH = 8;
+const SYMBOL_REACH = { sparse: 8, crowded: 20 };
 const LABEL_TOP = 18;
 const LABEL_BOTTOM = 32;
 const labelReach = (label: string) => Math.min(label.length * 3.6 + 4, 66);
@@ -36,21 +36,20 @@ export function createDeclutter() {
     /** Drops places far off screen and labels that collide; in a crowd, buried places too. */
     places(pins: MapPin[], viewport: Viewport): MapPin[] {
       const near = pins.filter((pin) => isInView(viewport, pin.at, 2));
+      const crowded = near.length > CROWD;
+      // Cells are fixed to the ground, so that a drag leaves the same pins standing.
+      const ground = { ...viewport, center: { lat: 0, lng: 0 } };
       const claimForSymbol = createScreenSpace();
       const claimForLabel = createScreenSpace();
       return near.flatMap((pin) => {
         if (pin.highlighted || !pin.label) return pin;
-        const { x, y } = offsetIn(viewport, pin.at);
-        const stands = claimForSymbol(
-          x - SYMBOL_REACH,
-          y - SYMBOL_REACH,
-          x + SYMBOL_REACH,
-          y + SYMBOL_REACH,
-        );
-        if (!stands) return near.length > CROWD ? [] : bare(pin);
+        const { x, y } = offsetIn(ground, pin.at);
+        const radius = SYMBOL_REACH[crowded ? "crowded" : "sparse"];
+        if (!claimForSymbol(x - radius, y - radius, x + radius, y + radius))
+          return crowded ? [] : bare(pin);
         const reach = labelReach(pin.label);
         // In a crowd a label also needs the room where its neighbours' symbols would be.
-        const top = near.length > CROWD ? -LABEL_BOTTOM : LABEL_TOP;
+        const top = crowded ? -LABEL_BOTTOM : LABEL_TOP;
         return claimForLabel(x - reach, y + top, x + reach, y + LABEL_BOTTOM) ? pin : bare(pin);
       });
     },

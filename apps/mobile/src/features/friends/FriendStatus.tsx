@@ -7,8 +7,7 @@ import { useStore } from "zustand";
 import { useAccount } from "../../client-context";
 import { formatDistance, formatSpeed } from "../../format";
 import { Chip, useNow } from "../../ui";
-
-const TONES = { current: "success", stale: "warning", lost: "danger", paused: "neutral" } as const;
+import { PresenceChips } from "../live";
 
 /** Movement, speed, battery and location, as chips. */
 export function FriendStatus({ position }: { position: Position }) {
@@ -27,19 +26,7 @@ export function FriendStatus({ position }: { position: Position }) {
 
   return (
     <>
-      <Chip
-        tone={TONES[status.presence]}
-        label={t(
-          `live.player.${status.presence !== "current" ? status.presence : status.moving ? "moving" : "still"}`,
-        )}
-      />
-      {status.lowBattery && (
-        <Chip
-          solid
-          tone="danger"
-          label={t("live.player.lowBattery", { percent: batteryPct ?? 0 })}
-        />
-      )}
+      <PresenceChips status={status} batteryPct={batteryPct} />
       {status.moving && speedMps !== null && <Chip icon={Gauge} label={formatSpeed(speedMps)} />}
       {!status.lowBattery && batteryPct !== null && (
         <Chip icon={Battery} label={t("live.player.batteryLevel", { percent: batteryPct })} />

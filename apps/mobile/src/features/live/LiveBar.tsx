@@ -6,6 +6,7 @@ import MessageSquare from "lucide-react-native/icons/message-square";
 import Radio from "lucide-react-native/icons/radio";
 import RadioOff from "lucide-react-native/icons/radio-off";
 import Users from "lucide-react-native/icons/users";
+import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { useStore } from "zustand";
 import { useAccount } from "../../client-context";
@@ -13,6 +14,7 @@ import { MapBar } from "../../map";
 import { useToast } from "../../ui";
 import { useUnreadCount } from "../chat";
 import { useGate } from "../entitlements";
+import type { OpenSheet } from "./LiveSheet";
 import { useEndGame } from "./use-end-game";
 
 interface LiveBarProps {
@@ -20,17 +22,17 @@ interface LiveBarProps {
   organizerId: UserId;
   teamSize: number;
   compassOn: boolean;
-  onTeam(): void;
-  onCompass(): void;
+  onOpen(sheet: OpenSheet): void;
+  onCloseCompass(): void;
 }
 
-export function LiveBar({
+export const LiveBar = memo(function LiveBar({
   gameId,
   organizerId,
   teamSize,
   compassOn,
-  onTeam,
-  onCompass,
+  onOpen,
+  onCloseCompass,
 }: LiveBarProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -51,7 +53,11 @@ export function LiveBar({
   return (
     <MapBar
       buttons={[
-        { icon: Users, label: t("live.team", { count: teamSize }), onPress: onTeam },
+        {
+          icon: Users,
+          label: t("live.team", { count: teamSize }),
+          onPress: () => onOpen({ kind: "team" }),
+        },
         {
           icon: MessageSquare,
           label: t("live.chat"),
@@ -63,7 +69,7 @@ export function LiveBar({
           icon: Compass,
           label: t("live.compass"),
           fill: compassOn ? "accent" : undefined,
-          onPress: onCompass,
+          onPress: compassOn ? onCloseCompass : () => onOpen({ kind: "targets" }),
         },
         {
           icon: sharing ? Radio : RadioOff,
@@ -75,4 +81,4 @@ export function LiveBar({
       ]}
     />
   );
-}
+});

@@ -1,35 +1,37 @@
-import type { LatLng } from "@rtgo/shared";
+import { type LatLng, playerStatus } from "@rtgo/shared";
 import LocateFixed from "lucide-react-native/icons/locate-fixed";
 import MapPinPlus from "lucide-react-native/icons/map-pin-plus";
 import Scan from "lucide-react-native/icons/scan";
+import { memo } from "react";
 import { useTranslation } from "react-i18next";
-import { cameraFitting, MapButtons } from "../../map";
+import { useStore } from "zustand";
+import { useAccount } from "../../client-context";
+import { MapButtons } from "../../map";
 import { useToast } from "../../ui";
-import type { PlacedTeammate } from "./team";
-import type { LiveCamera } from "./use-live-camera";
+import type { LiveCamera } from "./live-camera";
 
 interface LiveButtonsProps {
   view: LiveCamera;
-  placed: PlacedTeammate[];
-  everything(): LatLng[];
   onAddMarker(at: LatLng): void;
 }
 
-export function LiveButtons({ view, placed, everything, onAddMarker }: LiveButtonsProps) {
+export const LiveButtons = memo(function LiveButtons({ view, onAddMarker }: LiveButtonsProps) {
   const { t } = useTranslation();
   const toast = useToast();
-  const me = placed.find(({ isMe }) => isMe);
-  const followingMe = me !== undefined && view.followId === me.id;
+  const { live, userId, clock } = useAccount();
+  const followingMe = useStore(view.store, ({ followId }) => followId === userId);
+  const ownPosition = () => live.positions.getState()[userId];
 
   function toggleFollowing() {
-    if (!me) toast({ message: t("live.location.unknown") });
+    if (!ownPosition()) toast({ message: t("live.location.unknown") });
     else if (followingMe) view.release();
-    else view.follow(me.id);
+    else view.follow(userId);
   }
 
   // For those who can't long-press: in mittens, or with a screen reader.
   function markHere() {
-    const at = me?.presence === "current" ? me.position : view.center();
+    const own = ownPosition();
+    const at = own && playerStatus(own, clock.now()).presence === "current" ? own : view.center();
     if (at) onAddMarker({ lat: at.lat, lng: at.lng });
   }
 
@@ -47,9 +49,9 @@ export function LiveButtons({ view, placed, everything, onAddMarker }: LiveButto
         {
           icon: Scan,
           label: t("live.showEveryone"),
-          onPress: () => view.move(cameraFitting(everything())),
+          onPress: () => view.showAll([...live.markers.getState()]),
         },
       ]}
     />
   );
-}
+});

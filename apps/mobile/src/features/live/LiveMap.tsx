@@ -1,8 +1,9 @@
 import { useIsFocused } from "@react-navigation/native";
 import type { GameId, LatLng, UserId } from "@rtgo/shared";
-import { useState } from "react";
+import { useCallback, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import { useStore } from "zustand";
 import { SceneMap } from "../../map";
 import { useScreenAwake, vibrate } from "../../native";
 import { space } from "../../theme";
@@ -31,6 +32,7 @@ export function LiveMap({ gameId, organizerId }: { gameId: GameId; organizerId: 
   const { team, now } = useTeam();
   const placed = team.filter(isPlaced);
   const view = useLiveCamera(placed, ground);
+  const camera = useStore(view.store, (state) => state.camera);
   const targetSpot = target && "spot" in target ? target.spot : undefined;
   const spot = sheet?.kind === "newMarker" ? sheet.at : targetSpot;
   const { scene, places } = useLiveScene(placed, features, spot);
@@ -40,10 +42,12 @@ export function LiveMap({ gameId, organizerId }: { gameId: GameId; organizerId: 
     target && "pinId" in target ? pins.find(({ id }) => id === target.pinId) : undefined;
   const aim = targetPin?.at ?? targetSpot;
 
-  function chooseSpot(at: LatLng) {
+  // The screen renders on every frame of positions. With these kept, its buttons don't.
+  const closeCompass = useCallback(() => setTarget(undefined), []);
+  const chooseSpot = useCallback((at: LatLng) => {
     vibrate("tap");
     setSheet({ kind: "newMarker", at });
-  }
+  }, []);
 
   function pointCompass(at: Target) {
     setSheet(undefined);
@@ -55,7 +59,7 @@ export function LiveMap({ gameId, organizerId }: { gameId: GameId; organizerId: 
       <LocationBanner />
       <SceneMap
         scene={scene}
-        camera={view.camera}
+        camera={camera}
         onViewport={view.onViewport}
         onDrag={view.release}
         onLongPress={chooseSpot}
@@ -63,18 +67,13 @@ export function LiveMap({ gameId, organizerId }: { gameId: GameId; organizerId: 
           pinId === SPOT_PIN_ID && spot ? chooseSpot(spot) : setSheet({ kind: "pin", pinId })
         }
       >
-        <LiveButtons
-          view={view}
-          placed={placed}
-          everything={() => [...pins.map(({ at }) => at), ...ground]}
-          onAddMarker={chooseSpot}
-        />
+        <LiveButtons view={view} onAddMarker={chooseSpot} />
       </SceneMap>
       {aim && (
         <View style={styles.compass}>
           <CompassOverlay
             target={{ ...aim, name: targetPin?.label ?? t("live.spot") }}
-            onClose={() => setTarget(undefined)}
+            onClose={closeCompass}
           />
         </View>
       )}
@@ -83,8 +82,8 @@ export function LiveMap({ gameId, organizerId }: { gameId: GameId; organizerId: 
         organizerId={organizerId}
         teamSize={team.length}
         compassOn={Boolean(aim)}
-        onTeam={() => setSheet({ kind: "team" })}
-        onCompass={() => (aim ? setTarget(undefined) : setSheet({ kind: "targets" }))}
+        onOpen={setSheet}
+        onCloseCompass={closeCompass}
       />
       {sheet && (
         <LiveSheet

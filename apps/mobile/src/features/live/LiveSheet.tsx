@@ -10,7 +10,7 @@ import { PlayerSheet } from "./PlayerSheet";
 import { TargetSheet } from "./TargetSheet";
 import type { Teammate } from "./team";
 import { TeamSheet } from "./TeamSheet";
-import type { LiveCamera } from "./use-live-camera";
+import type { LiveCamera } from "./live-camera";
 
 export type OpenSheet =
   | { kind: "team" }

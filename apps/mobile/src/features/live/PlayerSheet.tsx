@@ -5,7 +5,7 @@ import { useTranslation } from "react-i18next";
 import { Avatar, Button, ButtonRow, Chip, ChipRow, Sheet, Text } from "../../ui";
 import { PlayerFacts } from "./PlayerFacts";
 import { type LiveSheetBase, PointCompassButton } from "./sheet-parts";
-import { StatusChips } from "./StatusChips";
+import { TeammateChips } from "./PresenceChips";
 import { isPlaced, type Teammate } from "./team";
 
 interface PlayerSheetProps extends LiveSheetBase {
@@ -28,7 +28,7 @@ export function PlayerSheet({ teammate, organizerId, now, from, ...on }: PlayerS
     <Sheet open title={player.displayName} onClose={on.onClose}>
       <ChipRow>
         <Avatar person={player} size={28} />
-        <StatusChips teammate={teammate} />
+        <TeammateChips teammate={teammate} />
         {player.id === organizerId && <Chip label={t("live.player.organizer")} tone="accent" />}
       </ChipRow>
       {hasNoGps && <Text color="secondaryText">{t("live.player.noGps")}</Text>}

@@ -5,7 +5,7 @@ import { Avatar, ChipRow, ListRow, ListSheet } from "../../ui";
 import { SimulatedWalkRow } from "../demo";
 import { playerName } from "./player-pin";
 import { awayText, joinFacts, type LiveSheetBase } from "./sheet-parts";
-import { StatusChips } from "./StatusChips";
+import { TeammateChips } from "./PresenceChips";
 import { isPlaced, type Teammate } from "./team";
 
 interface TeamSheetProps extends LiveSheetBase {
@@ -59,7 +59,7 @@ const TeamRow = memo(function TeamRow({ teammate, away, onPick }: TeamRowProps) 
       onPress={() => onPick(teammate)}
     >
       <ChipRow>
-        <StatusChips teammate={teammate} />
+        <TeammateChips teammate={teammate} />
       </ChipRow>
     </ListRow>
   );

@@ -1,1 +1,2 @@
 export { useEndGame } from "./use-end-game";
+export { PresenceChips } from "./PresenceChips";

@@ -53,8 +53,18 @@ export function createLiveCamera(first: Sighting) {
     store.setState({ followId: undefined });
   }
 
+  function move(camera: Camera) {
+    isAutomatic = false;
+    // Zooming goes on following a player.
+    if (!("zoomBy" in camera)) release();
+    store.setState({ camera });
+  }
+
   return {
     store,
+    move,
+    showAll: (others: LatLng[]) =>
+      move(cameraFitting([...positionsOf(last), ...last.ground, ...others])),
     release,
     center: () => viewport?.center,
     onViewport: (settled: Viewport) => void (viewport = settled),
@@ -78,12 +88,7 @@ export function createLiveCamera(first: Sighting) {
       store.setState({ followId });
       centerOn(followId);
     },
-
-    move(camera: Camera) {
-      isAutomatic = false;
-      // Zooming goes on following a player.
-      if (!("zoomBy" in camera)) release();
-      store.setState({ camera });
-    },
   };
 }
+
+export type LiveCamera = ReturnType<typeof createLiveCamera>;

@@ -9,7 +9,10 @@ export const playerName = ({ isMe, player }: Teammate, t: TFunction) =>
   isMe ? t("live.you") : player.displayName;
 
 /** "Moving", "Still", "Stale", "Lost" or "Paused". */
-export function stateWord({ presence, moving }: PlacedTeammate, t: TFunction): string {
+export function stateWord(
+  { presence, moving }: Pick<PlacedTeammate, "presence" | "moving">,
+  t: TFunction,
+): string {
   if (presence !== "current") return t(`live.player.${presence}`);
   return t(moving ? "live.player.moving" : "live.player.still");
 }

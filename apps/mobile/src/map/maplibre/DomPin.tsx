@@ -24,15 +24,16 @@ const BARE_BUTTON: CSSProperties = {
   background: "none",
   cursor: "pointer",
   userSelect: "none",
-  contain: "layout style",
+  contain: "size layout style",
 };
 
 const DRAWING: CSSProperties = {
   position: "absolute",
-  left: "50%",
+  left: 0,
   top: TARGET / 2 - PIN_ANCHOR_Y,
-  width: "max-content",
-  transform: "translateX(-50%)",
+  width: TARGET,
+  display: "flex",
+  justifyContent: "center",
   pointerEvents: "none",
 };
 

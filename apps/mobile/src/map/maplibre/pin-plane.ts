@@ -13,7 +13,9 @@ export function createPinPlane(parent: HTMLElement, start: Viewport) {
 
   function position(at: LatLng, pin: HTMLElement) {
     const { x, y } = offsetIn(origin, at);
-    pin.style.transform = `translate(${Math.round(x)}px, ${Math.round(y)}px)`;
+    // Not a transform, which would make each pin one more piece to composite on every frame.
+    pin.style.left = `${Math.round(x)}px`;
+    pin.style.top = `${Math.round(y)}px`;
   }
 
   return {

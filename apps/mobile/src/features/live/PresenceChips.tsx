@@ -1,3 +1,4 @@
+import type { PlayerStatus } from "@rtgo/shared";
 import BatteryLow from "lucide-react-native/icons/battery-low";
 import CircleDot from "lucide-react-native/icons/circle-dot";
 import Clock from "lucide-react-native/icons/clock";
@@ -16,16 +17,20 @@ const LOOKS = {
   paused: { icon: Pause, tone: "neutral" },
 } as const;
 
-export function StatusChips({ teammate }: { teammate: Teammate }) {
+interface PresenceChipsProps {
+  status: Pick<PlayerStatus, "presence" | "moving" | "lowBattery">;
+  batteryPct: number | null;
+}
+
+export function PresenceChips({ status, batteryPct }: PresenceChipsProps) {
   const { t } = useTranslation();
-  if (!isPlaced(teammate)) return <Chip label={t("live.player.absent")} />;
-  const { icon, tone } = LOOKS[teammate.presence];
+  const { icon, tone } = LOOKS[status.presence];
   return (
     <>
-      <Chip label={stateWord(teammate, t)} icon={teammate.moving ? Navigation : icon} tone={tone} />
-      {teammate.lowBattery && (
+      <Chip label={stateWord(status, t)} icon={status.moving ? Navigation : icon} tone={tone} />
+      {status.lowBattery && batteryPct !== null && (
         <Chip
-          label={t("live.player.lowBattery", { percent: teammate.position.batteryPct ?? 0 })}
+          label={t("live.player.lowBattery", { percent: batteryPct })}
           icon={BatteryLow}
           tone="danger"
           solid
@@ -33,4 +38,10 @@ export function StatusChips({ teammate }: { teammate: Teammate }) {
       )}
     </>
   );
+}
+
+export function TeammateChips({ teammate }: { teammate: Teammate }) {
+  const { t } = useTranslation();
+  if (!isPlaced(teammate)) return <Chip label={t("live.player.absent")} />;
+  return <PresenceChips status={teammate} batteryPct={teammate.position.batteryPct} />;
 }
