@@ -11,7 +11,7 @@ export interface Notifier {
 }
 
 /** In-app notices alone: those that arrive on the socket, and those stored while it was down. */
-export function createLocalNotifier({ api, connection, report }: AccountScope): Notifier {
+export function createLocalNotifier({ api, connection, insist, report }: AccountScope): Notifier {
   const listeners = createHooks<[Notice[]]>(report);
 
   async function catchUp() {
@@ -23,7 +23,7 @@ export function createLocalNotifier({ api, connection, report }: AccountScope): 
   return {
     async register() {
       connection.on("notice", (notice) => void listeners.run([notice]));
-      connection.onConnected(catchUp);
+      connection.onConnected(insist(catchUp));
     },
     onMessage: listeners.add,
   };
