@@ -14,7 +14,7 @@ export function startChecks(
   standing: Standing,
   checkout: Checkout,
 ): () => Promise<void> {
-  const { clock, connection, report } = scope;
+  const { clock, connection } = scope;
   let lastCheckAt = -Infinity;
   let waiting: Promise<void> | null = null;
   let running = Promise.resolve();
@@ -43,7 +43,7 @@ export function startChecks(
   }
 
   /** Whoever asks during a check shares the next one, which starts after their reason for asking. */
-  const check = () => (waiting ??= running = running.then(checkNow).catch(report));
+  const check = scope.insist(() => (waiting ??= running = running.then(checkNow, checkNow)));
 
   function planNext() {
     cancelTimer();
