@@ -1,7 +1,6 @@
 import { type ChatMessage, type GameId, LIMITS } from "@rtgo/shared";
 import { createStore, type StoreApi } from "zustand/vanilla";
 import type { AccountScope } from "../account/scope";
-import { backoffMs } from "../common/backoff";
 import { isRefusal, isTemporary } from "../common/failures";
 import { allMessages, type ThreadId, type Threads, withMessages } from "./threads";
 
@@ -34,7 +33,7 @@ export const hasOlder = ({ whole }: HistoryState, thread: ThreadId): boolean =>
 
 /** One game's messages. Each thread is held from some message up to the newest, with no gap. */
 export function createHistory(scope: AccountScope, gameId: GameId, cached: ChatMessage[]): History {
-  const { api, clock, connection, userId } = scope;
+  const { api, userId } = scope;
   const store = createStore<HistoryState>(() => ({
     ...EMPTY,
     threads: withMessages({}, cached, userId),
@@ -42,9 +41,6 @@ export function createHistory(scope: AccountScope, gameId: GameId, cached: ChatM
   // Only a fetch moves this. Pushed messages can overtake each other, and so prove nothing.
   let fetchedSeq = 0;
   let lastFetch: Promise<unknown> = Promise.resolve();
-  let failures = 0;
-  let cancelRetry = () => {};
-  scope.onDispose(() => cancelRetry());
 
   const fetchPage = (query: NonNullable<Parameters<typeof api.listMessages>[0]["query"]>) =>
     api.listMessages({ params: { id: gameId }, query: { limit: PAGE_SIZE, ...query } });
@@ -87,26 +83,21 @@ export function createHistory(scope: AccountScope, gameId: GameId, cached: ChatM
     }
   }
 
-  const catchUp = (): Promise<void> =>
-    inTurn(async () => {
-      cancelRetry();
-      try {
-        await (store.getState().loaded ? fetchMissed() : fetchNewest());
-        failures = 0;
-        store.setState({ error: null });
-      } catch (error) {
-        const shutOut = isRefusal(error, "entitlement_required", "not_found", "forbidden");
-        store.setState({ ...(shutOut && EMPTY), error });
-        if (isTemporary(error) && connection.store.getState().status === "online") {
-          cancelRetry = clock.after(backoffMs(failures++), catchUp);
-        }
-      }
-    });
+  async function fetchWhatIsDue() {
+    try {
+      await (store.getState().loaded ? fetchMissed() : fetchNewest());
+      store.setState({ error: null });
+    } catch (error) {
+      const shutOut = isRefusal(error, "entitlement_required", "not_found", "forbidden");
+      store.setState({ ...(shutOut && EMPTY), error });
+      if (isTemporary(error)) throw error;
+    }
+  }
 
   return {
     store,
     take,
-    catchUp,
+    catchUp: scope.insist(() => inTurn(fetchWhatIsDue)),
     loadOlder: (thread) =>
       inTurn(async () => {
         if (!store.getState().loaded) return fetchNewest();
