@@ -71,11 +71,14 @@ async function agreesOnTheLiveGame({ liveId }: World, { name, user, phone, devic
   same(`${name}'s chat`, texts(Object.values(threads).flat()), texts(items));
 }
 
-async function sharesOnlyByChoice(world: World, { name, user, device }: Actor) {
-  const [seat] = await rowsOf(world, `select newest from seats where user_id = '${user.id}'`);
-  const [{ state }] = await rowsOf(world, `select state from games where id = '${world.liveId}'`);
-  const isShown = state === "live" && (seat?.newest as Position | undefined)?.sharing;
-  ok(device.location.gpsOn || !isShown, `${name} is shown as sharing with the GPS off`);
+function showsNobodyWhoStopped({ players }: World, { name, phone }: Actor) {
+  const positions = phone.account.live.positions.getState();
+  for (const { user, device, name: other } of players) {
+    ok(
+      device.location.gpsOn || !positions[user.id]?.sharing,
+      `${name} sees ${other} sharing with the GPS off`,
+    );
+  }
 }
 
 /** Holds once the faults have stopped and the phones have caught up. */
@@ -90,7 +93,7 @@ export async function checkAgreement(world: World) {
     await agreesOnInvitations(world, actor);
     await agreesOnTheLiveGame(world, actor);
   }
-  for (const player of world.players) await sharesOnlyByChoice(world, player);
+  for (const player of world.players) showsNobodyWhoStopped(world, player);
 }
 
 function acknowledgedFixes({ link }: Actor): Fix[] {

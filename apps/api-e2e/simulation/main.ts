@@ -1,22 +1,36 @@
 import { parseArgs } from "node:util";
-import { startTestServer } from "@rtgo/testing";
+import { startPostgres, startTestServer } from "@rtgo/testing";
 import { runSeed } from "./run-seed";
 
 const { values } = parseArgs({
-  options: { from: { type: "string", default: "1" }, seeds: { type: "string", default: "100" } },
+  options: {
+    from: { type: "string", default: "1" },
+    seeds: { type: "string", default: "100" },
+    postgres: { type: "boolean" },
+  },
 });
 const [from, seeds] = [Number(values.from), Number(values.seeds)];
 if (![from, seeds].every(Number.isSafeInteger))
   throw new Error("--from and --seeds take whole numbers");
 
-const server = await startTestServer();
+const postgres = values.postgres ? await startPostgres() : null;
+const server = await startTestServer({ env: { DATABASE_URL: await postgres?.createDatabase() } });
+const reached: Record<string, number> = {};
 let failed = 0;
 for (let done = 1; done <= seeds; done++) {
-  await runSeed(server, from + done - 1).catch((error: Error) => {
+  try {
+    const { actors } = await runSeed(server, from + done - 1);
+    for (const { name, to } of actors.flatMap(({ link }) => link.log)) {
+      const kind = name.replace(/[\da-f-]{36}/, "{id}");
+      if (to === "phone") reached[kind] = (reached[kind] ?? 0) + 1;
+    }
+  } catch (error) {
     failed += 1;
-    console.error(error.message);
-  });
+    console.error(String(error));
+  }
   if (done % 25 === 0 || done === seeds) console.log(`${done} of ${seeds} seeds, ${failed} failed`);
 }
+console.log("Answers and events that the server sent:", reached);
 await server.stop();
+await postgres?.stop();
 process.exit(failed > 0 ? 1 : 0);

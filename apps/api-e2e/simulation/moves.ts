@@ -8,6 +8,8 @@ import type { World } from "./world";
 interface Move {
   weight: number;
   inApp?: true;
+  /** Who it can happen to. Any player, unless given. */
+  suits?(actor: Actor): boolean;
   play(world: World, actor: Actor): unknown;
 }
 
@@ -19,39 +21,57 @@ function shrug(error: unknown) {
 const somewhere = ({ dice }: World) =>
   destination({ lat: 45.76, lng: 4.84 }, dice.below(360), dice.below(500));
 const inGame = ({ phone }: Actor) => phone.account.live.store.getState().phase === "live";
+const hasNoSignal = ({ device }: Actor) => !device.network.current();
 const uniqueText = ({ story }: World, kind: string) => `<${kind} ${story.length}>`;
 
 async function respond(world: World, player: Actor, how: "answer" | "undo") {
-  const { dice, plannedId, chosen } = world;
-  const phones = world.actors.filter(({ user, running }) => user === player.user && running);
-  const actor = dice.pick(phones);
-  const game = actor.game(dice.percent(65) ? plannedId : world.liveId);
-  const answer = dice.percent(60) ? "accepted" : "declined";
-  if (!game?.invitation) return;
+  const { dice, plannedId, liveId, chosen } = world;
+  const actor = dice.pick(
+    world.actors.filter(({ user, running }) => user === player.user && running),
+  );
   const { invitations } = actor.phone.account;
+  const aboutPlanned =
+    how === "undo" ? invitations.undoable.getState()[plannedId] : dice.percent(65);
+  const game = actor.game(aboutPlanned ? plannedId : liveId);
+  const answer = dice.percent(aboutPlanned ? 50 : 80) ? "accepted" : "declined";
+  if (!game?.invitation) return;
   if (how === "undo") await invitations.undo(game.id);
   else await invitations.answer({ ...game, invitation: game.invitation }, answer);
-  if (game.id === plannedId && chosen.get(actor.user.id) !== null) {
+  if (aboutPlanned && chosen.get(actor.user.id) !== null) {
     chosen.set(actor.user.id, invitations.shown(game.invitation).state);
   }
 }
 
 const USER_MOVES: Record<string, Move> = {
-  answers: { weight: 10, inApp: true, play: (world, actor) => respond(world, actor, "answer") },
-  undoes: { weight: 5, inApp: true, play: (world, actor) => respond(world, actor, "undo") },
+  answers: {
+    weight: 14,
+    suits: ({ name }) => name !== "ana",
+    inApp: true,
+    play: (world, actor) => respond(world, actor, "answer"),
+  },
+  undoes: {
+    weight: 4,
+    suits: ({ phone }) =>
+      Object.values(phone.account.invitations.undoable.getState()).some(Boolean),
+    inApp: true,
+    play: (world, actor) => respond(world, actor, "undo"),
+  },
   joins: {
-    weight: 7,
+    suits: (actor) => !inGame(actor),
+    weight: 9,
     inApp: true,
     play: ({ liveId }, { phone }) => void phone.account.live.join(liveId).catch(shrug),
   },
   leaves: { weight: 1, inApp: true, play: (_, { phone }) => phone.account.live.leave() },
   "switches sharing": {
+    suits: inGame,
     weight: 4,
     inApp: true,
     play: ({ dice }, { phone }) => phone.account.live.setSharing(dice.percent(55)),
   },
   walks: {
-    weight: 14,
+    suits: inGame,
+    weight: 20,
     async play(world, actor) {
       // The system wakes a killed app whose GPS is on.
       if (!actor.running && actor.device.location.gpsOn) {
@@ -62,6 +82,7 @@ const USER_MOVES: Record<string, Move> = {
     },
   },
   "places a marker": {
+    suits: inGame,
     weight: 8,
     inApp: true,
     async play(world, by) {
@@ -73,6 +94,7 @@ const USER_MOVES: Record<string, Move> = {
     },
   },
   "removes a marker": {
+    suits: inGame,
     weight: 4,
     inApp: true,
     async play({ dice, takenDown }, { phone }) {
@@ -84,6 +106,7 @@ const USER_MOVES: Record<string, Move> = {
     },
   },
   writes: {
+    suits: inGame,
     weight: 10,
     inApp: true,
     async play(world, by) {
@@ -100,11 +123,15 @@ const USER_MOVES: Record<string, Move> = {
 };
 
 const PHONE_FAULTS: Record<string, Move> = {
-  "loses signal": { weight: 4, play: (_, { device }) => device.network.set(false) },
-  "finds signal": { weight: 6, play: (_, { device }) => device.network.set(true) },
+  "loses signal": { weight: 3, play: (_, { device }) => device.network.set(false) },
+  "finds signal": {
+    weight: 5,
+    suits: hasNoSignal,
+    play: (_, { device }) => device.network.set(true),
+  },
   "loses the socket": { weight: 2, play: (_, { link }) => link.cutSockets() },
   "pockets the phone": { weight: 3, play: (_, { device }) => device.foreground.set(false) },
-  "is killed": { weight: 4, play: (_, actor) => actor.kill() },
+  "is killed": { weight: 3, play: (_, actor) => actor.kill() },
   "sets the clock": {
     weight: 2,
     play: ({ dice }, { clock }) =>
@@ -177,7 +204,10 @@ const DECK = Object.entries({ ...USER_MOVES, ...PHONE_FAULTS, ...SERVER_MOVES })
 
 export async function playMove(world: World) {
   const [name, move] = world.dice.pick(DECK);
-  const actor = world.dice.pick(name in PHONE_FAULTS ? world.actors : world.players);
+  const cast = name in PHONE_FAULTS ? world.actors : world.players;
+  const first = world.dice.below(cast.length);
+  const actor = [...cast.slice(first), ...cast].find(move.suits ?? (() => true));
+  if (!actor) return;
   world.story.push(`${actor.name} ${name}`);
   if (move.inApp) {
     actor.device.foreground.set(true);

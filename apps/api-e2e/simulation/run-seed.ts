@@ -4,10 +4,10 @@ import { checkAgreement, checkConduct, checkStorage } from "./invariants";
 import { playMove } from "./moves";
 import { createWorld, type World } from "./world";
 
-const MOVES = 60;
+const MOVES = 80;
 
 /** Ends the faults, and does nothing else that would make a phone fetch again. */
-async function heal(world: World) {
+async function settle(world: World) {
   world.faulty = false;
   for (const actor of world.actors) {
     actor.device.network.set(true);
@@ -26,18 +26,32 @@ async function heal(world: World) {
 export async function runSeed(server: TestServer, seed: number) {
   const world = await createWorld(server, seed);
   try {
+    await settle(world);
+    world.faulty = true;
     for (let move = 0; move < MOVES; move++) {
       await playMove(world);
-      await Bun.sleep(world.dice.below(12));
+      // Round trips to the server, so that the script keeps its pace on a slow machine.
+      for (let trips = world.dice.below(5); trips > 0; trips--)
+        await world.organizer.send("health");
+      await Bun.sleep(1);
       server.clock.advance(world.dice.pick([0, 1, 1, 5]) * SECOND);
     }
-    await heal(world);
+    await settle(world);
     await checkStorage(world);
     checkConduct(world);
+    return world;
   } catch (cause) {
     const story = world.story.map((line, index) => `${index + 1} ${line}`).join(", ");
     throw new Error(`Seed ${seed}: ${cause}\n${story}`, { cause });
   } finally {
+    await Bun.write(
+      `/tmp/client-sim/${seed}.json`,
+      JSON.stringify(
+        world.actors.map((a) => [a.name, a.user.id, a.link.log]),
+        null,
+        1,
+      ),
+    );
     await Promise.all(world.actors.map((actor) => actor.kill()));
     for (const { link } of world.actors) link.stop();
   }

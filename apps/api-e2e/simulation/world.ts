@@ -62,7 +62,7 @@ export async function createWorld(server: TestServer, seed: number) {
     liveId: live.id,
     plannedId: planned.id,
     secrets,
-    faulty: true,
+    faulty: false,
     story: [] as string[],
     said: [] as { by: Actor; text: string }[],
     placed: [] as { by: Actor; name: string }[],

@@ -1,6 +1,7 @@
 import { expect, test } from "bun:test";
 import { MINUTE } from "@rtgo/shared";
 import { eventually, serverForTests } from "@rtgo/testing";
+import { QueryObserver } from "@tanstack/react-query";
 import { fieldOn, north } from "./field";
 
 const server = serverForTests();
@@ -73,6 +74,37 @@ test("a refused removal is undone with its reason, and the next change still goe
     { action: "remove", name: "Base", error: { code: "forbidden" } },
   ]);
   expect(bo.state().phase).toBe("live");
+});
+
+test("marker changes made with no signal are undone with the reason once the game has ended", async () => {
+  const { gameId, ana, bo } = await field.game();
+  await place(bo, "Base");
+  await shows(bo, ["Base"]);
+  bo.device.network.set(false);
+  await bo.account.live.removeMarker(bo.markers()[0].key);
+  await place(bo, "Bridge");
+  await ana.user.call("endGame", { params: { id: gameId } });
+  bo.device.network.set(true);
+  await eventually(() =>
+    expect(bo.account.live.undoneMarkers.getState()).toMatchObject([
+      { action: "remove", name: "Base", error: { code: "game_over" } },
+      { action: "add", name: "Bridge", error: { code: "game_over" } },
+    ]),
+  );
+});
+
+test("a read whose answer is lost while the socket is up is asked again", async () => {
+  const { gameId, bo } = await field.game();
+  const params = { id: gameId };
+  const lost = bo.link.once("cut", { name: `GET /games/${gameId}`, isAnswer: true });
+  const screen = new QueryObserver(
+    bo.account.queryClient,
+    bo.account.queries.one("getGame", { params }),
+  );
+  const close = screen.subscribe(() => {});
+  await lost;
+  await eventually(() => expect(screen.getCurrentResult().data?.state).toBe("live"));
+  close();
 });
 
 test("a marker with no name is refused before it is queued", async () => {

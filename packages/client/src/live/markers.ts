@@ -90,7 +90,8 @@ export function createMarkers(scope: AccountScope, liveGameId: () => GameId | nu
       await connection
         .deliver("marker:remove", { gameId, clientId, markerId: payload.markerId })
         .catch((error) => {
-          if (!isRefusal(error, "not_found")) throw error;
+          const isGoneAlready = isRefusal(error, "not_found") && error.body.field === "markerId";
+          if (!isGoneAlready) throw error;
         });
       forget(key);
     }

@@ -17,6 +17,16 @@ export interface Entry extends StoredEntry {
   chunk: number;
 }
 
+/** The first of these entries and those stored with it, which leave in a single write. */
+export function oldestChunkOf<T extends Entry>(entries: Iterable<T>): T[] {
+  const oldest: T[] = [];
+  for (const entry of entries) {
+    if (entry.chunk !== (oldest[0] ?? entry).chunk) break;
+    oldest.push(entry);
+  }
+  return oldest;
+}
+
 /** Stores the queue in small numbered records, so that a change costs the same at any length. */
 export function openChunks(records: Records) {
   const chunks = new Map<number, Set<Entry>>();

@@ -32,7 +32,7 @@ export interface ItemKind<Payload> extends KindBase<Payload> {
 /** A sort of write that comes in thousands, and goes out many at a time. */
 export interface BatchKind<Payload> extends KindBase<Payload> {
   batchSize: number;
-  /** Past this many, the oldest makes room. */
+  /** Past this many, the oldest make room. */
   mostQueued: number;
   send(items: Queued<Payload>[]): Promise<unknown>;
   onRefused(items: Queued<Payload>[], refusal: Refusal): void;

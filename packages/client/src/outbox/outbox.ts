@@ -2,7 +2,7 @@ import type { Clock, Refusal } from "@rtgo/shared";
 import { createStore } from "zustand/vanilla";
 import type { Device } from "../ports";
 import type { Records } from "../storage/records";
-import { type Entry, openChunks } from "./chunks";
+import { type Entry, oldestChunkOf, openChunks } from "./chunks";
 import type { BatchKind, BatchQueue, ItemKind, Queue, Queued } from "./kinds";
 import { createLane, type Lane, type Sender } from "./lane";
 
@@ -100,8 +100,7 @@ export function createOutbox({ records, device, clock, report }: OutboxOptions):
 
     const queue: BatchQueue<Payload> = {
       async add(payload, clientId = device.newId()) {
-        const [oldest] = items;
-        if (oldest && items.size >= kind.mostQueued) remove([oldest]);
+        if (items.size >= kind.mostQueued) remove(oldestChunkOf(items));
         const queuedAt = clock.now();
         const item = chunks.append({ kind: kind.name, clientId, queuedAt, payload }) as Item;
         const lane = admit(item);
