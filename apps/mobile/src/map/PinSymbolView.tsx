@@ -48,5 +48,5 @@ const styles = StyleSheet.create({
   vertex: { width: 14, height: 14, borderRadius: 7 },
   place: { width: 28, height: 28, borderRadius: 7 },
   player: { width: 32, height: 32, borderRadius: 16 },
-  initials: { fontSize: 12, fontWeight: "700" },
+  initials: { position: "static", fontSize: 12, fontWeight: "700" },
 });

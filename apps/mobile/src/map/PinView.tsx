@@ -78,8 +78,9 @@ export function PinView({ pin, palette }: { pin: MapPin; palette: MapPalette }) 
   );
 }
 
+// `static` where it can be: a browser pays for each positioned box of each pin, on every frame.
 const styles = StyleSheet.create({
-  pin: { alignItems: "center" },
+  pin: { position: "static", alignItems: "center" },
   symbolBox: {
     width: SYMBOL_BOX,
     height: SYMBOL_BOX,
@@ -90,6 +91,7 @@ const styles = StyleSheet.create({
   direction: { position: "absolute", width: SYMBOL_BOX, height: SYMBOL_BOX, alignItems: "center" },
   // Its base is hidden behind the symbol, so that only one corner can be read as the tip.
   arrow: {
+    position: "static",
     borderLeftWidth: 11,
     borderRightWidth: 11,
     borderBottomWidth: 25,
@@ -104,8 +106,9 @@ const styles = StyleSheet.create({
     borderRadius: 9,
     backgroundColor: TONE_COLORS.danger,
   },
-  chips: { flexDirection: "row", gap: 2 },
+  chips: { position: "static", flexDirection: "row", gap: 2 },
   text: {
+    position: "static",
     maxWidth: 132,
     paddingHorizontal: 5,
     borderRadius: 5,

@@ -56,8 +56,11 @@ export function createDeclutter() {
 
     /** Every player is drawn, always. In a crowd they go by their initials alone. */
     players(pins: MapPin[], viewport: Viewport): MapPin[] {
-      const crowded = pins.filter((pin) => isInView(viewport, pin.at)).length > CROWD;
-      return crowded ? pins.map((pin) => (pin.highlighted ? pin : bare(pin))) : pins;
+      if (pins.length <= CROWD) return pins;
+      const inView = new Set(pins.filter((pin) => isInView(viewport, pin.at)));
+      const isLabelled = (pin: MapPin) =>
+        pin.highlighted || (inView.size <= CROWD && inView.has(pin));
+      return pins.map((pin) => (isLabelled(pin) ? pin : bare(pin)));
     },
   };
 }

@@ -12,13 +12,14 @@ interface Props {
 
 const TARGET = 44;
 
-// Only this circle takes taps, so that a label never steals one from the pin beneath it.
+// Only this square takes taps, so that a label never steals one from the pin beneath it.
 const BARE_BUTTON: CSSProperties = {
   position: "absolute",
   width: TARGET,
   height: TARGET,
   margin: -TARGET / 2,
-  borderRadius: "50%",
+  display: "flex",
+  alignItems: "flex-start",
   padding: 0,
   border: 0,
   background: "none",
@@ -28,9 +29,7 @@ const BARE_BUTTON: CSSProperties = {
 };
 
 const DRAWING: CSSProperties = {
-  position: "absolute",
-  left: 0,
-  top: TARGET / 2 - PIN_ANCHOR_Y,
+  marginTop: TARGET / 2 - PIN_ANCHOR_Y,
   width: TARGET,
   display: "flex",
   justifyContent: "center",
