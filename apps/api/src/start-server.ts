@@ -1,5 +1,3 @@
-import { createServer } from "node:http";
-import { getRequestListener } from "@hono/node-server";
 import { type Clock, systemClock } from "@rtgo/shared";
 import { createFacebook, type FacebookAddresses } from "./auth/facebook";
 import { createMailer } from "./auth/mailer";
@@ -13,14 +11,14 @@ import type { Context } from "./context";
 import { openDatabase } from "./db/open";
 import { chooseStore, type PurchaseVerifier } from "./entitlements/verifier";
 import { createHttpApp } from "./http/app";
-import { drain, listen } from "./http/listen";
+import { listen } from "./http/listen";
 import { JOBS } from "./jobs/list";
 import { startScheduler } from "./jobs/scheduler";
 import { startLive } from "./live/start-live";
 import { createLog } from "./log";
 import { createGazetteer } from "./places/gazetteer";
 import { createRateLimiter } from "./rate-limit/limiter";
-import { closeSockets, createSocketServer } from "./sockets/server";
+import { createSockets } from "./sockets/server";
 import { admitUsers, informUsers } from "./sockets/users";
 
 /** Parts that a test or a deployment supplies in place of the defaults. */
@@ -64,20 +62,16 @@ export async function startServer(config: Config, supplied: Supplied = {}): Prom
     dispatch: (...event) => live.dispatch(...event),
   };
 
-  const { fetch } = createHttpApp(ctx);
-  const http = createServer(getRequestListener(fetch, { overrideGlobalObjects: false }));
-  const io = createSocketServer(http);
+  const sockets = createSockets();
+  const { io } = sockets;
   admitUsers(ctx, bus, io);
   informUsers(bus, io);
-  const live = startLive(ctx, bus, io);
+  const live = startLive(ctx, bus, sockets);
   if (config.DATABASE_URL) parts.defer(await startRelay(ctx, bus, io, config.DATABASE_URL));
 
-  const url = await listen(http, config);
-  parts.defer(async () => {
-    await live.stop();
-    closeSockets(io);
-    await drain(http);
-  });
+  const { url, drain } = listen(config, createHttpApp(ctx), sockets);
+  parts.defer(drain);
+  parts.defer(live.stop);
 
   const scheduler = startScheduler(ctx, JOBS);
   parts.defer(scheduler.stop);

@@ -19,6 +19,7 @@ test("a phone that stops reading is dropped, and its team plays on", async () =>
     downlink = connect(Number(new URL(server.url).port), "127.0.0.1");
     phone.on("error", () => {}).pipe(downlink);
     downlink.on("data", (bytes) => phone.write(bytes)).on("error", () => {});
+    downlink.on("close", () => phone.end());
   });
   await once(link.listen(0, "127.0.0.1"), "listening");
   const url = `http://127.0.0.1:${(link.address() as AddressInfo).port}`;

@@ -1,9 +1,12 @@
-import type { IncomingMessage } from "node:http";
 import type { Config } from "../config";
 
 /** Each proxy appends the address that it saw, so only that many entries from the end are true. */
-export function callerAddress(config: Config, { headers, socket }: IncomingMessage): string {
-  const forwarded = String(headers["x-forwarded-for"] ?? "").split(",");
+export function callerAddress(
+  config: Config,
+  { headers }: Request,
+  peerAddress = "unknown",
+): string {
+  const forwarded = (headers.get("x-forwarded-for") ?? "").split(",");
   const viaProxy = config.TRUSTED_PROXIES > 0 && forwarded.at(-config.TRUSTED_PROXIES)?.trim();
-  return viaProxy || (socket.remoteAddress ?? "unknown");
+  return viaProxy || peerAddress;
 }

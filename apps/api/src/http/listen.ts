@@ -1,29 +1,50 @@
-import { once } from "node:events";
-import type { Server } from "node:http";
-import type { AddressInfo } from "node:net";
+import { SECOND } from "@rtgo/shared";
+import type { OpenAPIHono } from "@hono/zod-openapi";
 import { type Config, StartupError } from "../config";
+import type { Sockets } from "../sockets/server";
+import type { HttpEnv } from "./mount";
 
-const DRAIN_MS = 10_000;
+const DRAIN_MS = 10 * SECOND;
+/** An upload over a weak link can stall for a long time, and then go on. */
+const IDLE_TIMEOUT_S = 120;
 
-/** Starts listening, and returns the address to open. */
-export async function listen(server: Server, { HOST, PORT }: Config): Promise<string> {
-  await once(server.listen(PORT, HOST), "listening").catch((error: NodeJS.ErrnoException) => {
+function serve({ HOST, PORT }: Config, app: OpenAPIHono<HttpEnv>, sockets: Sockets) {
+  try {
+    return Bun.serve({
+      hostname: HOST,
+      port: PORT,
+      development: false,
+      reusePort: false,
+      idleTimeout: IDLE_TIMEOUT_S,
+      websocket: sockets.websocket,
+      fetch: (request, server) =>
+        sockets.answer(request, server) ??
+        app.fetch(request, { peerAddress: server.requestIP(request)?.address }),
+    });
+  } catch (error) {
+    const { code, message } = error as NodeJS.ErrnoException;
     throw new StartupError(
-      error.code === "EADDRINUSE"
+      code === "EADDRINUSE"
         ? `Port ${PORT} is in use. Stop what is using it, or set PORT to another number.`
-        : `Can't listen on ${HOST}:${PORT}: ${error.message}`,
+        : `Can't listen on ${HOST}:${PORT}: ${message}`,
     );
-  });
-  const host = HOST === "0.0.0.0" || HOST === "::" ? "localhost" : HOST;
-  return `http://${host.includes(":") ? `[${host}]` : host}:${(server.address() as AddressInfo).port}`;
+  }
 }
 
-/** Takes no new connection, and lets the calls under way finish. */
-export async function drain(server: Server): Promise<void> {
-  const closed = new Promise((resolve) => server.close(resolve));
-  const sweep = setInterval(() => server.closeIdleConnections(), 20);
-  const deadline = setTimeout(() => server.closeAllConnections(), DRAIN_MS);
-  await closed;
-  clearInterval(sweep);
-  clearTimeout(deadline);
+/** Serves REST and the sockets on one port. */
+export function listen(config: Config, app: OpenAPIHono<HttpEnv>, sockets: Sockets) {
+  const server = serve(config, app, sockets);
+  const host = config.HOST === "0.0.0.0" || config.HOST === "::" ? "localhost" : config.HOST;
+
+  return {
+    url: `http://${host.includes(":") ? `[${host}]` : host}:${server.port}`,
+    /** Takes no new connection, and lets the calls under way finish. */
+    async drain() {
+      const deadline = setTimeout(() => void server.stop(true), DRAIN_MS);
+      const stopped = server.stop();
+      sockets.close();
+      await stopped;
+      clearTimeout(deadline);
+    },
+  };
 }

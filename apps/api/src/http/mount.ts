@@ -1,4 +1,3 @@
-import type { HttpBindings } from "@hono/node-server";
 import type { OpenAPIHono } from "@hono/zod-openapi";
 import { type Access, type Endpoint, type GameId, LIMITS, Refusal } from "@rtgo/shared";
 import type { Context as HonoContext, MiddlewareHandler } from "hono";
@@ -12,7 +11,7 @@ import { callerAddress } from "./address";
 import { describeEndpoint } from "./openapi";
 
 export interface HttpEnv {
-  Bindings: HttpBindings;
+  Bindings: { peerAddress?: string };
   Variables: { caller?: Caller };
 }
 
@@ -26,7 +25,8 @@ const identify =
     const token = c.req.header("authorization")?.replace(/^bearer +/i, "") ?? "";
     if (access === "operator") await ctx.tokens.readOperator(token);
     else if (access === "open") {
-      if (rate) await ctx.limiter.spend(rate, callerAddress(ctx.config, c.env.incoming));
+      if (rate)
+        await ctx.limiter.spend(rate, callerAddress(ctx.config, c.req.raw, c.env.peerAddress));
     } else {
       const caller = await authenticate(ctx, token);
       await ctx.limiter.spend(rate ?? (method === "get" ? "read" : "write"), caller.userId);

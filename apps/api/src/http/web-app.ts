@@ -1,5 +1,5 @@
-import { serveStatic } from "@hono/node-server/serve-static";
 import type { Hono } from "hono";
+import { serveStatic } from "hono/bun";
 import type { HttpEnv } from "./mount";
 
 /** Serves the web build. A page address that is no file is one of the app's own links. */

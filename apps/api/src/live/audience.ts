@@ -1,5 +1,6 @@
 import type { GameId, ServerEventName, ServerPayloads, UserId } from "@rtgo/shared";
-import type { PlayerSocket, SocketServer } from "../sockets/types";
+import type { Rooms } from "../sockets/server";
+import type { PlayerSocket } from "../sockets/types";
 
 /** Why a socket is sent nothing for now: its snapshot is being read, or its pass is in doubt. */
 type Hold = "joining" | "doubt";
@@ -14,7 +15,7 @@ const MOST_WITHHELD = 2000;
 export type Audience = ReturnType<typeof createAudience>;
 
 /** This server's sockets that follow one game. A socket on hold gets its events late, or never. */
-export function createAudience(io: SocketServer, gameId: GameId) {
+export function createAudience(rooms: Rooms, gameId: GameId) {
   const room = `game:${gameId}`;
   const sockets = new Set<PlayerSocket>();
   const onHold = new Map<PlayerSocket, Withheld>();
@@ -23,7 +24,7 @@ export function createAudience(io: SocketServer, gameId: GameId) {
     const { events } = onHold.get(socket) ?? {};
     if (!events) socket.emit(event, payload);
     // The phone reconnects, and takes a snapshot.
-    else if (events.push([event, payload]) > MOST_WITHHELD) socket.conn.close(true);
+    else if (events.push([event, payload]) > MOST_WITHHELD) socket.conn.close();
   }
 
   const socketsOf = (...userIds: UserId[]) =>
@@ -39,26 +40,26 @@ export function createAudience(io: SocketServer, gameId: GameId) {
     remove(socket: PlayerSocket) {
       sockets.delete(socket);
       onHold.delete(socket);
-      void socket.leave(room);
+      rooms.leave(socket, room);
     },
 
     hold(socket: PlayerSocket, hold: Hold) {
       const withheld = onHold.get(socket) ?? { holds: new Set(), events: [] };
       withheld.holds.add(hold);
       onHold.set(socket, withheld);
-      void socket.leave(room);
+      rooms.leave(socket, room);
     },
 
     release(socket: PlayerSocket, hold: Hold) {
       const withheld = onHold.get(socket);
       if (!withheld?.holds.delete(hold) || withheld.holds.size > 0) return;
       onHold.delete(socket);
-      void socket.join(room);
+      rooms.join(socket, room);
       for (const [event, payload] of withheld.events) socket.emit(event, payload);
     },
 
     send<Name extends ServerEventName>(event: Name, payload: ServerPayloads[Name]) {
-      io.local.to(room).emit(event, payload);
+      rooms.send(room, event, payload);
       for (const socket of onHold.keys()) withhold(socket, event, payload);
     },
 

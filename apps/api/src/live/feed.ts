@@ -1,7 +1,7 @@
 import type { GameId, Player, UserId } from "@rtgo/shared";
 import { createChatOrder } from "../chat/order";
 import type { Context } from "../context";
-import type { SocketServer } from "../sockets/types";
+import type { Rooms } from "../sockets/server";
 import { createAudience } from "./audience";
 import { createFrames } from "./frames";
 import { readMarkersChangedSince } from "./markers";
@@ -13,8 +13,8 @@ import { readSnapshot } from "./snapshot";
 export type Feed = ReturnType<typeof createFeed>;
 
 /** Everything that this server sends about one live game. It exists while a socket follows it. */
-export function createFeed(ctx: Context, io: SocketServer, gameId: GameId) {
-  const audience = createAudience(io, gameId);
+export function createFeed(ctx: Context, rooms: Rooms, gameId: GameId) {
+  const audience = createAudience(rooms, gameId);
   const frames = createFrames(ctx.clock, gameId, (frame) => audience.send("position", frame));
   const chat = createChatOrder(ctx, gameId, (message) => {
     if (message.recipientId === null) audience.send("chat", message);

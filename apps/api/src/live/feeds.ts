@@ -1,12 +1,13 @@
 import type { GameId, LiveSnapshot, UserId } from "@rtgo/shared";
 import type { Context } from "../context";
-import type { PlayerSocket, SocketServer } from "../sockets/types";
+import type { Rooms } from "../sockets/server";
+import type { PlayerSocket } from "../sockets/types";
 import { createFeed, type Feed } from "./feed";
 
 export type Feeds = ReturnType<typeof createFeeds>;
 
 /** The feeds of the games that this server's sockets follow. */
-export function createFeeds(ctx: Context, io: SocketServer) {
+export function createFeeds(ctx: Context, rooms: Rooms) {
   const feeds = new Map<GameId, Feed>();
 
   function unfollow(socket: PlayerSocket, gameId: GameId) {
@@ -32,7 +33,7 @@ export function createFeeds(ctx: Context, io: SocketServer) {
     gameId: GameId,
     confirm: () => Promise<unknown>,
   ): Promise<LiveSnapshot> {
-    const feed = feeds.get(gameId) ?? createFeed(ctx, io, gameId);
+    const feed = feeds.get(gameId) ?? createFeed(ctx, rooms, gameId);
     feeds.set(gameId, feed);
     socket.data.gameIds.add(gameId);
     feed.audience.add(socket);

@@ -19,7 +19,7 @@ import { type CheckedFix, type Report, storeFixes } from "./store-fixes";
 /** A game's fixes are committed together once a beat, and go out as one frame. */
 const BEAT_MS = SECOND;
 /** Games are spread over the beat, so that no moment is long enough to hold up a chat message. */
-const PHASES = 10;
+const PHASES = 4;
 /** A phone that sends again this soon is emptying its queue, and waits for each answer. */
 const HURRIED_WITHIN_MS = 2 * SECOND;
 

@@ -1,7 +1,8 @@
 import type { Bus } from "../bus";
 import type { Context } from "../context";
 import { createDispatcher, type Dispatch } from "../sockets/dispatcher";
-import type { PlayerSocket, SocketServer } from "../sockets/types";
+import type { Sockets } from "../sockets/server";
+import type { PlayerSocket } from "../sockets/types";
 import { createEventHandlers } from "./event-handlers";
 import { createFeeds } from "./feeds";
 import { createPassWatcher } from "./pass-watcher";
@@ -15,8 +16,8 @@ export interface Live {
   stop(): Promise<void>;
 }
 
-export function startLive(ctx: Context, bus: Bus, io: SocketServer): Live {
-  const feeds = createFeeds(ctx, io);
+export function startLive(ctx: Context, bus: Bus, { io, rooms }: Sockets): Live {
+  const feeds = createFeeds(ctx, rooms);
   const intake = createPositionIntake(ctx);
   const passes = createPasses(ctx, createPassWatcher(ctx, feeds, intake));
   const dispatcher = createDispatcher(ctx, passes, createEventHandlers(ctx, passes, feeds, intake));

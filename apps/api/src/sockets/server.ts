@@ -1,33 +1,66 @@
-import type { Server as HttpServer } from "node:http";
-import { LIMITS, SECOND } from "@rtgo/shared";
+import { LIMITS, SECOND, type ServerEventName } from "@rtgo/shared";
+import { type BunWebSocket, Server as Engine, type WebSocketData } from "@socket.io/bun-engine";
 import { Server } from "socket.io";
 import type { PlayerSocket, SocketServer } from "./types";
 
+const PATH = "/socket.io/";
 /** Room for the largest snapshot, and for minutes of the largest game. */
 const MOST_UNREAD_BYTES = 2 * 1024 * 1024;
+/** Engine.IO's "message", then Socket.IO's "event". */
+const EVENT_PREFIX = "42";
 
-/** A phone that stops reading is dropped, and takes a snapshot when it is back. */
-function dropIfBehind({ conn }: PlayerSocket) {
-  let unread = 0;
-  conn.on("packetCreate", ({ data }: { data?: string }) => {
-    unread = conn.transport.writable ? 0 : unread + (data?.length ?? 0);
-    if (unread > MOST_UNREAD_BYTES) conn.close(true);
-  });
+/** Rooms that Bun sends to by itself. Socket.IO's own run JavaScript for each receiver. */
+export interface Rooms {
+  join(socket: PlayerSocket, room: string): void;
+  leave(socket: PlayerSocket, room: string): void;
+  send(room: string, event: ServerEventName, payload: unknown): void;
 }
 
-export function createSocketServer(http: HttpServer): SocketServer {
-  const io: SocketServer = new Server(http, {
-    transports: ["websocket"],
-    serveClient: false,
+export type Sockets = ReturnType<typeof createSockets>;
+
+/** Socket.IO over Bun's own WebSockets. */
+export function createSockets() {
+  const engine = new Engine({
+    path: PATH,
     maxHttpBufferSize: LIMITS.jsonBytes,
-    connectTimeout: 20 * SECOND,
+    allowRequest: async ({ headers }) => {
+      if (!headers.has("upgrade")) await Promise.reject("Use the WebSocket transport");
+    },
   });
-  io.on("connection", dropIfBehind);
-  return io;
-}
+  const io: SocketServer = new Server({ serveClient: false, connectTimeout: 20 * SECOND });
+  io.bind(engine);
 
-/** Closes the transports, after what they still have to send. Phones then reconnect unaided. */
-export function closeSockets(io: SocketServer) {
-  for (const socket of io.sockets.sockets.values()) socket.conn.close();
-  io.engine.close();
+  const wires = new WeakMap<object, BunWebSocket>();
+  let http: Bun.Server<WebSocketData> | undefined;
+
+  const rooms: Rooms = {
+    join: ({ conn }, room) => void wires.get(conn.transport)?.subscribe(room),
+    leave: ({ conn }, room) => void wires.get(conn.transport)?.unsubscribe(room),
+    send: (room, ...event) => void http?.publish(room, EVENT_PREFIX + JSON.stringify(event)),
+  };
+
+  const websocket: Bun.WebSocketHandler<WebSocketData> = {
+    ...engine.handler().websocket,
+    open(wire) {
+      wires.set(wire.data.transport, wire);
+      engine.onWebSocketOpen(wire);
+    },
+    // A phone that stops reading is dropped, and takes a snapshot when it is back.
+    backpressureLimit: MOST_UNREAD_BYTES,
+    closeOnBackpressureLimit: true,
+  };
+
+  return {
+    io,
+    rooms,
+    websocket,
+    /** Undefined for a request that is not Socket.IO's. */
+    answer(request: Request, server: Bun.Server<WebSocketData>) {
+      http = server;
+      const isOurs = new URL(request.url).pathname === PATH;
+      return isOurs ? engine.handleRequest(request, server) : undefined;
+    },
+    /** Closes the transports, so that phones reconnect unaided. */
+    close: () => engine.close(),
+  };
 }
