@@ -4,7 +4,7 @@ import { createContext, use, useEffect, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { AccessibilityInfo, Pressable, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { makeStyles, radius, space, target, useLargeText } from "../theme";
+import { makeStyles, radius, space, target, textScale, useLargeText } from "../theme";
 import type { Action } from "./action";
 import { IconButton } from "./IconButton";
 import { Text } from "./Text";
@@ -79,7 +79,7 @@ function ToastCard({ message, action, onClose }: Toast & { onClose(): void }) {
       }}
       style={({ pressed }) => [styles.action, pressed && styles.pressed]}
     >
-      <Text bold color="toastAction">
+      <Text bold color="toastAction" maxFontSizeMultiplier={textScale.chrome}>
         {action.label}
       </Text>
     </Pressable>
@@ -87,7 +87,7 @@ function ToastCard({ message, action, onClose }: Toast & { onClose(): void }) {
   return (
     <View style={styles.card}>
       <View style={styles.message}>
-        <Text variant="secondary" color="onToast">
+        <Text variant="secondary" color="onToast" maxFontSizeMultiplier={textScale.chrome}>
           {message}
         </Text>
         {stacked && button}
