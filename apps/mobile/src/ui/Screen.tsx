@@ -5,7 +5,7 @@ import { View } from "react-native";
 import { KeyboardAwareScrollView, KeyboardStickyView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { makeStyles, space } from "../theme";
-import { useToastsAbove } from "./Toast";
+import { useToastsClearOf } from "./toast-place";
 
 interface ScreenProps {
   children: ReactNode;
@@ -52,7 +52,7 @@ export function Screen({ children, scroll = true, padded, footer }: ScreenProps)
 }
 
 function ClearOfToasts({ height }: { height: number }) {
-  useToastsAbove(useIsFocused() ? height : 0);
+  useToastsClearOf(useIsFocused() ? height : 0);
   return null;
 }
 

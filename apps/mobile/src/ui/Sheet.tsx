@@ -13,6 +13,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { makeStyles, radius, space, target } from "../theme";
 import { IconButton } from "./IconButton";
 import { Text } from "./Text";
+import { useToastsClearOf } from "./toast-place";
 import { useDismiss } from "./use-dismiss";
 
 interface SheetProps {
@@ -95,6 +96,7 @@ function Header({ title, onClose }: Titled) {
 function Frame({ onClose, title, children }: Titled & { children: ReactNode }) {
   const insets = useSafeAreaInsets();
   useDismiss(onClose);
+  useToastsClearOf("sheet");
   return (
     <View role="dialog" aria-modal aria-label={title} style={StyleSheet.absoluteFill}>
       <BottomSheet

@@ -3,11 +3,11 @@ import X from "lucide-react-native/icons/x";
 import { createContext, use, useEffect, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { AccessibilityInfo, Pressable, View } from "react-native";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { makeStyles, radius, space, target, textScale, useLargeText } from "../theme";
 import type { Action } from "./action";
 import { IconButton } from "./IconButton";
 import { Text } from "./Text";
+import { ObstaclesContext, useToastPlace } from "./toast-place";
 
 interface Toast {
   message: string;
@@ -17,31 +17,16 @@ interface Toast {
 
 const PLAIN_MS = 4 * SECOND;
 const WITH_ACTION_MS = 8 * SECOND;
-/** Clears the tab bar and the live map's bar. */
-const LEAST_LIFT = 76;
 
 const ToastContext = createContext((_toast: Toast) => {});
-
-const LiftContext = createContext((_height: number) => {});
-
-/** Keeps toasts above a bar of this height at the bottom of the screen. */
-export function useToastsAbove(height: number) {
-  const setLift = use(LiftContext);
-  useEffect(() => {
-    if (height === 0) return;
-    setLift(height);
-    return () => setLift(0);
-  }, [height, setLift]);
-}
 
 /** `toast({ message, action })` replaces the toast on show, and screen readers say it. */
 export const useToast = () => use(ToastContext);
 
 export function ToastProvider({ children }: { children: ReactNode }) {
   const [toast, setToast] = useState<Toast | null>(null);
-  const [lift, setLift] = useState(0);
+  const { place, changeObstacles } = useToastPlace();
   const styles = useStyles();
-  const insets = useSafeAreaInsets();
 
   useEffect(() => {
     if (!toast) return;
@@ -53,13 +38,9 @@ export function ToastProvider({ children }: { children: ReactNode }) {
 
   return (
     <ToastContext value={setToast}>
-      <LiftContext value={setLift}>{children}</LiftContext>
+      <ObstaclesContext value={changeObstacles}>{children}</ObstaclesContext>
       {/* A browser announces changes only inside a status region that is already there. */}
-      <View
-        role="status"
-        testID="toast"
-        style={[styles.place, { bottom: insets.bottom + Math.max(lift, LEAST_LIFT) + space.md }]}
-      >
+      <View role="status" testID="toast" style={[styles.place, place]}>
         {toast && <ToastCard {...toast} onClose={() => setToast(null)} />}
       </View>
     </ToastContext>
