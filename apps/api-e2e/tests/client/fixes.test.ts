@@ -61,6 +61,24 @@ test.each([3 * HOUR, -3 * HOUR])("a clock off by %d ms makes nobody look lost", 
   expect([statusOf(ana, bo).presence, statusOf(bo, ana).presence]).toEqual(["current", "current"]);
 });
 
+test("a clock that jumps ahead in a pocket is corrected, and the fixes after it arrive", async () => {
+  const clock = createTestClock();
+  const { ana, bo } = await field.game({ clock });
+  await eventually(() =>
+    expect(bo.link.log).toContainEqual(
+      expect.objectContaining({ name: "GET /server", isAnswer: true }),
+    ),
+  );
+  bo.device.foreground.set(false);
+  clock.skew(3 * HOUR);
+  await eventually(async () => {
+    for (const each of [clock, server.clock]) each.advance(5 * SECOND);
+    await bo.moveTo({ ...north(40), speedMps: 1.4 });
+    expect(ana.sees(bo.user)).toMatchObject(at(40));
+  });
+  expect(statusOf(bo, bo).presence).toBe("current");
+});
+
 test("a wild fix with poor accuracy is drawn with its circle, and is not moving", async () => {
   const { ana, bo } = await field.game();
   await bo.moveTo({ ...north(0), speedMps: 0 });

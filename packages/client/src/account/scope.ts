@@ -24,6 +24,8 @@ export interface AccountScope {
   user: StoreApi<User>;
   device: Device;
   clock: ServerClock;
+  /** Asks the server for the time. It never throws. */
+  setClock(): Promise<void>;
   api: Api;
   connection: Connection;
   insist: Insist;
@@ -81,9 +83,11 @@ export function openScope(options: ScopeOptions) {
     if (user.getState() === before) user.setState(fetched);
   });
 
+  const setClock = insist(() => clock.setBy(api.getServerInfo));
+
   connection.onConnected(outbox.flush);
   connection.onConnected(refreshProfile);
-  connection.onConnected(insist(() => clock.setBy(api.getServerInfo)));
+  connection.onConnected(setClock);
   connection.onConnected(() => refetch(queryClient, () => true));
   connection.on("refresh", (change) => {
     refresher.refresh(change);
@@ -94,12 +98,15 @@ export function openScope(options: ScopeOptions) {
   disposing.add(watchFailedReads(queryClient, connection, clock));
   disposing.add(device.network.onChange((hasNetwork) => hasNetwork && void outbox.flush()));
   disposing.add(device.foreground.onChange((onScreen) => onScreen && void outbox.flush()));
+  // The date may have been changed in Settings.
+  disposing.add(device.foreground.onChange((onScreen) => onScreen && void setClock()));
 
   const scope: AccountScope = {
     userId: options.user.id,
     user,
     device,
     clock,
+    setClock,
     api,
     connection,
     insist,

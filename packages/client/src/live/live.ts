@@ -47,6 +47,11 @@ export function createLive(scope: AccountScope) {
   let latestChoice = 0;
   let disposed = false;
 
+  function forgetTeam() {
+    team.reset({ players: [], positions: [] });
+    markers.reset([]);
+  }
+
   function dispatch(event: LiveEvent) {
     const before = state();
     const after = nextState(before, event);
@@ -55,9 +60,7 @@ export function createLive(scope: AccountScope) {
 
     const left = playedIn(before);
     if (left && left !== playedIn(after)) {
-      team.reset({ players: [], positions: [] });
-      markers.reset([]);
-      sharing.discard(left);
+      forgetTeam();
       feed.unsubscribe(left);
     }
     if (after.phase === "over") void scope.queries.invalidateTopic("games");
@@ -143,6 +146,8 @@ export function createLive(scope: AccountScope) {
     cancelAutoEnd();
   });
   scope.onDispose(device.foreground.onChange((onScreen) => onScreen && void sharing.update()));
+  // The app can be killed between storing the phase and erasing the team.
+  if (!playedIn(state())) forgetTeam();
   applied = sharing.update();
   watchAutoEnd();
 

@@ -71,15 +71,10 @@ export function createPositionQueue({ outbox, connection }: AccountScope, listen
     onRefused() {},
   });
 
-  const discard = (gameId: GameId) => fixes.discard(({ payload }) => payload.gameId === gameId);
-
   return {
     add: fixes.add,
     isEmpty: () => fixes.newest() === undefined,
-    discard,
-    async pause(gameId: GameId) {
-      discard(gameId);
-      await pauses.add({ gameId });
-    },
+    keepOnly: (gameId: GameId | null) => fixes.discard(({ payload }) => payload.gameId !== gameId),
+    pause: (gameId: GameId) => pauses.add({ gameId }),
   };
 }

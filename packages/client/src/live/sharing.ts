@@ -38,7 +38,11 @@ export function createSharing(scope: AccountScope, options: SharingOptions) {
   const store = createStore<SharingState>(() => ({ on: false, permission: null, problem: null }));
   const queue = createPositionQueue(scope, {
     onRefused: options.onRefused,
-    onVerdict: (problem) => problem !== store.getState().problem && store.setState({ problem }),
+    onVerdict(problem) {
+      if (problem !== store.getState().problem) store.setState({ problem });
+      // The phone's clock jumped while the app was in a pocket.
+      if (problem?.reason === "in_the_future") void scope.setClock();
+    },
   });
   let battery = UNKNOWN_BATTERY;
   let gameId: GameId | null = null;
@@ -82,6 +86,7 @@ export function createSharing(scope: AccountScope, options: SharingOptions) {
       own = null;
       gameId = options.target();
     }
+    queue.keepOnly(gameId);
     if (!gameId) {
       store.setState({ on: false, problem: null });
       await device.location.stop();
@@ -95,7 +100,6 @@ export function createSharing(scope: AccountScope, options: SharingOptions) {
 
   return {
     store,
-    discard: queue.discard,
     pause: queue.pause,
     ownPosition: () => own,
     update: () => update().catch(report),

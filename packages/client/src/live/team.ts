@@ -4,6 +4,7 @@ import {
   gameTagOf,
   toIso,
   type LiveSnapshot,
+  MINUTE,
   type Player,
   playerSchema,
   type Position,
@@ -40,9 +41,12 @@ export function createTeam({ records, clock, keptStore, device, onDispose }: Acc
 
   function move(incoming: Position[]) {
     const changed: Record<string, Position> = {};
+    // A fix that a wrong clock put in the future must not pin its marker.
+    const believableUntil = clock.now() + MINUTE;
     for (const position of incoming) {
       const shown = changed[position.userId] ?? positions.getState()[position.userId];
-      const isOlder = shown && Date.parse(position.recordedAt) < Date.parse(shown.recordedAt);
+      const shownAt = shown ? Date.parse(shown.recordedAt) : 0;
+      const isOlder = Date.parse(position.recordedAt) < shownAt && shownAt < believableUntil;
       if (!isOlder || !position.sharing) changed[position.userId] = position;
     }
     positions.setState(changed);

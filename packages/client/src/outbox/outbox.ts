@@ -65,6 +65,7 @@ export function createOutbox({ records, device, clock, report }: OutboxOptions):
     }
 
     function remove(leaving: Item[]) {
+      if (leaving.length === 0) return;
       for (const item of leaving) {
         items.delete(item);
         laneOf.get(item)?.entries.delete(item);
