@@ -37,7 +37,13 @@ export async function planGame(
   const { serverTime } = await organizer.call("getServerInfo");
   const startAt = toIso(Date.parse(serverTime) + 7 * DAY);
   const { id } = await organizer.call("createGame", {
-    body: { title: "Sunday skirmish", activityType: "airsoft", startAt, ...fields },
+    body: {
+      title: "Sunday skirmish",
+      activityType: "airsoft",
+      timeZone: "Europe/Paris",
+      startAt,
+      ...fields,
+    },
   });
 
   const invitees = [...invited, ...accepted];

@@ -25,15 +25,14 @@ export function PlanChange({ game, accepted }: { game: Game; accepted: Plan }) {
           <Text variant="caption" color="secondaryText">
             {change.part}
           </Text>
-          <Text variant="secondary">
+          <View style={styles.values}>
             <Text variant="secondary" color="secondaryText" style={styles.before}>
               {change.before}
             </Text>
-            {" → "}
-            <Text variant="secondary" bold>
-              {change.after}
+            <Text variant="secondary" bold style={styles.after}>
+              → {change.after}
             </Text>
-          </Text>
+          </View>
         </View>
       ))}
     </View>
@@ -47,5 +46,7 @@ const useStyles = makeStyles((colors) => ({
     borderRadius: radius.field,
     backgroundColor: colors.warningGround,
   },
-  before: { textDecorationLine: "line-through" },
+  values: { flexDirection: "row", flexWrap: "wrap", columnGap: space.xs },
+  before: { flexShrink: 1, textDecorationLine: "line-through" },
+  after: { flexShrink: 1 },
 }));
