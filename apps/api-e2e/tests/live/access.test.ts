@@ -110,6 +110,28 @@ describeOnBothDatabases("access to a live game", (server) => {
     expect((await cy.join()).positions).toMatchObject([{ userId: cy.id }]);
   });
 
+  test("a player who left and comes back does not bring their old place", async () => {
+    const { ana, bo, gameId } = await makeTeam(server);
+    await bo.move();
+    await answerGame(bo, gameId, "declined");
+    await answerGame(bo, gameId, "accepted");
+    await eventually(async () => expect((await ana.snapshot()).positions).toEqual([]));
+  });
+
+  test("a lapse shows as a pause also when the server has restarted since the last fix", async () => {
+    const { ana, bo, cy, gameId } = await makeTeam(server);
+    await entitle(cy, server.clock.now() + MINUTE);
+    await Promise.all([bo.move({ lat: 45.1 }), cy.move({ lat: 45.2 })]);
+    await server.restart(() => server.clock.advance(MINUTE));
+    const watcher = await connectPlayer(server, ana, gameId);
+    await watcher.join();
+
+    await setStatus(bo, "expired");
+    await watcher.sees({ lat: 45.1, sharing: false });
+    await (await connectPlayer(server, cy, gameId)).move();
+    await watcher.sees({ lat: 45.2, sharing: false });
+  });
+
   test("a player who declines is shut out", async () => {
     const { ana, bo, gameId } = await makeTeam(server);
     await answerGame(bo, gameId, "declined");

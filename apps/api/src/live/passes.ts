@@ -16,6 +16,8 @@ export interface PassWatcher {
   doubted(pass: Pass): void;
   confirmed(pass: Pass): void;
   lost(pass: Pass, error: unknown): void;
+  /** A "no" to someone who had no pass here. */
+  refused(who: Pick<Pass, "userId" | "gameId">, error: unknown): void;
 }
 
 export interface Passes {
@@ -67,6 +69,7 @@ export function createPasses(ctx: Context, watcher: PassWatcher): Passes {
     if (ofUser?.size === 0) slots.delete(slot.userId);
     slot.loss = { error };
     if (slot.pass) watcher.lost(slot.pass, error);
+    else watcher.refused(slot, error);
     throw error;
   }
 

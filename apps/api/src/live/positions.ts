@@ -5,6 +5,7 @@ import {
   knownOrNull,
   type Refusal,
   SECOND,
+  type UserId,
 } from "@rtgo/shared";
 import { DrizzleQueryError } from "drizzle-orm";
 import type { Context } from "../context";
@@ -26,6 +27,8 @@ const HURRIED_WITHIN_MS = 2 * SECOND;
 export interface PositionIntake {
   /** Settles after the commit, with the refusal of each fix that failed a check. */
   receive(pass: Pass, fixes: Fix[]): Promise<(Refusal | undefined)[]>;
+  /** Settles once what this player has sent so far is committed, or has failed. */
+  committed(userId: UserId): Promise<unknown>;
   flush(): Promise<void>;
 }
 
@@ -79,6 +82,7 @@ function toChecked(fix: Fix, recordedAt: number, previous: Reading | null): Chec
 
 export function createPositionIntake(ctx: Context): PositionIntake {
   const senders = new WeakMap<Pass, Sender>();
+  const uncommitted = new Set<{ userId: UserId; commit: Promise<void> }>();
   const commits = createGroupCommit<Report>({
     clock: ctx.clock,
     blamesAnItem,
@@ -109,13 +113,24 @@ export function createPositionIntake(ctx: Context): PositionIntake {
     if (previous && previous.recordedAt >= (seat.newest?.recordedAt ?? 0)) seat.newest = previous;
 
     const dueAt = hurried ? heardAt : nextBeat(pass.gameId, heardAt);
-    await commits.add({ seatId: seat.id, heardAt, fixes }, fixes.length, dueAt);
+    const commit = commits.add({ seatId: seat.id, heardAt, fixes }, fixes.length, dueAt);
+    const waiting = { userId: pass.userId, commit };
+    uncommitted.add(waiting);
+    try {
+      await commit;
+    } finally {
+      uncommitted.delete(waiting);
+    }
     const paused = fixes.findLast(({ sharing }) => !sharing);
     if (paused) await eraseTrail(ctx, pass.gameId, pass.userId, paused.recordedAt);
   }
 
   return {
     flush: commits.flush,
+    committed: (userId) =>
+      Promise.allSettled(
+        [...uncommitted].flatMap((each) => (each.userId === userId ? each.commit : [])),
+      ),
     async receive(pass, fixes) {
       const now = ctx.clock.now();
       const liveStartedAt = pass.admission.liveStartedAt?.getTime() ?? now;

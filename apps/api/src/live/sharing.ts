@@ -8,7 +8,7 @@ import { seatOf, takeSeat, toSeatChanges } from "./seats";
 type SeatRow = typeof seats.$inferSelect;
 
 /** Locks the seat, so that a commit of fixes comes wholly before the change or after it. */
-function changeSeat(
+export function changeSeat(
   ctx: Context,
   gameId: GameId,
   userId: UserId,
@@ -37,12 +37,6 @@ function erase({ newest, erasedBefore }: SeatRow, before: number): Partial<SeatR
     newest: newest && newest.recordedAt < before ? { ...newest, sharing: false } : newest,
   };
 }
-
-/** Shows a player as paused and keeps their trail, for a stop that they did not ask for. */
-export const showPaused = (ctx: Context, gameId: GameId, userId: UserId) =>
-  changeSeat(ctx, gameId, userId, ({ newest }) =>
-    newest?.sharing ? { newest: { ...newest, sharing: false } } : undefined,
-  );
 
 /** Erases the trail up to a fix that said `sharing: false`. */
 export const eraseTrail = (ctx: Context, gameId: GameId, userId: UserId, until: number) =>

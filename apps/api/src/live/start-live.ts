@@ -8,6 +8,7 @@ import { createFeeds } from "./feeds";
 import { createPassWatcher } from "./pass-watcher";
 import { createPasses } from "./passes";
 import { createPositionIntake } from "./positions";
+import { createSharingStops } from "./stop-sharing";
 import { subscribeLive } from "./subscriptions";
 
 export interface Live {
@@ -19,9 +20,10 @@ export interface Live {
 export function startLive(ctx: Context, bus: Bus, { io, rooms }: Sockets): Live {
   const feeds = createFeeds(ctx, rooms);
   const intake = createPositionIntake(ctx);
-  const passes = createPasses(ctx, createPassWatcher(ctx, feeds, intake));
+  const stops = createSharingStops(ctx, intake);
+  const passes = createPasses(ctx, createPassWatcher(ctx, feeds, stops));
   const dispatcher = createDispatcher(ctx, passes, createEventHandlers(ctx, passes, feeds, intake));
-  subscribeLive(bus, io, passes, feeds);
+  subscribeLive(bus, io, passes, feeds, stops);
   bus.subscribe("relayChanged", ({ listening }) => dispatcher.trustPasses(listening));
 
   io.on("connection", (socket: PlayerSocket) => {
@@ -36,6 +38,7 @@ export function startLive(ctx: Context, bus: Bus, { io, rooms }: Sockets): Live 
     async stop() {
       await Promise.all([dispatcher.drain(), intake.flush()]);
       await passes.stop();
+      await stops.settled();
     },
   };
 }

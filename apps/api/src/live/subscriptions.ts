@@ -3,9 +3,16 @@ import type { SocketServer } from "../sockets/types";
 import { userRoom } from "../sockets/users";
 import type { Feeds } from "./feeds";
 import type { Passes } from "./passes";
+import type { SharingStops } from "./stop-sharing";
 
 /** Turns what happened, on any server, into what this server's players are sent or denied. */
-export function subscribeLive(bus: Bus, io: SocketServer, passes: Passes, feeds: Feeds) {
+export function subscribeLive(
+  bus: Bus,
+  io: SocketServer,
+  passes: Passes,
+  feeds: Feeds,
+  stops: SharingStops,
+) {
   bus.subscribe("seatsChanged", (changes) => {
     for (const [gameId, ofGame] of Map.groupBy(changes, (change) => change.gameId)) {
       feeds.of(gameId)?.frames.add(ofGame);
@@ -20,7 +27,10 @@ export function subscribeLive(bus: Bus, io: SocketServer, passes: Passes, feeds:
     return feed && feeds.keepUp(feed, feed.chat.offer(message));
   });
 
-  bus.subscribe("entitlementChanged", ({ userId }) => passes.doubt({ userId }));
+  bus.subscribe("entitlementChanged", ({ userId }) => {
+    passes.doubt({ userId });
+    stops.pauseIfLapsed(userId);
+  });
 
   bus.subscribe("gameStateChanged", ({ gameId, state }) => {
     if (state === "live") return;
@@ -33,6 +43,7 @@ export function subscribeLive(bus: Bus, io: SocketServer, passes: Passes, feeds:
     if (member) return feed && feeds.keepUp(feed, feed.rereadPlayer(userId));
     feeds.evict(gameId, userId);
     passes.doubt({ userId, gameId });
+    stops.hide(gameId, userId);
     feed?.dropPlayer(userId);
     // Also to a phone that is in a pocket, and sends without following the game.
     io.local.to(userRoom(userId)).emit("player:left", { gameId, userId });
