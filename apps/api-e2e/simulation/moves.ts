@@ -131,7 +131,12 @@ const PHONE_FAULTS: Record<string, Move> = {
   },
   "loses the socket": { weight: 2, play: (_, { link }) => link.cutSockets() },
   "pockets the phone": { weight: 3, play: (_, { device }) => device.foreground.set(false) },
-  "is killed": { weight: 3, play: (_, actor) => actor.kill() },
+  "is killed": { weight: 1.5, play: (_, actor) => actor.kill() },
+  "is killed with unsent writes": {
+    weight: 4,
+    suits: ({ running, phone }) => running && phone.account.outbox.size() > 0,
+    play: (_, actor) => actor.kill(),
+  },
   "sets the clock": {
     weight: 2,
     play: ({ dice }, { clock }) =>

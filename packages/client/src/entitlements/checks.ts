@@ -45,19 +45,18 @@ export function startChecks(
   /** Whoever asks during a check shares the next one, which starts after their reason for asking. */
   const check = scope.insist(() => (waiting ??= running = running.then(checkNow, checkNow)));
 
-  function planNext() {
+  function planNext(withinMs = Infinity) {
     cancelTimer();
-    if (closed) return;
-    const { active, expiresAt } = standing.store.getState().entitlement ?? {};
-    const leftMs = active && expiresAt ? Date.parse(expiresAt) - clock.now() + SECOND : 0;
-    cancelTimer = clock.after(
-      leftMs > 0 ? Math.min(leftMs, CHECK_EVERY_MS) : CHECK_EVERY_MS,
-      check,
-    );
+    if (!closed) cancelTimer = clock.after(Math.min(withinMs, CHECK_EVERY_MS), check);
   }
 
   planNext();
-  standing.store.subscribe(planNext);
+  // Both times are the server's, so a wrong clock can't put off the check at expiry.
+  standing.store.subscribe(({ entitlement }) => {
+    if (!entitlement?.active || !entitlement.expiresAt) return;
+    const leftMs = Date.parse(entitlement.expiresAt) - Date.parse(entitlement.checkedAt);
+    if (leftMs >= 0) planNext(leftMs + SECOND);
+  });
   connection.onConnected(check);
   connection.on("refresh", ({ topic }) => topic === "entitlement" && void check());
   // Timers stand still in the background, so each wake-up looks at the time.
