@@ -19,3 +19,4 @@ export type { Api, ApiInput, ApiResult } from "./rest/api";
 export type { DownloadedFile } from "./rest/http";
 export * from "./simulated/device";
 export { createWalker, DEMO_SITE, type Walker } from "./simulated/walker";
+export { createManualClock } from "./simulated/manual-clock";

@@ -1,7 +1,7 @@
 import type { Participant } from "@rtgo/shared";
 
 export const ROSTER_GROUPS = ["going", "reconfirm", "unanswered", "declined"] as const;
-export type RosterGroup = (typeof ROSTER_GROUPS)[number];
+type RosterGroup = (typeof ROSTER_GROUPS)[number];
 
 function groupOf({ state, invitation }: Participant): RosterGroup {
   if (state === "accepted") return invitation?.needsReconfirm ? "reconfirm" : "going";

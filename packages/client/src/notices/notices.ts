@@ -1,4 +1,4 @@
-import { type GameId, LIMITS, type Notice } from "@rtgo/shared";
+import { type GameId, LIMITS, type Notice, SECOND } from "@rtgo/shared";
 import { z } from "zod";
 import type { AccountScope } from "../account/scope";
 import type { Notifier } from "./notifier";
@@ -8,24 +8,17 @@ type Announce = (notices: Notice[]) => void;
 /** The server sums up a game's unread answers in one notice, so a new one replaces the last. */
 const replaces = (newer: Notice, older: Notice) =>
   newer.id === older.id ||
-  (newer.kind === "answers" &&
-    older.kind === "answers" &&
-    newer.gameId === older.gameId &&
-    older.status !== "read");
-
-const withNotice = (notices: Notice[], notice: Notice) => [
-  notice,
-  ...notices.filter((older) => !replaces(notice, older)),
-];
+  (newer.kind === "answers" && older.kind === "answers" && newer.gameId === older.gameId);
 
 /** Announces each notice once, while the app is on screen, and keeps the list of them current. */
 export function createNotices(scope: AccountScope, notifier: Notifier) {
-  const { api, device, queries, queryClient, report } = scope;
-  const inbox = queries.paged("listNotices");
+  const { api, clock, device, queries, report } = scope;
   // The server keeps this too, but the call that tells it can be lost.
   const shownIds = scope.keptStore("notices/shown", z.array(z.string()), []);
   let held: Notice[] = [];
   let announce: Announce | null = null;
+  let arrived = false;
+  let cancelPause: (() => void) | null = null;
 
   function markShown(notices: Notice[]) {
     if (notices.length === 0) return;
@@ -43,27 +36,27 @@ export function createNotices(scope: AccountScope, notifier: Notifier) {
     markShown(due);
   }
 
-  /** Saves a fetch for each of a large game's answers. */
-  function addToInbox(notice: Notice) {
-    if (queryClient.isFetching(inbox) > 0) return void queries.invalidate("listNotices");
-    queryClient.setQueryData(inbox.queryKey, (list) => {
-      const [first, ...rest] = list?.pages ?? [];
-      if (!list || !first || first.items.some(({ id }) => id === notice.id)) return undefined;
-      return { ...list, pages: [{ ...first, items: withNotice(first.items, notice) }, ...rest] };
-    });
+  /** At once, and then at most once a second, however fast a large game's answers come. */
+  function handleArrivals() {
+    cancelPause = arrived ? clock.after(SECOND, handleArrivals) : null;
+    if (!arrived) return;
+    arrived = false;
+    void queries.invalidate("listNotices");
+    announceHeld();
   }
 
   function receive(notices: Notice[]) {
     const shown = new Set(shownIds.getState());
     markShown(notices.filter(({ id }) => shown.has(id)));
-    for (const notice of notices) if (!shown.has(notice.id)) held = withNotice(held, notice);
+    for (const notice of notices.filter(({ id }) => !shown.has(id))) {
+      held = [notice, ...held.filter((older) => !replaces(notice, older))];
+    }
     held = held.slice(0, LIMITS.mostPageItems);
-    const [only, ...more] = notices;
-    if (only && more.length === 0) addToInbox(only);
-    else void queries.invalidate("listNotices");
-    announceHeld();
+    arrived = true;
+    if (!cancelPause) handleArrivals();
   }
 
+  scope.onDispose(() => cancelPause?.());
   scope.onDispose(notifier.onMessage(receive));
   scope.onDispose(device.foreground.onChange(announceHeld));
   notifier.register().catch(report);

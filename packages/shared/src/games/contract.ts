@@ -24,7 +24,7 @@ export const ACTIVITY_TYPES = [
 export type ActivityType = (typeof ACTIVITY_TYPES)[number];
 
 /** A game as one caller sees it. It is enough to draw an invitation's card. */
-export const gameSchema = z
+const gameSchema = z
   .object({
     id: gameIdSchema,
     /** Null once the organizer's account is deleted. */

@@ -6,7 +6,7 @@ export type GameState = (typeof GAME_STATES)[number];
 /** A live game ends by itself this long after it was started. */
 export const LONGEST_LIVE_MS = 24 * HOUR;
 /** How long a game with no end is taken to last. */
-export const USUAL_LENGTH_MS = 3 * HOUR;
+const USUAL_LENGTH_MS = 3 * HOUR;
 /** A planned game counts as never started this long after its end, or its start if it has none. */
 export const LAPSE_AFTER_MS = DAY;
 export const REMINDER_LEAD_MS = 48 * HOUR;

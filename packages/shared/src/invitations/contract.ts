@@ -33,7 +33,7 @@ export const DECLINE_REASON_LENGTH = 140;
 /** Orders one phone's answers, so that its change of mind is never stale and never overtaken. */
 const phoneSchema = z.object({ id: clientIdSchema, turn: z.int32().min(0) });
 
-export const answerInputSchema = z.object({
+const answerInputSchema = z.object({
   answer: answerSchema,
   version: z.int32().min(0),
   clientId: clientIdSchema,
@@ -43,7 +43,7 @@ export const answerInputSchema = z.object({
 });
 export type AnswerInput = z.infer<typeof answerInputSchema>;
 
-export const undoInputSchema = z.object({
+const undoInputSchema = z.object({
   /** The `clientId` of the answer to take back. */
   answerClientId: clientIdSchema,
   /** When Undo was tapped, if it then waited for signal. */

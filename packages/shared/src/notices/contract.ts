@@ -6,7 +6,7 @@ import { LIMITS } from "../common/limits";
 import { personSchema } from "../users/contract";
 import { noticeContentSchema } from "./kinds";
 
-export const noticeSchema = z
+const noticeSchema = z
   .object({
     id: z.string(),
     gameId: gameIdSchema.nullable(),

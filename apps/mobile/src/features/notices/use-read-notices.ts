@@ -7,9 +7,9 @@ import { useInbox } from "./use-inbox";
 /** To look at a game is to read the notices about it. */
 export function useReadNoticesAbout(gameId: GameId) {
   const { notices, report } = useAccount();
-  const hasUnread = useInbox().unread.some((notice) => notice.gameId === gameId);
-  const due = useAttending() && hasUnread;
+  const newest = useInbox().unread.find((notice) => notice.gameId === gameId);
+  const dueId = useAttending() ? newest?.id : undefined;
   useEffect(() => {
-    if (due) notices.markRead(gameId).catch(report);
-  }, [due, gameId, notices, report]);
+    if (dueId) notices.markRead(gameId).catch(report);
+  }, [dueId, gameId, notices, report]);
 }
