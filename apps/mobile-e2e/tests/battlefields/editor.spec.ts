@@ -1,4 +1,6 @@
+import { join } from "node:path";
 import { expect, LYON, type Phone, test } from "../../support";
+import { ROOT } from "../../support/paths";
 
 const tapMap = (phone: Phone, x: number, y: number) =>
   phone.page.getByTestId("map").click({ position: { x, y } });
@@ -129,4 +131,28 @@ test("a battlefield is deleted after a question", async ({ world, phone }) => {
   await anas.button("Delete battlefield").click();
   await anas.button("Delete").click();
   await expect(anas.text("No battlefields yet")).toBeVisible();
+});
+
+test("a place is found by name, and drawn on the operator's tiles with their credit", async ({
+  world,
+  phone,
+}) => {
+  const anas = await phone(await world.player("Ana"));
+  const tiles: string[] = [];
+  await anas.page.route("**/server", async (route) => {
+    const mapTileUrl = `${new URL(route.request().url()).origin}/tiles/{z}/{x}/{y}.png`;
+    const info = await (await route.fetch()).json();
+    await route.fulfill({ json: { ...info, mapTileUrl, mapAttribution: "© <i>Surveyors</i>" } });
+  });
+  await anas.page.route("**/tiles/**", (route) => {
+    tiles.push(new URL(route.request().url()).pathname);
+    return route.fulfill({ path: join(ROOT, "apps/mobile/assets/favicon.png") });
+  });
+  await anas.page.goto("/draw");
+  await expect(anas.text("© <i>Surveyors</i>")).toBeVisible();
+  await anas.button("Find a place").click();
+  await anas.field("Town or city").fill("lyon");
+  await anas.button(/^Lyon/).first().click();
+  await expect.poll(() => tiles).toContain("/tiles/16/33650/23381.png");
+  await anas.screenshot("battlefield-tiles");
 });
