@@ -6,12 +6,13 @@ import {
   type UserId,
   userIdSchema,
 } from "@rtgo/shared";
-import { and, desc, eq, exists, gt, isNotNull } from "drizzle-orm";
+import { and, desc, eq, gt, isNotNull, or } from "drizzle-orm";
 import type { Context } from "../context";
 import { readCursor, toPage } from "../db/paging";
 import { friendshipOf } from "../friends/relations";
 import { friendships } from "../friends/schema";
 import { games } from "../games/schema";
+import { invitations } from "../invitations/schema";
 import { memberships } from "./roster";
 import { seats } from "./schema";
 import { toPosition } from "./snapshot";
@@ -23,12 +24,7 @@ export async function listFriendStatuses(
   query: PageQuery,
 ): Promise<Page<Position>> {
   const after = readCursor(query, userIdSchema) as UserId | undefined;
-  const mine = memberships(ctx, "mine");
-  const theirs = memberships(ctx, "theirs");
-  const stillPlays = ctx.db
-    .select()
-    .from(theirs)
-    .where(and(eq(theirs.gameId, seats.gameId), eq(theirs.userId, seats.userId)));
+  const mine = memberships(ctx);
   const { gameId, newest, heardAt } = seats;
   const rows = await ctx.db
     .selectDistinctOn([seats.userId], { friendId: seats.userId, gameId, newest, heardAt })
@@ -36,6 +32,10 @@ export async function listFriendStatuses(
     .innerJoin(games, eq(games.id, mine.gameId))
     .innerJoin(seats, eq(seats.gameId, games.id))
     .innerJoin(friendships, friendshipOf(userId, seats.userId))
+    .leftJoin(
+      invitations,
+      and(eq(invitations.gameId, games.id), eq(invitations.inviteeId, seats.userId)),
+    )
     .where(
       and(
         eq(mine.userId, userId),
@@ -43,7 +43,7 @@ export async function listFriendStatuses(
         gt(games.liveStartedAt, new Date(ctx.clock.now() - LONGEST_LIVE_MS)),
         eq(friendships.state, "accepted"),
         isNotNull(seats.newest),
-        exists(stillPlays),
+        or(eq(games.organizerId, seats.userId), eq(invitations.state, "accepted")),
         after === undefined ? undefined : gt(seats.userId, after),
       ),
     )

@@ -9,18 +9,18 @@ import { users } from "../users/schema";
 import { seats } from "./schema";
 
 /** Who plays in which game: its organizer, and everyone who accepted. */
-export const memberships = (ctx: Context, name: string) =>
+export const memberships = (ctx: Context) =>
   unionAll(
     ctx.db.select({ gameId: games.id, userId: games.organizerId }).from(games),
     ctx.db
       .select({ gameId: invitations.gameId, userId: invitations.inviteeId })
       .from(invitations)
       .where(eq(invitations.state, "accepted")),
-  ).as(name);
+  ).as("memberships");
 
 /** The players of a game with their seats, or `only` one of them. */
 export async function readRoster(ctx: Context, gameId: GameId, only?: UserId) {
-  const member = memberships(ctx, "member");
+  const member = memberships(ctx);
   const rows = await ctx.db
     .select({ ...personColumns, seat: seats.seat, newest: seats.newest, heardAt: seats.heardAt })
     .from(member)
