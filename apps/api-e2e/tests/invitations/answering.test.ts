@@ -125,6 +125,13 @@ describe("undo", () => {
     expect(late).toMatchObject({ state: "invited", version: 1 });
   });
 
+  test("works from a phone whose clock is ahead", async () => {
+    const { bo, params, saying } = await invitedGame(server);
+    await bo.call("answerInvitation", saying("accepted", 1, { clientId: "yes" }));
+    const body = { answerClientId: "yes", madeAt: toIso(server.clock.now() + 60 * MINUTE) };
+    expect((await bo.call("undoAnswer", { params, body })).state).toBe("invited");
+  });
+
   test("must be made just after the answer, though it may arrive much later", async () => {
     const { bo, params, saying } = await invitedGame(server);
     await bo.call("answerInvitation", saying("accepted", 1, { clientId: "yes" }));

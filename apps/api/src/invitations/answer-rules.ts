@@ -83,7 +83,8 @@ export function applyUndo(situation: Situation, input: UndoInput, arrived: boole
   check("undo", situation);
   if (row.state === "invited") return row;
   if (row.undoPoint?.clientId !== input.answerClientId) throw staleAnswer();
-  const madeAt = input.madeAt ? Date.parse(input.madeAt) : now.getTime();
+  // A phone's clock may be ahead, but no undo was made after it arrived.
+  const madeAt = Math.min(input.madeAt ? Date.parse(input.madeAt) : Infinity, now.getTime());
   if (madeAt - (row.answeredAt?.getTime() ?? 0) > UNDO_WINDOW_MS) {
     throw new Refusal("undo_expired", "It is too late to undo. Change the answer instead.");
   }
