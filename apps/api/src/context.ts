@@ -8,6 +8,7 @@ import type { Publish } from "./bus";
 import type { Config } from "./config";
 import type { Db } from "./db/open";
 import type { Store } from "./entitlements/verifier";
+import type { Pictures } from "./media/picture";
 import type { Gazetteer } from "./places/gazetteer";
 import type { RateLimiter } from "./rate-limit/limiter";
 import type { Dispatch } from "./sockets/dispatcher";
@@ -23,6 +24,7 @@ export interface Context {
   publish: Publish;
   tokens: Tokens;
   passwords: Passwords;
+  pictures: Pictures;
   mailer: Mailer;
   facebook: Facebook;
   gazetteer: Gazetteer;

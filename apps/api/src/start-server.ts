@@ -16,6 +16,7 @@ import { JOBS } from "./jobs/list";
 import { startScheduler } from "./jobs/scheduler";
 import { startLive } from "./live/start-live";
 import { createLog } from "./log";
+import { createPictures } from "./media/picture";
 import { createGazetteer } from "./places/gazetteer";
 import { createRateLimiter } from "./rate-limit/limiter";
 import { createSockets } from "./sockets/server";
@@ -56,6 +57,7 @@ export async function startServer(config: Config, supplied: Supplied = {}): Prom
     tokens: await createTokens(await signingSecret(config, db), clock),
     gazetteer: createGazetteer(),
     passwords: createPasswords(),
+    pictures: createPictures(),
     mailer: createMailer(config, log),
     facebook: createFacebook(config, clock, supplied.facebookAddresses),
     limiter: createRateLimiter(config, db, clock),

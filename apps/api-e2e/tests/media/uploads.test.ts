@@ -134,4 +134,14 @@ describeOnBothDatabases("uploads", (server) => {
     jpeg.writeUInt16BE(20_000, size + 2);
     expect(await refusalOf(new Blob([new Uint8Array(jpeg)]))).toContain("megapixels");
   });
+
+  test.each([
+    ["a progressive JPEG", (picture) => picture.jpeg({ progressive: true }), "16 megapixels"],
+    ["a ribbon", (picture) => picture.resize(17_000, 1).png(), "16,384 pixels"],
+  ])("%s that would take much memory to open is refused", async (_, encode, limit) => {
+    const create = { width: 4200, height: 4200, channels: 3, background: "red" } as const;
+    const file = new Blob([await encode(sharp({ create })).toBuffer()]);
+    const refusal = await (await makeUser(server)).refusal("uploadMedia", { file });
+    expect(refusal).toMatchObject({ code: "too_large", message: expect.stringContaining(limit) });
+  });
 });

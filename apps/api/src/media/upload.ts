@@ -3,7 +3,6 @@ import { and, eq } from "drizzle-orm";
 import { fileTypeFromBuffer } from "file-type";
 import { type Context, currentDate } from "../context";
 import { requireEntitlement } from "../entitlements/access";
-import { toAvatarJpeg } from "./picture";
 import { media, type MediaKind } from "./schema";
 
 const PICTURE_FORMATS = new Set(["jpg", "png", "apng", "webp", "gif", "avif"]);
@@ -29,7 +28,7 @@ async function prepare(ctx: Context, userId: UserId, content: Uint8Array) {
     if (content.length > LIMITS.photoBytes)
       throw new Refusal("too_large", "A photo is at most 10 MB");
     const jpeg = { extension: "jpg", contentType: "image/jpeg" };
-    return { kind: "picture", ...jpeg, content: await toAvatarJpeg(content) } as const;
+    return { kind: "picture", ...jpeg, content: await ctx.pictures.toAvatarJpeg(content) } as const;
   }
   const voice = VOICE_FORMATS[format];
   if (!voice) {
