@@ -154,6 +154,23 @@ test("a purchase that is still activating waits for its own account", async () =
   expect(gateOf(phone).hasAccess()).toBe(true);
 });
 
+test("an account whose purchase failed does not take what the next one paid for", async () => {
+  const [first, buyer] = [await makeUser(server), await makeUser(server)];
+  const phone = await phoneOf(first);
+  await storeOf(phone).setOutcome("fails");
+  await gateOf(phone).checkout.buy("p3m");
+  await switchTo(phone, buyer);
+  await storeOf(phone).setOutcome("activating");
+  await gateOf(phone).checkout.buy("p3m");
+  await phone.client.signOut();
+  await server.advance(MINUTE);
+
+  await switchTo(phone, first);
+  expect(gateOf(phone).hasAccess()).toBe(false);
+  await switchTo(phone, buyer);
+  expect(gateOf(phone).hasAccess()).toBe(true);
+});
+
 test("an account that had its trial gets none on a new phone", async () => {
   const user = await makeUser(server);
   const first = await phoneOf(user);

@@ -45,6 +45,8 @@ export function createCheckout(scope: AccountScope, billing: Billing, standing: 
   let failures = 0;
   let closed = false;
   let cancelRetry = () => {};
+  // From here on, what the store holds may be the next account's. Restore still finds this one's.
+  scope.onSignOut(() => kept.setState({ mayHavePaid: false }));
   scope.onDispose(() => {
     closed = true;
     cancelRetry();
