@@ -1,5 +1,5 @@
 import { DrizzleQueryError } from "drizzle-orm";
-import pino, { type Logger } from "pino";
+import pino, { type DestinationStream, type Logger } from "pino";
 import type { Config } from "./config";
 
 /** A failed query's message repeats its values, which may be positions or messages. */
@@ -13,10 +13,13 @@ function describeError(error: unknown): object {
   return { type: "QueryError", code, constraint, query: error.query.slice(0, 500) };
 }
 
-export const createLog = (config: Config): Logger =>
-  pino({
-    level: config.LOG_LEVEL,
-    timestamp: pino.stdTimeFunctions.isoTime,
-    formatters: { level: (level) => ({ level }) },
-    serializers: { err: describeError },
-  });
+export const createLog = (config: Config, to?: DestinationStream): Logger =>
+  pino(
+    {
+      level: config.LOG_LEVEL,
+      timestamp: pino.stdTimeFunctions.isoTime,
+      formatters: { level: (level) => ({ level }) },
+      serializers: { err: describeError },
+    },
+    to,
+  );
