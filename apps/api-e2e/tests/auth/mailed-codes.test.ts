@@ -62,17 +62,24 @@ describeWithPostgres("e-mail accounts in production", (postgres) =>
       const first = await register(email);
       await register(email);
       expect((await visitor().send("confirm", { body: { email, code: first } })).status).toBe(200);
+      expect(await loginStatus(email, password)).toBe(200);
     });
 
-    test("an unconfirmed sign-up neither holds an address nor sets its owner's password", async () => {
-      const email = newAddress();
-      await register(email, "stranger before");
-      const code = await register(email);
-      await register(email, "stranger after");
-      await visitor().call("confirm", { body: { email, code } });
-      expect(await loginStatus(email, "stranger before")).toBe(401);
-      expect(await loginStatus(email, "stranger after")).toBe(401);
-      expect(await loginStatus(email, password)).toBe(200);
+    test("an unconfirmed sign-up holds no address, and sets no password for its owner", async () => {
+      // The owner's own code may have run out by the time that the stranger's comes.
+      for (const waitMs of [0, HOUR]) {
+        const email = newAddress();
+        await register(email);
+        await running.server.advance(waitMs);
+        const code = await register(email, "a stranger's");
+        await visitor().call("confirm", { body: { email, code } });
+        expect(await loginStatus(email, "a stranger's")).toBe(401);
+        expect(running.mailbox.mailsTo(email).at(-1)).toContain("Subject: Choose a password");
+
+        await visitor().call("requestPasswordReset", { body: { email } });
+        await visitor().call("resetPassword", { body: { email, code: codeFor(email), password } });
+        expect(await loginStatus(email, password)).toBe(200);
+      }
     });
 
     test("the owner's password wins even with the code that a stranger's sign-up caused", async () => {
@@ -166,6 +173,17 @@ describeWithPostgres("e-mail accounts in production", (postgres) =>
         status: 400,
         field: "email",
       });
+    });
+
+    test("an address can't add a header or a second reader to its mail", async () => {
+      const [email, other] = [newAddress(), newAddress()];
+      for (const typed of [`${email}\r\nBcc: ${other}`, `${email},${other}`, `A <${other}>`]) {
+        const refusal = await visitor().refusal("register", { body: { email: typed, password } });
+        expect(refusal).toMatchObject({ status: 400, field: "email" });
+      }
+      await register(`o'neil+${email}`);
+      expect(running.mailbox.mailsTo(`o'neil+${email}`)).toHaveLength(1);
+      expect([email, other].flatMap(running.mailbox.mailsTo)).toEqual([]);
     });
 
     test("a mail server that is down is reported, not hidden", async () => {

@@ -36,7 +36,6 @@ export async function checkCode(
   email: string,
   code: string,
 ): Promise<MailedCode> {
-  await ctx.limiter.spend("codeTry", email);
   const open = await ctx.db
     .update(mailedCodes)
     .set({ tries: sql`${mailedCodes.tries} + 1` })
@@ -53,6 +52,15 @@ export async function checkCode(
   const match = open.sort((a, b) => b.id - a.id).find((row) => row.codeHash === codeHash);
   if (!match) throw wrongCode();
   return match;
+}
+
+/** The hash of each different password that the address was lately signed up with. */
+export async function signUpPasswords(ctx: Context, email: string): Promise<string[]> {
+  const rows = await ctx.db
+    .selectDistinct({ hash: mailedCodes.passwordHash })
+    .from(mailedCodes)
+    .where(eq(mailedCodes.email, email));
+  return rows.flatMap(({ hash }) => hash ?? []);
 }
 
 /** Ends every code of the address. Of two calls with one code, the second is refused. */

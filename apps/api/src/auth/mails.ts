@@ -30,3 +30,8 @@ export const NO_ACCOUNT_MAIL = mail(
   `No ${APP} account has this address`,
   "Someone asked to reset a password for this address. If it was you, you may have used another address or Facebook.",
 );
+
+export const NO_PASSWORD_MAIL: Mail = {
+  subject: `Choose a password for ${APP}`,
+  text: 'Your account is ready. This address was signed up with more than one password, so none was kept. Before you next sign in, choose "Forgot password?".',
+};

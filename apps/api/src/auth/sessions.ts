@@ -4,6 +4,7 @@ import { and, eq, gt, or, sql } from "drizzle-orm";
 import { type Context, currentDate } from "../context";
 import { theRow } from "../db/rows";
 import { loadUser } from "../users/profile";
+import { users } from "../users/schema";
 import { sessions } from "./schema";
 
 /** Long enough for a hunter to stay signed in from one season to the next. */
@@ -30,11 +31,24 @@ export async function openSession(ctx: Context, userId: UserId): Promise<SignedI
   return { accessToken, refreshToken, user: await loadUser(ctx, userId) };
 }
 
+/** A phone erases all that it holds of a deleted account, and so must be told. */
+async function sessionEnded(ctx: Context, accessToken?: string): Promise<Refusal> {
+  const userId = accessToken && (await ctx.tokens.issuedTo(accessToken));
+  const isDeleted = userId && (await ctx.db.$count(users, eq(users.id, userId))) === 0;
+  return isDeleted
+    ? new Refusal("unauthenticated", "This account was deleted", { reason: "account_deleted" })
+    : new Refusal("unauthenticated", "This session has ended");
+}
+
 /**
  * Trades a refresh token for its successor. Until that successor is used, a repeated call gets
  * the same one again, so a lost answer or two calls at once never strand the phone.
  */
-export async function refreshSession(ctx: Context, token: string): Promise<TokenPair> {
+export async function refreshSession(
+  ctx: Context,
+  token: string,
+  accessToken?: string,
+): Promise<TokenPair> {
   const alive = gt(sessions.expiresAt, currentDate(ctx));
   const salt = randomToken();
   const [rotated] = await ctx.db
@@ -53,7 +67,7 @@ export async function refreshSession(ctx: Context, token: string): Promise<Token
         .select()
         .from(sessions)
         .where(and(holding(token), alive));
-  if (!session?.rotationSalt) throw new Refusal("unauthenticated", "This session has ended");
+  if (!session?.rotationSalt) throw await sessionEnded(ctx, accessToken);
 
   return {
     accessToken: await ctx.tokens.signAccess({ userId: session.userId, sessionId: session.id }),

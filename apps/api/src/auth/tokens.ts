@@ -1,6 +1,6 @@
 import { createHmac } from "node:crypto";
 import { type Clock, MINUTE, Refusal, SECOND, type UserId } from "@rtgo/shared";
-import { type JWTPayload, jwtVerify, SignJWT } from "jose";
+import { compactVerify, decodeJwt, type JWTPayload, jwtVerify, SignJWT } from "jose";
 
 const ACCESS_TOKEN_LIFE_MS = 15 * MINUTE;
 
@@ -12,6 +12,8 @@ export interface Caller {
 export interface Tokens {
   signAccess(caller: Caller): Promise<string>;
   readAccess(token: string): Promise<Caller>;
+  /** Whom this server issued an access token to, also after it has expired. */
+  issuedTo(token: string): Promise<UserId | undefined>;
   /** A keyed hash, for a secret so short that a plain hash of it could be guessed. */
   digest(text: string): string;
   /** Operator commands hold the server's secret, and prove it with this. */
@@ -48,6 +50,11 @@ export async function createTokens(secret: string, clock: Clock): Promise<Tokens
       const { payload } = await read("app", token);
       return { userId: payload.sub, sessionId: payload.sid };
     },
+    issuedTo: (token) =>
+      compactVerify(token, key, { algorithms: ["HS256"] }).then(
+        () => decodeJwt<{ sub?: UserId }>(token).sub,
+        () => undefined,
+      ),
     digest: (text) => createHmac("sha256", secret).update(`digest:${text}`).digest("base64url"),
     signOperator: () => sign("operator", {}),
     readOperator: async (token) => void (await read("operator", token)),

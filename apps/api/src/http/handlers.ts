@@ -5,7 +5,11 @@ import type { Context } from "../context";
 type CallerOf<E extends Endpoint> = E["access"] extends "open" | "operator" ? unknown : Caller;
 type UploadOf<E extends Endpoint> = E["upload"] extends true ? { file: File } : unknown;
 
-export type Call<E extends Endpoint> = { ctx: Context; request: Request } & ParsedInput<E> &
+export type Call<E extends Endpoint> = {
+  ctx: Context;
+  request: Request;
+  address: string;
+} & ParsedInput<E> &
   CallerOf<E> &
   UploadOf<E>;
 

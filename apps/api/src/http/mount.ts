@@ -12,7 +12,7 @@ import { describeEndpoint } from "./openapi";
 
 export interface HttpEnv {
   Bindings: { peerAddress?: string };
-  Variables: { caller?: Caller };
+  Variables: { caller?: Caller; address: string };
 }
 
 type Parts = Record<"param" | "query" | "json", unknown> & { form: { file: File } | undefined };
@@ -23,10 +23,10 @@ const identify =
   (ctx: Context, { access, rate, method }: Endpoint): MiddlewareHandler<HttpEnv> =>
   async (c, next) => {
     const token = c.req.header("authorization")?.replace(/^bearer +/i, "") ?? "";
+    c.set("address", callerAddress(ctx.config, c.req.raw, c.env.peerAddress));
     if (access === "operator") await ctx.tokens.readOperator(token);
     else if (access === "open") {
-      if (rate)
-        await ctx.limiter.spend(rate, callerAddress(ctx.config, c.req.raw, c.env.peerAddress));
+      if (rate) await ctx.limiter.spend(rate, c.get("address"));
     } else {
       const caller = await authenticate(ctx, token);
       await ctx.limiter.spend(rate ?? (method === "get" ? "read" : "write"), caller.userId);
@@ -66,7 +66,8 @@ export function mountEndpoint(
     const params = c.req.valid("param");
     if (caller) await passGate(ctx, endpoint.access, caller, params);
     const parts = { params, query: c.req.valid("query"), body: c.req.valid("json") };
-    const call = { ctx, request: c.req.raw, ...caller, ...parts, ...c.req.valid("form") };
+    const origin = { request: c.req.raw, address: c.get("address"), ...caller };
+    const call = { ctx, ...origin, ...parts, ...c.req.valid("form") };
     const result = await handler(call as never);
     if (!endpoint.response) return c.body(null, 204);
     if (endpoint.response === "file") return result as Response;

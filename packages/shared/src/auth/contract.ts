@@ -78,7 +78,11 @@ export const authEndpoints = {
     access: "open",
     path: "/auth/refresh",
     summary: "Trade a refresh token for a new pair",
-    body: z.object({ refreshToken: z.string().min(1).max(500) }),
+    body: z.object({
+      refreshToken: z.string().min(1).max(500),
+      /** The last one, expired or not. With it, a refusal says whether the account was deleted. */
+      accessToken: z.string().max(2000).optional(),
+    }),
     response: tokenPairSchema,
   },
   logout: {
