@@ -176,7 +176,8 @@ CREATE TABLE "live_counters" (
 	"game_id" uuid PRIMARY KEY NOT NULL,
 	"seats" integer DEFAULT 0 NOT NULL,
 	"markers" integer DEFAULT 0 NOT NULL,
-	"messages" integer DEFAULT 0 NOT NULL
+	"messages" integer DEFAULT 0 NOT NULL,
+	"erasures" integer DEFAULT 0 NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "markers" (

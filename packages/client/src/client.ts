@@ -57,8 +57,10 @@ export function createClient(options: ClientOptions): Client {
   }
 
   async function open(stored: Session, user?: User) {
-    const onRefused = () =>
-      void inTurn(async () => current === opened && close({ expired: true, erase: "cache" }));
+    function onRefused(accountDeleted: boolean) {
+      const erase = accountDeleted ? "everything" : "cache";
+      void inTurn(async () => current === opened && close({ expired: !accountDeleted, erase }));
+    }
     const opening = { options, http, timeoutMs, session: stored, user, report, onRefused };
     const opened: OpenAccount = await openAccount(opening);
     current = opened;
@@ -69,7 +71,7 @@ export function createClient(options: ClientOptions): Client {
   async function close({ expired, erase }: { expired: boolean; erase: "cache" | "everything" }) {
     const closing = current;
     if (!closing) return;
-    await closing.prepareSignOut();
+    await closing.prepareSignOut(erase === "everything");
     if (!expired && erase === "cache") await closing.lastFlush();
     current = null;
     session.setState({ status: "signedOut", account: null, expired }, true);

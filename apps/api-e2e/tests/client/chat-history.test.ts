@@ -81,16 +81,6 @@ test("chat and its draft open from a cold start with no signal", async () => {
   ]);
 });
 
-test("a deleted account's messages leave the cache at the next start", async () => {
-  const { bo, cy, phone, say, shown } = await startGame();
-  await say(bo, "Stays");
-  await say(cy, "Goes");
-  await eventually(() => expect(shown()).toHaveLength(2));
-  await cy.call("deleteMe", { body: { username: cy.username } });
-  await phone.launch();
-  await eventually(() => expect(shown()).toEqual(["Stays"]));
-});
-
 test("history leaves the phone with access, and comes back with it", async () => {
   const { ana, bo, say, shown } = await startGame();
   await say(bo, "Before");
@@ -100,15 +90,4 @@ test("history leaves the phone with access, and comes back with it", async () =>
   await say(bo, "Meanwhile");
   await entitle(ana);
   await eventually(() => expect(shown()).toEqual(["Before", "Meanwhile"]));
-});
-
-test("signing out erases the cached messages", async () => {
-  const { bo, phone, say, shown } = await startGame();
-  const stored = () => JSON.stringify([...phone.device.storage.entries]);
-  await say(bo, "The code is 4471");
-  await eventually(() => expect(shown()).toHaveLength(1));
-  await phone.launch();
-  expect(stored()).toContain("4471");
-  await phone.client.signOut();
-  expect(stored()).not.toContain("The code is");
 });

@@ -18,9 +18,11 @@ export function chatGames(server) {
     );
     const { id: gameId } = await makeLiveGame(bo, [ana, cy]);
     const files = new Map();
+    const downloads = new Set(["heard.m4a"]);
     const recordings = {
       open: async (name) => files.get(name),
       remove: async (name) => void files.delete(name),
+      eraseDownloads: async () => downloads.clear(),
     };
     const link = startFaultyLink(server);
     const phone = await startPhone(link, ana, { recordings });
@@ -42,6 +44,7 @@ export function chatGames(server) {
       link,
       phone,
       files,
+      downloads,
       chat,
       enter,
       /** Oldest first. */

@@ -158,6 +158,14 @@ test("deleting the account leaves nothing on the phone", async () => {
   expect([...phone.device.storage.entries, ...phone.device.secrets.entries]).toEqual([]);
 });
 
+test("a sign-in that waits its turn behind a crowd outlasts the usual timeout", async () => {
+  const user = await makeUser(server);
+  link = startFaultyLink(server);
+  void link.once(1200, { name: "POST /auth/login" });
+  phone = await startPhone(link, user, { timeoutMs: 1000 });
+  expect(sessionOf().status).toBe("signedIn");
+});
+
 test("a refusal carries its code and field, also when a file was asked for", async () => {
   await signIn();
   const { api } = phone.account;

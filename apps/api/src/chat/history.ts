@@ -4,6 +4,7 @@ import { z } from "zod";
 import type { Context } from "../context";
 import { readCursor, toPage } from "../db/paging";
 import { readableBy } from "./audience";
+import { countErasures } from "./erasure";
 import { readMessages } from "./read";
 import { messages } from "./schema";
 
@@ -26,7 +27,7 @@ export async function listMessages(
   userId: UserId,
   gameId: GameId,
   query: Query,
-): Promise<Page<ChatMessage>> {
+): Promise<Page<ChatMessage> & { erasures: number }> {
   const newestFirst = query.afterSeq === undefined;
   const cursor = readCursor(query, z.int32());
   const where = and(
@@ -36,6 +37,8 @@ export async function listMessages(
     below(query.beforeSeq),
     newestFirst ? below(cursor) : above(cursor),
   );
+  // Read first, so that an erasure in between shows in the next answer.
+  const erasures = await countErasures(ctx, gameId);
   const found = await readMessages(ctx, gameId, { where, newestFirst, limit: query.limit + 1 });
-  return toPage(found, query, ({ seq }) => seq);
+  return { ...toPage(found, query, ({ seq }) => seq), erasures };
 }

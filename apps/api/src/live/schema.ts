@@ -25,6 +25,8 @@ export const liveCounters = pgTable("live_counters", {
   seats: integer().notNull().default(0),
   markers: integer().notNull().default(0),
   messages: integer().notNull().default(0),
+  /** Deleted accounts that took messages or markers with them. */
+  erasures: integer().notNull().default(0),
 });
 
 /** One player of one game, with what the map shows of them. */

@@ -2,6 +2,7 @@ import { confirmsUsername, Refusal, type UserId } from "@rtgo/shared";
 import { eq } from "drizzle-orm";
 import { emailLogins, mailedCodes } from "../auth/schema";
 import { endEverySession } from "../auth/sessions";
+import { announceErasure } from "../chat/erasure";
 import { askToRefresh, type Context, inTransaction } from "../context";
 import { friendshipsOf, otherThan } from "../friends/relations";
 import { friendships } from "../friends/schema";
@@ -22,6 +23,7 @@ export const deleteAccount = (ctx: Context, userId: UserId, typedUsername: strin
     }
 
     await windUpGames(tx, userId);
+    await announceErasure(tx, userId);
     await endEverySession(tx, userId);
     const friends = await tx.db
       .delete(friendships)
@@ -29,6 +31,10 @@ export const deleteAccount = (ctx: Context, userId: UserId, typedUsername: strin
       .returning({ id: otherThan(userId) });
     const [login] = await tx.db.select().from(emailLogins).where(eq(emailLogins.userId, userId));
     if (login) await tx.db.delete(mailedCodes).where(eq(mailedCodes.email, login.email));
+    // This lock stops new games, and so the second pass finds any that were made meanwhile. Taken
+    // any sooner, it would deadlock with calls that hold a game and then name the user.
+    await tx.db.select({ id: users.id }).from(users).where(eq(users.id, userId)).for("update");
+    await windUpGames(tx, userId);
     await tx.db.delete(users).where(eq(users.id, userId));
 
     askToRefresh(

@@ -31,6 +31,18 @@ test("a voice message is downloaded once, and keeps the extension that iOS needs
   expect(download).toHaveBeenCalledTimes(1);
 });
 
+test("erasing the downloads spares a recording that waits to be sent", async () => {
+  const recorded = new File(Paths.cache, "recording.m4a");
+  recorded.write("audio");
+  const unsent = await voiceFiles.recordingUri(await voiceFiles.keep({ uri: recorded.uri }));
+  const heard = await voiceFiles.downloadedUri("heard.m4a", async () => ({
+    bytes: new Uint8Array([1]),
+  }));
+  await voiceFiles.eraseDownloads();
+  await voiceFiles.eraseDownloads();
+  expect([new File(heard).exists, new File(unsent).exists]).toEqual([false, true]);
+});
+
 test("a file named after a game's title is shared from the cache folder", async () => {
   await shareTextFile({ name: "Red/Blue #2.ics", type: "text/calendar", text: "BEGIN:VCALENDAR" });
   const [uri, options] = shareAsync.mock.calls[0];

@@ -3,8 +3,10 @@ import type { VoiceFiles } from "./audio-types";
 import { toFormPart } from "./files";
 import { newId } from "./ids";
 
+const FOLDER = "voice";
+
 function inFolder(root: Directory, name: string) {
-  const folder = new Directory(root, "voice");
+  const folder = new Directory(root, FOLDER);
   folder.create({ idempotent: true });
   return new File(folder, name);
 }
@@ -23,6 +25,10 @@ export const voiceFiles: VoiceFiles = {
   async remove(name) {
     const file = recording(name);
     if (file.exists) file.delete();
+  },
+  async eraseDownloads() {
+    const folder = new Directory(Paths.cache, FOLDER);
+    if (folder.exists) folder.delete();
   },
   recordingUri: async (name) => recording(name).uri,
   async downloadedUri(key, download) {

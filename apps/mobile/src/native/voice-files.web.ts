@@ -29,6 +29,8 @@ export const voiceFiles: VoiceFiles = {
   },
   open,
   remove: async (name) => void (await (await openStore()).delete(addressOf(name))),
+  // A browser keeps none: the server marks them `no-store`.
+  eraseDownloads: async () => {},
   recordingUri: async (name) => toUri(await open(name)),
   async downloadedUri(_key, download) {
     const { bytes, type } = await download();

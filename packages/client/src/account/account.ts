@@ -11,7 +11,12 @@ import type { AccountScope } from "./scope";
 export function composeAccount(scope: AccountScope, options: ClientOptions) {
   const live = createLive(scope);
   const gate = createGate(scope, options.billing);
-  gate.onAccessChange((has) => (has ? void live.regainAccess() : live.loseAccess()));
+  const chat = createChat(scope, live, options.recordings);
+  gate.onAccessChange((has) => {
+    if (has) return void live.regainAccess();
+    live.loseAccess();
+    chat.forgetAll();
+  });
   live.store.subscribe(({ phase }, before) => {
     if (phase === "locked" && before.phase !== "locked") gate.noteRefusal();
   });
@@ -21,7 +26,7 @@ export function composeAccount(scope: AccountScope, options: ClientOptions) {
     gate,
     invitations: createInvitations(scope, live),
     notices: createNotices(scope, options.notifier ?? createLocalNotifier(scope)),
-    chat: createChat(scope, live, options.recordings),
+    chat,
   };
 }
 

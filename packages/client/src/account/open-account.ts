@@ -17,7 +17,7 @@ interface Opening {
   /** Known at sign-in. At a cold start it is read from storage. */
   user?: User;
   report(error: unknown): void;
-  onRefused(): void;
+  onRefused(accountDeleted: boolean): void;
 }
 
 const LAST_FLUSH_MS = 2 * SECOND;

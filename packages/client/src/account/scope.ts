@@ -45,7 +45,7 @@ export interface AccountScope {
   /** Runs for each delivery of fixes, the only time that a backgrounded app is sure to run. */
   onWake(hook: (fixes: DeviceFix[]) => unknown): () => void;
   /** Runs first when the user signs out or is signed out. The outbox then gets a last try. */
-  onSignOut(hook: () => unknown): () => void;
+  onSignOut(hook: (accountDeleted: boolean) => unknown): () => void;
   /** Cancel timers and device subscriptions here. Connection listeners need no cleanup. */
   onDispose(cleanup: () => void): () => void;
 }
@@ -65,7 +65,7 @@ export const PROFILE_RECORD = "profile";
 export function openScope(options: ScopeOptions) {
   const { device, clock, api, records, report } = options;
   const waking = createHooks<[DeviceFix[]]>(report);
-  const signingOut = createHooks(report);
+  const signingOut = createHooks<[boolean]>(report);
   const disposing = createHooks(report);
   const connection = createConnection(options);
   const insist = createInsist(connection, clock, report);

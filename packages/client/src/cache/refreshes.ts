@@ -17,6 +17,7 @@ const TOPIC_PATHS: Record<RefreshTopic, RegExp> = {
   games: /^\/(games|invitations)(?!.*\/(messages|live)$)/,
   friends: /^\/(friends|blocks|users$)/,
   entitlement: /^\/(entitlement|friends)/,
+  erasure: /\/(messages|live)$/,
   profile: /^\/users\/me/,
 };
 

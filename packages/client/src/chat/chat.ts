@@ -23,6 +23,8 @@ export function createChat(scope: AccountScope, live: Live, recordings?: Recordi
   const take = (message: ChatMessage) => history(message.gameId).take([message]);
   const sender = createSender(scope, recordings, take);
 
+  const eraseDownloads = () => void recordings?.eraseDownloads().catch(scope.report);
+
   const unsaved = new Set<GameId>();
   let cancelSave = () => {};
   let signedOut = false;
@@ -48,7 +50,7 @@ export function createChat(scope: AccountScope, live: Live, recordings?: Recordi
   function history(gameId: GameId): History {
     const known = histories.get(gameId);
     if (known) return known;
-    const opened = createHistory(scope, gameId, cache.read(gameId));
+    const opened = createHistory(scope, gameId, cache.read(gameId), eraseDownloads);
     histories.set(gameId, opened);
     opened.store.subscribe(({ threads }, before) => {
       if (threads === before.threads) return;
@@ -59,22 +61,44 @@ export function createChat(scope: AccountScope, live: Live, recordings?: Recordi
     return opened;
   }
 
+  const holdsAny = (gameId: GameId) => histories.has(gameId) || cache.read(gameId).length > 0;
+
+  function forget(gameId: GameId) {
+    if (!holdsAny(gameId)) return;
+    history(gameId).forget();
+    eraseDownloads();
+  }
+
+  function forgetAll() {
+    for (const each of histories.values()) each.forget();
+    cache.clear();
+    eraseDownloads();
+  }
+
   connection.on("chat", take);
+  connection.on("player:left", (left) => left.userId === userId && forget(left.gameId));
+  connection.on("refresh", ({ topic, gameId }) => {
+    if (topic === "erasure" && gameId && holdsAny(gameId)) void history(gameId).catchUp();
+  });
   live.onJoined((gameId) => history(gameId).catchUp());
   live.store.subscribe((game) => {
     const shutOut = game.phase === "locked" || (game.phase === "over" && game.why === "removed");
-    if (shutOut) history(game.gameId).forget();
+    if (shutOut) forget(game.gameId);
   });
   scope.onDispose(save);
-  scope.onSignOut(() => {
+  scope.onSignOut((accountDeleted) => {
     signedOut = true;
-    cache.clear();
+    forgetAll();
+    if (!accountDeleted) return;
+    for (const { clientId } of sender.outgoing.getState()) sender.discard(clientId);
   });
 
   return {
     ...sender,
     history,
     readMarks,
+    /** Erases every message and recording that was received. Drafts and unsent ones stay. */
+    forgetAll,
 
     /** Each thread that has any, with its count of messages from others that are not yet read. */
     unread(gameId: GameId): Partial<Record<ThreadId, number>> {

@@ -32,7 +32,12 @@ export const hasOlder = ({ whole }: HistoryState, thread: ThreadId): boolean =>
   !whole.includes(thread) && (thread === "public" || !whole.includes("private"));
 
 /** One game's messages. Each thread is held from some message up to the newest, with no gap. */
-export function createHistory(scope: AccountScope, gameId: GameId, cached: ChatMessage[]): History {
+export function createHistory(
+  scope: AccountScope,
+  gameId: GameId,
+  cached: ChatMessage[],
+  onErased: () => void,
+): History {
   const { api, userId } = scope;
   const store = createStore<HistoryState>(() => ({
     ...EMPTY,
@@ -40,6 +45,7 @@ export function createHistory(scope: AccountScope, gameId: GameId, cached: ChatM
   }));
   // Only a fetch moves this. Pushed messages can overtake each other, and so prove nothing.
   let fetchedSeq = 0;
+  let erasures = 0;
   let lastFetch: Promise<unknown> = Promise.resolve();
 
   const fetchPage = (query: NonNullable<Parameters<typeof api.listMessages>[0]["query"]>) =>
@@ -54,15 +60,18 @@ export function createHistory(scope: AccountScope, gameId: GameId, cached: ChatM
   const take = (messages: readonly ChatMessage[]) =>
     store.setState(({ threads }) => ({ threads: withMessages(threads, messages, userId) }));
 
-  /** Replaces the cache, which may be far behind or hold a deleted account's messages. */
+  /** Replaces what is held, which may be far behind or hold a deleted account's messages. */
   async function fetchNewest() {
+    const held = Object.values(store.getState().threads).map((thread) => thread?.[0]?.seq ?? 0);
     const newest = await fetchPage({});
     // A busy channel must not bury an unread private message.
     const buried = newest.nextCursor
       ? await fetchPage({ thread: "private", beforeSeq: newest.items.at(-1)?.seq })
       : { items: [], nextCursor: undefined };
     fetchedSeq = newest.items[0]?.seq ?? 0;
-    const replacedSeq = Math.max(fetchedSeq, cached[0]?.seq ?? 0);
+    if (newest.erasures !== erasures) onErased();
+    ({ erasures } = newest);
+    const replacedSeq = Math.max(fetchedSeq, ...held);
     const pushed = allMessages(store.getState().threads).filter(({ seq }) => seq > replacedSeq);
     store.setState({
       threads: withMessages({}, [...pushed, ...newest.items, ...buried.items], userId),
@@ -77,6 +86,7 @@ export function createHistory(scope: AccountScope, gameId: GameId, cached: ChatM
   async function fetchMissed() {
     for (let more = true; more;) {
       const page = await fetchPage({ afterSeq: fetchedSeq, limit: LIMITS.mostPageItems });
+      if (page.erasures !== erasures) return fetchNewest();
       take(page.items);
       fetchedSeq = page.items.at(-1)?.seq ?? fetchedSeq;
       more = page.nextCursor !== undefined;

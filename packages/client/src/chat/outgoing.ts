@@ -28,9 +28,11 @@ export const outgoingSchema = z.object({
 /** A message that the server does not have yet. */
 export type OutgoingMessage = z.infer<typeof outgoingSchema>;
 
-/** Audio on the phone that waits to be uploaded. It must survive a killed app. */
+/** Audio on the phone. What waits to be uploaded must survive a killed app. */
 export interface Recordings {
   /** The audio as a part of a multipart form. */
   open(name: string): Promise<Blob>;
   remove(name: string): Promise<void>;
+  /** Erases the audio that was fetched to be played. */
+  eraseDownloads(): Promise<void>;
 }

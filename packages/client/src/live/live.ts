@@ -132,7 +132,10 @@ export function createLive(scope: AccountScope) {
   feed.on("entitlement:stopped", ({ gameId }) => dispatch({ type: "accessLost", gameId }));
 
   const regainAccess = async () => void (state().phase === "locked" && (await feed.sync()));
-  connection.on("refresh", ({ topic }) => topic === "entitlement" && void regainAccess());
+  connection.on("refresh", ({ topic, gameId }) => {
+    if (topic === "entitlement") void regainAccess();
+    if (topic === "erasure" && gameId === playedIn(state())) void feed.sync();
+  });
 
   scope.onWake(async (fixes) => {
     await endIfOverdue();

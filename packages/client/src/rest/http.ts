@@ -23,7 +23,11 @@ interface HttpOptions {
   timeoutMs: number;
 }
 
-const FILE_TIMEOUT_FACTOR = 8;
+/** Files are slow on a weak signal, and a sign-in waits its turn when a whole venue signs in. */
+function timeoutFactor({ upload, response, rate }: Endpoint): number {
+  if (upload || response === "file") return 8;
+  return rate === "signIn" ? 4 : 1;
+}
 
 function toForm(file: Blob): FormData {
   const form = new FormData();
@@ -69,7 +73,7 @@ export function createHttp({ baseUrl, network, timeoutMs }: HttpOptions): Http {
           ...(file && { "Content-Type": "multipart/form-data" }),
         },
         responseType: isDownload ? "arraybuffer" : undefined,
-        timeout: file || isDownload ? timeoutMs * FILE_TIMEOUT_FACTOR : timeoutMs,
+        timeout: timeoutMs * timeoutFactor(endpoint),
       })
       .catch(() => {
         // The cause is dropped because it holds the token and the body.

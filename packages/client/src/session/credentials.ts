@@ -7,7 +7,7 @@ interface CredentialsOptions {
   api: Api;
   save(session: Session): Promise<void>;
   /** The server no longer knows the refresh token. Nothing else signs a user out. */
-  onRefused(): void;
+  onRefused(accountDeleted: boolean): void;
 }
 
 export interface SessionCredentials extends Credentials {
@@ -23,12 +23,15 @@ export function createCredentials(options: CredentialsOptions): SessionCredentia
 
   async function refresh() {
     try {
-      const tokens = await options.api.refresh({ body: { refreshToken: session.refreshToken } });
+      const { refreshToken, accessToken } = session;
+      const tokens = await options.api.refresh({ body: { refreshToken, accessToken } });
       if (closed) return;
       session = { ...session, ...tokens };
       await options.save(session);
     } catch (error) {
-      if (!closed && isRefusal(error, "unauthenticated")) options.onRefused();
+      if (!closed && isRefusal(error, "unauthenticated")) {
+        options.onRefused(error.body.reason === "account_deleted");
+      }
       throw error;
     } finally {
       refreshing = null;

@@ -74,6 +74,9 @@ export const chatEndpoints = {
       /** `public`, every `private` thread, or the other party of one. Every thread without it. */
       thread: z.union([channelSchema, userIdSchema]).optional(),
     }),
-    response: pageOf(chatMessageSchema),
+    response: pageOf(chatMessageSchema).extend({
+      /** Rises when a deleted account takes its messages along. Drop what was fetched before. */
+      erasures: z.number(),
+    }),
   },
 } as const satisfies EndpointTable;

@@ -65,7 +65,7 @@ export type Ack<Name extends ClientEventName> =
   | { ok: false; clientId?: string; error: ErrorBody };
 
 /** What a client keeps a copy of, and is told to fetch again. */
-export type RefreshTopic = "games" | "friends" | "entitlement" | "profile";
+export type RefreshTopic = "games" | "friends" | "entitlement" | "profile" | "erasure";
 
 /** Every event that the server sends, with its payload. */
 export interface ServerPayloads {
