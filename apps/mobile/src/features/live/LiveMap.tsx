@@ -57,6 +57,15 @@ export function LiveMap({ gameId, organizerId }: { gameId: GameId; organizerId: 
   return (
     <>
       <LocationBanner />
+      {/* Above the map, where no toast covers it. */}
+      {aim && (
+        <View style={styles.compass}>
+          <CompassOverlay
+            target={{ ...aim, name: targetPin?.label ?? t("live.spot") }}
+            onClose={closeCompass}
+          />
+        </View>
+      )}
       <SceneMap
         scene={scene}
         camera={camera}
@@ -69,14 +78,6 @@ export function LiveMap({ gameId, organizerId }: { gameId: GameId; organizerId: 
       >
         <LiveButtons view={view} onAddMarker={chooseSpot} />
       </SceneMap>
-      {aim && (
-        <View style={styles.compass}>
-          <CompassOverlay
-            target={{ ...aim, name: targetPin?.label ?? t("live.spot") }}
-            onClose={closeCompass}
-          />
-        </View>
-      )}
       <LiveBar
         gameId={gameId}
         organizerId={organizerId}
@@ -97,5 +98,5 @@ export function LiveMap({ gameId, organizerId }: { gameId: GameId; organizerId: 
 }
 
 const styles = StyleSheet.create({
-  compass: { paddingHorizontal: space.sm, paddingTop: space.sm },
+  compass: { padding: space.sm },
 });

@@ -3,7 +3,7 @@ import { createStore } from "zustand/vanilla";
 import { type Camera, cameraFitting, isInView, type Viewport } from "../../map";
 import type { PlacedTeammate } from "./team";
 
-const NEARBY_M = 10_000;
+const NEARBY_M = 5000;
 
 interface Sighting {
   placed: PlacedTeammate[];
