@@ -1,0 +1,57 @@
+import { expect, test } from "bun:test";
+import { basename, join } from "node:path";
+import { PGlite } from "@electric-sql/pglite";
+import {
+  createTestClock,
+  describeWithPostgres,
+  makeTempFolder,
+  removeFolder,
+  startTestServer,
+  visitorOf,
+} from "@rtgo/testing";
+import { Client } from "pg";
+import { replay } from "./replay";
+
+const FOLDER = join(import.meta.dir, "fixtures/database");
+const RELEASES = [...new Bun.Glob("*.sql").scanSync(FOLDER)].map((name) => basename(name, ".sql"));
+const dumpOf = (release) => Bun.file(join(FOLDER, `${release}.sql`)).text();
+
+async function expectWhole(release, env) {
+  const { takenAt, reads, users } = await Bun.file(join(FOLDER, `${release}.json`)).json();
+  const clock = createTestClock();
+  clock.skew(takenAt - clock.now());
+  const server = await startTestServer({ env, clock });
+  try {
+    for (const { email, password, accessToken, refreshToken, answers } of users) {
+      expect(await replay(server, accessToken, reads)).toMatchObject(answers);
+      expect((await visitorOf(server).send("login", { body: { email, password } })).ok).toBe(true);
+      expect((await visitorOf(server).send("refresh", { body: { refreshToken } })).ok).toBe(true);
+    }
+  } finally {
+    await server.stop();
+  }
+}
+
+test("the present release has a sample", async () => {
+  expect(RELEASES).toContain((await import("../../../../package.json")).version);
+});
+
+test.each(RELEASES)("a database of release %s opens whole on PGlite", async (release) => {
+  const DATA_DIR = await makeTempFolder();
+  const pglite = new PGlite(join(DATA_DIR, "database"));
+  await pglite.exec(await dumpOf(release));
+  await pglite.close();
+  // A PGlite on another major PostgreSQL can't open the folders that users already have.
+  expect((await Bun.file(join(DATA_DIR, "database/PG_VERSION")).text()).trim()).toBe("19");
+  await expectWhole(release, { DATA_DIR }).finally(() => removeFolder(DATA_DIR));
+});
+
+describeWithPostgres("on PostgreSQL", (postgres) => {
+  test.each(RELEASES)("a database of release %s opens whole", async (release) => {
+    const DATABASE_URL = await postgres.createDatabase();
+    const client = new Client(DATABASE_URL);
+    await client.connect();
+    await client.query(await dumpOf(release)).finally(() => client.end());
+    await expectWhole(release, { DATABASE_URL });
+  });
+});

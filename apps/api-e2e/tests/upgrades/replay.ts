@@ -1,0 +1,17 @@
+import { request } from "@rtgo/testing";
+
+const TIMES_OF_ASKING = ["serverTime", "checkedAt"];
+const withoutTimeOfAsking = (key, value) => (TIMES_OF_ASKING.includes(key) ? undefined : value);
+
+/** What each read answers, in a form that depends only on what is stored. */
+export async function replay(server, accessToken, reads) {
+  const answers = [];
+  for (const { name, params } of reads) {
+    const response = await request(server.url, name, { params }, accessToken);
+    if (!response.ok) answers.push({ status: response.status });
+    else if (name === "getMedia")
+      answers.push({ hash: Bun.SHA256.hash(await response.bytes(), "hex") });
+    else answers.push(JSON.parse(await response.text(), withoutTimeOfAsking));
+  }
+  return answers;
+}
