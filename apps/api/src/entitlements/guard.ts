@@ -1,8 +1,6 @@
-import { type GameId, type GameNeed, LONGEST_LIVE_MS, Refusal, type UserId } from "@rtgo/shared";
-import { and, eq } from "drizzle-orm";
+import { autoEndOf, type GameId, type GameNeed, Refusal, type UserId } from "@rtgo/shared";
 import type { Context } from "../context";
-import { games } from "../games/schema";
-import { invitations } from "../invitations/schema";
+import { gameOver, visibleGame } from "../games/access";
 import { requireEntitlement } from "./access";
 
 export interface Admission {
@@ -22,36 +20,20 @@ export async function admit(
   gameId: GameId,
   need: GameNeed,
 ): Promise<Admission> {
-  const [game] = await ctx.db
-    .select({
-      organizerId: games.organizerId,
-      state: games.state,
-      liveStartedAt: games.liveStartedAt,
-      answer: invitations.state,
-    })
-    .from(games)
-    .leftJoin(invitations, and(eq(invitations.gameId, games.id), eq(invitations.inviteeId, userId)))
-    .where(eq(games.id, gameId));
-
-  const organizes = game?.organizerId === userId;
-  if (!game || (!organizes && (game.answer === null || game.answer === "removed"))) {
-    throw new Refusal("not_found", "No such game");
-  }
-  if (!organizes && need === "start")
+  const { game, invitation } = await visibleGame(ctx, userId, gameId);
+  const { organizerId, liveStartedAt, state } = game;
+  if (invitation && need === "start") {
     throw new Refusal("forbidden", "Only the organizer starts a game");
-  if (!organizes && game.answer !== "accepted")
-    throw new Refusal("forbidden", "Accept the invitation first");
-
-  const { organizerId, liveStartedAt } = game;
-  const autoEndAt = liveStartedAt ? liveStartedAt.getTime() + LONGEST_LIVE_MS : Infinity;
-  const state = game.state === "live" && autoEndAt <= ctx.clock.now() ? "ended" : game.state;
-  if (state === "cancelled" || (state === "ended" && need !== "history")) {
-    throw new Refusal("game_over", "This game is over", { reason: state });
   }
-  if (state === "planned" && need !== "start")
+  if (invitation && invitation.state !== "accepted") {
+    throw new Refusal("forbidden", "Accept the invitation first");
+  }
+  if (state === "cancelled" || (state === "ended" && need !== "history")) throw gameOver(state);
+  if (state === "planned" && need !== "start") {
     throw new Refusal("game_not_live", "This game has not started");
+  }
 
   const entitledUntil = await requireEntitlement(ctx, userId);
-  const validUntil = need === "live" ? Math.min(entitledUntil, autoEndAt) : entitledUntil;
-  return { organizerId, liveStartedAt, validUntil };
+  const endsAt = need === "live" ? autoEndOf(liveStartedAt) : Infinity;
+  return { organizerId, liveStartedAt, validUntil: Math.min(entitledUntil, endsAt) };
 }

@@ -1,4 +1,5 @@
 import {
+  autoEndOf,
   type GameId,
   type GameState,
   isOpen,
@@ -6,17 +7,21 @@ import {
   Refusal,
   type UserId,
 } from "@rtgo/shared";
-import { and, eq, type SQL } from "drizzle-orm";
+import { and, eq, gt, type SQL, sql } from "drizzle-orm";
 import { type Context, inTransaction } from "../context";
 import { type InvitationRow, invitations } from "../invitations/schema";
 import { type GameRow, games } from "./schema";
 
 /** A game that has run its 24 hours is over, also before the job has recorded it. */
 export function asOf(game: GameRow, now: number): GameRow {
-  const autoEndAt = (game.liveStartedAt?.getTime() ?? Infinity) + LONGEST_LIVE_MS;
+  const autoEndAt = autoEndOf(game.liveStartedAt);
   const overdue = game.state === "live" && autoEndAt <= now;
   return overdue ? { ...game, state: "ended", liveEndedAt: new Date(autoEndAt) } : game;
 }
+
+/** The same rule for a query. */
+export const isLiveAt = (now: number) =>
+  sql`(${eq(games.state, "live")} and ${gt(games.liveStartedAt, new Date(now - LONGEST_LIVE_MS))})`;
 
 export const gameOver = (state: GameState) =>
   new Refusal("game_over", `This game is ${state}`, { reason: state });

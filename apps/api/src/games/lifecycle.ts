@@ -1,9 +1,9 @@
-import { type GameId, LONGEST_LIVE_MS, MINUTE, Refusal, type UserId } from "@rtgo/shared";
-import { and, eq, lte } from "drizzle-orm";
+import { type GameId, MINUTE, Refusal, type UserId } from "@rtgo/shared";
+import { and, eq, not } from "drizzle-orm";
 import { askToRefresh, type Context, currentDate, inTransaction } from "../context";
 import type { Job } from "../jobs/job";
 import { sendNotice } from "../notices/send";
-import { forEachGame, lockOwnGame, requireOpen } from "./access";
+import { forEachGame, isLiveAt, lockOwnGame, requireOpen } from "./access";
 import { audienceOf, inviteesOf } from "./audience";
 import { snapshotBattlefield } from "./battlefield";
 import { type GameRow, games } from "./schema";
@@ -66,8 +66,7 @@ export const endOverdueGames: Job = {
   name: "end-overdue-games",
   everyMs: MINUTE,
   run(ctx) {
-    const startedBy = new Date(ctx.clock.now() - LONGEST_LIVE_MS);
-    const overdue = and(eq(games.state, "live"), lte(games.liveStartedAt, startedBy));
+    const overdue = and(eq(games.state, "live"), not(isLiveAt(ctx.clock.now())));
     return forEachGame(ctx, overdue, finish);
   },
 };

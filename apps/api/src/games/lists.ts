@@ -6,7 +6,6 @@ import {
   instantSchema,
   type InvitationState,
   LAPSE_AFTER_MS,
-  LONGEST_LIVE_MS,
   type Page,
   type PageQuery,
   type UserId,
@@ -16,7 +15,7 @@ import { z } from "zod";
 import type { Context } from "../context";
 import { readCursor, toPage } from "../db/paging";
 import { invitations } from "../invitations/schema";
-import { asOf, refuseNonOrganizer, visibleGame } from "./access";
+import { asOf, isLiveAt, refuseNonOrganizer, visibleGame } from "./access";
 import { inviteesOf } from "./audience";
 import { toGames } from "./present";
 import { games } from "./schema";
@@ -25,7 +24,7 @@ const cursorSchema = z.tuple([instantSchema, gameIdSchema]);
 
 /** The games whose `phaseOf` is planned or live. */
 const stillOpen = (now: number) => sql`(
-  (${games.state} = 'live' and ${games.liveStartedAt} > ${new Date(now - LONGEST_LIVE_MS)}) or
+  ${isLiveAt(now)} or
   (${games.state} = 'planned' and
     coalesce(${games.endAt}, ${games.startAt}) > ${new Date(now - LAPSE_AFTER_MS)}))`;
 

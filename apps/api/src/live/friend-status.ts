@@ -1,16 +1,10 @@
-import {
-  LONGEST_LIVE_MS,
-  type Page,
-  type PageQuery,
-  type Position,
-  type UserId,
-  userIdSchema,
-} from "@rtgo/shared";
+import { type Page, type PageQuery, type Position, type UserId, userIdSchema } from "@rtgo/shared";
 import { and, desc, eq, gt, isNotNull, or } from "drizzle-orm";
 import type { Context } from "../context";
 import { readCursor, toPage } from "../db/paging";
 import { friendshipOf } from "../friends/relations";
 import { friendships } from "../friends/schema";
+import { isLiveAt } from "../games/access";
 import { games } from "../games/schema";
 import { invitations } from "../invitations/schema";
 import { memberships } from "./roster";
@@ -39,8 +33,7 @@ export async function listFriendStatuses(
     .where(
       and(
         eq(mine.userId, userId),
-        eq(games.state, "live"),
-        gt(games.liveStartedAt, new Date(ctx.clock.now() - LONGEST_LIVE_MS)),
+        isLiveAt(ctx.clock.now()),
         eq(friendships.state, "accepted"),
         isNotNull(seats.newest),
         or(eq(games.organizerId, seats.userId), eq(invitations.state, "accepted")),

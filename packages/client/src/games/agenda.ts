@@ -1,4 +1,4 @@
-import { clash, type Game, phaseOf } from "@rtgo/shared";
+import { clash, type Game, isOpen, phaseOf } from "@rtgo/shared";
 import type { ShownInvitation } from "../invitations";
 
 /** A fetched game, with its invitation as this phone has answered it. Null for the organizer. */
@@ -12,7 +12,7 @@ export type AgendaPlace = "live" | "invitations" | "upcoming" | "declined";
 /** The part of the Games tab that a game belongs in, or null once it is over or withdrawn. */
 export function placeOf({ game, invitation }: AgendaEntry, now: number): AgendaPlace | null {
   const phase = phaseOf(game, now);
-  if ((phase !== "planned" && phase !== "live") || invitation?.state === "removed") return null;
+  if (!isOpen(phase) || invitation?.state === "removed") return null;
   if (invitation?.state === "invited") return "invitations";
   if (invitation?.state === "declined") return "declined";
   if (phase === "live") return "live";

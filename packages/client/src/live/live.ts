@@ -1,4 +1,4 @@
-import { type GameId, type LiveSnapshot, LONGEST_LIVE_MS, Refusal } from "@rtgo/shared";
+import { autoEndOf, type GameId, type LiveSnapshot, Refusal } from "@rtgo/shared";
 import type { AccountScope } from "../account/scope";
 import { createHooks } from "../common/hooks";
 import { createFeed } from "./feed";
@@ -20,8 +20,7 @@ export type Live = ReturnType<typeof createLive>;
 const playedIn = (state: LiveState) => (state.phase === "live" ? state.gameId : null);
 const sharedWith = (state: LiveState) =>
   state.phase === "live" && state.wantsSharing ? state.gameId : null;
-const autoEndAt = (state: LiveState) =>
-  isJoined(state) ? Date.parse(state.liveStartedAt) + LONGEST_LIVE_MS : Infinity;
+const autoEndAt = (state: LiveState) => autoEndOf(isJoined(state) ? state.liveStartedAt : null);
 
 /** The one game that this phone has joined. It goes on with no screen, and after a cold start. */
 export function createLive(scope: AccountScope) {

@@ -12,7 +12,14 @@ export const LAPSE_AFTER_MS = DAY;
 export const REMINDER_LEAD_MS = 48 * HOUR;
 export const REMINDER_PAUSE_MS = DAY;
 
-export const isOpen = (state: GameState): boolean => state === "planned" || state === "live";
+export type GamePhase = GameState | "never_started";
+
+export const isOpen = (phase: GamePhase): phase is "planned" | "live" =>
+  phase === "planned" || phase === "live";
+
+/** When a game ends by itself: never, if it has not gone live. */
+export const autoEndOf = (liveStartedAt: string | Date | null): number =>
+  liveStartedAt ? new Date(liveStartedAt).getTime() + LONGEST_LIVE_MS : Infinity;
 
 interface Timed {
   startAt: string;
@@ -24,13 +31,9 @@ interface Staged extends Timed {
   liveStartedAt: string | null;
 }
 
-export type GamePhase = GameState | "never_started";
-
 /** The state as users see it, which time alone can move on. */
 export function phaseOf(game: Staged, now: number): GamePhase {
-  if (game.state === "live" && game.liveStartedAt) {
-    return Date.parse(game.liveStartedAt) + LONGEST_LIVE_MS <= now ? "ended" : "live";
-  }
+  if (game.state === "live") return autoEndOf(game.liveStartedAt) <= now ? "ended" : "live";
   const lapsed = Date.parse(game.endAt ?? game.startAt) + LAPSE_AFTER_MS <= now;
   return game.state === "planned" && lapsed ? "never_started" : game.state;
 }
