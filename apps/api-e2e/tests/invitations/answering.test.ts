@@ -1,7 +1,7 @@
 import { describe, expect, test } from "bun:test";
 import { MINUTE, toIso } from "@rtgo/shared";
 import { answerGame, entitle, serverForTests } from "@rtgo/testing";
-import { invitedGame, noticesAbout } from "./support";
+import { invitedGame, noticesAbout, outcomeOf } from "./support";
 
 const server = serverForTests();
 
@@ -85,6 +85,18 @@ describe("an answer made on an old version", () => {
     expect((await current()).state).toBe("declined");
     const other = saying("accepted", 1, { phone: { id: "tablet", turn: 9 } });
     expect((await bo.refusal("answerInvitation", other)).code).toBe("stale_answer");
+  });
+
+  test("keeps each phone's order when a second phone gives the same answer in between", async () => {
+    const { bo, saying, current } = await invitedGame(server);
+    const say = (answer, id, turn) =>
+      outcomeOf(bo.call("answerInvitation", saying(answer, 1, { phone: { id, turn } })));
+    await say("accepted", "pocket", 2);
+    await say("accepted", "tablet", 1);
+    expect(await say("declined", "pocket", 1)).toBe("ok");
+    expect(await current()).toMatchObject({ state: "accepted" });
+    expect(await say("declined", "pocket", 3)).toBe("ok");
+    expect(await say("accepted", "tablet", 2)).toBe("stale_answer");
   });
 });
 

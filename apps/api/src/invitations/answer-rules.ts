@@ -1,5 +1,6 @@
 import {
   type AnswerInput,
+  type AnswerPhone,
   type InvitationAction,
   obstacleTo,
   Refusal,
@@ -11,6 +12,8 @@ import { outdatedPlan } from "./present";
 import { refusalFor, staleAnswer } from "./refusals";
 import type { InvitationRow } from "./schema";
 import { factsOf } from "./store";
+
+const MOST_PHONES = 10;
 
 export interface Situation {
   game: GameRow;
@@ -31,6 +34,9 @@ const newAnswer = ({ row, now }: Situation) => ({
   updatedAt: now,
 });
 
+const withPhone = (phones: AnswerPhone[], phone: AnswerPhone | undefined) =>
+  phone ? [...phones.filter(({ id }) => id !== phone.id), phone].slice(-MOST_PHONES) : phones;
+
 /** The invitation after an answer. Its version is the same when the answer was no news. */
 export function applyAnswer(situation: Situation, input: AnswerInput): InvitationRow {
   const { row, now } = situation;
@@ -41,13 +47,24 @@ export function applyAnswer(situation: Situation, input: AnswerInput): Invitatio
     throw new Refusal("invalid_input", "version: Not one that it has had", { field: "version" });
   }
 
-  const lastTurn = phone && row.answerPhone?.id === phone.id ? row.answerPhone.turn : null;
-  if (phone && lastTurn !== null && phone.turn <= lastTurn) return row;
-  const behind = version < row.answerVersion && lastTurn === null;
-  if (behind && !repeats) throw staleAnswer();
+  const earlier = row.answerPhones.find(({ id }) => id === phone?.id);
+  if (phone && earlier && phone.turn <= earlier.turn) return row;
+  if (version < row.answerVersion && !earlier && !repeats) throw staleAnswer();
 
   const declineReason = (answer === "declined" && input.reason) || null;
-  const answered: InvitationRow = {
+  const sawNewerPlan = row.plans.some(
+    (entry) => entry.version > row.answeredOnVersion && entry.version <= version,
+  );
+  const reconfirms = outdatedPlan(row) !== null && sawNewerPlan;
+  if (repeats && !reconfirms) {
+    const addsReason = declineReason !== null && declineReason !== row.declineReason;
+    return {
+      ...row,
+      ...(addsReason && { declineReason, updatedAt: now }),
+      answerPhones: withPhone(row.answerPhones, phone),
+    };
+  }
+  return {
     ...row,
     ...newAnswer(situation),
     state: answer,
@@ -55,7 +72,7 @@ export function applyAnswer(situation: Situation, input: AnswerInput): Invitatio
     declineReason,
     answeredAt: now,
     answeredOnVersion: version,
-    answerPhone: phone ?? null,
+    answerPhones: withPhone([], phone),
     undoPoint: {
       clientId,
       state: row.state,
@@ -63,16 +80,6 @@ export function applyAnswer(situation: Situation, input: AnswerInput): Invitatio
       answeredAt: row.answeredAt?.getTime() ?? null,
       answeredOnVersion: row.answeredOnVersion,
     },
-  };
-  const sawNewerPlan = row.plans.some(
-    (entry) => entry.version > row.answeredOnVersion && entry.version <= version,
-  );
-  const reconfirms = outdatedPlan(row) !== null && sawNewerPlan;
-  if (!repeats || reconfirms) return answered;
-  return {
-    ...row,
-    declineReason: declineReason ?? row.declineReason,
-    answerPhone: phone ?? row.answerPhone,
   };
 }
 
@@ -99,7 +106,7 @@ export function applyUndo(situation: Situation, input: UndoInput, arrived: boole
     declineReason,
     answeredAt: answeredAt === null ? null : new Date(answeredAt),
     answeredOnVersion,
-    answerPhone: input.phone ?? null,
+    answerPhones: withPhone([], input.phone),
     undoPoint: null,
   };
 }

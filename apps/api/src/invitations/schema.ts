@@ -1,4 +1,5 @@
 import {
+  type AnswerPhone,
   INVITATION_STATES,
   type InvitationId,
   type InvitationState,
@@ -47,7 +48,8 @@ export const invitations = pgTable(
     /** The version that the invitee was looking at, and the one that their answer made. */
     answeredOnVersion: integer().notNull().default(0),
     answerVersion: integer().notNull().default(0),
-    answerPhone: jsonb().$type<{ id: string; turn: number }>(),
+    /** The phones that gave the standing answer, each with its latest turn. */
+    answerPhones: jsonb().notNull().default([]).$type<AnswerPhone[]>(),
     undoPoint: jsonb().$type<UndoPoint>(),
 
     createdAt: instant().notNull().defaultNow(),

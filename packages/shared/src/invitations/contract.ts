@@ -32,6 +32,7 @@ export const DECLINE_REASON_LENGTH = 140;
 
 /** Orders one phone's answers, so that its change of mind is never stale and never overtaken. */
 const phoneSchema = z.object({ id: clientIdSchema, turn: z.int32().min(0) });
+export type AnswerPhone = z.infer<typeof phoneSchema>;
 
 const answerInputSchema = z.object({
   answer: answerSchema,
