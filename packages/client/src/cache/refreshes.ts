@@ -8,6 +8,7 @@ import {
   type ServerPayloads,
 } from "@rtgo/shared";
 import type { QueryClient, QueryKey } from "@tanstack/react-query";
+import { createThrottle } from "../common/throttle";
 import type { CallParts } from "../rest/http";
 
 type Refresh = ServerPayloads["refresh"];
@@ -31,21 +32,18 @@ function concerns({ topic, gameId }: Refresh, [name, , input]: QueryKey) {
 /** Fetches again what the server says has changed: at once, then at most once a second. */
 export function createRefresher(queryClient: QueryClient, clock: Clock) {
   const pending = new Map<string, Refresh>();
-  let cancelPause: (() => void) | null = null;
-
-  function apply() {
+  const refetching = createThrottle(clock, SECOND, () => {
     const refreshes = [...pending.values()];
     pending.clear();
-    cancelPause = refreshes.length > 0 ? clock.after(SECOND, apply) : null;
     void refetchTopics(queryClient, refreshes);
-  }
+  });
 
   return {
     refresh(refresh: Refresh) {
       pending.set(`${refresh.topic}/${refresh.gameId}`, refresh);
-      if (!cancelPause) apply();
+      refetching.request();
     },
-    stop: () => cancelPause?.(),
+    stop: refetching.stop,
   };
 }
 

@@ -1,6 +1,7 @@
 import { type GameId, LIMITS, type Notice, SECOND } from "@rtgo/shared";
 import { z } from "zod";
 import type { AccountScope } from "../account/scope";
+import { createThrottle } from "../common/throttle";
 import type { Notifier } from "./notifier";
 
 type Announce = (notices: Notice[]) => void;
@@ -17,8 +18,6 @@ export function createNotices(scope: AccountScope, notifier: Notifier) {
   const shownIds = scope.keptStore("notices/shown", z.array(z.string()), []);
   let held: Notice[] = [];
   let announce: Announce | null = null;
-  let arrived = false;
-  let cancelPause: (() => void) | null = null;
 
   function markShown(notices: Notice[]) {
     if (notices.length === 0) return;
@@ -36,14 +35,11 @@ export function createNotices(scope: AccountScope, notifier: Notifier) {
     markShown(due);
   }
 
-  /** At once, and then at most once a second, however fast a large game's answers come. */
-  function handleArrivals() {
-    cancelPause = arrived ? clock.after(SECOND, handleArrivals) : null;
-    if (!arrived) return;
-    arrived = false;
+  // A large game's answers come faster than anyone reads.
+  const arrivals = createThrottle(clock, SECOND, () => {
     void queries.invalidate("listNotices");
     announceHeld();
-  }
+  });
 
   function receive(notices: Notice[]) {
     const shown = new Set(shownIds.getState());
@@ -52,11 +48,10 @@ export function createNotices(scope: AccountScope, notifier: Notifier) {
       held = [notice, ...held.filter((older) => !replaces(notice, older))];
     }
     held = held.slice(0, LIMITS.mostPageItems);
-    arrived = true;
-    if (!cancelPause) handleArrivals();
+    arrivals.request();
   }
 
-  scope.onDispose(() => cancelPause?.());
+  scope.onDispose(arrivals.stop);
   scope.onDispose(notifier.onMessage(receive));
   scope.onDispose(device.foreground.onChange(announceHeld));
   notifier.register().catch(report);
