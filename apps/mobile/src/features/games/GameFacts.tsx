@@ -10,7 +10,7 @@ import { formatDistance, formatRelative } from "../../format";
 import { space } from "../../theme";
 import { ACTIVITY_ICONS } from "./activity-icons";
 import { Fact } from "./Fact";
-import { formatSpan, startInGameZone } from "./game-time";
+import { formatSpan, inGameZone } from "./game-time";
 
 /** The home area is rounded to about this, so anything nearer would be false precision. */
 const HOME_AREA_M = 1500;
@@ -58,7 +58,7 @@ interface GameFactsProps {
 
 export function GameFacts({ game, now, on }: GameFactsProps) {
   const { t } = useTranslation();
-  const inZone = startInGameZone(game);
+  const inZone = inGameZone(game);
   const distance = useDistanceFromHome(game);
   return (
     <View style={styles.facts}>

@@ -1,35 +1,55 @@
 import type { Game } from "@rtgo/shared";
 import { isSameDay } from "date-fns/isSameDay";
-import { formatDayTime, formatTime } from "../../format";
+import { formatDay, formatDayTime, formatTime } from "../../format";
 
-export const phoneTimeZone = (): string => new Intl.DateTimeFormat().resolvedOptions().timeZone;
+type Timed = Pick<Game, "startAt" | "endAt">;
+
+/** A phone whose clock was set by hand or by the network may know only an offset, like GMT+0100. */
+export function phoneTimeZone(): string | undefined {
+  const { timeZone } = new Intl.DateTimeFormat().resolvedOptions();
+  return /^(?!Etc\/Unknown)[A-Za-z]+\//.test(timeZone) ? timeZone : undefined;
+}
 
 /** "Sun 10 Jan, 09:00 – 12:30", in the phone's zone. */
-export function formatSpan({ startAt, endAt }: Pick<Game, "startAt" | "endAt">): string {
+export function formatSpan({ startAt, endAt }: Timed): string {
   if (!endAt) return formatDayTime(startAt);
   const end = isSameDay(startAt, endAt) ? formatTime(endAt) : formatDayTime(endAt);
   return `${formatDayTime(startAt)} – ${end}`;
 }
 
-const wallClock = (at: string, timeZone: string) =>
-  new Intl.DateTimeFormat("en-GB", {
-    timeZone,
-    weekday: "short",
-    day: "numeric",
-    month: "short",
-    hour: "2-digit",
-    minute: "2-digit",
-    hourCycle: "h23",
-  }).format(new Date(at));
+/** Asks only for digits, since each phone's Intl words and punctuates a date in its own way. */
+function wallClock(at: string, timeZone: string | undefined) {
+  const digits = (options: Intl.DateTimeFormatOptions) =>
+    new Intl.DateTimeFormat("en-GB", { ...options, timeZone })
+      .format(new Date(at))
+      .match(/\d+/g)
+      ?.map(Number) ?? [];
+  const [day, month = 1, year = 0] = digits({ day: "2-digit", month: "2-digit", year: "numeric" });
+  const time = digits({ hour: "2-digit", minute: "2-digit", hourCycle: "h23" });
+  return {
+    // At noon, which no change of the phone's own clocks skips.
+    day: formatDay(new Date(year, month - 1, day, 12)),
+    time: time.map((part) => String(part).padStart(2, "0")).join(":"),
+  };
+}
 
-/** The start on the clocks of the game's zone, if they differ from the phone's on that day. */
-export function startInGameZone(
-  { startAt, timeZone }: Pick<Game, "startAt" | "timeZone">,
-  phoneZone = phoneTimeZone(),
+function spanIn({ startAt, endAt }: Timed, timeZone: string | undefined): string {
+  const start = wallClock(startAt, timeZone);
+  const from = `${start.day}, ${start.time}`;
+  if (!endAt) return from;
+  const end = wallClock(endAt, timeZone);
+  return `${from} – ${end.day === start.day ? end.time : `${end.day}, ${end.time}`}`;
+}
+
+/** The start and end on the clocks of the game's zone, if either differs from the phone's. */
+export function inGameZone(
+  game: Timed & Pick<Game, "timeZone">,
+  phoneZone?: string,
 ): { when: string; city: string } | null {
+  const { timeZone } = game;
   try {
-    const when = wallClock(startAt, timeZone);
-    if (when === wallClock(startAt, phoneZone)) return null;
+    const when = spanIn(game, timeZone);
+    if (when === spanIn(game, phoneZone)) return null;
     return { when, city: timeZone.slice(timeZone.lastIndexOf("/") + 1).replace(/_/g, " ") };
   } catch {
     // An old phone does not know a zone that was named after it was made.

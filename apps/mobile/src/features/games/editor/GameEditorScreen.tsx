@@ -10,7 +10,13 @@ export function GameEditorScreen({ route, navigation }: ScreenProps<"GameEditor"
   const gameId = route.params?.gameId;
   useHeader(t(gameId ? "games.detail.edit" : "games.new"));
   if (gameId) {
-    return <Edit gameId={gameId} onSaved={() => navigation.popTo("GameDetail", { gameId })} />;
+    return (
+      <Edit
+        key={gameId}
+        gameId={gameId}
+        onSaved={() => navigation.popTo("GameDetail", { gameId })}
+      />
+    );
   }
   return <GameForm onSaved={({ id }) => navigation.replace("GameDetail", { gameId: id })} />;
 }

@@ -1,16 +1,17 @@
-import { changedParts, type GameDetail } from "@rtgo/shared";
+import { zodResolver } from "@hookform/resolvers/zod";
+import { changedParts, type GameDetail, NOTES_LENGTH, TITLE_LENGTH } from "@rtgo/shared";
 import { useMutation } from "@tanstack/react-query";
 import { useState } from "react";
 import { useForm, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { useAccount } from "../../../client-context";
-import { Banner, Button, Screen, useErrorText, useUnsavedGuard } from "../../../ui";
+import { Banner, Button, FormField, Screen, useErrorText, useUnsavedGuard } from "../../../ui";
 import { phoneTimeZone } from "../game-time";
 import { useKeepGame } from "../use-game";
+import { ActivityField } from "./ActivityField";
 import { BattlefieldField } from "./BattlefieldField";
-import { changesBetween, type Draft, draftOf, trimmed } from "./draft";
+import { changesBetween, type Draft, draftOf, draftSchema } from "./draft";
 import { ScheduleFields } from "./ScheduleFields";
-import { ActivityField, NotesField, TitleField } from "./TextFields";
 
 interface GameFormProps {
   /** The game to edit. Without it the form plans a new one. */
@@ -26,7 +27,10 @@ export function GameForm({ game, onSaved }: GameFormProps) {
   const [initial] = useState(() => draftOf(game, clock.now()));
   // A Save whose answer was lost can then be repeated without making a second game.
   const [clientId] = useState(device.newId);
-  const { control, handleSubmit, formState } = useForm({ defaultValues: initial });
+  const { control, handleSubmit, formState } = useForm({
+    resolver: zodResolver(draftSchema),
+    defaultValues: initial,
+  });
   const allowLeaving = useUnsavedGuard(formState.isDirty);
 
   async function create(draft: Draft) {
@@ -49,9 +53,9 @@ export function GameForm({ game, onSaved }: GameFormProps) {
     },
   });
 
-  const [startAt, endAt, battlefieldId] = useWatch({
+  const [title, startAt, endAt, battlefieldId] = useWatch({
     control,
-    name: ["startAt", "endAt", "battlefieldId"],
+    name: ["title", "startAt", "endAt", "battlefieldId"],
   });
   const moved = changedParts(initial, { startAt, endAt, battlefieldId }).length > 0;
   const accepted = game?.othersGoing.count ?? 0;
@@ -65,12 +69,22 @@ export function GameForm({ game, onSaved }: GameFormProps) {
           <Button
             label={t("common.save")}
             busy={save.isPending}
-            onPress={() => handleSubmit((draft) => save.mutate(trimmed(draft)))()}
+            onPress={() => handleSubmit((draft) => save.mutate(draft))()}
           />
         </>
       }
     >
-      <TitleField control={control} />
+      <FormField
+        control={control}
+        name="title"
+        label={t("games.form.title")}
+        placeholder={t("games.form.titlePlaceholder")}
+        rule={
+          title.trim()
+            ? t("games.form.tooLong", { count: TITLE_LENGTH })
+            : t("games.form.titleRequired")
+        }
+      />
       <ActivityField control={control} />
       <ScheduleFields control={control} timeZone={game?.timeZone} />
       {game?.state !== "live" && (
@@ -79,7 +93,14 @@ export function GameForm({ game, onSaved }: GameFormProps) {
       {moved && accepted > 0 && (
         <Banner tone="warning" message={t("games.form.asksAgain", { count: accepted })} />
       )}
-      <NotesField control={control} />
+      <FormField
+        multiline
+        control={control}
+        name="notes"
+        label={t("games.form.notes")}
+        placeholder={t("games.form.notesPlaceholder")}
+        rule={t("games.form.tooLong", { count: NOTES_LENGTH })}
+      />
     </Screen>
   );
 }

@@ -1,8 +1,8 @@
-import { endsAfterStart, expectedEnd, instantSchema } from "@rtgo/shared";
+import { endsAfterStart, expectedEnd } from "@rtgo/shared";
 import { type Control, useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { DateTimeField } from "../../../ui";
-import { startInGameZone } from "../game-time";
+import { inGameZone } from "../game-time";
 import { useServerNow } from "../use-server-now";
 import type { Draft } from "./draft";
 
@@ -15,24 +15,11 @@ export function ScheduleFields({
 }) {
   const { t } = useTranslation();
   const now = useServerNow();
-  const inRange = (at: string) => instantSchema.safeParse(at).success || t("games.form.badTime");
-  const start = useController({
-    control,
-    name: "startAt",
-    rules: { validate: inRange, deps: "endAt" },
-  });
-  const end = useController({
-    control,
-    name: "endAt",
-    rules: {
-      validate(endAt, { startAt }) {
-        if (endAt === null) return true;
-        return endsAfterStart({ startAt, endAt }) ? inRange(endAt) : t("games.form.endBeforeStart");
-      },
-    },
-  });
+  const start = useController({ control, name: "startAt" });
+  const end = useController({ control, name: "endAt" });
   const startAt = start.field.value;
   const endAt = end.field.value;
+  const endProblem = endsAfterStart({ startAt, endAt }) ? "badTime" : "endBeforeStart";
 
   /** Moving the start moves the end with it, as in a calendar. */
   function moveStart(to: Date) {
@@ -43,7 +30,7 @@ export function ScheduleFields({
 
   function startHint() {
     if (Date.parse(startAt) < now) return t("games.form.startPassed");
-    const inZone = timeZone && startInGameZone({ startAt, timeZone });
+    const inZone = timeZone && inGameZone({ startAt, endAt: null, timeZone });
     return inZone ? `${t("games.form.ownZone")} ${t("games.inZone", inZone)}` : undefined;
   }
 
@@ -52,13 +39,13 @@ export function ScheduleFields({
       <DateTimeField
         label={t("games.form.start")}
         hint={startHint()}
-        error={start.fieldState.error?.message}
+        error={start.fieldState.error && t("games.form.badTime")}
         value={new Date(startAt)}
         onChange={moveStart}
       />
       <DateTimeField
         label={t("games.form.end")}
-        error={end.fieldState.error?.message}
+        error={end.fieldState.error && t(`games.form.${endProblem}`)}
         value={endAt ? new Date(endAt) : null}
         suggestion={new Date(expectedEnd({ startAt, endAt: null }))}
         onChange={(to) => end.field.onChange(to.toISOString())}

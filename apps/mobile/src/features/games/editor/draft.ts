@@ -1,18 +1,29 @@
-import type { ActivityType, BattlefieldId, Game } from "@rtgo/shared";
+import {
+  type BattlefieldId,
+  endsAfterStart,
+  type Game,
+  gameInputSchema,
+  instantSchema,
+  NOTES_LENGTH,
+  typedText,
+} from "@rtgo/shared";
 import { addDays } from "date-fns/addDays";
 import { setHours } from "date-fns/setHours";
 import { startOfDay } from "date-fns/startOfDay";
+import { z } from "zod";
 
 const USUAL_START_HOUR = 10;
 
-export interface Draft {
-  title: string;
-  activityType: ActivityType;
-  startAt: string;
-  endAt: string | null;
-  battlefieldId: BattlefieldId | null;
-  notes: string;
-}
+/** The server's own rules, for a form in which every field has a value. */
+export const draftSchema = gameInputSchema
+  .pick({ title: true, activityType: true, startAt: true })
+  .extend({
+    endAt: instantSchema.nullable(),
+    battlefieldId: z.custom<BattlefieldId | null>(),
+    notes: typedText(0, NOTES_LENGTH),
+  })
+  .refine(endsAfterStart, { path: ["endAt"] });
+export type Draft = z.infer<typeof draftSchema>;
 
 export const draftOf = (game: Game | undefined, now: number): Draft => ({
   title: game?.title ?? "",
@@ -28,9 +39,3 @@ export const changesBetween = (before: Draft, after: Draft): Partial<Draft> =>
   Object.fromEntries(
     Object.entries(after).filter(([name, value]) => value !== before[name as keyof Draft]),
   );
-
-export const trimmed = (draft: Draft): Draft => ({
-  ...draft,
-  title: draft.title.trim(),
-  notes: draft.notes.trim(),
-});
