@@ -160,7 +160,7 @@ CREATE TABLE "invitations" (
 	"answered_at" timestamp (3) with time zone,
 	"answered_on_version" integer DEFAULT 0 NOT NULL,
 	"answer_version" integer DEFAULT 0 NOT NULL,
-	"answer_phone" jsonb,
+	"answer_phones" jsonb DEFAULT '[]'::jsonb NOT NULL,
 	"undo_point" jsonb,
 	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
 	"updated_at" timestamp (3) with time zone NOT NULL,

@@ -12,6 +12,7 @@ const LOOKS = [
   STANDARD,
   { name: "390-dark", size: PHONE, colorScheme: "dark", text: "100%" },
   { name: "360-light", size: SMALL_PHONE, colorScheme: "light", text: "100%" },
+  { name: "360-dark", size: SMALL_PHONE, colorScheme: "dark", text: "100%" },
   { name: "360-dark-large-text", size: SMALL_PHONE, colorScheme: "dark", text: "200%" },
 ] as const;
 

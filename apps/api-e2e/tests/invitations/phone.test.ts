@@ -9,7 +9,7 @@ import {
   startFaultyLink,
   startPhone,
 } from "@rtgo/testing";
-import { invitedGame, noticesAbout } from "./support";
+import { invitedGame, noticesAbout, unfriend } from "./support";
 
 const server = serverForTests();
 const cleanups = [];
@@ -124,6 +124,31 @@ test.each(["invitation_removed", "game_over", "stale_answer"])(
     expect(refused.getState()).toEqual([]);
   },
 );
+
+test("a refused undo is told apart from a refused answer, since the answer then stands", async () => {
+  const { ana, bo, phone, answer, undo, shown, reconnect } = await setUp();
+  await answer("accepted");
+  await reconnect();
+  await unfriend(ana, bo);
+  await answer("declined");
+  await reconnect();
+  await undo();
+  await reconnect();
+  expect(shown().state).toBe("declined");
+  expect(phone.account.invitations.refused.getState()).toMatchObject([
+    { step: "undo", error: { code: "not_friends" } },
+  ]);
+});
+
+test("a reason that was added on another phone shows on the one that declined", async () => {
+  const { bo, params, phone, saying, answer, reconnect } = await setUp();
+  await answer("declined");
+  await reconnect();
+  await server.advance(MINUTE);
+  await bo.call("answerInvitation", saying("declined", 2, { reason: "Away" }));
+  const fetched = await bo.call("getInvitation", { params });
+  expect(phone.account.invitations.shown(fetched).declineReason).toBe("Away");
+});
 
 test("an accept that waited through a change of plan comes back as a question", async () => {
   const { phone, game, answer, shown, reconnect, postpone } = await setUp();

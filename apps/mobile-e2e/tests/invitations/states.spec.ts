@@ -1,5 +1,5 @@
 import { expect, type Phone, test, type World } from "../../support";
-import { at, cardOf, drawQuarry, pathOf, readNotices } from "../games/support";
+import { at, cardOf, drawQuarry, expectStored, pathOf, readNotices } from "../games/support";
 
 const title = "Operation Winter Lantern: night assault on the northern mill";
 
@@ -144,4 +144,57 @@ test("a game that is over says what happened, and offers no answer", async ({ wo
     await expect(labelled).toHaveText([...buttons]);
     await inspect(b, `detail-${name}`);
   }
+});
+
+test("a decline folds away, and comes back as a card when the organizer asks again", async ({
+  world,
+  phone,
+}) => {
+  const { ana, bo, details } = await setUp(world);
+  const b = await phone(bo);
+  await expect(b.text("No games yet")).toBeVisible();
+  await inspect(b, "tab-empty");
+  const game = await world.game(ana, { ...details, invited: [bo] });
+  await b.button("Dismiss").click();
+
+  await b.setOffline(true);
+  await b.button("Decline").click();
+  await expect(b.text("Waiting to send")).toBeVisible();
+  await inspect(b, "card-declined-waiting");
+  await b.setOffline(false);
+  await expectStored(bo, game, { state: "declined" });
+  await b.page.reload();
+  await b.button("Declined · 1").click();
+  await inspect(b, "tab-declined");
+
+  await ana.call("invite", { body: { gameId: game.id, inviteeIds: [bo.id] } });
+  await expect(cardOf(b, game)).toContainText("Ana Villeneuve-Okonkwo is asking again");
+  await inspect(b, "card-asked-again");
+});
+
+test("the organizer's screen follows the game from the reminder to the end", async ({
+  world,
+  phone,
+}) => {
+  const { ana, bo, others, details } = await setUp(world);
+  const game = await world.game(ana, { ...details, invited: [bo], accepted: others });
+  const lapsed = await world.game(ana, { title, startAt: at(-2), invited: [bo] });
+  const params = { id: game.id };
+  await ana.call("remindInvitees", { params });
+  await ana.setEntitlement(true);
+  await readNotices(ana);
+  const a = await phone(ana, { path: pathOf(game) });
+  await expect(a.text("You can send another from")).toBeVisible();
+  await inspect(a, "organizer-reminded");
+
+  await ana.call("startGame", { params });
+  await expect(a.button("End game")).toBeVisible();
+  await inspect(a, "organizer-live");
+  await a.page.goto(pathOf(lapsed));
+  await expect(a.text("Give it a new date")).toBeVisible();
+  await inspect(a, "organizer-never-started");
+  await ana.call("endGame", { params });
+  await a.button("Back").click();
+  await expect(cardOf(a, game)).toContainText("Ended");
+  await inspect(a, "tab-past");
 });

@@ -41,3 +41,28 @@ test("the organizer's answers arrive as one notice", async ({ world, phone }) =>
   await a.button("Open").click();
   await expect(a.page).toHaveURL(pathOf(game));
 });
+
+test("several notices about one game open that game, and Back returns to the one before", async ({
+  world,
+  phone,
+}) => {
+  const [ana, bo] = [await world.player("Ana"), await world.player("Bo")];
+  const first = await world.game(ana, { invited: [bo] });
+  const second = await world.game(ana, { title: "Night hike", invited: [bo] });
+  await world.answer(bo, first.id, "declined");
+  await readNotices(bo);
+  const b = await phone(bo, { path: pathOf(first) });
+  await expect(b.text("You declined")).toBeVisible();
+
+  await b.setOffline(true);
+  for (const days of [8, 9]) {
+    await ana.call("updateGame", { params: { id: second.id }, body: { startAt: at(days) } });
+  }
+  await b.setOffline(false);
+  await expect(toastOf(b)).toContainText("(+1 more)");
+  await b.button("Open").click();
+  await expect(b.page).toHaveURL(pathOf(second));
+  await expect(b.button("Accept")).toBeVisible();
+  await b.button("Back").click();
+  await expect(b.page).toHaveURL(pathOf(first));
+});

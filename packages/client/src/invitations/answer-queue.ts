@@ -9,6 +9,8 @@ const MOST_KEPT = 50;
 const refusedAnswerSchema = z.object({
   gameId: gameIdSchema,
   gameTitle: z.string(),
+  /** When an undo is refused, its answer stands. */
+  step: z.enum(["answer", "undo"]).default("answer"),
   error: errorSchema,
 });
 export type RefusedAnswer = z.infer<typeof refusedAnswerSchema>;
@@ -24,7 +26,7 @@ export function createAnswerQueue(scope: AccountScope) {
   const acknowledged = keptStore("invitations/acknowledged", z.array(invitationSchema), []);
   const refused = keptStore("invitations/refused", z.array(refusedAnswerSchema), []);
 
-  function deliver({ payload: step, clientId, queuedAt }: Queued<Step>) {
+  function post({ payload: step, clientId, queuedAt }: Queued<Step>) {
     const params = { id: step.invitationId };
     const from = { id: phone.getState().id, turn: step.turn };
     if (step.type === "undo") {
@@ -52,14 +54,14 @@ export function createAnswerQueue(scope: AccountScope) {
     replaces: (newer, older) =>
       older.type === "answer" && older.invitationId === newer.invitationId,
     async send(item) {
-      const invitation = await deliver(item);
+      const invitation = await post(item);
       const others = acknowledged.getState().filter(({ id }) => id !== invitation.id);
       acknowledged.setState([...others, invitation].slice(-MOST_KEPT), true);
       dismissRefusal(invitation.gameId);
       void queries.invalidateTopic("games");
     },
-    onRefused({ payload: { gameId, gameTitle } }, { body: error }) {
-      const kept = [...withoutRefusalFor(gameId), { gameId, gameTitle, error }];
+    onRefused({ payload: { gameId, gameTitle, type } }, { body: error }) {
+      const kept = [...withoutRefusalFor(gameId), { gameId, gameTitle, step: type, error }];
       refused.setState(kept.slice(-MOST_KEPT), true);
       void queries.invalidateTopic("games");
     },

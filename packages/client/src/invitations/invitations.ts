@@ -3,7 +3,7 @@ import { createStore } from "zustand/vanilla";
 import type { AccountScope } from "../account/scope";
 import type { Live } from "../live/live";
 import { createAnswerQueue } from "./answer-queue";
-import { showInvitation, standingOf, type Step } from "./standing";
+import { lastHeard, showInvitation, standingOf, type Step } from "./standing";
 
 const UNDO_OFFERED_MS = MINUTE;
 
@@ -94,11 +94,14 @@ export function createInvitations(scope: AccountScope, live: Live) {
       await taken;
     },
 
+    /** Whether the server counts the user as a player, whatever still waits on this phone. */
+    isAdmitted: (invitation: Invitation) =>
+      lastHeard(invitation, acknowledged.getState()).state === "accepted",
+
     /** Sends the game's answer now, for what can't go on without it. */
-    async deliver(gameId: GameId): Promise<"delivered" | "waiting" | "refused"> {
+    async deliver(gameId: GameId): Promise<"settled" | "waiting"> {
       await outbox.flush();
-      if (waitingFor(gameId).length > 0) return "waiting";
-      return refused.getState().some((entry) => entry.gameId === gameId) ? "refused" : "delivered";
+      return waitingFor(gameId).length > 0 ? "waiting" : "settled";
     },
   };
 }

@@ -36,14 +36,23 @@ export interface ShownInvitation extends Invitation {
   waiting: boolean;
 }
 
+/** A reason that is added later changes the time, and not the version. */
+const isNewer = (a: Invitation, b: Invitation) =>
+  a.version === b.version ? a.updatedAt > b.updatedAt : a.version > b.version;
+
+/** The server's last word: the fetched copy, or its reply to this phone's answer. */
+export function lastHeard(fetched: Invitation, acknowledged: readonly Invitation[]): Invitation {
+  const reply = acknowledged.find(({ id }) => id === fetched.id);
+  return reply && !isNewer(fetched, reply) ? reply : fetched;
+}
+
 /** An invitation as it was fetched, overlaid with what this phone has answered since. */
 export function showInvitation(
   fetched: Invitation,
   acknowledged: readonly Invitation[],
   waiting: readonly Queued<Step>[],
 ): ShownInvitation {
-  const acked = acknowledged.find(({ id }) => id === fetched.id);
-  const known = acked && acked.version >= fetched.version ? acked : fetched;
+  const known = lastHeard(fetched, acknowledged);
   const step = waiting.findLast(({ payload }) => payload.invitationId === fetched.id)?.payload;
   return step ? { ...known, ...step.shows, waiting: true } : { ...known, waiting: false };
 }

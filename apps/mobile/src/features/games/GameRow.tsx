@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import type { AgendaEntry } from "@rtgo/client";
-import { phaseOf } from "@rtgo/shared";
+import { isOpen, phaseOf } from "@rtgo/shared";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { space } from "../../theme";
@@ -17,7 +17,7 @@ export function GameRow({ entry: { game, invitation }, now }: { entry: AgendaEnt
   const phase = phaseOf(game, now);
   const plays = invitation?.state !== "declined";
   const going = game.othersGoing.count + (invitation?.state === "accepted" ? 1 : 0);
-  const underWay = phase === "planned" || phase === "live";
+  const underWay = isOpen(phase);
   return (
     <View testID={`game-${game.id}`}>
       <ListRow
@@ -42,7 +42,7 @@ export function GameRow({ entry: { game, invitation }, now }: { entry: AgendaEnt
       </ListRow>
       {phase === "live" && plays && (
         <View style={styles.join}>
-          <JoinButton gameId={game.id} />
+          <JoinButton game={game} />
         </View>
       )}
     </View>

@@ -1,4 +1,4 @@
-import type { GameId } from "@rtgo/shared";
+import type { Game } from "@rtgo/shared";
 import Lock from "lucide-react-native/icons/lock";
 import Radio from "lucide-react-native/icons/radio";
 import { useTranslation } from "react-i18next";
@@ -6,9 +6,9 @@ import { Button } from "../../ui";
 import { useLocked } from "../entitlements";
 import { useJoin } from "./use-join";
 
-export function JoinButton({ gameId }: { gameId: GameId }) {
+export function JoinButton({ game }: { game: Game }) {
   const { t } = useTranslation();
-  const join = useJoin(gameId);
+  const { join, sending } = useJoin(game);
   const locked = useLocked();
   return (
     <Button
@@ -16,6 +16,7 @@ export function JoinButton({ gameId }: { gameId: GameId }) {
       variant="success"
       icon={locked ? Lock : Radio}
       accessibilityHint={locked ? t("entitlements.locked") : undefined}
+      busy={sending}
       onPress={join}
     />
   );

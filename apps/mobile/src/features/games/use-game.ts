@@ -1,9 +1,37 @@
-import type { GameDetail, GameId } from "@rtgo/shared";
+import type { Game, GameDetail, GameId } from "@rtgo/shared";
 import { useQuery } from "@tanstack/react-query";
+import { useMemo } from "react";
 import { useAccount } from "../../client-context";
+import { gameList } from "./use-agenda";
+
+/** A game whose players may not have been fetched yet. */
+export type KnownGame = Game & Partial<GameDetail>;
 
 export function useGame(id: GameId) {
   return useQuery(useAccount().queries.one("getGame", { params: { id } }));
+}
+
+/**
+ * The lists hold all but the players, so a game opens at once, and with no signal. They are always
+ * kept current, and so may be newer than the game as it was last opened.
+ */
+export function useKnownGame(id: GameId) {
+  const account = useAccount();
+  const query = useGame(id);
+  const [listed] = (["open", "past"] as const)
+    .flatMap((view) => {
+      const list = account.queryClient.getQueryState(gameList(account, view).queryKey);
+      const game = list?.data?.pages.flatMap((page) => page.items).find((each) => each.id === id);
+      return list && game ? { game, fetchedAt: list.dataUpdatedAt } : [];
+    })
+    .sort((a, b) => b.fetchedAt - a.fetchedAt);
+  const { data, dataUpdatedAt } = query;
+  const newer = listed && (!data || listed.fetchedAt > dataUpdatedAt) ? listed.game : undefined;
+  const game = useMemo<KnownGame | undefined>(
+    () => (newer ? { ...data, ...newer } : data),
+    [data, newer],
+  );
+  return { query, game };
 }
 
 /** Shows the server's answer to a change at once, on the game's screen and in the lists. */

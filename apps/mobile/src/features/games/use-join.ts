@@ -1,9 +1,27 @@
 import { useNavigation } from "@react-navigation/native";
-import type { GameId } from "@rtgo/shared";
+import type { Game } from "@rtgo/shared";
+import { useMutation } from "@tanstack/react-query";
+import { useTranslation } from "react-i18next";
+import { useAccount } from "../../client-context";
+import { useToast } from "../../ui";
 import { useGate } from "../entitlements";
 
-export function useJoin(gameId: GameId): () => Promise<void> {
+/** The server admits only those who accepted, so an acceptance that still waits is sent first. */
+export function useJoin({ id: gameId, invitation }: Game) {
+  const { t } = useTranslation();
+  const { invitations } = useAccount();
   const gate = useGate();
   const navigation = useNavigation();
-  return () => gate({ to: "join", gameId }, () => navigation.navigate("LiveMap", { gameId }));
+  const toast = useToast();
+  const delivery = useMutation({ mutationFn: () => invitations.deliver(gameId) });
+
+  async function join() {
+    if (invitation && !invitations.isAdmitted(invitation)) {
+      const outcome = await delivery.mutateAsync();
+      if (outcome === "waiting") toast({ message: t("invitations.joinNeedsSignal") });
+      if (!invitations.isAdmitted(invitation)) return;
+    }
+    await gate({ to: "join", gameId }, () => navigation.navigate("LiveMap", { gameId }));
+  }
+  return { join, sending: delivery.isPending };
 }

@@ -91,7 +91,7 @@ export function AnswerPanel({ entry: { game, invitation }, on, onAnswer }: Answe
           </ChipRow>
         )}
         {choices()}
-        {state === "accepted" && live && on === "card" && <JoinButton gameId={game.id} />}
+        {state === "accepted" && live && on === "card" && <JoinButton game={game} />}
         {state === "accepted" && !asks && <TrialOffer />}
       </View>
     </View>

@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { groupRoster, ROSTER_GROUPS } from "@rtgo/client";
-import { type Game, type GameDetail, REMINDER_PAUSE_MS } from "@rtgo/shared";
+import { REMINDER_PAUSE_MS } from "@rtgo/shared";
 import { useMutation } from "@tanstack/react-query";
 import BellRing from "lucide-react-native/icons/bell-ring";
 import { useTranslation } from "react-i18next";
@@ -9,6 +9,7 @@ import { useAccount } from "../../client-context";
 import { formatDayTime } from "../../format";
 import { space } from "../../theme";
 import { Button, ButtonRow, Chip, ChipRow, Text, useErrorText, useToast } from "../../ui";
+import type { KnownGame } from "../games/use-game";
 import { CalendarButton } from "./CalendarButton";
 
 const TONES = {
@@ -19,7 +20,7 @@ const TONES = {
 } as const;
 
 /** The organizer's count of answers, and the ways to get more of them. */
-export function InviteActions({ game, now }: { game: Game & Partial<GameDetail>; now: number }) {
+export function InviteActions({ game, now }: { game: KnownGame; now: number }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { api, queries } = useAccount();

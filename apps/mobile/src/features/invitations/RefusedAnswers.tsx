@@ -13,8 +13,8 @@ function useExplanation() {
   const { t } = useTranslation();
   const errorText = useErrorText();
   return useCallback(
-    ({ gameTitle, error }: RefusedAnswer) => ({
-      title: t("invitations.refused.title", { title: gameTitle }),
+    ({ gameTitle, step, error }: RefusedAnswer) => ({
+      title: t(`invitations.refused.${step}`, { title: gameTitle }),
       message:
         error.code === "game_over"
           ? t(`invitations.refused.${error.reason === "cancelled" ? "cancelled" : "ended"}`)

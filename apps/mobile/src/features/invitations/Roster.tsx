@@ -1,5 +1,5 @@
 import { type AgendaEntry, groupRoster, ROSTER_GROUPS } from "@rtgo/client";
-import type { Game, GameDetail, Participant, User, UserId } from "@rtgo/shared";
+import type { Participant, User, UserId } from "@rtgo/shared";
 import type { TFunction } from "i18next";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -7,10 +7,11 @@ import { SectionList, StyleSheet } from "react-native";
 import { useMe } from "../../client-context";
 import { space } from "../../theme";
 import { Avatar, ListRow, SectionHeader } from "../../ui";
+import type { KnownGame } from "../games/use-game";
 import { InviteeSheet } from "./InviteeSheet";
 
 interface RosterProps {
-  entry: AgendaEntry<Game & Partial<GameDetail>>;
+  entry: AgendaEntry<KnownGame>;
   /** Whether invitations can still change. */
   open: boolean;
   header: ReactElement;

@@ -46,7 +46,8 @@ export const invitations = {
     quoted: "“{{reason}}”",
   },
   refused: {
-    title: "Your answer to “{{title}}” was undone",
+    answer: "Your answer to “{{title}}” was undone",
+    undo: "Your answer to “{{title}}” couldn’t be taken back",
     cancelled: "The game was cancelled.",
     ended: "The game has ended.",
   },

@@ -5,7 +5,7 @@ import { AccessibilityInfo } from "react-native";
 import { useStore } from "zustand";
 import { useAccount } from "../../client-context";
 import { vibrate } from "../../native";
-import { useConfirm, useToast } from "../../ui";
+import { useConfirm } from "../../ui";
 import { useJoin } from "../games/use-join";
 
 const DOUBLE_TAP_MS = 400;
@@ -14,9 +14,8 @@ const DOUBLE_TAP_MS = 400;
 export function useAnswering(game: Game, onAnswer?: () => void) {
   const { t } = useTranslation();
   const { invitations } = useAccount();
-  const toast = useToast();
   const confirm = useConfirm();
-  const join = useJoin(game.id);
+  const { join } = useJoin(game);
   const { id, title, invitation } = game;
 
   const [settling, setSettling] = useState(false);
@@ -53,9 +52,7 @@ export function useAnswering(game: Game, onAnswer?: () => void) {
     /** The acceptance stands whether or not the Paywall then lets the user in. */
     async acceptAndJoin() {
       await answer("accepted");
-      const delivery = await invitations.deliver(id);
-      if (delivery === "delivered") await join();
-      if (delivery === "waiting") toast({ message: t("invitations.joinNeedsSignal") });
+      await join();
     },
     async leaveLiveGame() {
       const confirmed = await confirm({

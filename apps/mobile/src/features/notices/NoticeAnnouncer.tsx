@@ -16,9 +16,11 @@ export function NoticeAnnouncer() {
         if (!newest) return;
         const first = wordNotice(newest, t);
         const count = older.length;
+        const oneGame = newest.gameId && older.every(({ gameId }) => gameId === newest.gameId);
+        const target = count === 0 || oneGame ? newest : undefined;
         toast({
           message: count > 0 ? t("notices.several", { first, count }) : first,
-          action: { label: t("notices.open"), onPress: () => open(count > 0 ? undefined : newest) },
+          action: { label: t("notices.open"), onPress: () => open(target) },
         });
       }),
     [notices, open, t, toast],

@@ -1,4 +1,4 @@
-import { NavigationContainerRefContext } from "@react-navigation/native";
+import { NavigationContainerRefContext, StackActions } from "@react-navigation/native";
 import type { Notice } from "@rtgo/shared";
 import { use, useCallback } from "react";
 
@@ -8,7 +8,14 @@ export function useOpenNotice(): (notice?: Notice) => void {
   return useCallback(
     (notice) => {
       if (!notice) return root?.navigate("Notices");
-      if (notice.gameId) return root?.navigate("GameDetail", { gameId: notice.gameId });
+      const { gameId } = notice;
+      if (gameId) {
+        // To navigate would put this game in the place of another that is on screen.
+        const { name, params = {} } = root?.getCurrentRoute() ?? {};
+        const isShown = name === "GameDetail" && "gameId" in params && params.gameId === gameId;
+        if (!isShown) root?.dispatch(StackActions.push("GameDetail", { gameId }));
+        return;
+      }
       const screen = notice.kind === "trial_ending" ? "Account" : "Friends";
       root?.navigate("Home", { screen }, { pop: true });
     },

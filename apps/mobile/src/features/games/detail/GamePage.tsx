@@ -1,5 +1,5 @@
 import type { AgendaEntry } from "@rtgo/client";
-import { type Game, type GameDetail, phaseOf } from "@rtgo/shared";
+import { isOpen, phaseOf } from "@rtgo/shared";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useAccount } from "../../../client-context";
@@ -7,13 +7,14 @@ import { space } from "../../../theme";
 import { Banner, LoadingState, Screen } from "../../../ui";
 import { Roster } from "../../invitations/Roster";
 import { JoinButton } from "../JoinButton";
+import type { KnownGame } from "../use-game";
 import { useServerNow } from "../use-server-now";
 import { Briefing } from "./Briefing";
 import { GameSummary } from "./GameSummary";
 import { OrganizerFooter } from "./OrganizerFooter";
 
 interface GamePageProps {
-  entry: AgendaEntry<Game & Partial<GameDetail>>;
+  entry: AgendaEntry<KnownGame>;
   rosterFailed: boolean;
 }
 
@@ -27,7 +28,7 @@ export function GamePage({ entry, rosterFailed }: GamePageProps) {
   function footer() {
     if (phase === "ended" || phase === "cancelled") return null;
     if (!invitation) return <OrganizerFooter game={game} />;
-    return phase === "live" && invitation.state === "accepted" && <JoinButton gameId={game.id} />;
+    return phase === "live" && invitation.state === "accepted" && <JoinButton game={game} />;
   }
 
   const retry = { label: t("common.retry"), onPress: () => void queries.invalidate("getGame") };
@@ -46,7 +47,7 @@ export function GamePage({ entry, rosterFailed }: GamePageProps) {
     <Screen scroll={false} footer={footer()}>
       <Roster
         entry={entry}
-        open={phase === "planned" || phase === "live"}
+        open={isOpen(phase)}
         header={
           <>
             <GameSummary entry={entry} now={now} />

@@ -1,5 +1,5 @@
 import type { AgendaEntry } from "@rtgo/client";
-import { type Game, type GameDetail, phaseOf } from "@rtgo/shared";
+import { isOpen, phaseOf } from "@rtgo/shared";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { space } from "../../../theme";
@@ -9,10 +9,11 @@ import { InviteActions } from "../../invitations/InviteActions";
 import { RefusedAnswers } from "../../invitations/RefusedAnswers";
 import { GameFacts } from "../GameFacts";
 import { GameHeading } from "../GameHeading";
+import type { KnownGame } from "../use-game";
 import { Outcome } from "./Outcome";
 
 interface GameSummaryProps {
-  entry: AgendaEntry<Game & Partial<GameDetail>>;
+  entry: AgendaEntry<KnownGame>;
   now: number;
 }
 
@@ -21,7 +22,7 @@ export function GameSummary({ entry, now }: GameSummaryProps) {
   const { t } = useTranslation();
   const { game, invitation } = entry;
   const phase = phaseOf(game, now);
-  const open = phase === "planned" || phase === "live";
+  const open = isOpen(phase);
   const name = game.organizer?.displayName ?? t("games.deletedAccount");
   const byline = invitation ? t("games.organizedBy", { name }) : t("games.youOrganize");
   return (

@@ -11,7 +11,8 @@ import { useEndGame } from "../../live";
 import { JoinButton } from "../JoinButton";
 import { useKeepGame } from "../use-game";
 
-export function OrganizerFooter({ game: { id: gameId, state } }: { game: Game }) {
+export function OrganizerFooter({ game }: { game: Game }) {
+  const { id: gameId, state } = game;
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { api } = useAccount();
@@ -21,8 +22,8 @@ export function OrganizerFooter({ game: { id: gameId, state } }: { game: Game })
   const endGame = useEndGame(gameId);
   const start = useMutation({
     mutationFn: () => api.startGame({ params: { id: gameId } }),
-    onSuccess(game) {
-      keep(game);
+    onSuccess(started) {
+      keep(started);
       navigation.navigate("LiveMap", { gameId });
     },
   });
@@ -30,7 +31,7 @@ export function OrganizerFooter({ game: { id: gameId, state } }: { game: Game })
   if (state === "live") {
     return (
       <ButtonRow>
-        <JoinButton gameId={gameId} />
+        <JoinButton game={game} />
         <Button label={t("games.end")} variant="secondary" onPress={endGame} />
       </ButtonRow>
     );
