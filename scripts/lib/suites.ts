@@ -21,6 +21,7 @@ export const bunTests: Suite = {
       "bun",
       "test",
       ...BUN_TESTED,
+      "--parallel=2",
       "--timeout=60000",
       "--reporter=junit",
       `--reporter-outfile=${report}`,

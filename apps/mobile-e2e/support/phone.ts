@@ -58,6 +58,13 @@ export async function openPhone(
   await page.exposeFunction("getTestBattery", () => battery);
   await page.addInitScript("navigator.getBattery = () => getTestBattery()");
 
+  // Chromium may give a page its network back as it unloads, which a killed app never gets.
+  await page.addInitScript(() =>
+    addEventListener("beforeunload", () => {
+      Object.defineProperty(navigator, "onLine", { value: navigator.onLine });
+    }),
+  );
+
   let position = at === "denied" ? LYON : at;
   // Playwright's own `setGeolocation` has no speed or heading.
   async function moveTo(place: LatLng, { speedMps, headingDeg, accuracyM = 5 }: Movement = {}) {

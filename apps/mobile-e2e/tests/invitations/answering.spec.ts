@@ -65,8 +65,6 @@ test("an accept with no signal survives a killed app, and is undone when it meet
   await b.button("Accept").click();
   await expect(b.text("Waiting to send")).toBeVisible();
   await b.screenshot("card-waiting");
-  // During a reload Chromium can give the old page its network back, which a killed app never gets.
-  await b.page.evaluate(() => Object.defineProperty(navigator, "onLine", { value: false }) && null);
   await b.page.reload();
   await expect(cardOf(b, game)).toContainText("Waiting to send");
   await cardOf(b, game).click();
