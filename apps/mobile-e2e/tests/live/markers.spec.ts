@@ -61,6 +61,10 @@ test("a marker placed by touch with no signal waits, through a killed app, and i
   await bos.button("Place marker").tap();
   await expect(bos.button("Rally, Rally, Waiting to send")).toBeVisible();
 
+  // During a reload Chromium can give the old page its network back, which a killed app never gets.
+  await bos.page.evaluate(
+    () => Object.defineProperty(navigator, "onLine", { value: false }) && null,
+  );
   await bos.page.reload();
   await expect(bos.button("Rally, Rally, Waiting to send")).toBeVisible();
   await bos.setOffline(false);

@@ -99,7 +99,12 @@ test("every state of a player is told in words, on the map and in the team list"
   await sendAs(dee, game, "sharing:off");
   await reportFrom(eli, game, 140, 170, { batteryPct: 15 });
 
-  const anas = await phone(ana, { path: mapPath(game) });
+  const anas = await phone(ana, { path: `/game/${game.id}` });
+  const preview = anas.page.getByTestId("battlefield-preview");
+  await expect(preview).toContainText("North wood");
+  await preview.scrollIntoViewIfNeeded();
+  await anas.screenshot("battlefield-preview");
+  await anas.page.goto(mapPath(game));
   await expect(anas.button("North wood, Zone")).toBeVisible();
   await expect(pinOf(anas, bo)).toHaveAccessibleName("Bo Reyes, Moving, 7.2 km/h, Low battery 14%");
   await expect(pinOf(anas, bo)).toContainText("14%");

@@ -19,8 +19,8 @@ export function PinSymbolView({ symbol, color }: { symbol: PinSymbol; color: str
   if (symbol.kind === "place") {
     const Icon = CATEGORY_STYLE[symbol.category].icon;
     return (
-      <View style={[styles.symbol, styles.place, fill]}>
-        <Icon style={UNCLIPPED} size={16} color={ink} strokeWidth={2.5} />
+      <View style={[styles.symbol, styles.place, symbol.small && styles.small, fill]}>
+        <Icon style={UNCLIPPED} size={symbol.small ? 12 : 16} color={ink} strokeWidth={2.5} />
       </View>
     );
   }
@@ -47,6 +47,7 @@ const styles = StyleSheet.create({
   },
   vertex: { width: 14, height: 14, borderRadius: 7 },
   place: { width: 28, height: 28, borderRadius: 7 },
+  small: { width: 20, height: 20, borderRadius: 5, borderWidth: 1 },
   player: { width: 32, height: 32, borderRadius: 16 },
   initials: { position: "static", fontSize: 12, fontWeight: "700" },
 });

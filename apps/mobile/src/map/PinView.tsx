@@ -8,8 +8,10 @@ const SYMBOL_BOX = 58;
 const ROW = 18;
 
 /** The label tucks into the rim of the symbol's box, unless the direction arrow is down there. */
-const tuckOf = ({ label, headingDeg = 0 }: MapPin) =>
-  label === undefined || Math.abs(headingDeg - 180) < 65 ? 0 : 11;
+function tuckOf({ label, symbol, headingDeg = 0 }: MapPin): number {
+  if (label === undefined || Math.abs(headingDeg - 180) < 65) return 0;
+  return symbol.kind === "place" && symbol.small ? 17 : 11;
+}
 
 /** How far below a pin's top edge its coordinate lies. */
 export const PIN_ANCHOR_Y = SYMBOL_BOX / 2;

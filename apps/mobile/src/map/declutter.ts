@@ -6,8 +6,9 @@ import { isInView, offsetIn, type Viewport } from "./viewport";
 const CROWD = 40;
 const CELL = 14;
 const SYMBOL_REACH = { sparse: 8, crowded: 20 };
-const LABEL_TOP = 18;
-const LABEL_BOTTOM = 32;
+/** More than a cell below the symbol, so that a label never collides with its own. */
+const LABEL_TOP = 23;
+const LABEL_BOTTOM = 36;
 const labelReach = (label: string) => Math.min(label.length * 3.6 + 4, 66);
 
 const withoutLabel = (pin: MapPin): MapPin => ({ ...pin, label: undefined, chips: undefined });
@@ -39,16 +40,19 @@ export function createDeclutter() {
       const crowded = near.length > CROWD;
       // Cells are fixed to the ground, so that a drag leaves the same pins standing.
       const ground = { ...viewport, center: { lat: 0, lng: 0 } };
+      const radius = SYMBOL_REACH[crowded ? "crowded" : "sparse"];
       const claimForSymbol = createScreenSpace();
-      const claimForLabel = createScreenSpace();
-      return near.flatMap((pin) => {
-        if (pin.highlighted || !pin.label) return pin;
+      // In a crowd the symbols fill the screen, and labels can only keep clear of each other.
+      const claimForLabel = crowded ? createScreenSpace() : claimForSymbol;
+      const symbols = near.map((pin) => {
         const { x, y } = offsetIn(ground, pin.at);
-        const radius = SYMBOL_REACH[crowded ? "crowded" : "sparse"];
-        if (!claimForSymbol(x - radius, y - radius, x + radius, y + radius))
-          return crowded ? [] : bare(pin);
+        const stands = !pin.label || claimForSymbol(x - radius, y - radius, x + radius, y + radius);
+        return { pin, x, y, stands };
+      });
+      return symbols.flatMap(({ pin, x, y, stands }) => {
+        if (pin.highlighted || !pin.label) return pin;
+        if (!stands) return crowded ? [] : bare(pin);
         const reach = labelReach(pin.label);
-        // In a crowd a label also needs the room where its neighbours' symbols would be.
         const top = crowded ? -LABEL_BOTTOM : LABEL_TOP;
         return claimForLabel(x - reach, y + top, x + reach, y + LABEL_BOTTOM) ? pin : bare(pin);
       });

@@ -23,7 +23,7 @@ export interface MapCircle {
 }
 
 export type PinSymbol =
-  | { kind: "place"; category: Category }
+  | { kind: "place"; category: Category; small?: boolean }
   | { kind: "player"; initials: string; state: "current" | "stale" | "lost" | "paused" }
   | { kind: "vertex" };
 
@@ -59,7 +59,10 @@ export interface Scene {
 }
 
 /** Where to look. The map moves whenever it is given a new object. */
-export type Camera = { bounds: GeoBounds } | { center: LatLng } | { zoomBy: number };
+export type Camera =
+  | { bounds: GeoBounds; padding?: typeof FIT_PADDING }
+  | { center: LatLng }
+  | { zoomBy: number };
 
 export interface TileSource {
   url: string;

@@ -10,6 +10,8 @@ import {
   featureShapes,
 } from "./battlefield-scene";
 
+const PADDING = { top: 16, right: 32, bottom: 28, left: 32 };
+
 /** A still picture of a battlefield. Touches pass through it, so the page around it scrolls. */
 export function BattlefieldPreview({ battlefield }: { battlefield: BattlefieldLayout }) {
   const { t } = useTranslation();
@@ -18,9 +20,12 @@ export function BattlefieldPreview({ battlefield }: { battlefield: BattlefieldLa
     () => ({
       scene: {
         shapes: featureShapes(battlefield.features),
-        places: battlefield.features.map((feature) => featurePin(feature, t)),
+        places: battlefield.features.map((feature) => ({
+          ...featurePin(feature, t),
+          symbol: { kind: "place", category: feature.category, small: true } as const,
+        })),
       },
-      camera: cameraFitting(battlefieldExtent(battlefield)),
+      camera: { ...cameraFitting(battlefieldExtent(battlefield)), padding: PADDING },
     }),
     [battlefield, t],
   );
@@ -33,7 +38,7 @@ export function BattlefieldPreview({ battlefield }: { battlefield: BattlefieldLa
 
 const useStyles = makeStyles((colors) => ({
   frame: {
-    height: 240,
+    height: 280,
     overflow: "hidden",
     borderRadius: radius.field,
     borderWidth: 1,

@@ -90,7 +90,11 @@ export function createMap(container: HTMLElement, interactive: boolean, events: 
       else {
         const { west, south, north } = camera.bounds;
         const east = west + boundsWidthDeg(camera.bounds);
-        map.fitBounds([west, south, east, north], { padding: FIT_PADDING, linear: true, duration });
+        map.fitBounds([west, south, east, north], {
+          padding: camera.padding ?? FIT_PADDING,
+          linear: true,
+          duration,
+        });
       }
     },
     remove: () => map.remove(),

@@ -38,7 +38,7 @@ function scaled(region: Region, across: number, down: number): Region {
 export function regionFor(camera: Camera, current: Region, size: Size): Region {
   if ("center" in camera) return { ...current, ...toCoordinate(camera.center) };
   if ("zoomBy" in camera) return scaled(current, 2 ** -camera.zoomBy, 2 ** -camera.zoomBy);
-  const { bounds } = camera;
+  const { bounds, padding: clear = FIT_PADDING } = camera;
   const padded = (length: number, padding: number) =>
     length / Math.max(length - 2 * padding, length / 3);
   return scaled(
@@ -47,7 +47,7 @@ export function regionFor(camera: Camera, current: Region, size: Size): Region {
       latitudeDelta: bounds.north - bounds.south,
       longitudeDelta: boundsWidthDeg(bounds),
     },
-    padded(size.width, FIT_PADDING.right),
-    padded(size.height, FIT_PADDING.bottom),
+    padded(size.width, clear.right),
+    padded(size.height, clear.bottom),
   );
 }
