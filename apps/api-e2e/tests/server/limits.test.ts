@@ -33,6 +33,14 @@ describe("past a limit", () => {
     expect(await post("/games", `{"title":${title}}`)).toMatchObject({ field: "title" });
   });
 
+  test.each([
+    ["featuresPerBattlefield", Array(100_000).fill(null)],
+    ["verticesPerBattlefield", [{ coords: Array(100_000).fill(0) }]],
+  ])("%s is checked before the items are", async (reason, features) => {
+    const body = JSON.stringify({ name: "Quarry", centerLat: 1, centerLng: 1, features });
+    expect(await post("/battlefields", body)).toMatchObject({ code: "limit_reached", reason });
+  });
+
   test("a voice message of 61 s is refused by name", async () => {
     const { ana } = await makeTeam(server);
     const ack = await ana.say(null, { kind: "voice", audioKey: "a.m4a", durationS: 61 });

@@ -1,12 +1,9 @@
 import {
   type Battlefield,
-  type BattlefieldFeature,
   type BattlefieldId,
   battlefieldIdSchema,
   type BattlefieldInput,
-  exceededBattlefieldLimit,
   instantSchema,
-  LIMITS,
   type PageQuery,
   Refusal,
   type UserId,
@@ -18,15 +15,6 @@ import { readCursor, toPage } from "../db/paging";
 import { theRow } from "../db/rows";
 import { detachBattlefield } from "../games/planning";
 import { battlefields } from "./schema";
-
-const LIMIT_UNITS = { featuresPerBattlefield: "features", verticesPerBattlefield: "vertices" };
-
-function checkLimits(features: BattlefieldFeature[] = []) {
-  const limit = exceededBattlefieldLimit(features);
-  if (!limit) return;
-  const message = `A battlefield holds at most ${LIMITS[limit]} ${LIMIT_UNITS[limit]}`;
-  throw new Refusal("limit_reached", message, { field: "features", reason: limit });
-}
 
 const ownedBy = (ownerId: UserId, id: BattlefieldId) =>
   and(eq(battlefields.id, id), eq(battlefields.ownerId, ownerId));
@@ -63,7 +51,6 @@ export async function getBattlefield(ctx: Context, ownerId: UserId, id: Battlefi
 }
 
 export async function createBattlefield(ctx: Context, ownerId: UserId, input: BattlefieldInput) {
-  checkLimits(input.features);
   const values = { ...input, ownerId, updatedAt: currentDate(ctx) };
   return withIsoTime(theRow(await ctx.db.insert(battlefields).values(values).returning()));
 }
@@ -74,7 +61,6 @@ export async function updateBattlefield(
   id: BattlefieldId,
   changes: Partial<BattlefieldInput>,
 ) {
-  checkLimits(changes.features);
   const values = { ...changes, updatedAt: currentDate(ctx) };
   return found(
     await ctx.db.update(battlefields).set(values).where(ownedBy(ownerId, id)).returning(),

@@ -9,6 +9,8 @@ import {
   typedText,
 } from "../common/fields";
 import { battlefieldIdSchema, clientIdSchema, userIdSchema } from "../common/ids";
+import { LIMITS } from "../common/limits";
+import { exceededBattlefieldLimit } from "./rules";
 
 export const FEATURE_KINDS = ["point", "path", "area"] as const;
 export type FeatureKind = (typeof FEATURE_KINDS)[number];
@@ -53,16 +55,31 @@ const battlefieldSummarySchema = battlefieldSchema
   .extend({ featureCount: z.number() });
 export type BattlefieldSummary = z.infer<typeof battlefieldSummarySchema>;
 
+const LIMIT_UNITS = { featuresPerBattlefield: "features", verticesPerBattlefield: "vertices" };
+
+/** Runs before the features are parsed, since 1 MB of bad ones would take 1 GB to describe. */
+function checkLimits(features: BattlefieldFeature[], ctx: z.RefinementCtx) {
+  const limit = Array.isArray(features) && exceededBattlefieldLimit(features);
+  if (limit) {
+    const message = `A battlefield holds at most ${LIMITS[limit]} ${LIMIT_UNITS[limit]}`;
+    ctx.addIssue({ code: "custom", message, params: { limit } });
+  }
+  return features;
+}
+
 const battlefieldInputSchema = z.object({
   name: battlefieldNameSchema,
   centerLat: latSchema,
   centerLng: lngSchema,
-  features: z
-    .array(battlefieldFeatureSchema)
-    .refine(
-      (features) => new Set(features.map(({ id }) => id)).size === features.length,
-      "Give each feature an id of its own",
-    ),
+  features: z.preprocess(
+    checkLimits,
+    z
+      .array(battlefieldFeatureSchema)
+      .refine(
+        (features) => new Set(features.map(({ id }) => id)).size === features.length,
+        "Give each feature an id of its own",
+      ),
+  ),
 });
 export type BattlefieldInput = z.infer<typeof battlefieldInputSchema>;
 

@@ -1,13 +1,15 @@
 import { LIMITS } from "../common/limits";
-import type { BattlefieldFeature } from "./contract";
 
 export type BattlefieldLimit = "featuresPerBattlefield" | "verticesPerBattlefield";
 
-/** The limit that these features go past, if any. */
-export function exceededBattlefieldLimit(
-  features: readonly Pick<BattlefieldFeature, "coords">[],
-): BattlefieldLimit | null {
+const vertexCount = (feature: unknown) => {
+  const { coords } = Object(feature);
+  return Array.isArray(coords) ? coords.length : 0;
+};
+
+/** The limit that these features go past, if any. They need not be valid. */
+export function exceededBattlefieldLimit(features: readonly unknown[]): BattlefieldLimit | null {
   if (features.length > LIMITS.featuresPerBattlefield) return "featuresPerBattlefield";
-  const vertices = features.reduce((sum, { coords }) => sum + coords.length, 0);
+  const vertices = features.reduce<number>((sum, feature) => sum + vertexCount(feature), 0);
   return vertices > LIMITS.verticesPerBattlefield ? "verticesPerBattlefield" : null;
 }

@@ -58,8 +58,12 @@ export class Refusal extends Error {
   }
 }
 
+/** An issue whose `params` name a `limit` is refused as that limit. */
 export function invalidInput(error: z.ZodError): Refusal {
   const [issue] = error.issues;
   const field = issue?.path.join(".") || "body";
+  if (issue?.code === "custom" && issue.params?.limit) {
+    return new Refusal("limit_reached", issue.message, { field, reason: issue.params.limit });
+  }
   return new Refusal("invalid_input", `${field}: ${issue?.message}`, { field });
 }
