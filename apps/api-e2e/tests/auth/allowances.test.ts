@@ -62,4 +62,16 @@ describe("behind one proxy", () => {
     const seen = await statuses(server, "requestPasswordReset", wrongCode(), networks);
     expect(seen.slice(-2)).toEqual([204, 429]);
   });
+
+  test("slow guessing gets twenty codes a day, and one network can't take them all", async () => {
+    const body = wrongCode();
+    const mailed = { stranger: 0, others: 0 };
+    for (let hour = 0; hour < 6; hour++) {
+      const askers = hour < 3 ? each(6, () => STRANGER) : each(6, (at) => `198.51.100.${at}`);
+      const seen = await statuses(server, "requestPasswordReset", body, askers);
+      mailed[hour < 3 ? "stranger" : "others"] += seen.filter((status) => status === 204).length;
+      await server.advance(HOUR);
+    }
+    expect(mailed).toEqual({ stranger: 12, others: 8 });
+  });
 });

@@ -6,24 +6,34 @@ import { confirm, login, register, requestPasswordReset, resetPassword } from ".
 import { createNonce, loginWithFacebook } from "./facebook-sign-in";
 import { endSession, refreshSession } from "./sessions";
 
+interface Counts {
+  onOneNetwork: AllowanceName[];
+  onAll?: AllowanceName[];
+}
+
+const MAILS: Counts = {
+  onOneNetwork: ["mailedCode", "dailyMailedCode"],
+  onAll: ["everyMailedCode", "everyDailyMailedCode"],
+};
+
 /** Counts a call against its network first, so that refused calls cost the address's owner nothing. */
 const counted =
   <Body extends { email: string }, Result>(
-    [onOneNetwork, onAll]: [AllowanceName, AllowanceName?],
+    { onOneNetwork, onAll = [] }: Counts,
     service: (ctx: Context, body: Body) => Promise<Result>,
   ) =>
   async ({ ctx, address, body }: { ctx: Context; address: string; body: Body }) => {
-    await ctx.limiter.spend(onOneNetwork, `${body.email} ${address}`);
-    if (onAll) await ctx.limiter.spend(onAll, body.email);
+    for (const name of onOneNetwork) await ctx.limiter.spend(name, `${body.email} ${address}`);
+    for (const name of onAll) await ctx.limiter.spend(name, body.email);
     return service(ctx, body);
   };
 
 export const authRoutes: Handlers<typeof authEndpoints> = {
-  register: counted(["mailedCode", "everyMailedCode"], register),
-  confirm: counted(["codeTry"], confirm),
-  login: counted(["passwordTry", "everyPasswordTry"], login),
-  requestPasswordReset: counted(["mailedCode", "everyMailedCode"], requestPasswordReset),
-  resetPassword: counted(["codeTry"], resetPassword),
+  register: counted(MAILS, register),
+  confirm: counted({ onOneNetwork: ["codeTry"] }, confirm),
+  login: counted({ onOneNetwork: ["passwordTry"], onAll: ["everyPasswordTry"] }, login),
+  requestPasswordReset: counted(MAILS, requestPasswordReset),
+  resetPassword: counted({ onOneNetwork: ["codeTry"] }, resetPassword),
   createFacebookNonce: async ({ ctx }) => ({ nonce: await createNonce(ctx) }),
   loginWithFacebook: ({ ctx, body }) => loginWithFacebook(ctx, body.token),
   refresh: ({ ctx, body }) => refreshSession(ctx, body.refreshToken, body.accessToken),

@@ -10,12 +10,14 @@ export interface Allowance {
 export const ALLOWANCES = {
   /** For each network address: 500 players at one venue can all register and confirm at once. */
   signIn: { most: 3000, windowMs: 10 * MINUTE, shared: true },
-  /** The next three are for each e-mail address on one network, so a stranger spends their own. */
+  /** The next four are for each e-mail address on one network, so a stranger spends their own. */
   mailedCode: { most: 6, windowMs: HOUR, shared: true },
+  dailyMailedCode: { most: 12, windowMs: DAY, shared: true },
   codeTry: { most: 10, windowMs: HOUR, shared: true },
   passwordTry: { most: 10, windowMs: 10 * MINUTE, shared: true },
-  /** These two are for each e-mail address on all networks. A code counts its own tries. */
+  /** These three are for each e-mail address on all networks. A code counts its own tries. */
   everyMailedCode: { most: 10, windowMs: HOUR, shared: true },
+  everyDailyMailedCode: { most: 20, windowMs: DAY, shared: true },
   everyPasswordTry: { most: 30, windowMs: 10 * MINUTE, shared: true },
   read: { most: 1200, windowMs: MINUTE },
   write: { most: 600, windowMs: MINUTE },
