@@ -2,6 +2,7 @@ import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardProvider } from "react-native-keyboard-controller";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 import { ServicesContext } from "../client-context";
+import { ThemeProvider } from "../theme";
 import { CrashBoundary } from "./CrashBoundary";
 import type { Services } from "./services";
 import { Session } from "./Session";
@@ -12,9 +13,11 @@ export function App({ services }: { services: Services }) {
       <GestureHandlerRootView>
         <SafeAreaProvider>
           <KeyboardProvider>
-            <CrashBoundary>
-              <Session />
-            </CrashBoundary>
+            <ThemeProvider>
+              <CrashBoundary>
+                <Session />
+              </CrashBoundary>
+            </ThemeProvider>
           </KeyboardProvider>
         </SafeAreaProvider>
       </GestureHandlerRootView>

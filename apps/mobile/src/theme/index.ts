@@ -1,18 +1,13 @@
-import { StyleSheet, useColorScheme, type TextStyle } from "react-native";
+import { StyleSheet, type TextStyle } from "react-native";
 import { darkColors, lightColors, type Colors } from "./colors";
 import { textScale, typeScale, type TextVariant } from "./metrics";
 import { scalable, useTextScale } from "./text-scale";
+import { useTheme } from "./ThemeProvider";
 
 export { avatarColors, toneColors, type Colors, type Tone } from "./colors";
 export { radius, space, target, textScale, type TextVariant } from "./metrics";
-export { useTextScale };
-
-const light = { dark: false, colors: lightColors };
-const dark = { dark: true, colors: darkColors };
-
-export function useTheme(): { dark: boolean; colors: Colors } {
-  return useColorScheme() === "dark" ? dark : light;
-}
+export { ThemeProvider } from "./ThemeProvider";
+export { useTextScale, useTheme };
 
 /** Builds a style sheet once for each theme, and returns the hook that picks the current one. */
 export function makeStyles<T extends StyleSheet.NamedStyles<T>>(build: (colors: Colors) => T) {
