@@ -28,6 +28,18 @@ test("a notice sent while the app was closed shows once, and opens its game", as
   await expect(b.button("Notices")).toBeVisible();
 });
 
+test("answering an invitation takes its notice off the bell", async ({ world, phone }) => {
+  const [ana, bo] = [await world.player("Ana"), await world.player("Bo")];
+  await world.befriend(ana, bo);
+  await readNotices(bo);
+  await world.game(ana, { invited: [bo] });
+  const b = await phone(bo);
+  await expect(toastOf(b)).toContainText("Ana invited you");
+  await expect(b.button("Notices, 1 unread")).toBeVisible();
+  await b.button("Accept").click();
+  await expect(b.button("Notices")).toBeVisible();
+});
+
 test("the organizer's answers arrive as one notice", async ({ world, phone }) => {
   const [ana, bo, cy] = await Promise.all(["Ana", "Bo", "Cy"].map((name) => world.player(name)));
   const game = await world.game(ana, { invited: [bo, cy] });

@@ -58,6 +58,8 @@ export function createAnswerQueue(scope: AccountScope) {
       const others = acknowledged.getState().filter(({ id }) => id !== invitation.id);
       acknowledged.setState([...others, invitation].slice(-MOST_KEPT), true);
       dismissRefusal(invitation.gameId);
+      // To answer is to read the notices about the game.
+      void queries.invalidate("listNotices");
       void queries.invalidateTopic("games");
     },
     onRefused({ payload: { gameId, gameTitle, type } }, { body: error }) {
