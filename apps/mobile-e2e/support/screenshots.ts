@@ -4,6 +4,8 @@ import { SCREENSHOT_DIR } from "./paths";
 
 export const PHONE = { width: 390, height: 844 };
 const SMALL_PHONE = { width: 360, height: 640 };
+/** With large text, most of a screen lies below the fold. */
+const UNROLLED = { ...SMALL_PHONE, height: 1600 };
 /** Long enough for a sheet to move to its new height. */
 const SETTLE_MS = 500;
 
@@ -14,6 +16,7 @@ const LOOKS = [
   { name: "360-light", size: SMALL_PHONE, colorScheme: "light", text: "100%" },
   { name: "360-dark", size: SMALL_PHONE, colorScheme: "dark", text: "100%" },
   { name: "360-dark-large-text", size: SMALL_PHONE, colorScheme: "dark", text: "200%" },
+  { name: "360-light-large-text-unrolled", size: UNROLLED, colorScheme: "light", text: "200%" },
 ] as const;
 
 async function dress(page: Page, { size, colorScheme, text }: (typeof LOOKS)[number]) {

@@ -5,14 +5,15 @@ const title = "Operation Winter Lantern: night assault on the northern mill";
 
 /** Checks that every control is big enough for a thumb and inside the screen, and takes pictures. */
 async function inspect(phone: Phone, name: string) {
-  const misfits = await phone.page.getByRole("button").evaluateAll((buttons) =>
-    buttons.flatMap((button) => {
-      const { width, height, right } = button.getBoundingClientRect();
-      const fits = width >= 44 && height >= 44 && right <= innerWidth;
-      return fits || button.closest("[data-testid=battlefield-preview]") ? [] : button.outerHTML;
-    }),
-  );
-  expect(misfits).toEqual([]);
+  const misfits = () =>
+    phone.page.getByRole("button").evaluateAll((buttons) =>
+      buttons.flatMap((button) => {
+        const { width, height, right } = button.getBoundingClientRect();
+        const fits = width >= 44 && height >= 44 && right <= innerWidth;
+        return fits || button.closest("[data-testid=battlefield-preview]") ? [] : button.outerHTML;
+      }),
+    );
+  await expect.poll(misfits).toEqual([]);
   await phone.screenshot(name);
 }
 
@@ -111,6 +112,7 @@ test("reconfirming never stands in the way of Join", async ({ world, phone }) =>
   await readNotices(di);
   const d = await phone(di);
   await expect(d.button("Accept and join")).toBeVisible();
+  await expect(d.text(/Started (just now|\d minutes? ago)/)).toBeVisible();
   await inspect(d, "card-live");
 });
 
@@ -155,7 +157,7 @@ test("a decline folds away, and comes back as a card when the organizer asks aga
   await expect(b.text("No games yet")).toBeVisible();
   await inspect(b, "tab-empty");
   const game = await world.game(ana, { ...details, invited: [bo] });
-  await b.button("Dismiss").click();
+  await expect(b.button("Decline")).toBeVisible();
 
   await b.setOffline(true);
   await b.button("Decline").click();

@@ -28,11 +28,12 @@ test("Join live waits for the acceptance that is still on its way", async ({ wor
   await b.button("Accept and join").click();
   await expect(b.text("You can join as soon as you have signal")).toBeVisible();
 
-  const sent = Promise.withResolvers();
-  await b.page.route("**/answer", (route) => sent.promise.then(() => route.continue()));
+  let release = () => {};
+  const released = new Promise<void>((resolve) => (release = resolve));
+  await b.page.route("**/answer", (route) => released.then(() => route.continue()));
   await b.button("Join live").click();
   await expect(b.page).toHaveURL("/");
-  sent.resolve(null);
+  release();
   await expect(b.text("Sharing your location")).toBeVisible();
 });
 

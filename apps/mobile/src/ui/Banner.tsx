@@ -48,7 +48,8 @@ export function Banner({ message, title, tone = "accent", icon, action, style }:
             onPress={action.onPress}
             style={({ pressed }) => [styles.action, pressed && styles.pressed]}
           >
-            <Text bold style={{ color: ink }}>
+            {/* In neutral ink it would read as a heading. */}
+            <Text bold color="accentText" style={tone !== "neutral" && { color: ink }}>
               {action.label}
             </Text>
           </Pressable>

@@ -6,17 +6,16 @@ import ExternalLink from "lucide-react-native/icons/external-link";
 import FlaskConical from "lucide-react-native/icons/flask-conical";
 import Lock from "lucide-react-native/icons/lock";
 import Sparkles from "lucide-react-native/icons/sparkles";
-import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useStore } from "zustand";
 import { useAccount } from "../../client-context";
 import { space } from "../../theme";
-import { ListRow, SectionHeader, Text } from "../../ui";
+import { Banner, ListRow, SectionHeader, Text } from "../../ui";
 import { CheckoutBanner } from "./CheckoutBanner";
 import { useEntitlement, useShop, useTestStore } from "./use-entitlement";
 import { useOpenStore } from "./use-links";
-import { useStatusText } from "./use-status-text";
+import { STATUS_TONES, useStatusText } from "./use-status-text";
 
 /** The Account tab's part on the subscription, with its own heading. */
 export function SubscriptionSection() {
@@ -29,28 +28,29 @@ export function SubscriptionSection() {
   const { title, detail, storeLabel } = useStatusText(entitlement, shop?.plans);
   const activating = useStore(gate.checkout.store, ({ step }) => step === "activating");
   const { status, plan, active } = entitlement ?? {};
+  const tone = status && STATUS_TONES[status];
   const hasTestStore = useTestStore() !== null;
   const canBuy = mayBuy(entitlement);
+  const heading =
+    plan && !canBuy && status !== "granted"
+      ? t("entitlements.statusWithPlan", { status: title, months: PLAN_TERMS[plan].months })
+      : title;
+
+  function standing() {
+    if (!activating && tone !== "warning") {
+      return <ListRow bold icon={active ? BadgeCheck : Lock} title={heading} subtitle={detail} />;
+    }
+    return (
+      <View style={styles.inset}>
+        {activating ? <CheckoutBanner /> : <Banner tone={tone} title={heading} message={detail} />}
+      </View>
+    );
+  }
 
   return (
     <View>
       <SectionHeader title={t("entitlements.title")} />
-      {activating ? (
-        <View style={styles.inset}>
-          <CheckoutBanner />
-        </View>
-      ) : (
-        <ListRow
-          bold
-          icon={status === "grace" ? TriangleAlert : active ? BadgeCheck : Lock}
-          title={
-            plan && !canBuy && status !== "granted"
-              ? t("entitlements.statusWithPlan", { status: title, months: PLAN_TERMS[plan].months })
-              : title
-          }
-          subtitle={detail}
-        />
-      )}
+      {standing()}
       {canBuy && !activating && (
         <ListRow
           chevron

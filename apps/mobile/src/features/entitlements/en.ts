@@ -139,7 +139,7 @@ export const entitlements = {
     title: "Playing live needs a subscription",
     trial:
       "Your place is kept either way. Start a free trial before the game, while you have signal.",
-    plain: "Your place is kept either way. Sort it out before the game, while you have signal.",
+    plain: "Your place is kept either way. Get access before the game, while you have signal.",
     action: "Try it free",
   },
 

@@ -7,7 +7,7 @@ import { useFriendChange } from "./use-friend-change";
 interface ChangeButtonProps {
   label: string;
   person: Person;
-  variant?: "primary" | "secondary";
+  variant?: "success" | "secondary";
   write(api: Api): Promise<unknown>;
 }
 

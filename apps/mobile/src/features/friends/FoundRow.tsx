@@ -25,6 +25,7 @@ export function FoundRow({ person, onPress }: { person: FoundUser; onPress(): vo
       // Asking someone who has already asked accepts their request.
       <ChangeButton
         person={person}
+        variant={standing ? "success" : undefined}
         label={t(standing ? "friends.accept" : "friends.add")}
         write={(api) => api.requestFriend({ body: { userId: person.id } })}
       />

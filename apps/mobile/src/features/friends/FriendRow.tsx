@@ -22,14 +22,15 @@ export function FriendRow({ friendship, position, onPress }: FriendRowProps) {
     <ButtonRow>
       <ChangeButton
         person={person}
-        variant="secondary"
-        label={t("friends.decline")}
-        write={(api) => api.declineFriend({ params: { id } })}
+        variant="success"
+        label={t("friends.accept")}
+        write={(api) => api.acceptFriend({ params: { id } })}
       />
       <ChangeButton
         person={person}
-        label={t("friends.accept")}
-        write={(api) => api.acceptFriend({ params: { id } })}
+        variant="secondary"
+        label={t("friends.decline")}
+        write={(api) => api.declineFriend({ params: { id } })}
       />
     </ButtonRow>
   );

@@ -1,4 +1,4 @@
-import { distanceM, type Game, phaseOf, SECOND } from "@rtgo/shared";
+import { distanceM, type Game, isOpen, MINUTE, phaseOf } from "@rtgo/shared";
 import type { TFunction } from "i18next";
 import CalendarDays from "lucide-react-native/icons/calendar-days";
 import MapPin from "lucide-react-native/icons/map-pin";
@@ -17,15 +17,15 @@ const HOME_AREA_M = 1500;
 
 function howSoon(game: Game, now: number, t: TFunction) {
   const phase = phaseOf(game, now);
-  if (phase === "live" && game.liveStartedAt) {
-    const started = Date.parse(game.liveStartedAt);
-    return t("games.startedAgo", { ago: formatRelative(started, Math.max(now, started + SECOND)) });
+  if (!isOpen(phase)) return null;
+  const start = Date.parse(game.liveStartedAt ?? game.startAt);
+  const relative = formatRelative(start, now);
+  // `now` moves once a minute, so seconds would stand still.
+  if (phase === "live") {
+    return now - start < MINUTE ? t("games.justStarted") : t("games.startedAgo", { ago: relative });
   }
-  if (phase !== "planned") return null;
-  const relative = formatRelative(game.startAt, now);
-  return Date.parse(game.startAt) > now
-    ? t("games.starts", { soon: relative })
-    : t("games.wasDue", { ago: relative });
+  if (Math.abs(now - start) < MINUTE) return t("games.dueNow");
+  return start > now ? t("games.starts", { soon: relative }) : t("games.wasDue", { ago: relative });
 }
 
 function whoIsGoing({ othersGoing: { count, first } }: Game, t: TFunction) {

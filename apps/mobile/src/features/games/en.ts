@@ -27,6 +27,8 @@ export const games = {
   organizedBy: "Organized by {{name}}",
   deletedAccount: "a deleted account",
   inZone: "{{city}} time: {{when}}",
+  justStarted: "Started just now",
+  dueNow: "Due to start now",
   startedAgo: "Started {{ago}}",
   wasDue: "Was due to start {{ago}}",
   starts: "Starts {{soon}}",
@@ -61,6 +63,7 @@ export const games = {
       message: "Its time has passed. The organizer can still give it a new date.",
     },
     reschedule: "Its time has passed. Give it a new date, and your invitees are asked again.",
+    newDate: "Choose a date",
     withdrawn: {
       title: "This invitation was withdrawn",
       message: "You are no longer part of this game.",

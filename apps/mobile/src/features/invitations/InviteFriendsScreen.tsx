@@ -98,7 +98,10 @@ export function InviteFriendsScreen({ route, navigation }: ScreenProps<"InviteFr
               multiple
               bold
               title={t("invitations.invite.lastGame")}
-              subtitle={`${lastGame?.title} · ${regulars.length}`}
+              subtitle={t("invitations.invite.regulars", {
+                title: lastGame?.title ?? "",
+                count: regulars.length,
+              })}
               checked={hasRegulars}
               onPress={() => choose(regulars, !hasRegulars)}
             />

@@ -73,7 +73,7 @@ export function Roster({ entry, open, header, footer }: RosterProps) {
                 ? t("invitations.roster.you", { name: person.displayName || person.username })
                 : person.displayName
             }
-            subtitle={statusOf(item, t)}
+            subtitle={entry.invitation ? undefined : statusOf(item, t)}
             chevron={manages}
             onPress={manages ? () => setChosenId(person.id) : undefined}
           />

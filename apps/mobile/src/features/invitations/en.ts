@@ -90,6 +90,8 @@ export const invitations = {
     title: "Invite friends",
     search: "Search friends",
     lastGame: "Everyone from my last game",
+    regulars_one: "{{count}} friend from “{{title}}”",
+    regulars_other: "{{count}} friends from “{{title}}”",
     submit: "Invite",
     submitCount_one: "Invite {{count}} friend",
     submitCount_other: "Invite {{count}} friends",

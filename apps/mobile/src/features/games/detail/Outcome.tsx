@@ -38,8 +38,13 @@ export function Outcome({ entry: { game, invitation }, phase }: OutcomeProps) {
     );
   }
   const mayReschedule = phase === "never_started" && !invitation;
+  const reschedule = {
+    label: t("games.outcome.newDate"),
+    onPress: () => navigation.navigate("GameEditor", { gameId }),
+  };
   return (
     <Banner
+      action={mayReschedule ? reschedule : undefined}
       tone={phase === "cancelled" ? "danger" : "neutral"}
       icon={CalendarX}
       title={title}
