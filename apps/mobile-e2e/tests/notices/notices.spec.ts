@@ -28,7 +28,10 @@ test("a notice sent while the app was closed shows once, and opens its game", as
   await expect(b.button("Notices")).toBeVisible();
 });
 
-test("answering an invitation takes its notice off the bell", async ({ world, phone }) => {
+test("answering an invitation takes its notice off the screen and the bell", async ({
+  world,
+  phone,
+}) => {
   const [ana, bo] = [await world.player("Ana"), await world.player("Bo")];
   await world.befriend(ana, bo);
   await readNotices(bo);
@@ -37,6 +40,8 @@ test("answering an invitation takes its notice off the bell", async ({ world, ph
   await expect(toastOf(b)).toContainText("Ana invited you");
   await expect(b.button("Notices, 1 unread")).toBeVisible();
   await b.button("Accept").click();
+  await expect(b.text("You’re going")).toBeVisible();
+  expect(await toastOf(b).textContent()).toBe("");
   await expect(b.button("Notices")).toBeVisible();
 });
 

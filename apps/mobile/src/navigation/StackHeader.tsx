@@ -45,6 +45,6 @@ const useStyles = makeStyles((colors) => ({
     borderBottomColor: colors.border,
     backgroundColor: colors.page,
   },
-  title: { flex: 1 },
+  title: { flex: 1, marginRight: space.sm },
   alone: { marginLeft: space.md },
 }));

@@ -18,9 +18,9 @@ interface Toast {
 const PLAIN_MS = 4 * SECOND;
 const WITH_ACTION_MS = 8 * SECOND;
 
-const ToastContext = createContext((_toast: Toast) => {});
+const ToastContext = createContext((_toast: Toast | null) => {});
 
-/** `toast({ message, action })` replaces the toast on show, and screen readers say it. */
+/** `toast({ message, action })` replaces the toast on show, and is spoken. `null` clears it. */
 export const useToast = () => use(ToastContext);
 
 export function ToastProvider({ children }: { children: ReactNode }) {

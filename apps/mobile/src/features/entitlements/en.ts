@@ -115,7 +115,7 @@ export const entitlements = {
   resume: {
     ended: "This game has ended in the meantime.",
     startTitle: "Start the game now?",
-    startMessage: "Everyone who accepted is notified.",
+    startMessage: "Everyone who hasn’t declined is notified.",
     start: "Start live",
   },
 

@@ -5,7 +5,7 @@ import { AccessibilityInfo } from "react-native";
 import { useStore } from "zustand";
 import { useAccount } from "../../client-context";
 import { vibrate } from "../../native";
-import { useConfirm } from "../../ui";
+import { useConfirm, useToast } from "../../ui";
 import { useJoin } from "../games/use-join";
 
 const DOUBLE_TAP_MS = 400;
@@ -14,6 +14,7 @@ const DOUBLE_TAP_MS = 400;
 export function useAnswering(game: Game, onAnswer?: () => void) {
   const { t } = useTranslation();
   const { invitations } = useAccount();
+  const toast = useToast();
   const confirm = useConfirm();
   const { join } = useJoin(game);
   const { id, title, invitation } = game;
@@ -27,6 +28,8 @@ export function useAnswering(game: Game, onAnswer?: () => void) {
 
   function announce(outcome: Answer | "undone") {
     setSettling(true);
+    // The notice that asked would cover the result on a small phone.
+    toast(null);
     const result = t(`invitations.result.${outcome}`);
     AccessibilityInfo.announceForAccessibility(t("invitations.result.spoken", { result, title }));
     vibrate(outcome === "accepted" ? "success" : "tap");
