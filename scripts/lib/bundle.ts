@@ -15,10 +15,10 @@ export function exportBundle(platform: "web" | "ios" | "android"): Promise<boole
   // Hermes's compiler has no build for Linux on Arm.
   const noCompiler = process.platform === "linux" && process.arch === "arm64";
   const options = ["--platform", platform, "--output-dir", `dist/${platform}`];
-  return run(["expo", "export", ...options, ...(noCompiler ? ["--no-bytecode"] : [])], MOBILE, {
-    EXPO_OFFLINE: "1",
-    EXPO_NO_TELEMETRY: "1",
-  });
+  if (noCompiler) options.push("--no-bytecode");
+  // As Gradle compiles. Without it the bytecode keeps its debug tables, and is larger than it ships.
+  if (platform !== "web") options.push("--source-maps");
+  return run(["expo", "export", ...options], MOBILE, { EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1" });
 }
 
 async function hashSources(): Promise<string> {
