@@ -1,4 +1,4 @@
-import { avatarColors, darkColors, lightColors, toneColors } from "./colors";
+import { avatarColorOf, avatarColors, darkColors, lightColors, toneColors } from "./colors";
 
 // WCAG 2's relative luminance and contrast ratio.
 function luminance(hex) {
@@ -44,4 +44,12 @@ describe.each([
   test("outlines a control at a contrast of 3 with the page", () => {
     expect(contrast([c.outline, c.page])).toBeGreaterThanOrEqual(3);
   });
+});
+
+test("numbered usernames spread evenly over the avatar colours", () => {
+  const names = Array.from({ length: 100 * avatarColors.length }, (_, n) => `ridge_${n}`);
+  for (const color of avatarColors) {
+    const { length } = names.filter((name) => avatarColorOf(name) === color);
+    expect(Math.abs(length - 100)).toBeLessThan(30);
+  }
 });

@@ -75,4 +75,24 @@ export function toneColors(colors: Colors, tone: Tone): { ground: string; ink: s
 }
 
 /** Grounds for initials. Each is dark enough for white text. */
-export const avatarColors = ["#1264a3", "#007a5a", "#7c3aed", "#b45309", "#be185d", "#0e7490"];
+export const avatarColors = [
+  "#1264a3",
+  "#92400e",
+  "#007a5a",
+  "#4338ca",
+  "#be185d",
+  "#b45309",
+  "#7c3aed",
+  "#b91c1c",
+  "#0e7490",
+  "#4d7c0f",
+  "#a21caf",
+  "#475569",
+];
+
+/** The same on every phone. FNV-1a, so that names which differ by one letter land far apart. */
+export function avatarColorOf(username: string): string | undefined {
+  let hash = 0x811c9dc5;
+  for (const letter of username) hash = Math.imul(hash ^ letter.charCodeAt(0), 0x01000193);
+  return avatarColors[(hash >>> 0) % avatarColors.length];
+}

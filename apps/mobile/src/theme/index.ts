@@ -4,10 +4,10 @@ import { textScale, typeScale, type TextVariant } from "./metrics";
 import { scalable, useTextScale } from "./text-scale";
 import { useTheme } from "./ThemeProvider";
 
-export { avatarColors, toneColors, type Colors, type Tone } from "./colors";
+export { avatarColorOf, toneColors, type Colors, type Tone } from "./colors";
 export { radius, space, target, textScale, type TextVariant } from "./metrics";
 export { ThemeProvider } from "./ThemeProvider";
-export { useTextScale, useTheme };
+export { useTheme };
 
 /** Builds a style sheet once for each theme, and returns the hook that picks the current one. */
 export function makeStyles<T extends StyleSheet.NamedStyles<T>>(build: (colors: Colors) => T) {

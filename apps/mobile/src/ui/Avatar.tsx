@@ -4,26 +4,20 @@ import { Image } from "expo-image";
 import { StyleSheet, Text, View } from "react-native";
 import { useAccount } from "../client-context";
 import { initials } from "../format";
-import { avatarColors, radius, useTheme } from "../theme";
+import { avatarColorOf, radius, useTheme } from "../theme";
 
 interface AvatarProps {
-  person: Pick<Person, "id" | "displayName" | "avatarUrl">;
+  /** There is no username until the profile is set up. */
+  person: Pick<Person, "displayName" | "avatarUrl"> & { username: string | null };
   size?: number;
-}
-
-function colorOf(id: string) {
-  const sum = Array.from(id).reduce((total, char) => total + char.charCodeAt(0), 0);
-  return avatarColors[sum % avatarColors.length];
 }
 
 /** A person's photo over their initials. It is decoration: the name is always written beside it. */
 export function Avatar({ person, size = 40 }: AvatarProps) {
   const { colors } = useTheme();
+  const backgroundColor = avatarColorOf(person.username ?? "");
   return (
-    <View
-      aria-hidden
-      style={[styles.avatar, { width: size, height: size, backgroundColor: colorOf(person.id) }]}
-    >
+    <View aria-hidden style={[styles.avatar, { width: size, height: size, backgroundColor }]}>
       <Text
         allowFontScaling={false}
         style={{ fontSize: size * 0.4, fontWeight: "700", color: colors.onFill }}

@@ -4,7 +4,7 @@ import { useMutation } from "@tanstack/react-query";
 import Camera from "lucide-react-native/icons/camera";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { useAccount } from "../../client-context";
+import { useAccount, useMe } from "../../client-context";
 import { pickPhoto, toFormPart } from "../../native";
 import { space } from "../../theme";
 import { Avatar, Banner, Button, useErrorText } from "../../ui";
@@ -20,7 +20,8 @@ interface AvatarPickerProps {
 /** Uploads the photo at once, so the preview is what others will see after Save. */
 export function AvatarPicker({ name, avatarUrl, onChange }: AvatarPickerProps) {
   const { t } = useTranslation();
-  const { api, userId } = useAccount();
+  const { api } = useAccount();
+  const { username } = useMe();
   const errorText = useErrorText();
   const upload = useMutation({
     mutationKey: AVATAR_UPLOAD,
@@ -42,7 +43,7 @@ export function AvatarPicker({ name, avatarUrl, onChange }: AvatarPickerProps) {
   return (
     <>
       <View style={styles.row}>
-        <Avatar size={88} person={{ id: userId, displayName: name, avatarUrl }} />
+        <Avatar size={88} person={{ username, displayName: name, avatarUrl }} />
         <View style={styles.buttons}>
           <Button
             variant="secondary"
