@@ -18,6 +18,7 @@ export { IconButton } from "./IconButton";
 export { ListRow } from "./ListRow";
 export { Loaded } from "./Loaded";
 export { Logo } from "./Logo";
+export { fetchMore, itemsOf, useWholeList } from "./paging";
 export { PickerField } from "./PickerField";
 export { Screen } from "./Screen";
 export { SectionHeader } from "./SectionHeader";

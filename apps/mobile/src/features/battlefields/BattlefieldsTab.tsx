@@ -6,7 +6,16 @@ import { useTranslation } from "react-i18next";
 import { FlatList, StyleSheet } from "react-native";
 import { useAccount } from "../../client-context";
 import { formatDay } from "../../format";
-import { Divider, EmptyState, HeaderBand, ListRow, Loaded, Screen } from "../../ui";
+import {
+  Divider,
+  EmptyState,
+  HeaderBand,
+  ListRow,
+  Loaded,
+  Screen,
+  fetchMore,
+  itemsOf,
+} from "../../ui";
 
 export function BattlefieldsTab() {
   const { t } = useTranslation();
@@ -16,7 +25,7 @@ export function BattlefieldsTab() {
     label: t("battlefields.create"),
     onPress: () => navigation.navigate("BattlefieldEditor"),
   };
-  const items = list.data?.pages.flatMap((page) => page.items) ?? [];
+  const items = itemsOf(list.data);
   return (
     <Screen scroll={false}>
       <HeaderBand
@@ -29,7 +38,7 @@ export function BattlefieldsTab() {
             data={items}
             contentContainerStyle={styles.content}
             ItemSeparatorComponent={Divider}
-            onEndReached={() => list.hasNextPage && !list.isFetching && list.fetchNextPage()}
+            onEndReached={() => fetchMore(list)}
             ListEmptyComponent={
               <EmptyState
                 icon={MapIcon}

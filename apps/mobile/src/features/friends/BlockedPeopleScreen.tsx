@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { FlatList, StyleSheet } from "react-native";
 import { useAccount } from "../../client-context";
 import { useHeader } from "../../navigation";
-import { Divider, EmptyState, Loaded, Screen } from "../../ui";
+import { Divider, EmptyState, Loaded, Screen, fetchMore, itemsOf } from "../../ui";
 import { ChangeButton } from "./ChangeButton";
 import { PersonRow } from "./PersonRow";
 
@@ -15,13 +15,13 @@ export function BlockedPeopleScreen() {
   return (
     <Screen scroll={false}>
       <Loaded query={list}>
-        {({ pages }) => (
+        {(data) => (
           <FlatList
             role="list"
-            data={pages.flatMap((page) => page.items)}
+            data={itemsOf(data)}
             contentContainerStyle={styles.content}
             ItemSeparatorComponent={Divider}
-            onEndReached={() => list.hasNextPage && !list.isFetching && list.fetchNextPage()}
+            onEndReached={() => fetchMore(list)}
             ListEmptyComponent={<EmptyState icon={Ban} title={t("friends.blocked.empty")} />}
             renderItem={({ item }) => (
               <PersonRow

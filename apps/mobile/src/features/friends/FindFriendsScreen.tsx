@@ -8,7 +8,7 @@ import { useTranslation } from "react-i18next";
 import { FlatList, Keyboard, StyleSheet } from "react-native";
 import { useAccount } from "../../client-context";
 import { useHeader, type ScreenProps } from "../../navigation";
-import { Divider, EmptyState, Loaded, Screen } from "../../ui";
+import { Divider, EmptyState, Loaded, Screen, fetchMore, itemsOf } from "../../ui";
 import { FoundRow } from "./FoundRow";
 import { PersonSheet } from "./PersonSheet";
 import { SearchForm } from "./SearchForm";
@@ -27,7 +27,7 @@ export function FindFriendsScreen({ navigation }: ScreenProps<"FindFriends">) {
   });
   useHeader(t("friends.find"));
 
-  const people = (query && found.data?.pages.flatMap((page) => page.items)) ?? [];
+  const people = query ? itemsOf(found.data) : [];
   const opened = people.find(({ id }) => id === openId) ?? null;
   const setHome = {
     label: t("friends.search.setHome"),
@@ -57,7 +57,7 @@ export function FindFriendsScreen({ navigation }: ScreenProps<"FindFriends">) {
         ItemSeparatorComponent={Divider}
         ListHeaderComponent={<SearchForm form={form} />}
         ListEmptyComponent={whenEmpty}
-        onEndReached={() => found.hasNextPage && !found.isFetching && found.fetchNextPage()}
+        onEndReached={() => fetchMore(found)}
         renderItem={({ item }) => (
           <FoundRow
             person={item}

@@ -7,7 +7,16 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { SectionList, StyleSheet } from "react-native";
 import { useAccount } from "../../client-context";
-import { Divider, EmptyState, HeaderBand, Loaded, Screen, SectionHeader } from "../../ui";
+import {
+  Divider,
+  EmptyState,
+  HeaderBand,
+  Loaded,
+  Screen,
+  SectionHeader,
+  fetchMore,
+  itemsOf,
+} from "../../ui";
 import { FriendRow } from "./FriendRow";
 import { PersonSheet } from "./PersonSheet";
 import { LockedStatusRow, ShowOnMapRow } from "./StatusRows";
@@ -22,7 +31,7 @@ export function FriendsTab() {
   const statuses = useFriendStatuses();
   const [openId, setOpenId] = useState<FriendshipId | null>(null);
 
-  const friendships = list.data?.pages.flatMap((page) => page.items) ?? [];
+  const friendships = itemsOf(list.data);
   const opened = friendships.find(({ id }) => id === openId);
   const openedStatus = opened && statuses.get(opened.person.id);
   const sections = STANDINGS.map((key) => ({
@@ -42,7 +51,7 @@ export function FriendsTab() {
             stickySectionHeadersEnabled={false}
             contentContainerStyle={styles.content}
             ItemSeparatorComponent={Divider}
-            onEndReached={() => list.hasNextPage && !list.isFetching && list.fetchNextPage()}
+            onEndReached={() => fetchMore(list)}
             ListEmptyComponent={
               <EmptyState
                 icon={Users}

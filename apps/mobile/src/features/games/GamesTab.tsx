@@ -6,7 +6,16 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { SectionList, StyleSheet } from "react-native";
 import { useAccount } from "../../client-context";
-import { Divider, EmptyState, HeaderBand, Loaded, Screen, SectionHeader } from "../../ui";
+import {
+  Divider,
+  EmptyState,
+  HeaderBand,
+  Loaded,
+  Screen,
+  SectionHeader,
+  fetchMore,
+  itemsOf,
+} from "../../ui";
 import { InvitationCard } from "../invitations/InvitationCard";
 import { RefusedAnswers } from "../invitations/RefusedAnswers";
 import { useNoticesAction } from "../notices/use-notices-action";
@@ -23,7 +32,7 @@ export function GamesTab() {
   const { query, agenda } = useAgenda();
   const past = useInfiniteQuery(gameList(account, "past"));
   const toEntry = useToEntry();
-  const pastEntries = past.data?.pages.flatMap((page) => page.items.map(toEntry)) ?? [];
+  const pastEntries = itemsOf(past.data).map(toEntry);
   const { sections, unanswered, keepInPlace } = useSections(agenda, pastEntries, now);
   const [showsDeclined, setShowsDeclined] = useState(false);
   const [refreshing, setRefreshing] = useState(false);
@@ -63,7 +72,7 @@ export function GamesTab() {
             contentContainerStyle={styles.content}
             refreshing={refreshing}
             onRefresh={refresh}
-            onEndReached={() => past.hasNextPage && !past.isFetching && past.fetchNextPage()}
+            onEndReached={() => fetchMore(past)}
             ItemSeparatorComponent={Divider}
             ListHeaderComponent={RefusedAnswers}
             ListEmptyComponent={

@@ -4,7 +4,7 @@ import { useInfiniteQuery } from "@tanstack/react-query";
 import { useCallback, useMemo } from "react";
 import { useStore } from "zustand";
 import { useAccount } from "../../client-context";
-import { useWholeList } from "./use-whole-list";
+import { useWholeList } from "../../ui";
 
 export const gameList = ({ queries }: Account, view: "open" | "past") =>
   queries.paged("listGames", { query: { view } });

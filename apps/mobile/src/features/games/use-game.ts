@@ -2,6 +2,7 @@ import type { Game, GameDetail, GameId } from "@rtgo/shared";
 import { useQuery } from "@tanstack/react-query";
 import { useMemo } from "react";
 import { useAccount } from "../../client-context";
+import { itemsOf } from "../../ui";
 import { gameList } from "./use-agenda";
 
 /** A game whose players may not have been fetched yet. */
@@ -21,7 +22,7 @@ export function useKnownGame(id: GameId) {
   const [listed] = (["open", "past"] as const)
     .flatMap((view) => {
       const list = account.queryClient.getQueryState(gameList(account, view).queryKey);
-      const game = list?.data?.pages.flatMap((page) => page.items).find((each) => each.id === id);
+      const game = itemsOf(list?.data).find((each) => each.id === id);
       return list && game ? { game, fetchedAt: list.dataUpdatedAt } : [];
     })
     .sort((a, b) => b.fetchedAt - a.fetchedAt);

@@ -8,9 +8,17 @@ import { FlatList, StyleSheet, View } from "react-native";
 import { useAccount } from "../../client-context";
 import { type ScreenProps, useHeader } from "../../navigation";
 import { space } from "../../theme";
-import { Banner, Button, ChoiceRow, EmptyState, Field, Loaded, Screen } from "../../ui";
+import {
+  Banner,
+  Button,
+  ChoiceRow,
+  EmptyState,
+  Field,
+  Loaded,
+  Screen,
+  useWholeList,
+} from "../../ui";
 import { useGame } from "../games/use-game";
-import { useWholeList } from "../games/use-whole-list";
 import { FriendChoice, matchesSearch } from "./FriendChoice";
 import { useInvite } from "./use-invite";
 

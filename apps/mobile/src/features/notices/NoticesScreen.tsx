@@ -8,7 +8,7 @@ import { useAccount } from "../../client-context";
 import { formatDayTime } from "../../format";
 import { useHeader } from "../../navigation";
 import { useTheme } from "../../theme";
-import { Avatar, Divider, EmptyState, ListRow, Loaded, Screen, Text } from "../../ui";
+import { Avatar, Divider, EmptyState, ListRow, Loaded, Screen, Text, fetchMore } from "../../ui";
 import { describeChanges } from "../invitations/plan-changes";
 import { useInbox } from "./use-inbox";
 import { useOpenNotice } from "./use-open-notice";
@@ -31,7 +31,7 @@ export function NoticesScreen() {
             data={notices}
             contentContainerStyle={styles.content}
             ItemSeparatorComponent={Divider}
-            onEndReached={() => query.hasNextPage && !query.isFetching && query.fetchNextPage()}
+            onEndReached={() => fetchMore(query)}
             ListEmptyComponent={
               <EmptyState
                 icon={Bell}

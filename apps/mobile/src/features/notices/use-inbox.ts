@@ -1,8 +1,9 @@
 import { useInfiniteQuery } from "@tanstack/react-query";
 import { useAccount } from "../../client-context";
+import { itemsOf } from "../../ui";
 
 export function useInbox() {
   const query = useInfiniteQuery(useAccount().queries.paged("listNotices"));
-  const notices = query.data?.pages.flatMap((page) => page.items) ?? [];
+  const notices = itemsOf(query.data);
   return { query, notices, unread: notices.filter(({ status }) => status !== "read") };
 }

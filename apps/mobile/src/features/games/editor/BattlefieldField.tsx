@@ -2,8 +2,7 @@ import { useInfiniteQuery } from "@tanstack/react-query";
 import { type Control, useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { useAccount } from "../../../client-context";
-import { ChoiceField, useErrorText } from "../../../ui";
-import { useWholeList } from "../use-whole-list";
+import { ChoiceField, useErrorText, useWholeList } from "../../../ui";
 import type { Draft } from "./draft";
 
 interface BattlefieldFieldProps {
