@@ -30,5 +30,5 @@ export { Strip } from "./Strip";
 export { SwitchRow } from "./SwitchRow";
 export { Text } from "./Text";
 export { useToast } from "./Toast";
-export { useNow } from "./use-now";
+export { useServerNow } from "./use-server-now";
 export { useUnsavedGuard } from "./use-unsaved-guard";

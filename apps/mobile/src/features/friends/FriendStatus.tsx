@@ -6,17 +6,15 @@ import { useTranslation } from "react-i18next";
 import { useStore } from "zustand";
 import { useAccount } from "../../client-context";
 import { formatDistance, formatSpeed } from "../../format";
-import { Chip, useNow } from "../../ui";
+import { Chip, useServerNow } from "../../ui";
 import { PresenceChips } from "../live";
 
 /** Movement, speed, battery and location, as chips. */
 export function FriendStatus({ position }: { position: Position }) {
   const { t } = useTranslation();
-  const { clock, live, userId } = useAccount();
+  const { live, userId } = useAccount();
   const own = useStore(live.positions, (positions) => positions[userId]);
-  // Redraws as the position ages, also when no newer one can be fetched.
-  useNow(5 * SECOND);
-  const now = clock.now();
+  const now = useServerNow(5 * SECOND);
   const status = playerStatus(position, now);
   const { speedMps, batteryPct, lat, lng } = position;
   const where =

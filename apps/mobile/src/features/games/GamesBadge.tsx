@@ -1,7 +1,6 @@
 import { placeOf } from "@rtgo/client";
-import { Badge } from "../../ui";
+import { Badge, useServerNow } from "../../ui";
 import { useAgenda } from "./use-agenda";
-import { useServerNow } from "./use-server-now";
 
 export function GamesBadge() {
   const now = useServerNow();

@@ -15,6 +15,7 @@ import {
   SectionHeader,
   fetchMore,
   itemsOf,
+  useServerNow,
 } from "../../ui";
 import { InvitationCard } from "../invitations/InvitationCard";
 import { RefusedAnswers } from "../invitations/RefusedAnswers";
@@ -22,7 +23,6 @@ import { useNoticesAction } from "../notices/use-notices-action";
 import { GameRow } from "./GameRow";
 import { gameList, useAgenda, useToEntry } from "./use-agenda";
 import { type SectionName, useSections } from "./use-sections";
-import { useServerNow } from "./use-server-now";
 
 export function GamesTab() {
   const { t } = useTranslation();

@@ -2,21 +2,15 @@ import { SECOND } from "@rtgo/shared";
 import { useMemo, useState } from "react";
 import { useStore } from "zustand";
 import { useAccount } from "../../client-context";
-import { useNow } from "../../ui";
+import { useServerNow } from "../../ui";
 import { createTeamReader } from "./team";
-
-/** The server's time, renewed each second, so that a silent player turns stale with no event. */
-function useServerNow(): number {
-  useNow(SECOND);
-  return useAccount().clock.now();
-}
 
 /** Everyone in the joined game, by name. */
 export function useTeam() {
   const { live, userId } = useAccount();
   const byId = useStore(live.players);
   const positions = useStore(live.positions);
-  const now = useServerNow();
+  const now = useServerNow(SECOND);
   const [readTeam] = useState(() => createTeamReader(userId));
   const players = useMemo(() => {
     const { compare } = new Intl.Collator();

@@ -1,9 +1,8 @@
 import { endsAfterStart, expectedEnd } from "@rtgo/shared";
 import { type Control, useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { DateTimeField } from "../../../ui";
+import { DateTimeField, useServerNow } from "../../../ui";
 import { inGameZone } from "../game-time";
-import { useServerNow } from "../use-server-now";
 import type { Draft } from "./draft";
 
 export function ScheduleFields({
