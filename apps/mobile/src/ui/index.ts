@@ -31,4 +31,5 @@ export { SwitchRow } from "./SwitchRow";
 export { Text } from "./Text";
 export { useToast } from "./Toast";
 export { useServerNow } from "./use-server-now";
+export { useSettledText } from "./use-settled-text";
 export { useUnsavedGuard } from "./use-unsaved-guard";

@@ -2,26 +2,19 @@ import type { Person } from "@rtgo/shared";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import { matchesSearch } from "../../format/search";
 import { space } from "../../theme";
 import { Avatar, ListRow, SheetField, Text } from "../../ui";
 
 const MOST_SHOWN = 30;
 const SEARCH_FROM = 9;
 
-/** Case and accents don't count. */
-const fold = (text: string) =>
-  text
-    .normalize("NFD")
-    .replace(/[\u0300-\u036f]/g, "")
-    .toLowerCase();
-
 export function PlayerPicker(props: { players: Person[]; onChoose(player: Person): void }) {
   const { players, onChoose } = props;
   const { t } = useTranslation();
   const [typed, setTyped] = useState("");
-  const wanted = fold(typed.trim());
   const found = players
-    .filter(({ displayName, username }) => fold(`${displayName} @${username}`).includes(wanted))
+    .filter((player) => matchesSearch(player, typed))
     .sort((a, b) => a.displayName.localeCompare(b.displayName));
   const hidden = found.length - MOST_SHOWN;
 
@@ -50,7 +43,7 @@ export function PlayerPicker(props: { players: Person[]; onChoose(player: Person
         <Text color="mutedText" style={styles.padded}>
           {hidden > 0
             ? t("chat.morePlayers", { count: hidden })
-            : t(wanted ? "chat.noMatch" : "chat.noPlayers")}
+            : t(typed.trim() ? "chat.noMatch" : "chat.noPlayers")}
         </Text>
       )}
     </>

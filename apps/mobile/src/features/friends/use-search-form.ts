@@ -1,10 +1,8 @@
 import type { ApiInput } from "@rtgo/client";
 import { type Place, SEARCH_RADIUS_KM, type UserSearch } from "@rtgo/shared";
 import { useState } from "react";
-import { useDebounce } from "use-debounce";
 import { useMe } from "../../client-context";
-
-const TYPING_PAUSE_MS = 250;
+import { useSettledText } from "../../ui";
 
 export function useSearchForm() {
   const { homeLat } = useMe();
@@ -12,7 +10,7 @@ export function useSearchForm() {
   const [typed, setTyped] = useState("");
   const [place, setPlace] = useState<Place | null>(null);
   const [radiusKm, setRadiusKm] = useState<number>(SEARCH_RADIUS_KM.usual);
-  const [prefix] = useDebounce(typed.trim(), TYPING_PAUSE_MS);
+  const prefix = useSettledText(typed);
 
   const queries: Record<typeof mode, ApiInput<"searchUsers">["query"] | null> = {
     username: prefix ? { mode, prefix } : null,

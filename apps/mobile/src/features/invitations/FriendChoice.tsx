@@ -2,16 +2,6 @@ import type { InvitationState, Person } from "@rtgo/shared";
 import { useTranslation } from "react-i18next";
 import { Avatar, Chip, ChipRow, ChoiceRow, ListRow } from "../../ui";
 
-const plain = (text: string) =>
-  text
-    .normalize("NFD")
-    .replace(/[\u0300-\u036f]/g, "")
-    .toLowerCase();
-
-/** Ignores case, accents and the spaces around what was typed. */
-export const matchesSearch = ({ displayName, username }: Person, search: string): boolean =>
-  plain(`${displayName} @${username}`).includes(plain(search.trim()));
-
 interface FriendChoiceProps {
   person: Person;
   /** Set when they are in the game already. */

@@ -6,6 +6,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { FlatList, StyleSheet, View } from "react-native";
 import { useAccount } from "../../client-context";
+import { matchesSearch } from "../../format/search";
 import { type ScreenProps, useHeader } from "../../navigation";
 import { space } from "../../theme";
 import {
@@ -19,7 +20,7 @@ import {
   useWholeList,
 } from "../../ui";
 import { useGame } from "../games/use-game";
-import { FriendChoice, matchesSearch } from "./FriendChoice";
+import { FriendChoice } from "./FriendChoice";
 import { useInvite } from "./use-invite";
 
 const ALL_FRIENDS = { query: { state: "accepted", limit: LIMITS.mostPageItems } } as const;

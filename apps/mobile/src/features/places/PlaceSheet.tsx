@@ -5,12 +5,10 @@ import Search from "lucide-react-native/icons/search";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Keyboard, StyleSheet, View } from "react-native";
-import { useDebounce } from "use-debounce";
 import { useAccount } from "../../client-context";
 import { space, target } from "../../theme";
-import { ListRow, Loaded, Sheet, SheetField, Text } from "../../ui";
+import { ListRow, Loaded, Sheet, SheetField, Text, useSettledText } from "../../ui";
 
-const TYPING_PAUSE_MS = 250;
 const MOST_SHOWN = 6;
 
 interface PlaceSheetProps {
@@ -38,7 +36,7 @@ export function PlaceSheet({ open, title, onClose, onPick }: PlaceSheetProps) {
 function PlaceSearch({ onPick }: Pick<PlaceSheetProps, "onPick">) {
   const { t } = useTranslation();
   const [typed, setTyped] = useState("");
-  const [q] = useDebounce(typed.trim(), TYPING_PAUSE_MS);
+  const q = useSettledText(typed);
   const found = useQuery({
     ...useAccount().queries.one("searchPlaces", { query: { q } }),
     enabled: q !== "",
