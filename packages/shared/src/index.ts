@@ -7,6 +7,7 @@ export * from "./common/errors";
 export * from "./common/fields";
 export * from "./common/ids";
 export * from "./common/limits";
+export * from "./common/share-runs";
 export * from "./common/time";
 export * from "./compass";
 export * from "./endpoints";

@@ -1,4 +1,4 @@
-import type { GameId, Player, UserId } from "@rtgo/shared";
+import { type GameId, type Player, shareRuns, type UserId } from "@rtgo/shared";
 import { createChatOrder } from "../chat/order";
 import type { Context } from "../context";
 import type { Rooms } from "../sockets/server";
@@ -7,7 +7,6 @@ import { createFrames } from "./frames";
 import { readMarkersChangedSince } from "./markers";
 import { readPlayer } from "./roster";
 import { readSeatChanges } from "./seats";
-import { shareRead } from "./shared-read";
 import { readSnapshot } from "./snapshot";
 
 export type Feed = ReturnType<typeof createFeed>;
@@ -38,7 +37,7 @@ export function createFeed(ctx: Context, rooms: Rooms, gameId: GameId) {
     if (team.delete(userId)) audience.send("player:left", { gameId, userId });
   }
 
-  const snapshot = shareRead(async () => {
+  const snapshot = shareRuns(async () => {
     await chat.ready;
     const read = await readSnapshot(ctx, gameId);
     read.players.forEach(note);

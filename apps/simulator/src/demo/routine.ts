@@ -1,4 +1,5 @@
 import { isTemporary } from "@rtgo/client";
+import { shareRuns } from "@rtgo/shared";
 import type { Running, Stage } from "./stage";
 
 export interface Routine extends Running {
@@ -8,32 +9,24 @@ export interface Routine extends Running {
 
 /** Runs `task` now and then every `everyMs`, one run at a time. A failed run is left to the next. */
 export function startRoutine(stage: Stage, everyMs: number, task: () => Promise<void>): Routine {
-  let runs = Promise.resolve();
-  let waiting = false;
   let stopped = false;
   let cancelTimer = () => {};
 
-  async function run() {
-    waiting = false;
+  const hurry = shareRuns(async () => {
     if (stopped) return;
     cancelTimer();
     cancelTimer = stage.clock.after(everyMs, hurry);
     await task().catch((error) => isTemporary(error) || stage.onError(error));
-  }
+  });
 
-  function hurry() {
-    if (waiting) return;
-    waiting = true;
-    runs = runs.then(run);
-  }
-
-  hurry();
+  void hurry();
   return {
     hurry,
     stop() {
       stopped = true;
       cancelTimer();
-      return runs;
+      // This run does nothing, and ends after the one under way.
+      return hurry();
     },
   };
 }

@@ -1,4 +1,4 @@
-import { MINUTE, SECOND } from "@rtgo/shared";
+import { MINUTE, SECOND, shareRuns } from "@rtgo/shared";
 import type { AccountScope } from "../account/scope";
 import type { Billing, Receipt } from "./billing";
 import type { Checkout } from "./checkout";
@@ -16,8 +16,6 @@ export function startChecks(
 ): () => Promise<void> {
   const { clock, connection } = scope;
   let lastCheckAt = -Infinity;
-  let waiting: Promise<void> | null = null;
-  let running = Promise.resolve();
   let closed = false;
   let cancelTimer = () => {};
 
@@ -32,7 +30,6 @@ export function startChecks(
     });
 
   async function checkNow() {
-    waiting = null;
     if (closed) return;
     lastCheckAt = clock.now();
     planNext();
@@ -42,8 +39,7 @@ export function startChecks(
     if (receipt) await checkout.follow(receipt);
   }
 
-  /** Whoever asks during a check shares the next one, which starts after their reason for asking. */
-  const check = scope.insist(() => (waiting ??= running = running.then(checkNow, checkNow)));
+  const check = scope.insist(shareRuns(checkNow));
 
   function planNext(withinMs = Infinity) {
     cancelTimer();

@@ -1,14 +1,14 @@
 /**
- * Lets callers share one `read`. Those who ask while one is under way share the next, so no
- * answer is older than its question.
+ * Runs `work` one at a time. Those who ask during a run share the next one, so no answer is older
+ * than its question.
  */
-export function shareRead<T>(read: () => Promise<T>): () => Promise<T> {
+export function shareRuns<T>(work: () => Promise<T>): () => Promise<T> {
   let current: Promise<unknown> = Promise.resolve();
   let next: Promise<T> | undefined;
 
   function begin() {
     next = undefined;
-    return read();
+    return work();
   }
 
   return () => {
