@@ -1,4 +1,4 @@
-import { type Fix, HOUR, Refusal, SECOND } from "@rtgo/shared";
+import { type Fix, HOUR, isNullIsland, Refusal, SECOND } from "@rtgo/shared";
 
 /** A phone corrects its clock from the server's, but over a slow link only roughly. */
 const CLOCK_ERROR_MS = 15 * SECOND;
@@ -26,7 +26,7 @@ const FIX_CHECKS: FixCheck[] = [
     reason: "zero_coordinates",
     field: "lat",
     message: "0, 0 is what a receiver reports when it has no fix",
-    fails: ({ lat, lng }) => lat === 0 && lng === 0,
+    fails: isNullIsland,
   },
   {
     reason: "in_the_future",

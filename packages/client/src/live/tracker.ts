@@ -2,6 +2,7 @@ import {
   deriveMotion,
   IMPRECISE_ABOVE_M,
   isMoving,
+  isNullIsland,
   knownOrNull,
   type Motion,
   type Sample,
@@ -27,7 +28,7 @@ interface TrackerOptions {
 const SLACK_MS = SECOND / 2;
 
 const isPlace = ({ lat, lng, takenAt }: DeviceFix) =>
-  Math.abs(lat) <= 90 && Math.abs(lng) <= 180 && (lat !== 0 || lng !== 0) && takenAt > 0;
+  Math.abs(lat) <= 90 && Math.abs(lng) <= 180 && !isNullIsland({ lat, lng }) && takenAt > 0;
 
 /** Thins the GPS's fixes down to the ones worth a radio message. */
 export function createTracker({ clock, onFix, send }: TrackerOptions) {

@@ -21,6 +21,9 @@ const LONGEST_GAP_MS = 5 * MINUTE;
 
 export const isMoving = (speedMps: number | null): boolean => (speedMps ?? 0) > MOVING_ABOVE_MPS;
 
+/** 0, 0 is what a receiver reports when it has no fix. */
+export const isNullIsland = ({ lat, lng }: LatLng): boolean => lat === 0 && lng === 0;
+
 /** Phones say "unknown" with a negative number. */
 export const knownOrNull = (value: number | null | undefined): number | null =>
   value != null && value >= 0 ? value : null;

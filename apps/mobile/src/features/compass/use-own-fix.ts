@@ -1,5 +1,5 @@
 import type { DeviceFix, LocationSource } from "@rtgo/client";
-import { SECOND } from "@rtgo/shared";
+import { isNullIsland, SECOND } from "@rtgo/shared";
 import { useEffect, useState } from "react";
 
 const ASK_EVERY_MS = 3 * SECOND;
@@ -23,8 +23,7 @@ export function useOwnFix(location: LocationSource): OwnFix {
     let timer: ReturnType<typeof setTimeout>;
 
     function take(fix: DeviceFix | null | undefined) {
-      // 0, 0 is what a receiver says when it has no fix.
-      if (!fix || (fix.lat === 0 && fix.lng === 0)) return;
+      if (!fix || isNullIsland(fix)) return;
       heardAt = performance.now();
       takenAt = fix.takenAt;
       setOwn({ fix, denied: false, old: false });
