@@ -19,7 +19,7 @@ export interface Crossing {
  */
 export type Fate = "pass" | "cut" | "silence" | "duplicate" | number;
 
-export interface FaultyLink {
+interface FaultyLink {
   url: string;
   clock: Clock;
   decide(crossing: Crossing): Fate;

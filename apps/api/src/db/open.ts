@@ -11,7 +11,7 @@ import { lockFolder } from "./folder-lock";
 
 export type Db = PgDatabase<PgQueryResultHKT>;
 
-export interface OpenDatabase {
+interface OpenDatabase {
   db: Db;
   close(): Promise<void>;
 }

@@ -22,7 +22,7 @@ export const otherThan = (userId: UserId) =>
     then ${friendships.addresseeId} else ${friendships.requesterId} end`;
 
 /** SQL: the blocks between these two, in either direction. */
-export const blocksBetween = (a: Who, b: Who) =>
+const blocksBetween = (a: Who, b: Who) =>
   or(
     and(eq(blocks.blockerId, a), eq(blocks.blockedId, b)),
     and(eq(blocks.blockedId, a), eq(blocks.blockerId, b)),

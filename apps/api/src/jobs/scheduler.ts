@@ -4,7 +4,7 @@ import { type Context, currentDate } from "../context";
 import type { Job } from "./job";
 import { jobRuns } from "./schema";
 
-export interface Scheduler {
+interface Scheduler {
   runDue(): Promise<void>;
   stop(): Promise<void>;
 }

@@ -12,8 +12,6 @@ interface Withheld {
 
 const MOST_WITHHELD = 2000;
 
-export type Audience = ReturnType<typeof createAudience>;
-
 /** This server's sockets that follow one game. A socket on hold gets its events late, or never. */
 export function createAudience(rooms: Rooms, gameId: GameId) {
   const room = `game:${gameId}`;

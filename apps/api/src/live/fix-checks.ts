@@ -8,7 +8,7 @@ const BEFORE_START_MS = 2 * HOUR;
 const WORST_ACCURACY_M = 40_000_000;
 const FASTEST_MPS = 1000;
 
-export interface Circumstances {
+interface Circumstances {
   recordedAt: number;
   now: number;
   liveStartedAt: number;

@@ -1,6 +1,6 @@
 import { type Clock, Refusal } from "@rtgo/shared";
 
-export interface GroupCommit<Item> {
+interface GroupCommit<Item> {
   /** Settles when the item is committed, along with all others that are due by then. */
   add(item: Item, size: number, dueAt: number): Promise<void>;
   /** Commits everything that waits, due or not. */

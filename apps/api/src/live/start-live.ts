@@ -11,7 +11,7 @@ import { createPositionIntake } from "./positions";
 import { createSharingStops } from "./stop-sharing";
 import { subscribeLive } from "./subscriptions";
 
-export interface Live {
+interface Live {
   dispatch: Dispatch;
   /** Refuses new events, and answers those under way. */
   stop(): Promise<void>;

@@ -7,7 +7,7 @@ import Pbf from "pbf";
 // The towns of 1,000 people or more, from GeoNames (geonames.org, CC BY 4.0). The package's own
 // loader would stall live games while it ran, and keep every town as an object for good.
 
-export interface Town {
+interface Town {
   name: string;
   country: string;
   region: string;

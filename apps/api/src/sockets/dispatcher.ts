@@ -41,7 +41,7 @@ export type Dispatch = (
   payload: unknown,
 ) => Promise<Ack<"position">>;
 
-export interface Dispatcher {
+interface Dispatcher {
   dispatch: Dispatch;
   listenerFor(socket: PlayerSocket): (event: unknown, ...args: unknown[]) => void;
   /** While this is false, a kept pass may be out of date, and so gated events are put off. */

@@ -13,7 +13,7 @@ export const longPress = (phone: Phone, x: number, y: number) =>
   phone.page.getByTestId("map").click({ position: { x, y }, delay: 700 });
 
 /** How far north of `from` the pin of `to` is drawn, measured against the map's own scale bar. */
-export async function metresNorth(phone: Phone, from: Player, to: Player) {
+async function metresNorth(phone: Phone, from: Player, to: Player) {
   const bar = phone.page.getByRole("img", { name: /^Scale/ });
   const [a, b, scale, length] = await Promise.all([
     pinOf(phone, from).boundingBox(),

@@ -8,7 +8,6 @@ export const common = {
   delete: "Delete",
   dismiss: "Dismiss",
   done: "Done",
-  edit: "Edit",
   loading: "Loading",
   notSet: "Not set",
   offline: "You’re offline",

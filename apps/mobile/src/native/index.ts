@@ -1,6 +1,5 @@
 export type { Playback, VoiceRecorder } from "./audio-types";
 export { hasBackgroundLocation, hasPlatformMap } from "./capabilities";
-export type { CrashReporter } from "./crash-reporter";
 export { createCrashReporter } from "./crashlytics";
 export { createDevice } from "./device";
 export { hasFacebookLogin, logInWithFacebook } from "./facebook";

@@ -1,5 +1,4 @@
 export { useErrorText } from "../i18n/use-error-text";
-export type { Action } from "./action";
 export { Avatar } from "./Avatar";
 export { Badge } from "./Badge";
 export { Banner } from "./Banner";

@@ -5,8 +5,6 @@ import type { Stage } from "./stage";
 
 export const NEAR_LYON = { homeLat: 45.75, homeLng: 4.85, homePlaceLabel: "Lyon, France" };
 
-export type Phone = Awaited<ReturnType<typeof openPhone>>;
-
 /** The app's own client on a phone in memory. */
 export async function openPhone(stage: Stage, logIn: (api: Api) => Promise<SignedIn>) {
   const { url: baseUrl, clock, onError } = stage;

@@ -2,7 +2,7 @@ import { isTemporary } from "@rtgo/client";
 import { shareRuns } from "@rtgo/shared";
 import type { Running, Stage } from "./stage";
 
-export interface Routine extends Running {
+interface Routine extends Running {
   /** Runs it now, or once more after the run under way. */
   hurry(): void;
 }

@@ -7,7 +7,7 @@ import { play } from "./player";
 import { startRoutine } from "./routine";
 import type { Running, Stage } from "./stage";
 
-export interface Teammate extends Running {
+interface Teammate extends Running {
   account: Account;
 }
 

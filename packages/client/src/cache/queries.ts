@@ -11,11 +11,11 @@ import type { CallParts } from "../rest/http";
 import { isKept } from "./persist";
 import { refetch, refetchTopics } from "./refreshes";
 
-export type ReadName = {
+type ReadName = {
   [Name in EndpointName]: Endpoints[Name]["method"] extends "get" ? Name : never;
 }[EndpointName];
 
-export type ListName = {
+type ListName = {
   [Name in ReadName]: ApiResult<Name> extends Page<unknown> ? Name : never;
 }[ReadName];
 

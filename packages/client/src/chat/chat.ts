@@ -8,8 +8,6 @@ import type { Recordings } from "./outgoing";
 import { createSender } from "./sender";
 import { allMessages, countUnread, type ThreadId } from "./threads";
 
-export type Chat = ReturnType<typeof createChat>;
-
 const SAVE_DELAY_MS = SECOND;
 
 const threadKey = (gameId: GameId, thread: ThreadId) => `${gameId}/${thread}`;

@@ -6,7 +6,7 @@ export type ThreadId = "public" | UserId;
 /** Each thread's messages, newest first. */
 export type Threads = Partial<Record<ThreadId, readonly ChatMessage[]>>;
 
-export function threadOf({ senderId, recipientId }: ChatMessage, me: UserId): ThreadId {
+function threadOf({ senderId, recipientId }: ChatMessage, me: UserId): ThreadId {
   if (recipientId === null) return "public";
   return senderId === me ? recipientId : senderId;
 }

@@ -1,4 +1,4 @@
-export interface Hooks<Args extends unknown[]> {
+interface Hooks<Args extends unknown[]> {
   add(hook: (...args: Args) => unknown): () => void;
   /** Starts every hook at once, and settles when all have. One that fails is reported. */
   run(...args: Args): Promise<void>;

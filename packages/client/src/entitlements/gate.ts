@@ -7,7 +7,7 @@ import { createLocalBilling } from "./local-billing";
 import { createStanding } from "./standing";
 import { createTestStore } from "./test-store";
 
-export interface Shop extends SaleTerms {
+interface Shop extends SaleTerms {
   /** Null when this server could not honour a purchase, so that nobody pays in vain. */
   plans: Plan[] | null;
 }

@@ -1,3 +1,2 @@
 export type { RefusedAnswer } from "./answer-queue";
-export type { InvitedGame } from "./invitations";
 export { showInvitation, type ShownInvitation } from "./standing";

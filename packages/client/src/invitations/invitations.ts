@@ -8,7 +8,7 @@ import { lastHeard, showInvitation, standingOf, type Step } from "./standing";
 const UNDO_OFFERED_MS = MINUTE;
 
 /** A game as it was fetched. Its invitation's version tells the server which plan was on screen. */
-export type InvitedGame = Pick<Game, "id" | "title"> & { invitation: Invitation };
+type InvitedGame = Pick<Game, "id" | "title"> & { invitation: Invitation };
 
 /** Answers that apply at once, and reach the server when they can. */
 export function createInvitations(scope: AccountScope, live: Live) {

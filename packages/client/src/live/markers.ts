@@ -17,7 +17,7 @@ import type { AccountScope } from "../account/scope";
 import { isRefusal } from "../common/failures";
 import type { Queued } from "../outbox/kinds";
 
-export interface MarkerDraft extends LatLng {
+interface MarkerDraft extends LatLng {
   name: string;
   category: Category;
 }
@@ -49,7 +49,6 @@ const undoneSchema = z.object({
   name: z.string(),
   error: errorSchema,
 });
-export type UndoneMarker = z.infer<typeof undoneSchema>;
 
 const keyOf = (marker: Pick<LiveMarker, "creatorId" | "clientId">) =>
   `${marker.creatorId}/${marker.clientId}`;

@@ -12,7 +12,7 @@ import type { BatteryReading, DeviceFix, LocationPermission } from "../ports";
 import { createPositionQueue, type QueuedFix } from "./position-queue";
 import { createTracker, type TrackedFix } from "./tracker";
 
-export interface SharingState {
+interface SharingState {
   /** Whether this phone's position is going out. */
   on: boolean;
   /** Null until it has been read. Anything but `granted` makes the map view-only. */

@@ -17,7 +17,7 @@ import { createStore } from "zustand/vanilla";
 import type { AccountScope } from "../account/scope";
 
 /** An entry keeps its identity until that player changes, so a view can select just one. */
-export type ByUser<T> = Readonly<Partial<Record<UserId, T>>>;
+type ByUser<T> = Readonly<Partial<Record<UserId, T>>>;
 
 const POSITIONS_RECORD = "live/positions";
 const SAVE_INTERVAL_MS = 30 * SECOND;

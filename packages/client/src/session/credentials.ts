@@ -10,7 +10,7 @@ interface CredentialsOptions {
   onRefused(accountDeleted: boolean): void;
 }
 
-export interface SessionCredentials extends Credentials {
+interface SessionCredentials extends Credentials {
   refreshToken(): string;
   /** From here on no call is made in this account's name. */
   close(): void;

@@ -53,7 +53,6 @@ export type Battlefield = z.infer<typeof battlefieldSchema>;
 const battlefieldSummarySchema = battlefieldSchema
   .omit({ features: true })
   .extend({ featureCount: z.number() });
-export type BattlefieldSummary = z.infer<typeof battlefieldSummarySchema>;
 
 const LIMIT_UNITS = { featuresPerBattlefield: "features", verticesPerBattlefield: "vertices" };
 

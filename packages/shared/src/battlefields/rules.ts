@@ -1,6 +1,6 @@
 import { LIMITS } from "../common/limits";
 
-export type BattlefieldLimit = "featuresPerBattlefield" | "verticesPerBattlefield";
+type BattlefieldLimit = "featuresPerBattlefield" | "verticesPerBattlefield";
 
 const vertexCount = (feature: unknown) => {
   const { coords } = Object(feature);

@@ -5,7 +5,7 @@ const NEAREST_ARRIVAL_M = 5;
 // A poor fix is no proof of arrival, however wide its circle.
 const FARTHEST_ARRIVAL_M = 25;
 
-export interface Guidance {
+interface Guidance {
   distanceM: number;
   bearingDeg: number;
   /** Near enough that the fix can't tell which way the target lies. */

@@ -21,12 +21,12 @@ export const ENTITLEMENT_STATUSES = ["never", "granted", ...STORE_STATE_NAMES] a
 export type EntitlementStatus = (typeof ENTITLEMENT_STATUSES)[number];
 
 /** Times are epoch milliseconds. */
-export interface EntitlementFacts {
+interface EntitlementFacts {
   purchase: { state: StoreState; expiresAt: number } | null;
   grantedUntil: number | null;
 }
 
-export interface AccessVerdict {
+interface AccessVerdict {
   status: EntitlementStatus;
   /** When access ends unless something renews it, or null when there is none. */
   until: number | null;

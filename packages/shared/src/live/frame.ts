@@ -16,7 +16,7 @@ export interface SeatPosition {
   heardAt: number;
 }
 
-export interface PositionFrame {
+interface PositionFrame {
   /** Compare it with `gameTagOf` the game that was joined. */
   gameTag: string;
   positions: SeatPosition[];

@@ -1,7 +1,7 @@
 import { z } from "zod";
 import type { EndpointTable } from "../common/endpoint";
 
-export const mediaKeySchema = z.string().regex(/^[\w.-]{1,80}$/, "Use a key that an upload gave");
+const mediaKeySchema = z.string().regex(/^[\w.-]{1,80}$/, "Use a key that an upload gave");
 
 const MEDIA_PATH = "/media/";
 export const mediaUrlOf = (key: string): string => MEDIA_PATH + key;

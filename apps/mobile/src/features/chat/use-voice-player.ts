@@ -2,7 +2,7 @@ import { useEffect, useState } from "react";
 import { createStore } from "zustand/vanilla";
 import { type Playback, playAudio } from "../../native";
 
-export type VoiceState =
+type VoiceState =
   | { status: "loading" | "unplayable" }
   | { status: "playing" | "paused"; seconds: number }
   | { status: "failed"; error: unknown };

@@ -2,13 +2,13 @@ import { type Clock, LIMITS, SECOND } from "@rtgo/shared";
 import { createStore } from "zustand/vanilla";
 import type { LocalFile, VoiceRecorder } from "../../native";
 
-export interface TakeState {
+interface TakeState {
   /** `stopped` holds audio that waits for Send or Cancel. */
   phase: "idle" | "starting" | "recording" | "stopped";
   seconds: number;
 }
 
-export type TakeProblem = "denied" | "failed" | "tooShort";
+type TakeProblem = "denied" | "failed" | "tooShort";
 
 interface TakeOptions {
   recorder: VoiceRecorder;
