@@ -44,14 +44,6 @@ export async function runSeed(server: TestServer, seed: number) {
     const story = world.story.map((line, index) => `${index + 1} ${line}`).join(", ");
     throw new Error(`Seed ${seed}: ${cause}\n${story}`, { cause });
   } finally {
-    await Bun.write(
-      `/tmp/client-sim/${seed}.json`,
-      JSON.stringify(
-        world.actors.map((a) => [a.name, a.user.id, a.link.log]),
-        null,
-        1,
-      ),
-    );
     await Promise.all(world.actors.map((actor) => actor.kill()));
     for (const { link } of world.actors) link.stop();
   }
