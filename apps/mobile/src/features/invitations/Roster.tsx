@@ -73,7 +73,7 @@ export function Roster({ entry, open, header, footer }: RosterProps) {
                 ? t("invitations.roster.you", { name: person.displayName || person.username })
                 : person.displayName
             }
-            subtitle={entry.invitation ? undefined : statusOf(item, t)}
+            subtitle={!entry.invitation || person.id === me.id ? statusOf(item, t) : undefined}
             chevron={manages}
             onPress={manages ? () => setChosenId(person.id) : undefined}
           />
