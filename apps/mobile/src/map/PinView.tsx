@@ -1,25 +1,33 @@
-import BatteryLow from "lucide-react-native/icons/battery-low";
-import { StyleSheet, Text, View } from "react-native";
-import { TONE_COLORS, inkOn, type MapPalette, withOpacity } from "./palette";
-import { PinSymbolView, UNCLIPPED } from "./PinSymbolView";
+import { StyleSheet, Text, type TextStyle, View } from "react-native";
+import { type MapPalette, TONE_COLORS } from "./palette";
+import {
+  ARROW,
+  BATTERY_AT,
+  BATTERY_BADGE,
+  chipColors,
+  labelColors,
+  PIN_FONT,
+  RING,
+  SYMBOL_BOX,
+  TAG,
+  tuckOf,
+} from "./pin-look";
+import { BadgeView, PinSymbolView } from "./PinSymbolView";
 import type { MapPin } from "./scene";
-
-const SYMBOL_BOX = 58;
-const ROW = 18;
-
-/** The label tucks into the rim of the symbol's box, unless the direction arrow is down there. */
-function tuckOf({ label, symbol, headingDeg = 0 }: MapPin): number {
-  if (label === undefined || Math.abs(headingDeg - 180) < 65) return 0;
-  return symbol.kind === "place" && symbol.small ? 17 : 11;
-}
 
 /** How far below a pin's top edge its coordinate lies. */
 export const PIN_ANCHOR_Y = SYMBOL_BOX / 2;
 
 export function pinHeight(pin: MapPin): number {
   const rows = (pin.label ? 1 : 0) + (pin.chips?.length ? 1 : 0);
-  return SYMBOL_BOX + rows * ROW - tuckOf(pin);
+  return SYMBOL_BOX + rows * TAG.height - tuckOf(pin);
 }
+
+const Tag = ({ text, colors }: { text: string; colors: TextStyle }) => (
+  <Text allowFontScaling={false} numberOfLines={1} style={[styles.tag, colors]}>
+    {text}
+  </Text>
+);
 
 /** One pin, the same in both renderers. Its text has a fixed size, as the geometry above needs. */
 export function PinView({ pin, palette }: { pin: MapPin; palette: MapPalette }) {
@@ -38,41 +46,15 @@ export function PinView({ pin, palette }: { pin: MapPin; palette: MapPalette }) 
         <PinSymbolView symbol={pin.symbol} color={pin.color} />
         {pin.lowBattery && (
           <View style={styles.battery}>
-            <BatteryLow
-              style={UNCLIPPED}
-              size={12}
-              color={inkOn(TONE_COLORS.danger)}
-              strokeWidth={2.5}
-            />
+            <BadgeView badge={BATTERY_BADGE} color={TONE_COLORS.danger} />
           </View>
         )}
       </View>
-      {pin.label != null && (
-        <Text
-          allowFontScaling={false}
-          numberOfLines={1}
-          style={[
-            styles.text,
-            { color: palette.ink, backgroundColor: withOpacity(palette.casing, 0.9) },
-          ]}
-        >
-          {pin.label}
-        </Text>
-      )}
+      {pin.label != null && <Tag text={pin.label} colors={labelColors(palette)} />}
       {pin.chips && (
         <View style={styles.chips}>
           {pin.chips.map(({ text, tone }) => (
-            <Text
-              key={text}
-              allowFontScaling={false}
-              numberOfLines={1}
-              style={[
-                styles.text,
-                { color: inkOn(TONE_COLORS[tone]), backgroundColor: TONE_COLORS[tone] },
-              ]}
-            >
-              {text}
-            </Text>
+            <Tag key={text} text={text} colors={chipColors(tone)} />
           ))}
         </View>
       )}
@@ -89,34 +71,31 @@ const styles = StyleSheet.create({
     alignItems: "center",
     justifyContent: "center",
   },
-  ring: { position: "absolute", width: 38, height: 38, borderRadius: 19, borderWidth: 2 },
+  ring: {
+    position: "absolute",
+    width: RING.size,
+    height: RING.size,
+    borderRadius: RING.size / 2,
+    borderWidth: RING.width,
+  },
   direction: { position: "absolute", width: SYMBOL_BOX, height: SYMBOL_BOX, alignItems: "center" },
-  // Its base is hidden behind the symbol, so that only one corner can be read as the tip.
   arrow: {
     position: "static",
-    borderLeftWidth: 11,
-    borderRightWidth: 11,
-    borderBottomWidth: 25,
+    borderLeftWidth: ARROW.halfWidth,
+    borderRightWidth: ARROW.halfWidth,
+    borderBottomWidth: ARROW.length,
     borderLeftColor: "transparent",
     borderRightColor: "transparent",
   },
-  battery: {
-    position: "absolute",
-    top: 6,
-    right: 4,
-    padding: 3,
-    borderRadius: 9,
-    backgroundColor: TONE_COLORS.danger,
-  },
-  chips: { position: "static", flexDirection: "row", gap: 2 },
-  text: {
+  battery: { position: "absolute", ...BATTERY_AT },
+  chips: { position: "static", flexDirection: "row", gap: TAG.gap },
+  tag: {
     position: "static",
-    maxWidth: 132,
-    paddingHorizontal: 5,
-    borderRadius: 5,
+    maxWidth: TAG.maxWidth,
+    paddingHorizontal: TAG.padding,
+    borderRadius: TAG.radius,
     overflow: "hidden",
-    fontSize: 12,
-    lineHeight: ROW,
-    fontWeight: "700",
+    lineHeight: TAG.height,
+    ...PIN_FONT,
   },
 });

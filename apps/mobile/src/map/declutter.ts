@@ -5,6 +5,8 @@ import { isInView, offsetIn, type Viewport } from "./viewport";
 /** With more pins than this in view, labels would hide the map. */
 const CROWD = 40;
 const CELL = 14;
+/** Cell numbers start again after this many, far beyond any screen, so that they stay small. */
+const LAP = 4096;
 const SYMBOL_REACH = { sparse: 8, crowded: 20 };
 /** More than a cell below the symbol, so that a label never collides with its own. */
 const LABEL_TOP = 23;
@@ -15,15 +17,16 @@ const withoutLabel = (pin: MapPin): MapPin => ({ ...pin, label: undefined, chips
 
 /** Hands out the screen cell by cell, to whoever asks first. */
 function createScreenSpace() {
-  const taken = new Set<string>();
+  const taken = new Set<number>();
   return function claim(left: number, top: number, right: number, bottom: number) {
-    const cells: string[] = [];
+    const cells: number[] = [];
     for (let column = Math.round(left / CELL); column <= Math.round(right / CELL); column++) {
       for (let row = Math.round(top / CELL); row <= Math.round(bottom / CELL); row++) {
-        cells.push(`${column} ${row}`);
+        const cell = (column % LAP) * 2 * LAP + (row % LAP);
+        if (taken.has(cell)) return false;
+        cells.push(cell);
       }
     }
-    if (cells.some((cell) => taken.has(cell))) return false;
     for (const cell of cells) taken.add(cell);
     return true;
   };

@@ -2,7 +2,9 @@
 export function onceEach<Item extends object, Result>(build: (item: Item) => Result) {
   const results = new WeakMap<Item, Result>();
   return (item: Item): Result => {
-    const result = results.get(item) ?? build(item);
+    const known = results.get(item);
+    if (known !== undefined) return known;
+    const result = build(item);
     results.set(item, result);
     return result;
   };

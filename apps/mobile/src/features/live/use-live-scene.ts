@@ -18,8 +18,10 @@ function useEach<Item extends object, Result>(
 ): Result[] {
   const { t } = useTranslation();
   const resultOf = useMemo(() => onceEach((item: Item) => build(item, t)), [build, t]);
-  return useShallow((all: readonly Item[]) => all.map(resultOf))(items);
+  return useMemo(() => items.map(resultOf), [items, resultOf]);
 }
+
+const impreciseOf = (placed: PlacedTeammate[]) => placed.filter(({ imprecise }) => imprecise);
 
 const accuracyCircle = ({ id, position: { lat, lng, accuracyM } }: PlacedTeammate): MapCircle => ({
   id,
@@ -58,10 +60,7 @@ export function useLiveScene(
       return [spotPin, ...pins];
     }, [places, spot, t]),
     players: useEach(placed, playerPin),
-    circles: useEach(
-      placed.filter(({ imprecise }) => imprecise),
-      accuracyCircle,
-    ),
+    circles: useEach(useShallow(impreciseOf)(placed), accuracyCircle),
   };
   return { scene, places };
 }

@@ -1,4 +1,5 @@
 import { type CSSProperties, memo, useLayoutEffect, useRef } from "react";
+import { layerOf } from "../pin-look";
 import { PIN_ANCHOR_Y, PinView } from "../PinView";
 import type { MapPin, MapSettings } from "../scene";
 import type { PinPlane } from "./pin-plane";
@@ -7,6 +8,8 @@ interface Props {
   pin: MapPin;
   plane: PinPlane;
   settings: MapSettings;
+  /** The pin is painted on the crowd's canvas, and this is only its button. */
+  painted: boolean;
   onPress(id: string): void;
 }
 
@@ -36,7 +39,7 @@ const DRAWING: CSSProperties = {
   pointerEvents: "none",
 };
 
-export const DomPin = memo(function DomPin({ pin, plane, settings, onPress }: Props) {
+export const DomPin = memo(function DomPin({ pin, plane, settings, painted, onPress }: Props) {
   const button = useRef<HTMLButtonElement>(null);
   useLayoutEffect(
     () => (button.current ? plane.hold(button.current, pin.at) : undefined),
@@ -51,14 +54,16 @@ export const DomPin = memo(function DomPin({ pin, plane, settings, onPress }: Pr
       disabled={!settings.pinsPressable}
       style={{
         ...BARE_BUTTON,
-        zIndex: (pin.symbol.kind === "player" ? 2 : 0) + (pin.highlighted ? 1 : 0),
+        zIndex: layerOf(pin),
         pointerEvents: settings.pinsPressable ? "auto" : "none",
       }}
       onClick={() => onPress(pin.id)}
     >
-      <div style={DRAWING}>
-        <PinView pin={pin} palette={settings.palette} />
-      </div>
+      {!painted && (
+        <div style={DRAWING}>
+          <PinView pin={pin} palette={settings.palette} />
+        </div>
+      )}
     </button>
   );
 });

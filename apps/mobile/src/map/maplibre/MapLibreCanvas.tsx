@@ -1,13 +1,16 @@
 "use dom";
 
 import { type DOMImperativeFactory, type DOMProps, useDOMImperativeHandle } from "expo/dom";
-import { type Ref, startTransition, useEffect, useRef, useState } from "react";
+import { type Ref, startTransition, useEffect, useLayoutEffect, useRef, useState } from "react";
 import { createPortal } from "react-dom";
 import type { MapEvents, MapPin, MapSettings } from "../scene";
 import { createMap, type DrawnMap } from "./create-map";
 import { DomPin } from "./DomPin";
 import { circlesToGeoJson, shapesToGeoJson } from "./geojson";
 import type { ScenePatch } from "./scene-patch";
+
+/** With more pins than this, they are painted on a canvas. */
+const MOST_PIN_VIEWS = 50;
 
 export interface CanvasHandle {
   apply(patch: ScenePatch): void;
@@ -68,6 +71,12 @@ export default function MapLibreCanvas({ ref, ...props }: Props) {
     if (map) host.onBlank();
   }, [map, host]);
 
+  const painted = pins.size > MOST_PIN_VIEWS;
+  useLayoutEffect(() => {
+    if (painted && settings) map?.crowd.show([...pins.values()], settings.palette);
+    else map?.crowd.hide();
+  }, [map, painted, pins, settings]);
+
   return (
     <div ref={container} style={{ position: "absolute", inset: 0, overflow: "clip" }}>
       {map &&
@@ -79,6 +88,7 @@ export default function MapLibreCanvas({ ref, ...props }: Props) {
               pin={pin}
               plane={map.plane}
               settings={settings}
+              painted={painted}
               onPress={host.onPinPress}
             />
           )),

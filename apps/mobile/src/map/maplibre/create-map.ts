@@ -9,6 +9,7 @@ import {
 import workerSource from "maplibre-gl/dist/maplibre-gl-csp-worker";
 import { type Camera, FIT_PADDING, type MapEvents, type MapSettings } from "../scene";
 import type { Viewport } from "../viewport";
+import { createCrowdCanvas } from "./crowd-canvas";
 import { listenToGestures } from "./gestures";
 import { metreGrid } from "./grid";
 import { worldOutlines } from "./outlines";
@@ -46,7 +47,8 @@ export function createMap(container: HTMLElement, interactive: boolean, events: 
       worldWidth: WORLD_WIDTH_AT_ZOOM_0 * 2 ** map.getZoom(),
     };
   };
-  const plane = createPinPlane(map.getCanvasContainer(), viewport());
+  const crowd = createCrowdCanvas(map.getCanvasContainer(), viewport);
+  const plane = createPinPlane(map.getCanvasContainer(), viewport(), crowd.isShown);
 
   // A new style starts with empty sources, so the data is kept to fill them again.
   const drawn = new Map<SourceName, FeatureCollection>();
@@ -62,9 +64,12 @@ export function createMap(container: HTMLElement, interactive: boolean, events: 
     // A screen that is covered by another has no size.
     if (container.clientWidth > 0)
       size = { width: container.clientWidth, height: container.clientHeight };
+    crowd.paint();
   });
-  map.on("move", () => plane.follow(viewport()));
+  // A crowd's buttons can't be seen, so they wait until the map has come to rest.
+  map.on("move", () => (crowd.isShown() ? crowd.paint() : plane.follow(viewport())));
   map.on("moveend", () => {
+    plane.follow(viewport());
     if (!hasLooked) return;
     if (map.getZoom() < OUTLINES_MAX_ZOOM && !drawn.has("outlines"))
       draw("outlines", worldOutlines());
@@ -74,6 +79,7 @@ export function createMap(container: HTMLElement, interactive: boolean, events: 
 
   return {
     plane,
+    crowd,
     draw,
     restyle(settings: MapSettings) {
       const { palette, tiles, label } = settings;
