@@ -54,7 +54,13 @@ export function createMap(container: HTMLElement, interactive: boolean, events: 
   const drawn = new Map<SourceName, FeatureCollection>();
   function draw(name: SourceName, data: FeatureCollection) {
     drawn.set(name, data);
-    map.getSource<GeoJSONSource>(name)?.setData(data);
+    const source = map.getSource<GeoJSONSource>(name);
+    if (!source) return;
+    source.setData(data);
+    // Even an empty layer costs a pass over the screen on every frame.
+    const visibility = data.features.length > 0 ? "visible" : "none";
+    for (const id of map.getLayersOrder())
+      if (map.getLayer(id)?.source === name) map.setLayoutProperty(id, "visibility", visibility);
   }
   map.on("style.load", () => drawn.forEach((data, name) => draw(name, data)));
 
@@ -86,6 +92,7 @@ export function createMap(container: HTMLElement, interactive: boolean, events: 
       map.getCanvas().setAttribute("aria-label", label);
       if (styledWith?.palette.dark === palette.dark && styledWith.tiles?.url === tiles?.url) return;
       styledWith = settings;
+      container.style.backgroundColor = palette.land;
       map.setStyle(mapStyle(palette, tiles), { diff: false });
     },
     look(camera: Camera) {

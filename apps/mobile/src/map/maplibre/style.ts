@@ -12,6 +12,8 @@ const groundLayers = (palette: MapPalette): LayerSpecification[] => [
   {
     id: "ground",
     type: "background",
+    // From there on it is the colour of the page behind the map, which costs nothing to draw.
+    maxzoom: OUTLINES_MAX_ZOOM,
     paint: {
       "background-color": [
         "interpolate",
