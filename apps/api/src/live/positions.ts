@@ -19,8 +19,11 @@ import { type CheckedFix, type Report, storeFixes } from "./store-fixes";
 
 /** A game's fixes are committed together once a beat, and go out as one frame. */
 const BEAT_MS = SECOND;
-/** Games are spread over the beat, so that no moment is long enough to hold up a chat message. */
-const PHASES = 4;
+/**
+ * Games are spread over the beat in phases, so that no moment is long enough to hold up a chat
+ * message. Each phase costs a commit, so there are no more than the crowd needs.
+ */
+const PHONES_A_PHASE = 1500;
 /** A phone that sends again this soon is emptying its queue, and waits for each answer. */
 const HURRIED_WITHIN_MS = 2 * SECOND;
 
@@ -37,8 +40,9 @@ interface Sender {
   heardAt: number;
 }
 
-function nextBeat(gameId: GameId, now: number): number {
-  const offset = (parseInt(gameId.slice(0, 4), 16) % PHASES) * (BEAT_MS / PHASES);
+function nextBeat(gameId: GameId, now: number, phones: number): number {
+  const phases = Math.ceil(phones / PHONES_A_PHASE) || 1;
+  const offset = (parseInt(gameId.slice(0, 4), 16) % phases) * Math.floor(BEAT_MS / phases);
   return Math.ceil((now - offset) / BEAT_MS) * BEAT_MS + offset;
 }
 
@@ -80,7 +84,7 @@ function toChecked(fix: Fix, recordedAt: number, previous: Reading | null): Chec
   };
 }
 
-export function createPositionIntake(ctx: Context): PositionIntake {
+export function createPositionIntake(ctx: Context, countPhones: () => number): PositionIntake {
   const senders = new WeakMap<Pass, Sender>();
   const uncommitted = new Set<{ userId: UserId; commit: Promise<void> }>();
   const commits = createGroupCommit<Report>({
@@ -112,7 +116,7 @@ export function createPositionIntake(ctx: Context): PositionIntake {
       .map(({ fix, recordedAt }) => (previous = toChecked(fix, recordedAt, previous)));
     if (previous && previous.recordedAt >= (seat.newest?.recordedAt ?? 0)) seat.newest = previous;
 
-    const dueAt = hurried ? heardAt : nextBeat(pass.gameId, heardAt);
+    const dueAt = hurried ? heardAt : nextBeat(pass.gameId, heardAt, countPhones());
     const commit = commits.add({ seatId: seat.id, heardAt, fixes }, fixes.length, dueAt);
     const waiting = { userId: pass.userId, commit };
     uncommitted.add(waiting);

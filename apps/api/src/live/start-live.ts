@@ -19,7 +19,7 @@ interface Live {
 
 export function startLive(ctx: Context, bus: Bus, { io, rooms }: Sockets): Live {
   const feeds = createFeeds(ctx, rooms);
-  const intake = createPositionIntake(ctx);
+  const intake = createPositionIntake(ctx, () => io.sockets.sockets.size);
   const stops = createSharingStops(ctx, intake);
   const passes = createPasses(ctx, createPassWatcher(ctx, feeds, stops));
   const dispatcher = createDispatcher(ctx, passes, createEventHandlers(ctx, passes, feeds, intake));

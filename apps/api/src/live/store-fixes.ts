@@ -25,9 +25,10 @@ interface ChangedRow {
 
 /**
  * Updating the seats first locks them, so the insert sees a sharing-off that committed meanwhile.
- * Each parameter is one JSON text, which PostgreSQL reads faster than rows of values.
+ * Rows come as one JSON text, which PostgreSQL reads faster than a list of values. The ids come
+ * through a subquery, since the planner would otherwise read every seat on every beat.
  */
-const statement = (latest: string, fixes: string) => sql`
+const statement = (seatIds: number[], latest: string, fixes: string) => sql`
   with moved as (
     update seats set
       newest = case
@@ -37,7 +38,7 @@ const statement = (latest: string, fixes: string) => sql`
       heard_at = greatest(seats.heard_at, to_timestamp(latest.heard / 1000)),
       version = seats.version + 1
     from json_to_recordset(${latest}::text::json) as latest(id int, heard float8, newest jsonb)
-    where seats.id = latest.id
+    where seats.id = latest.id and seats.id = any((select ${sql.param(seatIds)}::int[])::int[])
     returning seats.*
   ), stored as (
     insert into positions (seat_id, client_id, recorded_at, lat, lng, accuracy_m, speed_mps,
@@ -80,9 +81,11 @@ const toRows = ({ seatId, fixes }: Report) =>
 
 /** Stores each fix once, in one statement, and answers what the map now shows of their senders. */
 export async function storeFixes(db: Db, reports: Report[]): Promise<SeatChange[]> {
-  const latest = JSON.stringify(latestOfEachSeat(reports));
+  const latest = latestOfEachSeat(reports);
+  const seatIds = latest.map(({ id }) => id);
   const fixes = JSON.stringify(reports.flatMap(toRows));
-  const { rows } = (await db.execute(statement(latest, fixes))) as { rows: ChangedRow[] };
+  const query = statement(seatIds, JSON.stringify(latest), fixes);
+  const { rows } = (await db.execute(query)) as { rows: ChangedRow[] };
   return rows.map(({ gameId, version, seat, newest, heardAt }) => ({
     gameId,
     version,

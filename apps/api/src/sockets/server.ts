@@ -1,6 +1,7 @@
-import { LIMITS, SECOND, type ServerEventName } from "@rtgo/shared";
+import { LIMITS, SECOND, type ServerEventName, systemClock } from "@rtgo/shared";
 import { type BunWebSocket, Server as Engine, type WebSocketData } from "@socket.io/bun-engine";
 import { Server } from "socket.io";
+import { createInbox } from "./inbox";
 import type { PlayerSocket, SocketServer } from "./types";
 
 const PATH = "/socket.io/";
@@ -39,11 +40,18 @@ export function createSockets() {
     send: (room, ...event) => void http?.publish(room, EVENT_PREFIX + JSON.stringify(event)),
   };
 
+  const inbox = createInbox(systemClock);
   const websocket: Bun.WebSocketHandler<WebSocketData> = {
     ...engine.handler().websocket,
     open(wire) {
       wires.set(wire.data.transport, wire);
       engine.onWebSocketOpen(wire);
+    },
+    message: (wire, data) => inbox.receive(wire, () => engine.onWebSocketMessage(wire, data)),
+    close(...closing) {
+      // What a phone sent just before it closed is still handled.
+      inbox.flush();
+      engine.onWebSocketClose(...closing);
     },
     // A phone that stops reading is dropped, and takes a snapshot when it is back.
     backpressureLimit: MOST_UNREAD_BYTES,
