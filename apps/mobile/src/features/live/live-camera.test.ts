@@ -47,3 +47,13 @@ test("following a player lasts through a zoom, and ends with a drag", () => {
   view.observe({ placed: [north("bo", 90)], ground });
   expect(view.store.getState().camera).toEqual({ center: north("bo", 50).position });
 });
+
+test("a team that has been framed is not framed again, wherever the map reports that it is", () => {
+  const view = settled([north("bo", 0)]);
+  const bo = north("bo", 600);
+  view.observe({ placed: [bo], ground });
+  const { camera } = view.store.getState();
+  view.onViewport({ center: FIELD, worldWidth: 2 ** 25, width: 390, height: 600 });
+  view.observe({ placed: [bo], ground });
+  expect(view.store.getState().camera).toBe(camera);
+});

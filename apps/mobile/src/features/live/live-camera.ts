@@ -33,6 +33,7 @@ export function createLiveCamera(first: Sighting) {
     camera: framing(first),
   }));
   let last = first;
+  let framed = first;
   let isAutomatic = true;
   /** Unknown while the camera is on its way. */
   let viewport: Viewport | undefined;
@@ -43,6 +44,8 @@ export function createLiveCamera(first: Sighting) {
   }
 
   function someoneWalkedOff(sighting: Sighting) {
+    // Moving the camera redraws the screen, so framing the same team again would never end.
+    if (sighting.placed.every((teammate, at) => teammate === framed.placed[at])) return false;
     const shown = viewport;
     const unseen = shown ? positionsOf(sighting).filter((at) => !isInView(shown, at)) : [];
     return unseen.some(fieldOfPlay(sighting));
@@ -79,6 +82,7 @@ export function createLiveCamera(first: Sighting) {
       const isFirstFix = before.placed.length === 0 && sighting.placed.length > 0;
       if (isFirstFix || before.ground !== sighting.ground || someoneWalkedOff(sighting)) {
         viewport = undefined;
+        framed = sighting;
         store.setState({ camera: framing(sighting) });
       }
     },

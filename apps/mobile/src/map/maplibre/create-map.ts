@@ -65,6 +65,7 @@ export function createMap(container: HTMLElement, interactive: boolean, events: 
   map.on("style.load", () => drawn.forEach((data, name) => draw(name, data)));
 
   let hasLooked = false;
+  let isChangingCourse = false;
   let styledWith: MapSettings | undefined;
   map.on("resize", () => {
     // A screen that is covered by another has no size.
@@ -76,7 +77,7 @@ export function createMap(container: HTMLElement, interactive: boolean, events: 
   map.on("move", () => (crowd.isShown() ? crowd.paint() : plane.follow(viewport())));
   map.on("moveend", () => {
     plane.follow(viewport());
-    if (!hasLooked) return;
+    if (!hasLooked || isChangingCourse) return;
     if (map.getZoom() < OUTLINES_MAX_ZOOM && !drawn.has("outlines"))
       draw("outlines", worldOutlines());
     draw("grid", metreGrid(viewport()));
@@ -98,6 +99,10 @@ export function createMap(container: HTMLElement, interactive: boolean, events: 
     look(camera: Camera) {
       const duration = hasLooked ? MOVE_MS : 0;
       hasLooked = true;
+      // A move that is cut short also ends in "moveend", but the map has not come to rest there.
+      isChangingCourse = true;
+      map.stop();
+      isChangingCourse = false;
       if ("center" in camera) map.easeTo({ center: camera.center, duration });
       else if ("zoomBy" in camera) map.easeTo({ zoom: map.getZoom() + camera.zoomBy, duration });
       else {
