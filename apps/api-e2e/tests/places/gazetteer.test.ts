@@ -13,6 +13,12 @@ test.each([
   ["paris, texas", "Paris, Texas, United States"],
   ["lodz", "Łódź, Łódź Voivodeship, Poland"],
   ["chamonix", "Chamonix-Mont-Blanc, Auvergne-Rhône-Alpes, France"],
+  ["München", "Munich, Bavaria, Germany"],
+  ["muenchen, germany", "Munich, Bavaria, Germany"],
+  ["Roma", "Rome, Lazio, Italy"],
+  ["Москва", "Moscow, Russia"],
+  ["東京", "Tokyo, Japan"],
+  ["Vienne", "Vienne, Auvergne-Rhône-Alpes, France"],
 ])("%p finds %p first", async (typed, label) => {
   expect((await search(typed))[0]?.label).toBe(label);
 });

@@ -1,19 +1,22 @@
 import { LIMITS, type Place } from "@rtgo/shared";
 import { fold } from "./fold";
+import type { PackedTexts } from "./packed-texts";
 import { loadTownTable, type TownTable } from "./town-table";
 
 /** How many times larger a town counts when the query is its whole name, or the start of it. */
 const WEIGHT = { whole: 300, start: 30, other: 1 };
+/** So that Vienne in France comes before Vienna, which the French also call Vienne. */
+const OTHER_NAME_WEIGHT = 0.01;
+/** Two Latin letters begin some name of nearly every town, where two Chinese ones are a name. */
+const LEAST_BYTES_FOR_OTHER_NAMES = 4;
 
 export interface Gazetteer {
   search(query: string): Promise<Place[]>;
 }
 
-function townsWithWord(table: TownTable, wordStart: string): Set<number> {
-  const towns = new Set<number>();
-  let at = -1;
-  while ((at = table.names.indexOf(wordStart, at + 1)) >= 0) towns.add(table.townAt(at));
-  return towns;
+function weightOf(name: string, typed: string): number {
+  if (`${typed} `.startsWith(`${name} `)) return WEIGHT.whole;
+  return name.startsWith(typed) ? WEIGHT.start : WEIGHT.other;
 }
 
 /** The first word must be in the town's name. The others may be in its region or country too. */
@@ -21,21 +24,26 @@ function search(table: TownTable, query: string): Place[] {
   const typed = ` ${fold(query)}`;
   const [first, ...others] = typed.match(/ \S+/g) ?? [];
   if (!first) return [];
+  const scores = new Map<number, number>();
 
-  const matches = [];
-  for (const town of townsWithWord(table, first)) {
-    const name = table.foldedName(town);
-    const area = table.foldedArea(town);
-    if (!others.every((word) => name.includes(word) || area.includes(word))) continue;
-    const fit = `${typed} `.startsWith(`${name} `)
-      ? "whole"
-      : name.startsWith(typed)
-        ? "start"
-        : "other";
-    matches.push({ town, score: (table.population(town) + 1) * WEIGHT[fit] });
+  const scoreBy = (names: PackedTexts, factor: number) => {
+    for (const town of names.holding(first)) {
+      const area = table.foldedArea(town);
+      for (const name of names.at(town).split("\n")) {
+        if (!name.includes(first)) continue;
+        if (!others.every((word) => name.includes(word) || area.includes(word))) continue;
+        const score = (table.population(town) + 1) * weightOf(name, typed) * factor;
+        scores.set(town, Math.max(score, scores.get(town) ?? 0));
+      }
+    }
+  };
+  scoreBy(table.foldedNames, 1);
+  if (Buffer.byteLength(typed) >= LEAST_BYTES_FOR_OTHER_NAMES) {
+    scoreBy(table.foldedOtherNames, OTHER_NAME_WEIGHT);
   }
-  matches.sort((a, b) => b.score - a.score);
-  return matches.slice(0, LIMITS.pageItems).map(({ town }) => table.place(town));
+
+  const best = [...scores].sort(([, a], [, b]) => b - a).slice(0, LIMITS.pageItems);
+  return best.map(([town]) => table.place(town));
 }
 
 /** Reads the towns at the first search, so a server that only runs games never holds them. */
