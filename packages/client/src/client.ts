@@ -7,6 +7,7 @@ import type { ClientOptions } from "./options";
 import type { Device } from "./ports";
 import { type Api, createApi } from "./rest/api";
 import { createHttp } from "./rest/http";
+import { createFarewells } from "./session/farewells";
 import { eraseSession, readSession, type Session, writeSession } from "./session/stored-session";
 
 export type SessionState =
@@ -37,6 +38,8 @@ const LOCKED_RETRY_MS = 3 * SECOND;
 export function createClient(options: ClientOptions): Client {
   const { baseUrl, device, clock, timeoutMs = DEFAULT_TIMEOUT_MS } = options;
   const http = createHttp({ baseUrl, network: device.network, timeoutMs });
+  const api = createApi(http);
+  const farewells = createFarewells(api, device, report);
   const session = createStore<SessionState>(() => ({ status: "loading", account: null }));
   let current: OpenAccount | null = null;
   let changes: Promise<unknown> = Promise.resolve();
@@ -72,12 +75,14 @@ export function createClient(options: ClientOptions): Client {
     const closing = current;
     if (!closing) return;
     await closing.prepareSignOut(erase === "everything");
-    if (!expired && erase === "cache") await closing.lastFlush();
+    const sessionLivesOn = !expired && erase === "cache";
+    if (sessionLivesOn) await closing.lastFlush();
+    const accessToken = closing.accessToken();
     current = null;
     session.setState({ status: "signedOut", account: null, expired }, true);
     await closing.dispose(erase);
     await eraseSession(device.secrets).catch(report);
-    if (!expired) void closing.revoke();
+    if (sessionLivesOn) await farewells.add(accessToken);
   }
 
   const load = () =>
@@ -86,6 +91,7 @@ export function createClient(options: ClientOptions): Client {
       cancelRetry();
       try {
         const stored = await readSession(device.secrets);
+        void farewells.retry();
         if (stored) await open(stored);
         else session.setState({ status: "signedOut", account: null, expired: false }, true);
       } catch (error) {
@@ -104,11 +110,12 @@ export function createClient(options: ClientOptions): Client {
   return {
     baseUrl,
     device,
-    api: createApi(http),
+    api,
     session,
     ready: load(),
     signIn: ({ user, accessToken, refreshToken }) =>
       inTurn(async () => {
+        void farewells.retry();
         await close({ expired: false, erase: "cache" });
         const stored = { accessToken, refreshToken, userId: user.id, username: user.username };
         await writeSession(device.secrets, stored).catch(report);
@@ -118,6 +125,7 @@ export function createClient(options: ClientOptions): Client {
       inTurn(() => close({ expired: false, erase: accountDeleted ? "everything" : "cache" })),
     dispose() {
       stopListening();
+      farewells.stop();
       return inTurn(async () => {
         cancelRetry();
         await current?.dispose("nothing");

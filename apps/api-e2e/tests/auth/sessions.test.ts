@@ -74,6 +74,14 @@ describeOnBothDatabases("sessions", (server) => {
     expect(await statusWith(other.accessToken)).toBe(200);
   });
 
+  test("a forged access token signs nobody out", async () => {
+    const [ana, bo] = [await makeUser(server), await makeUser(server)];
+    const [header, claims] = ana.tokens.accessToken.split(".");
+    const accessToken = [header, claims, bo.tokens.accessToken.split(".")[2]].join(".");
+    await visitor.call("logout", { body: { accessToken } });
+    expect(await statusWith(ana.tokens.accessToken)).toBe(200);
+  });
+
   test("the database holds neither a password nor a refresh token", async () => {
     const { tokens, password } = await makeUser(server);
     const { refreshToken } = await refresh(tokens.refreshToken);

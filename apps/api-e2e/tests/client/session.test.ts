@@ -69,7 +69,7 @@ test("the session survives a lost refresh answer, also when the repeat comes an 
 test("a refused refresh token signs the user out, and says that the session expired", async () => {
   await signIn();
   const { data } = JSON.parse(phone.device.secrets.entries.get("rtgo.session"));
-  await phone.client.api.logout({ body: { refreshToken: data.refreshToken } });
+  await phone.client.api.logout({ body: data });
   await phone.client.session
     .getState()
     .account?.api.getMe()
@@ -150,6 +150,34 @@ test("the next account inherits nothing, and the last one's calls and token are 
     expect((await fetch(`${server.url}/users/me`, { headers })).status).toBe(401),
   );
 });
+
+test.each([
+  ["the signal returns", () => phone.device.network.set(true)],
+  [
+    "the app next opens",
+    async () => {
+      await phone.kill();
+      phone.device.network.set(true);
+      await phone.launch();
+    },
+  ],
+])(
+  "a sign-out with no signal keeps no refresh token, and ends the session once %s",
+  async (_, later) => {
+    await signIn();
+    const { data } = JSON.parse(phone.device.secrets.entries.get("rtgo.session"));
+    phone.device.network.set(false);
+    await phone.client.signOut();
+    expect(JSON.stringify([...phone.device.secrets.entries])).not.toContain(data.refreshToken);
+
+    await server.advance(60 * MINUTE);
+    await later();
+    await eventually(() => expect(phone.device.secrets.entries.size).toBe(0));
+    await expect(phone.client.api.refresh({ body: data })).rejects.toMatchObject({
+      code: "unauthenticated",
+    });
+  },
+);
 
 test("deleting the account leaves nothing on the phone", async () => {
   const { username } = await signIn();

@@ -88,7 +88,7 @@ describeWithPostgres("two server processes", (postgres) => {
 
     await ana.call("endGame", { params: { id: gameId } });
     await remote.waitFor("game:state", ({ state }) => state === "ended");
-    await cy.call("logout", { body: { refreshToken: cy.tokens.refreshToken } });
+    await cy.call("logout", { body: cy.tokens });
     await eventually(() => expect(remote.socket.connected).toBe(false));
   });
 

@@ -29,7 +29,7 @@ test("signing out cuts that session's sockets and no others", async () => {
     await user.connect(),
     await connectRawSocket(server.url, second.accessToken),
   ];
-  await user.call("logout", { body: { refreshToken: user.tokens.refreshToken } });
+  await user.call("logout", { body: user.tokens });
   await eventually(() => expect(ended.socket.connected).toBe(false));
   expect(await kept.emit("game:leave", { gameId: crypto.randomUUID() })).toEqual({ ok: true });
 });

@@ -93,7 +93,7 @@ export const ROUTE_ROWS = [
   open("createFacebookNonce", "ok"),
   open("loginWithFacebook", "ok", () => ({ body: { token: "local" } })),
   open("refresh", "unauthenticated", () => ({ body: { refreshToken: "unknown" } })),
-  open("logout", "ok", () => ({ body: { refreshToken: "unknown" } })),
+  open("logout", "ok", () => ({ body: { accessToken: "unknown" } })),
 
   row("listReports", OPERATOR, page),
   row("grantAccess", OPERATOR, (w, me) => ({

@@ -37,5 +37,5 @@ export const authRoutes: Handlers<typeof authEndpoints> = {
   createFacebookNonce: async ({ ctx }) => ({ nonce: await createNonce(ctx) }),
   loginWithFacebook: ({ ctx, body }) => loginWithFacebook(ctx, body.token),
   refresh: ({ ctx, body }) => refreshSession(ctx, body.refreshToken, body.accessToken),
-  logout: ({ ctx, body }) => endSession(ctx, body.refreshToken),
+  logout: ({ ctx, body }) => endSession(ctx, body.accessToken),
 };

@@ -33,8 +33,8 @@ export async function openSession(ctx: Context, userId: UserId): Promise<SignedI
 
 /** A phone erases all that it holds of a deleted account, and so must be told. */
 async function sessionEnded(ctx: Context, accessToken?: string): Promise<Refusal> {
-  const userId = accessToken && (await ctx.tokens.issuedTo(accessToken));
-  const isDeleted = userId && (await ctx.db.$count(users, eq(users.id, userId))) === 0;
+  const caller = accessToken && (await ctx.tokens.issuedTo(accessToken));
+  const isDeleted = caller && (await ctx.db.$count(users, eq(users.id, caller.userId))) === 0;
   return isDeleted
     ? new Refusal("unauthenticated", "This account was deleted", { reason: "account_deleted" })
     : new Refusal("unauthenticated", "This session has ended");
@@ -75,8 +75,14 @@ export async function refreshSession(
   };
 }
 
-export async function endSession(ctx: Context, token: string) {
-  const [ended] = await ctx.db.delete(sessions).where(holding(token)).returning();
+/** An expired token will do, so a phone that signed out with no signal keeps nothing of value. */
+export async function endSession(ctx: Context, accessToken: string) {
+  const caller = await ctx.tokens.issuedTo(accessToken);
+  if (!caller) return;
+  const [ended] = await ctx.db
+    .delete(sessions)
+    .where(eq(sessions.id, caller.sessionId))
+    .returning();
   if (ended) ctx.publish("sessionsEnded", { userId: ended.userId, sessionIds: [ended.id] });
 }
 

@@ -1,19 +1,27 @@
 import { createHmac } from "node:crypto";
 import { type Clock, MINUTE, Refusal, SECOND, type UserId } from "@rtgo/shared";
-import { compactVerify, decodeJwt, type JWTPayload, jwtVerify, SignJWT } from "jose";
+import { type JWTPayload, jwtVerify, SignJWT } from "jose";
 
 const ACCESS_TOKEN_LIFE_MS = 15 * MINUTE;
+const BEFORE_ANY_EXPIRY = 0;
 
 export interface Caller {
   userId: UserId;
   sessionId: string;
 }
 
+interface AccessClaims {
+  sub: UserId;
+  sid: string;
+}
+
+const callerOf = ({ sub, sid }: AccessClaims): Caller => ({ userId: sub, sessionId: sid });
+
 export interface Tokens {
   signAccess(caller: Caller): Promise<string>;
   readAccess(token: string): Promise<Caller>;
   /** Whom this server issued an access token to, also after it has expired. */
-  issuedTo(token: string): Promise<UserId | undefined>;
+  issuedTo(token: string): Promise<Caller | undefined>;
   /** A keyed hash, for a secret so short that a plain hash of it could be guessed. */
   digest(text: string): string;
   /** Operator commands hold the server's secret, and prove it with this. */
@@ -35,24 +43,21 @@ export async function createTokens(secret: string, clock: Clock): Promise<Tokens
       .setExpirationTime(Math.floor((clock.now() + ACCESS_TOKEN_LIFE_MS) / SECOND))
       .sign(key);
 
-  const read = (audience: string, token: string) =>
-    jwtVerify<{ sub: UserId; sid: string }>(token, key, {
+  const read = (audience: string, token: string, asOf = clock.now()) =>
+    jwtVerify<AccessClaims>(token, key, {
       audience,
       algorithms: ["HS256"],
-      currentDate: new Date(clock.now()),
+      currentDate: new Date(asOf),
     }).catch(() => {
       throw new Refusal("unauthenticated", "The token is missing, wrong or expired");
     });
 
   return {
     signAccess: ({ userId, sessionId }) => sign("app", { sub: userId, sid: sessionId }),
-    async readAccess(token) {
-      const { payload } = await read("app", token);
-      return { userId: payload.sub, sessionId: payload.sid };
-    },
+    readAccess: async (token) => callerOf((await read("app", token)).payload),
     issuedTo: (token) =>
-      compactVerify(token, key, { algorithms: ["HS256"] }).then(
-        () => decodeJwt<{ sub?: UserId }>(token).sub,
+      read("app", token, BEFORE_ANY_EXPIRY).then(
+        ({ payload }) => callerOf(payload),
         () => undefined,
       ),
     digest: (text) => createHmac("sha256", secret).update(`digest:${text}`).digest("base64url"),

@@ -79,6 +79,6 @@ export async function openAccount(opening: Opening) {
         const cancel = clock.after(LAST_FLUSH_MS, resolve);
         void scope.outbox.flush().then(cancel).then(resolve);
       }),
-    revoke: () => api.logout({ body: { refreshToken: credentials.refreshToken() } }).catch(report),
+    accessToken: credentials.accessToken,
   };
 }

@@ -11,7 +11,6 @@ interface CredentialsOptions {
 }
 
 interface SessionCredentials extends Credentials {
-  refreshToken(): string;
   /** From here on no call is made in this account's name. */
   close(): void;
 }
@@ -43,7 +42,6 @@ export function createCredentials(options: CredentialsOptions): SessionCredentia
       if (closed) throw new NoConnection();
       return session.accessToken;
     },
-    refreshToken: () => session.refreshToken,
     async renew(rejectedToken) {
       if (!closed && rejectedToken === session.accessToken) refreshing ??= refresh();
       await refreshing;

@@ -89,7 +89,7 @@ export const authEndpoints = {
     method: "post",
     access: "open",
     path: "/auth/logout",
-    summary: "End the session that a refresh token belongs to",
-    body: z.object({ refreshToken: z.string().min(1).max(500) }),
+    summary: "End the session that an access token belongs to, also after the token has expired",
+    body: z.object({ accessToken: z.string().min(1).max(2000) }),
   },
 } as const satisfies EndpointTable;
