@@ -1,29 +1,27 @@
-// Runs every check and every test, and closes with one line that sums them.
+// Runs every check and every test, and closes with what failed and one line that sums it all.
 import { mkdtempSync, rmSync } from "node:fs";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
 import { SECOND } from "@rtgo/shared";
 import { findChromium } from "../apps/mobile-e2e/support/chromium";
 import { exportBundle } from "./lib/bundle";
+import { failure, type Tally } from "./lib/reports";
 import { run } from "./lib/run";
-import { browserTests, bunTests, jestTests, runSuite, type Tally } from "./lib/suites";
+import { browserTests, bunTests, jestTests, runSuite } from "./lib/suites";
 
 const reports = mkdtempSync(join(tmpdir(), "rtgo-reports-"));
 process.on("exit", () => rmSync(reports, { recursive: true }));
+for (const signal of ["SIGINT", "SIGTERM", "SIGHUP"]) process.on(signal, () => process.exit(1));
 
 /** A check is no test: it adds nothing when it passes, and one failure when it does not. */
-const check = async (succeeded: Promise<boolean>): Promise<Tally> => ({
-  passed: 0,
-  failed: (await succeeded) ? 0 : 1,
-  skipped: 0,
-});
+const check = async (succeeded: Promise<boolean>): Promise<Tally> =>
+  (await succeeded) ? { passed: 0, failed: [], skipped: [] } : failure("See its output above.");
 
 async function inChromium(): Promise<Tally> {
   if (!findChromium() && !(await run(["playwright", "install", "--only-shell", "chromium"]))) {
-    console.error("No Chromium could be found or installed. Install it, or set CHROMIUM_PATH.");
-    return { passed: 0, failed: 1, skipped: 0 };
+    return failure("No Chromium could be found or installed. Install it, or set CHROMIUM_PATH.");
   }
-  return runSuite(browserTests, join(reports, "playwright.json"));
+  return runSuite(browserTests, join(reports, "playwright.xml"));
 }
 
 const steps: Record<string, () => Promise<Tally>> = {
@@ -39,21 +37,23 @@ const steps: Record<string, () => Promise<Tally>> = {
   }),
 };
 
-const total = { passed: 0, failed: 0, skipped: 0 };
+const total: Tally = { passed: 0, failed: [], skipped: [] };
 const summary = [];
 for (const [name, step] of Object.entries(steps)) {
   console.log(`\n== ${name}`);
   const startedAt = performance.now();
-  const tally = await step();
+  const { passed, failed, skipped } = await step();
   // CI has every program that a test needs, so a skip there is a test that silently never runs.
-  const failed = tally.failed + (process.env.CI ? tally.skipped : 0);
-  total.passed += tally.passed;
-  total.failed += failed;
-  total.skipped += process.env.CI ? 0 : tally.skipped;
+  if (process.env.CI) failed.push(...skipped.map((test) => `${test}: skipped`));
+  else total.skipped.push(...skipped);
+  total.passed += passed;
+  total.failed.push(...failed.map((line) => `${name}: ${line}`));
   const seconds = Math.round((performance.now() - startedAt) / SECOND);
-  summary.push(`${failed ? "FAILED" : "ok    "} ${name} (${seconds} s)`);
+  summary.push(`${failed.length > 0 ? "FAILED" : "ok    "} ${name} (${seconds} s)`);
 }
 
-const skipped = total.skipped ? `, ${total.skipped} skipped` : "";
-console.log(`\n${summary.join("\n")}\n\n${total.passed} passed, ${total.failed} failed${skipped}`);
-process.exit(total.failed ? 1 : 0);
+const { passed, failed, skipped } = total;
+const skips = skipped.length > 0 ? `, ${skipped.length} skipped` : "";
+const sum = `${passed} passed, ${failed.length} failed${skips}`;
+console.log(`\n${[summary.join("\n"), ...failed, sum].join("\n\n")}`);
+process.exit(failed.length > 0 ? 1 : 0);

@@ -1,16 +1,11 @@
 import { join } from "node:path";
+import { failure, readJestReport, readJunitReport, type Tally } from "./reports";
 import { MOBILE, ROOT, run } from "./run";
 
-export interface Tally {
-  passed: number;
-  failed: number;
-  skipped: number;
-}
-
-/** A test runner: how to make it write a report to a file, and how to read the counts from it. */
+/** A test runner: how to make it write a report to a file, and how to read that. */
 interface Suite {
   run(report: string): Promise<boolean>;
-  count(report: string): Tally;
+  read(report: string): Tally;
 }
 
 const BUN_TESTED = ["./packages", "./apps/api", "./apps/api-e2e", "./apps/simulator", "./scripts"];
@@ -26,38 +21,28 @@ export const bunTests: Suite = {
       "--reporter=junit",
       `--reporter-outfile=${report}`,
     ]),
-  count(report) {
-    const total = (name: string) =>
-      Number(new RegExp(`<testsuites[^>]* ${name}="(\\d+)"`).exec(report)?.[1]);
-    const [failed, skipped] = [total("failures"), total("skipped")];
-    return { passed: total("tests") - failed - skipped, failed, skipped };
-  },
+  read: readJunitReport,
 };
 
 export const jestTests: Suite = {
   run: (report) => run(["jest", "--json", `--outputFile=${report}`], MOBILE),
-  count(report) {
-    const { numPassedTests, numFailedTests, numPendingTests } = JSON.parse(report);
-    return { passed: numPassedTests, failed: numFailedTests, skipped: numPendingTests };
-  },
+  read: readJestReport,
 };
 
 export const browserTests: Suite = {
   run: (report) =>
-    run(["playwright", "test", "--reporter=list,json"], join(ROOT, "apps/mobile-e2e"), {
-      PLAYWRIGHT_JSON_OUTPUT_FILE: report,
+    run(["playwright", "test", "--reporter=list,junit"], join(ROOT, "apps/mobile-e2e"), {
+      PLAYWRIGHT_JUNIT_OUTPUT_FILE: report,
     }),
-  count(report) {
-    const { expected, unexpected, flaky, skipped } = JSON.parse(report).stats;
-    return { passed: expected, failed: unexpected + flaky, skipped };
-  },
+  read: readJunitReport,
 };
 
 /** A runner that crashes, or fails outside any test, counts as one failure. */
 export async function runSuite(suite: Suite, reportPath: string): Promise<Tally> {
   const succeeded = await suite.run(reportPath);
   const report = Bun.file(reportPath);
-  if (!(await report.exists())) return { passed: 0, failed: 1, skipped: 0 };
-  const tally = suite.count(await report.text());
-  return succeeded ? tally : { ...tally, failed: tally.failed || 1 };
+  if (!(await report.exists())) return failure("The runner left no report.");
+  const tally = suite.read(await report.text());
+  if (succeeded || tally.failed.length > 0) return tally;
+  return { ...tally, failed: ["The runner failed outside any test."] };
 }
