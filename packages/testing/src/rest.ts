@@ -1,20 +1,17 @@
 import {
   type CallInput,
+  type CallParts,
   type CallResult,
   type Endpoint,
   type EndpointName,
   ENDPOINTS,
   type Endpoints,
   type ErrorBody,
-  fillPath,
   Refusal,
+  targetOf,
 } from "@rtgo/shared";
 
-export interface RawInput {
-  params?: Record<string, unknown>;
-  query?: Record<string, unknown>;
-  body?: unknown;
-  file?: Blob;
+export interface RawInput extends CallParts {
   headers?: Record<string, string>;
 }
 
@@ -31,11 +28,8 @@ export interface Rest {
 }
 
 export function request(url: string, name: EndpointName, input: RawInput = {}, token?: string) {
-  const { method, path }: Endpoint = ENDPOINTS[name];
-  const target = new URL(fillPath(path, input.params), url);
-  for (const [key, value] of Object.entries(input.query ?? {})) {
-    if (value !== undefined) target.searchParams.set(key, String(value));
-  }
+  const endpoint: Endpoint = ENDPOINTS[name];
+  const target = new URL(targetOf(endpoint, input), url);
   const headers = new Headers(input.headers);
   if (token) headers.set("authorization", `Bearer ${token}`);
   let body: FormData | string | undefined;
@@ -46,7 +40,7 @@ export function request(url: string, name: EndpointName, input: RawInput = {}, t
     body = JSON.stringify(input.body);
     headers.set("content-type", "application/json");
   }
-  return fetch(target, { method: method.toUpperCase(), headers, body });
+  return fetch(target, { method: endpoint.method.toUpperCase(), headers, body });
 }
 
 const errorOf = async (response: Response) =>

@@ -1,14 +1,15 @@
 import {
   type CallInput,
+  type CallParts,
   type CallResult,
   type Endpoint,
   type EndpointName,
   ENDPOINTS,
   type Endpoints,
   errorSchema,
-  fillPath,
   SECOND,
   systemClock,
+  targetOf,
 } from "@rtgo/shared";
 import { z } from "zod";
 import { createTokens } from "../auth/tokens";
@@ -20,8 +21,6 @@ export type CallOperator = <Name extends EndpointName>(
   input: CallInput<Endpoints[Name]>,
 ) => Promise<CallResult<Endpoints[Name]>>;
 
-type Parts = { params?: Record<string, unknown>; query?: object; body?: unknown };
-
 const PATIENCE_MS = 15 * SECOND;
 const refusalSchema = z.object({ error: errorSchema });
 
@@ -32,15 +31,11 @@ export function connectAsOperator({ API_URL, AUTH_SECRET, PORT }: Environment): 
     throw new CommandError("API_URL must be an http:// or https:// address");
   }
 
-  async function send({ method, path }: Endpoint, { params, query, body }: Parts, token = "") {
-    const url = new URL(base + fillPath(path, params));
-    for (const [key, value] of Object.entries(query ?? {})) {
-      if (value !== undefined) url.searchParams.set(key, String(value));
-    }
-    const response = await fetch(url, {
-      method: method.toUpperCase(),
+  async function send(endpoint: Endpoint, parts: CallParts, token = "") {
+    const response = await fetch(base + targetOf(endpoint, parts), {
+      method: endpoint.method.toUpperCase(),
       headers: { authorization: `Bearer ${token}`, "content-type": "application/json" },
-      body: JSON.stringify(body),
+      body: JSON.stringify(parts.body),
       signal: AbortSignal.timeout(PATIENCE_MS),
     }).catch(() => {
       throw new CommandError(`No server answers at ${base}. Start it, or set PORT or API_URL.`);
@@ -58,7 +53,11 @@ export function connectAsOperator({ API_URL, AUTH_SECRET, PORT }: Environment): 
   }
 
   return async (name, input) => {
-    const { status, answer } = await send(ENDPOINTS[name], input as Parts, await operatorToken());
+    const { status, answer } = await send(
+      ENDPOINTS[name],
+      input as CallParts,
+      await operatorToken(),
+    );
     if (status < 300) return answer as never;
     if (status === 401) throw new CommandError("AUTH_SECRET is not this server's secret.");
     const refusal = refusalSchema.safeParse(answer).data;

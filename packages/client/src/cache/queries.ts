@@ -1,4 +1,5 @@
 import {
+  type CallParts,
   type EndpointName,
   ENDPOINTS,
   type Endpoints,
@@ -7,7 +8,6 @@ import {
 } from "@rtgo/shared";
 import { infiniteQueryOptions, type QueryClient, queryOptions } from "@tanstack/react-query";
 import type { Api, ApiArgs, ApiResult } from "../rest/api";
-import type { CallParts } from "../rest/http";
 import { isKept } from "./persist";
 import { refetch, refetchTopics } from "./refreshes";
 

@@ -1,4 +1,5 @@
 import {
+  type CallParts,
   type Clock,
   type Endpoint,
   type EndpointName,
@@ -9,7 +10,6 @@ import {
 } from "@rtgo/shared";
 import type { QueryClient, QueryKey } from "@tanstack/react-query";
 import { createThrottle } from "../common/throttle";
-import type { CallParts } from "../rest/http";
 
 type Refresh = ServerPayloads["refresh"];
 

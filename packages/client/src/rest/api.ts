@@ -1,5 +1,6 @@
 import {
   type CallInput,
+  type CallParts,
   type CallResult,
   type Endpoint,
   type EndpointName,
@@ -7,7 +8,7 @@ import {
   type Endpoints,
 } from "@rtgo/shared";
 import { isRefusal } from "../common/failures";
-import type { CallParts, DownloadedFile, Http } from "./http";
+import type { DownloadedFile, Http } from "./http";
 
 type Upload<E> = E extends { upload: true } ? { file: Blob } : unknown;
 

@@ -1,4 +1,4 @@
-import { type Endpoint, type ErrorBody, fillPath, Refusal } from "@rtgo/shared";
+import { type CallParts, type Endpoint, type ErrorBody, fillPath, Refusal } from "@rtgo/shared";
 import axios, { type AxiosResponse } from "axios";
 import { NoConnection, toRefusal } from "../common/failures";
 import type { DeviceSignal } from "../ports";
@@ -6,13 +6,6 @@ import type { DeviceSignal } from "../ports";
 export interface DownloadedFile {
   bytes: Uint8Array<ArrayBuffer>;
   type: string;
-}
-
-export interface CallParts {
-  params?: Record<string, unknown>;
-  query?: object;
-  body?: unknown;
-  file?: Blob;
 }
 
 export type Http = (endpoint: Endpoint, parts: CallParts, token?: string) => Promise<unknown>;

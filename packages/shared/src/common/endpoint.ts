@@ -54,5 +54,20 @@ export type CallResult<E extends Endpoint> = E["response"] extends z.ZodType
   ? z.output<E["response"]>
   : void;
 
+/** The parts of any call. */
+export interface CallParts {
+  params?: Record<string, unknown>;
+  query?: object;
+  body?: unknown;
+  file?: Blob;
+}
+
 export const fillPath = (path: string, params: Record<string, unknown> = {}): string =>
   path.replace(/\{(\w+)\}/g, (_, name: string) => encodeURIComponent(String(params[name])));
+
+/** A call's path with its query, which leaves out what has no value. */
+export function targetOf({ path }: Endpoint, { params, query = {} }: CallParts): string {
+  const given = Object.entries(query).filter(([, value]) => value !== undefined);
+  const search = new URLSearchParams(Object.fromEntries(given));
+  return fillPath(path, params) + (given.length > 0 ? `?${search}` : "");
+}
