@@ -22,12 +22,12 @@ const CANCEL_SLIDE = 80;
 /** Hold and let go to send. A tap records hands-free, which is also a screen reader's way. */
 export function RecordButton({ take, grip, onGrip }: RecordButtonProps) {
   const { t } = useTranslation();
-  const touch = useRef({ x: 0, downAt: -Infinity, upAt: -Infinity });
+  const touch = useRef({ x: 0, downStamp: 0, upAt: -Infinity });
   const slidAway = ({ nativeEvent }: GestureResponderEvent) =>
     touch.current.x - nativeEvent.pageX > CANCEL_SLIDE;
 
   function press({ nativeEvent }: GestureResponderEvent) {
-    touch.current = { x: nativeEvent.pageX, downAt: performance.now(), upAt: Infinity };
+    touch.current = { x: nativeEvent.pageX, downStamp: nativeEvent.timestamp, upAt: Infinity };
     vibrate("tap");
     onGrip("holding");
     take.start();
@@ -42,8 +42,10 @@ export function RecordButton({ take, grip, onGrip }: RecordButtonProps) {
     // Or a browser would follow with a click, on the Send button that takes this one's place.
     event.preventDefault();
     letGo();
+    // By the touch's own times, since opening the microphone can hold up the release's handler.
+    const heldMs = event.nativeEvent.timestamp - touch.current.downStamp;
     if (slidAway(event)) take.cancel();
-    else if (touch.current.upAt - touch.current.downAt > LONGEST_TAP_MS) void take.send();
+    else if (heldMs > LONGEST_TAP_MS) void take.send();
   }
 
   // A permission prompt or a call took the touch. Speech is kept, and nothing new starts unasked.
