@@ -3,6 +3,7 @@ import { openPhone, type Phone, type PhoneOptions } from "./phone";
 import { startServer, type Server } from "./server";
 import { createWorld, type Player, type World } from "./world";
 
+export { longPress, pinsChangedBy } from "./map";
 export { LYON, type Phone } from "./phone";
 export type { Player, World } from "./world";
 export { expect };
@@ -37,7 +38,7 @@ export const test = base.extend<Fixtures, { server: Server; serverScript: string
     await Promise.all(phones.map((phone) => phone.close()));
     expect(
       phones.flatMap((phone) => phone.errors),
-      "uncaught errors in the app",
+      "errors thrown in the app",
     ).toEqual([]);
   },
 });

@@ -1,10 +1,8 @@
-import { existsSync } from "node:fs";
-import { join } from "node:path";
 import type { Browser, BrowserContextOptions } from "@playwright/test";
 import { destination, type LatLng } from "@rtgo/shared";
-import { WEB_DIR } from "./paths";
 import { PHONE, takeScreenshots } from "./screenshots";
 import { storedSession } from "./session";
+import { fitSignal } from "./signal";
 import type { Player } from "./world";
 
 export const LYON = { lat: 45.748, lng: 4.847 };
@@ -53,17 +51,16 @@ export async function openPhone(
   const devtools = await context.newCDPSession(page);
   const errors: string[] = [];
   page.on("pageerror", (error) => errors.push(error.stack ?? error.message));
+  // React logs what a crashed screen threw. Chromium's own lines, as for a 404, have no arguments.
+  page.on("console", (line) => {
+    if (line.type() === "error" && line.args().length > 0) errors.push(line.text());
+  });
 
   let battery = { level: batteryPct / 100, charging: false };
   await page.exposeFunction("getTestBattery", () => battery);
   await page.addInitScript("navigator.getBattery = () => getTestBattery()");
 
-  // Chromium may give a page its network back as it unloads, which a killed app never gets.
-  await page.addInitScript(() =>
-    addEventListener("beforeunload", () => {
-      Object.defineProperty(navigator, "onLine", { value: navigator.onLine });
-    }),
-  );
+  const setOffline = await fitSignal(page, url);
 
   let position = at === "denied" ? LYON : at;
   // Playwright's own `setGeolocation` has no speed or heading.
@@ -91,21 +88,14 @@ export async function openPhone(
     setBattery(pct: number, charging = false) {
       battery = { level: pct / 100, charging };
     },
-    /** `page.reload()` then stands for a killed app: a phone has its own code without signal. */
-    async setOffline(offline: boolean) {
-      await context.setOffline(offline);
-      if (!offline) return context.unrouteAll();
-      // Chromium takes a page that the test serves for a public one, which must ask to reach loopback.
-      await context.grantPermissions(["local-network-access"]);
-      await context.route(`${url}/**`, (route) => {
-        const { pathname } = new URL(route.request().url());
-        const file = join(WEB_DIR, route.request().isNavigationRequest() ? "index.html" : pathname);
-        return existsSync(file) ? route.fulfill({ path: file }) : route.abort();
-      });
-    },
+    /** `page.reload()` then stands for a killed app. */
+    setOffline,
     button: (name: string | RegExp) => page.getByRole("button", { name, exact: true }),
     tab: (name: string) => page.getByRole("tab", { name }),
     field: (label: string) => page.getByLabel(label, { exact: true }).filter({ visible: true }),
+    /** Answers the question that is on screen. */
+    confirm: (name: string) =>
+      page.getByRole("alertdialog").getByRole("button", { name, exact: true }).click(),
     /** Screens beneath the top one stay in the page, hidden, so this finds only visible text. */
     text: (text: string | RegExp) => page.getByText(text).filter({ visible: true }),
     screenshot: (name: string) => takeScreenshots(page, name),

@@ -21,7 +21,7 @@ test("a game's link opens after sign-in, leads back to Games, and is not reopene
   await shared.button("Back").click();
   await shared.tab("Account").click();
   await shared.button("Sign out").click();
-  await shared.page.getByRole("alertdialog").getByRole("button", { name: "Sign out" }).click();
+  await shared.confirm("Sign out");
 
   await signIn(shared, ana);
   await expect(shared.tab("Games")).toHaveAttribute("aria-selected", "true");

@@ -105,7 +105,7 @@ test("a returning user signs in, goes straight to Home, and signs out", async ({
   await fresh.field("Password").press("Enter");
   await fresh.tab("Account").click();
   await fresh.button("Sign out").click();
-  await fresh.page.getByRole("alertdialog").getByRole("button", { name: "Sign out" }).click();
+  await fresh.confirm("Sign out");
   await expect(fresh.button("E-mail")).toBeVisible();
   await fresh.page.reload();
   await expect(fresh.button("E-mail")).toBeVisible();

@@ -125,7 +125,7 @@ test("a sender can be blocked from their message, and a refused message stays wi
     .getByRole("dialog")
     .getByRole("button", { name: /^Block/ })
     .click();
-  await p.page.getByRole("alertdialog").getByRole("button", { name: "Block", exact: true }).click();
+  await p.confirm("Block");
   await expect(p.page.getByRole("dialog")).toHaveCount(0);
 
   await openThread(p, cy.displayName);

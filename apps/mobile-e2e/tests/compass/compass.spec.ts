@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { destination, toRadians, wrapLng } from "@rtgo/shared";
-import { expect, LYON, test } from "../../support";
+import { expect, longPress, LYON, test } from "../../support";
 
 /** Magnetic north lies 3° east of true north in Lyon, and drifts by a degree in some six years. */
 const DECLINATION_DEG = 3;
@@ -45,7 +45,7 @@ test("Acceptance check 8: compass", async ({ world, phone }) => {
   const face = await fitCompass(p);
   await expect(p.page.getByTestId(`pin-player-${ana.id}`)).toBeVisible();
 
-  await p.page.getByTestId("map").click({ position: { x: 290, y: 200 }, delay: 700 });
+  await longPress(p, 290, 200);
   await p.field("Name").fill("Flag");
   await p.button("Place marker").click();
   await p.button(/^Flag, /).click();

@@ -1,4 +1,4 @@
-import { expect, test } from "../../support";
+import { expect, longPress, test } from "../../support";
 import { expectPaywall, heading, liveGameWithGuest, map, startTrial } from "./support";
 
 const JOIN = "Subscribe to join the live game";
@@ -92,7 +92,7 @@ test("a link to the live map leads through the Paywall, and on to the compass", 
   await p.button("See plans").click();
   await startTrial(p);
 
-  await map(p).click({ position: { x: 120, y: 200 }, delay: 700 });
+  await longPress(p, 120, 200);
   await p.button("Point compass here").click();
   await expect(p.page.getByRole("region", { name: "Compass" })).toBeVisible();
 });

@@ -52,7 +52,7 @@ test("an organizer whose access the test store expires still ends the game", asy
 
   await p.page.goto(`/game/${game.id}`);
   await p.button("End game").click();
-  await p.page.getByRole("alertdialog").getByRole("button", { name: "End game" }).click();
+  await p.confirm("End game");
   await expect(p.text("Sharing stopped: access expired")).toHaveCount(0);
   expect((await ana.call("getGame", { params: { id: game.id } })).state).toBe("ended");
 });

@@ -1,7 +1,4 @@
-import { expect, type Phone, test } from "../../support";
-
-const confirm = (phone: Phone, name: string) =>
-  phone.page.getByRole("alertdialog").getByRole("button", { name, exact: true }).click();
+import { expect, test } from "../../support";
 
 test("requests are accepted, declined and withdrawn from the Friends tab", async ({
   world,
@@ -57,7 +54,7 @@ test("a friend can be reported, removed, blocked and unblocked", async ({ world,
   await anas.button(/^Cy @/).click();
   await anas.screenshot("person-sheet");
   await anas.button("Remove friend").click();
-  await confirm(anas, "Remove friend");
+  await anas.confirm("Remove friend");
   await expect(anas.text(`@${cy.username}`)).toHaveCount(0);
 
   await anas.button(/^Ben @/).click();
@@ -70,7 +67,7 @@ test("a friend can be reported, removed, blocked and unblocked", async ({ world,
 
   await anas.button(/^Ben @/).click();
   await anas.button("Block").click();
-  await confirm(anas, "Block");
+  await anas.confirm("Block");
   await expect(anas.text("No friends yet")).toBeVisible();
 
   await anas.tab("Account").click();

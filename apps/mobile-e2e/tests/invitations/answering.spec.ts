@@ -139,7 +139,7 @@ test("Accept and join keeps the acceptance when the Paywall is closed, and joins
   await expect(c.text("Sharing your location")).toBeVisible();
   await c.page.goto(pathOf(game));
   await c.button("Leave game").click();
-  await c.page.getByRole("alertdialog").getByRole("button", { name: "Leave game" }).click();
+  await c.confirm("Leave game");
   await expect(c.text("Sharing your location")).toBeHidden();
   await expectStored(cy, game, { state: "declined" });
 });

@@ -9,9 +9,6 @@ export const pinOf = (phone: Phone, player: Player) =>
 
 export const fact = (phone: Phone, name: string) => phone.page.getByTestId(`fact-${name}`);
 
-export const longPress = (phone: Phone, x: number, y: number) =>
-  phone.page.getByTestId("map").click({ position: { x, y }, delay: 700 });
-
 /** How far north of `from` the pin of `to` is drawn, measured against the map's own scale bar. */
 async function metresNorth(phone: Phone, from: Player, to: Player) {
   const bar = phone.page.getByRole("img", { name: /^Scale/ });

@@ -1,6 +1,6 @@
 import { destination } from "@rtgo/shared";
-import { expect, LYON, test } from "../../support";
-import { liveGame, longPress, mapPath, pinOf, sendAs } from "./live-map";
+import { expect, longPress, LYON, test } from "../../support";
+import { liveGame, mapPath, pinOf, sendAs } from "./live-map";
 
 const NAME = "<b>قاعدة</b> 🚩";
 
@@ -61,10 +61,6 @@ test("a marker placed by touch with no signal waits, through a killed app, and i
   await bos.button("Place marker").tap();
   await expect(bos.button("Rally, Rally, Waiting to send")).toBeVisible();
 
-  // During a reload Chromium can give the old page its network back, which a killed app never gets.
-  await bos.page.evaluate(
-    () => Object.defineProperty(navigator, "onLine", { value: false }) && null,
-  );
   await bos.page.reload();
   await expect(bos.button("Rally, Rally, Waiting to send")).toBeVisible();
   await bos.setOffline(false);

@@ -1,5 +1,5 @@
 import { destination, MINUTE, SECOND } from "@rtgo/shared";
-import { expect, LYON, test } from "../../support";
+import { expect, LYON, pinsChangedBy, test } from "../../support";
 import { expectMetresNorth, fact, liveGame, mapPath, pinOf, reportFrom, sendAs } from "./live-map";
 
 const SOUTH = destination(LYON, 180, 60);
@@ -164,19 +164,9 @@ test("one player's fix changes no other pin", async ({ world, phone }) => {
   });
   const anas = await phone(ana, { path: mapPath(game) });
   await expectMetresNorth(anas, ana, bo, 50);
-  const touched = await anas.page.getByTestId("map").evaluateHandle((map) => {
-    const ids = new Set();
-    new MutationObserver((changes) => {
-      for (const { target } of changes) {
-        const pin = (target instanceof Element ? target : target.parentElement)?.closest(
-          "button[data-testid]",
-        );
-        if (pin) ids.add(pin.getAttribute("data-testid"));
-      }
-    }).observe(map, { subtree: true, attributes: true, childList: true, characterData: true });
-    return ids;
+  const changed = await pinsChangedBy(anas.page, async () => {
+    await reportFrom(bo, game, 0, 70, { speedMps: 1.4, headingDeg: 0 });
+    await expectMetresNorth(anas, ana, bo, 70);
   });
-  await reportFrom(bo, game, 0, 70, { speedMps: 1.4, headingDeg: 0 });
-  await expectMetresNorth(anas, ana, bo, 70);
-  expect(await touched.evaluate((ids) => [...ids])).toEqual([`pin-player-${bo.id}`]);
+  expect(changed).toEqual([`pin-player-${bo.id}`]);
 });

@@ -56,7 +56,7 @@ test("Acceptance check 11: ending a game", async ({ world, phone }) => {
   await bos.screenshot("live-strip");
 
   await anas.button("End game").click();
-  await anas.page.getByRole("alertdialog").getByRole("button", { name: "End game" }).click();
+  await anas.confirm("End game");
   await expect(anas.text("Your location is no longer shared.")).toBeVisible();
   await expect(bos.text("The game has ended. Sharing has stopped.")).toBeVisible();
   await anas.screenshot("live-ended");
