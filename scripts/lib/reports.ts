@@ -47,8 +47,8 @@ function outcomesIn(element: Bun.XML.Node): Outcome[] {
     {
       name: [file, classname, name].filter(Boolean).join(" › "),
       status: fault ? "failed" : child("skipped") ? "skipped" : null,
-      // Playwright heads the details with the test's name again, and a rule.
-      message: details?.replace(/^.*─+$/m, "") || (fault?.attributes.message ?? ""),
+      // Playwright heads the details with the test's name again.
+      message: details?.replace(/^\s*.* › .*/, "") || (fault?.attributes.message ?? ""),
     },
   ];
 }
