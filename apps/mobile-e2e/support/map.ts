@@ -4,11 +4,17 @@ import { expect, type Page } from "@playwright/test";
 const AT_REST_MS = 1500;
 
 /** Holds the map until a sheet opens. */
-export async function longPress({ page }: { page: Page }, x: number, y: number) {
+export async function longPress(
+  { page }: { page: Page },
+  x: number,
+  y: number,
+  meanwhile?: () => Promise<void>,
+) {
   const map = page.getByTestId("map").filter({ visible: true });
   await expect(map.getByRole("img", { name: /^Scale/ })).toBeVisible();
   await map.hover({ position: { x, y } });
   await page.mouse.down();
+  await meanwhile?.();
   await expect(page.getByRole("dialog")).toBeVisible();
   await page.mouse.up();
 }

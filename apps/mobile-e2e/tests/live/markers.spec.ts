@@ -1,4 +1,4 @@
-import { destination } from "@rtgo/shared";
+import { destination, distanceM } from "@rtgo/shared";
 import { expect, longPress, LYON, test } from "../../support";
 import { liveGame, mapPath, pinOf, sendAs } from "./live-map";
 
@@ -67,4 +67,22 @@ test("a marker placed by touch with no signal waits, through a killed app, and i
   await expect(bos.button("Rally, Rally")).toBeVisible();
   const { markers } = await bo.call("getLiveSnapshot", { params: { id: game.id } });
   expect(markers).toMatchObject([{ name: "Rally", category: "rally" }]);
+  expect(distanceM(markers[0], LYON)).toBeLessThan(150);
+});
+
+test("a long press marks the place under the finger, although the map moves on meanwhile", async ({
+  world,
+  phone,
+}) => {
+  const { bo, game } = await liveGame(world);
+  const bos = await phone(bo, { path: mapPath(game) });
+  await expect(pinOf(bos, bo)).toBeVisible();
+  const title = bos.page.getByRole("dialog").getByRole("heading");
+  await longPress(bos, 120, 200);
+  await expect(title).toHaveText(/\d+ m away/);
+  const onStillMap = await title.innerText();
+  await bos.button("Close").click();
+
+  await longPress(bos, 120, 200, () => bos.button("Zoom out").dispatchEvent("click"));
+  await expect(title).toHaveText(onStillMap);
 });

@@ -41,3 +41,17 @@ export function scaleStepM(viewport: Viewport): number {
   const power = 10 ** Math.floor(Math.log10(most));
   return power * ([5, 2].find((factor) => factor * power <= most) ?? 1);
 }
+
+const GLIDE = { ms: 300, mostScreens: 8, mostZoomFactor: 8 };
+
+/**
+ * A short move glides, and a long one jumps. The eye can't follow it, each view on its way would
+ * fetch tiles, and a finger that lands meanwhile would be kilometres out.
+ */
+export function moveDurationMs(from: Viewport, to: Viewport): number {
+  const [wide, close] = from.worldWidth < to.worldWidth ? [from, to] : [to, from];
+  const isShort =
+    close.worldWidth <= wide.worldWidth * GLIDE.mostZoomFactor &&
+    isInView(wide, close.center, GLIDE.mostScreens);
+  return isShort ? GLIDE.ms : 0;
+}

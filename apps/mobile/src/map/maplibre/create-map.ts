@@ -2,13 +2,16 @@ import "maplibre-gl/dist/maplibre-gl.css";
 import { boundsWidthDeg } from "@rtgo/shared";
 import type { FeatureCollection } from "geojson";
 import {
+  type CenterZoomBearing,
   type GeoJSONSource,
+  LngLat,
+  type LngLatLike,
   Map as MapLibre,
   setWorkerUrl,
 } from "maplibre-gl/dist/maplibre-gl-csp";
 import workerSource from "maplibre-gl/dist/maplibre-gl-csp-worker";
 import { type Camera, FIT_PADDING, type MapEvents, type MapSettings } from "../scene";
-import type { Viewport } from "../viewport";
+import { moveDurationMs, type Viewport } from "../viewport";
 import { createCrowdCanvas } from "./crowd-canvas";
 import { listenToGestures } from "./gestures";
 import { metreGrid } from "./grid";
@@ -17,7 +20,6 @@ import { createPinPlane } from "./pin-plane";
 import { mapStyle, OUTLINES_MAX_ZOOM, type SourceName } from "./style";
 
 const WORLD_WIDTH_AT_ZOOM_0 = 512;
-const MOVE_MS = 300;
 
 // From a blob, because a page that is loaded from file:// may not start a worker from a file.
 setWorkerUrl(URL.createObjectURL(new Blob([workerSource], { type: "text/javascript" })));
@@ -39,14 +41,11 @@ export function createMap(container: HTMLElement, interactive: boolean, events: 
   listenToGestures(map, events);
 
   let size = { width: container.clientWidth, height: container.clientHeight };
-  const viewport = (): Viewport => {
-    const { lat, lng } = map.getCenter().wrap();
-    return {
-      ...size,
-      center: { lat, lng },
-      worldWidth: WORLD_WIDTH_AT_ZOOM_0 * 2 ** map.getZoom(),
-    };
-  };
+  function viewportAt(center: LngLatLike, zoom: number): Viewport {
+    const { lat, lng } = LngLat.convert(center).wrap();
+    return { ...size, center: { lat, lng }, worldWidth: WORLD_WIDTH_AT_ZOOM_0 * 2 ** zoom };
+  }
+  const viewport = () => viewportAt(map.getCenter(), map.getZoom());
   const crowd = createCrowdCanvas(map.getCanvasContainer(), viewport);
   const plane = createPinPlane(map.getCanvasContainer(), viewport(), crowd.isShown);
 
@@ -84,6 +83,14 @@ export function createMap(container: HTMLElement, interactive: boolean, events: 
     events.onViewport(viewport());
   });
 
+  function aimOf(camera: Camera): CenterZoomBearing | undefined {
+    if ("center" in camera) return camera;
+    if ("zoomBy" in camera) return { zoom: map.getZoom() + camera.zoomBy };
+    const { bounds, padding = FIT_PADDING } = camera;
+    const { west, south, north } = bounds;
+    return map.cameraForBounds([west, south, west + boundsWidthDeg(bounds), north], { padding });
+  }
+
   return {
     plane,
     crowd,
@@ -97,23 +104,14 @@ export function createMap(container: HTMLElement, interactive: boolean, events: 
       map.setStyle(mapStyle(palette, tiles), { diff: false });
     },
     look(camera: Camera) {
-      const duration = hasLooked ? MOVE_MS : 0;
-      hasLooked = true;
       // A move that is cut short also ends in "moveend", but the map has not come to rest there.
       isChangingCourse = true;
       map.stop();
       isChangingCourse = false;
-      if ("center" in camera) map.easeTo({ center: camera.center, duration });
-      else if ("zoomBy" in camera) map.easeTo({ zoom: map.getZoom() + camera.zoomBy, duration });
-      else {
-        const { west, south, north } = camera.bounds;
-        const east = west + boundsWidthDeg(camera.bounds);
-        map.fitBounds([west, south, east, north], {
-          padding: camera.padding ?? FIT_PADDING,
-          linear: true,
-          duration,
-        });
-      }
+      const { center = map.getCenter(), zoom = map.getZoom() } = aimOf(camera) ?? {};
+      const duration = hasLooked ? moveDurationMs(viewport(), viewportAt(center, zoom)) : 0;
+      hasLooked = true;
+      map.easeTo({ center, zoom, duration });
     },
     remove: () => map.remove(),
   };

@@ -16,9 +16,11 @@ export function listenToGestures(map: MapLibre, events: MapEvents): void {
     cancel();
     longPressed = false;
     if (!isPrimary) return;
+    // The place that was aimed at, even if the camera moves on while the finger is down.
+    const at = plain(map.unproject([offsetX, offsetY]));
     timer = setTimeout(() => {
       longPressed = true;
-      events.onLongPress(plain(map.unproject([offsetX, offsetY])));
+      events.onLongPress(at);
     }, LONG_PRESS_MS);
   });
   for (const end of ["pointerup", "pointercancel", "pointerleave"])

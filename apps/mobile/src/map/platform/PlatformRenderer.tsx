@@ -3,12 +3,12 @@ import { Platform, StyleSheet } from "react-native";
 import MapView, { Circle, type Region, UrlTile } from "react-native-maps";
 import { CIRCLE_OPACITY, withOpacity } from "../palette";
 import type { MapPin, RendererProps } from "../scene";
+import { moveDurationMs } from "../viewport";
 import { PlatformPin } from "./PlatformPin";
 import { PlatformShapes } from "./PlatformShapes";
 import { fromCoordinate, regionFor, type Size, toCoordinate, viewportOf } from "./region";
 
 const WORLD: Region = { latitude: 0, longitude: 0, latitudeDelta: 120, longitudeDelta: 120 };
-const MOVE_MS = 300;
 
 /** Apple's map on iOS, and Google's on Android. */
 export function PlatformRenderer({
@@ -28,9 +28,10 @@ export function PlatformRenderer({
 
   useEffect(() => {
     if (!ready || !laidOut) return;
-    const duration = region.current === WORLD ? 0 : MOVE_MS;
-    region.current = regionFor(camera, region.current, size.current);
-    map.current?.animateToRegion(region.current, duration);
+    const from = region.current;
+    const to = (region.current = regionFor(camera, from, size.current));
+    const duration = moveDurationMs(viewportOf(from, size.current), viewportOf(to, size.current));
+    map.current?.animateToRegion(to, from === WORLD ? 0 : duration);
   }, [camera, ready, laidOut]);
 
   const pressPin = useCallback(
