@@ -6,6 +6,9 @@ config.transformer.babelTransformerPath = require.resolve("./metro-transformer")
 // Expo caches a DOM component's entry with its path inside, in a folder that all checkouts share.
 config.cacheVersion = __dirname;
 
+// On two cores Metro would use one.
+config.maxWorkers = Math.max(config.maxWorkers, 2);
+
 // Metro drops no unused export. These parts of zod weigh 400 kB of bytecode, and nothing calls them.
 const UNUSED =
   /\/zod\/v4\/(locales\/(?!en\.|index\.)|\w+\/(compile|serialize|deserialize|from-json-schema)\.)/;
