@@ -60,6 +60,17 @@ export async function openPhone(
   await page.exposeFunction("getTestBattery", () => battery);
   await page.addInitScript("navigator.getBattery = () => getTestBattery()");
 
+  // The headless shell opens a microphone only with a fake prompt, which would allow every page.
+  await page.addInitScript(() => {
+    const { mediaDevices, permissions } = navigator;
+    const open = mediaDevices.getUserMedia.bind(mediaDevices);
+    mediaDevices.getUserMedia = async (constraints) => {
+      const { state } = await permissions.query({ name: "microphone" });
+      if (state !== "granted") throw new DOMException("Permission denied", "NotAllowedError");
+      return open(constraints);
+    };
+  });
+
   const setOffline = await fitSignal(page, url);
 
   let position = at === "denied" ? LYON : at;

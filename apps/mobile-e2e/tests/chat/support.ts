@@ -1,5 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { expect } from "../../support";
+import { readNotices } from "../games/support";
 
 export async function liveGameOfThree(world) {
   const names = ["Ana Reyes", "Bo Lindqvist", "Cy Okafor"];
@@ -7,6 +8,9 @@ export async function liveGameOfThree(world) {
     names.map((name) => world.player(name, { subscribed: true })),
   );
   const game = await world.game(ana, { accepted: [bo, cy], live: true });
+
+  // Or a toast of the set-up would cover the newest message.
+  await Promise.all([ana, bo, cy].map(readNotices));
 
   async function send(sender, content, recipient?) {
     const address = recipient
