@@ -39,7 +39,7 @@ export function createClient(options: ClientOptions): Client {
   const { baseUrl, device, clock, timeoutMs = DEFAULT_TIMEOUT_MS } = options;
   const http = createHttp({ baseUrl, network: device.network, timeoutMs });
   const api = createApi(http);
-  const farewells = createFarewells(api, device, report);
+  const farewells = createFarewells(options, api, report);
   const session = createStore<SessionState>(() => ({ status: "loading", account: null }));
   let current: OpenAccount | null = null;
   let changes: Promise<unknown> = Promise.resolve();
@@ -91,7 +91,7 @@ export function createClient(options: ClientOptions): Client {
       cancelRetry();
       try {
         const stored = await readSession(device.secrets);
-        void farewells.retry();
+        void farewells.send();
         if (stored) await open(stored);
         else session.setState({ status: "signedOut", account: null, expired: false }, true);
       } catch (error) {
@@ -115,7 +115,6 @@ export function createClient(options: ClientOptions): Client {
     ready: load(),
     signIn: ({ user, accessToken, refreshToken }) =>
       inTurn(async () => {
-        void farewells.retry();
         await close({ expired: false, erase: "cache" });
         const stored = { accessToken, refreshToken, userId: user.id, username: user.username };
         await writeSession(device.secrets, stored).catch(report);

@@ -1,6 +1,6 @@
 import { afterEach, expect, test } from "bun:test";
 import { NoConnection } from "@rtgo/client";
-import { MINUTE } from "@rtgo/shared";
+import { MINUTE, SECOND } from "@rtgo/shared";
 import {
   befriend,
   eventually,
@@ -178,6 +178,21 @@ test.each([
     });
   },
 );
+
+test("a sign-out that is lost on a weak signal is sent again", async () => {
+  await signIn();
+  const { data } = JSON.parse(phone.device.secrets.entries.get("rtgo.session"));
+  const lost = link.once("cut", { name: "POST /auth/logout", to: "server" });
+  await phone.client.signOut();
+  await lost;
+  await eventually(async () => {
+    await server.advance(SECOND);
+    expect(phone.device.secrets.entries.size).toBe(0);
+  });
+  await expect(phone.client.api.refresh({ body: data })).rejects.toMatchObject({
+    code: "unauthenticated",
+  });
+});
 
 test("deleting the account leaves nothing on the phone", async () => {
   const { username } = await signIn();

@@ -1,5 +1,7 @@
 import { z } from "zod";
-import type { Device } from "../ports";
+import { backoffMs } from "../common/backoff";
+import { isTemporary } from "../common/failures";
+import type { ClientOptions } from "../options";
 import type { Api } from "../rest/api";
 import { decodeRecord, encodeRecord } from "../storage/records";
 
@@ -9,10 +11,17 @@ const KEY = "rtgo.farewells";
  * The sessions that were signed out of here, until the server has ended them too. Only their access
  * tokens are kept, which soon open nothing.
  */
-export function createFarewells(api: Api, device: Device, report: (error: unknown) => void) {
-  const { secrets, network, foreground } = device;
+export function createFarewells(
+  { device, clock }: ClientOptions,
+  api: Api,
+  report: (error: unknown) => void,
+) {
+  const { secrets, network } = device;
   const read = async () => decodeRecord(await secrets.getItem(KEY), z.array(z.string())) ?? [];
   let edits = Promise.resolve();
+  let failures = 0;
+  let cancelRetry = () => {};
+  let stopped = false;
 
   function edit(change: (tokens: string[]) => string[]) {
     edits = edits
@@ -26,28 +35,35 @@ export function createFarewells(api: Api, device: Device, report: (error: unknow
     return edits;
   }
 
-  async function tellServer(accessToken: string) {
-    await api.logout({ body: { accessToken } });
-    await edit((tokens) => tokens.filter((token) => token !== accessToken));
+  async function send() {
+    try {
+      for (const accessToken of await read()) {
+        await api.logout({ body: { accessToken } });
+        await edit((tokens) => tokens.filter((token) => token !== accessToken));
+      }
+      failures = 0;
+    } catch (error) {
+      report(error);
+      cancelRetry();
+      if (isTemporary(error) && network.current() && !stopped) {
+        cancelRetry = clock.after(backoffMs(failures++), send);
+      }
+    }
   }
 
-  const retry = () =>
-    read()
-      .then((tokens) => Promise.all(tokens.map(tellServer)))
-      .catch(report);
-  const subscriptions = [network, foreground].map((signal) =>
-    signal.onChange((isOn) => isOn && void retry()),
-  );
+  const stopListening = network.onChange((hasNetwork) => hasNetwork && void send());
 
   return {
-    retry,
+    send,
     /** Settles once it is stored, without waiting for the server. */
     async add(accessToken: string) {
       await edit((tokens) => [...tokens, accessToken]);
-      tellServer(accessToken).catch(report);
+      void send();
     },
     stop() {
-      for (const unsubscribe of subscriptions) unsubscribe();
+      stopped = true;
+      stopListening();
+      cancelRetry();
     },
   };
 }
