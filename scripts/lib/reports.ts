@@ -17,6 +17,8 @@ interface Outcome {
 interface JestReport {
   testResults: {
     name: string;
+    /** What failed in the file, also when it could not be loaded and so has no tests. */
+    message: string;
     assertionResults: { fullName: string; status: string; failureMessages: string[] }[];
   }[];
 }
@@ -58,11 +60,13 @@ export const readJunitReport = (report: string): Tally =>
 
 export const readJestReport = (report: string): Tally =>
   tally(
-    (JSON.parse(report) as JestReport).testResults.flatMap((file) =>
-      file.assertionResults.map(({ fullName, status, failureMessages }) => ({
-        name: `${file.name} › ${fullName}`,
-        status: status === "passed" ? null : status === "failed" ? "failed" : "skipped",
-        message: failureMessages.join(" "),
-      })),
+    (JSON.parse(report) as JestReport).testResults.flatMap((file): Outcome[] =>
+      file.assertionResults.length === 0
+        ? [{ name: file.name, status: "failed", message: file.message }]
+        : file.assertionResults.map(({ fullName, status, failureMessages }) => ({
+            name: `${file.name} › ${fullName}`,
+            status: status === "passed" ? null : status === "failed" ? "failed" : "skipped",
+            message: failureMessages.join(" "),
+          })),
     ),
   );
