@@ -31,15 +31,15 @@ test("the form names what is wrong, keeps what was typed with no signal, and sav
   const ana = await world.player("Ana");
   await drawQuarry(ana);
   const a = await phone(ana, { path: "/plan" });
-  await a.field("Start").fill("2031-03-30T01:30");
-  await a.field("End (optional)").fill("2031-03-30T01:00");
+  await a.field("Start").fill("2059-03-30T01:30");
+  await a.field("End (optional)").fill("2059-03-30T01:00");
   await a.button("Save").click();
   await expect(a.text("Give the game a title.")).toBeVisible();
   await expect(a.text("The end must be after the start.")).toBeVisible();
   await a.screenshot("game-form-errors");
 
   await a.field("Title").fill("  <b>Night</b> 🌙 ليلة ");
-  await a.field("End (optional)").fill("2031-03-30T04:30");
+  await a.field("End (optional)").fill("2059-03-30T04:30");
   await a.button("Activity: Airsoft").click();
   await a.page.getByRole("radio", { name: "Hiking" }).click();
   await a.button("Battlefield (optional): None").click();
@@ -52,14 +52,14 @@ test("the form names what is wrong, keeps what was typed with no signal, and sav
   await a.button("Save").click();
 
   await expect(a.page.getByRole("heading", { name: "<b>Night</b> 🌙 ليلة" })).toBeVisible();
-  await expect(a.text("Sun 30 Mar 2031, 01:30 – 04:30")).toBeVisible();
+  await expect(a.text("Sun 30 Mar 2059, 01:30 – 04:30")).toBeVisible();
   await expect(a.page.getByTestId("battlefield-preview")).toBeVisible();
   // The clocks go forward that night, so these three hours are two.
   expect((await ana.call("listGames")).items).toMatchObject([
     {
       activityType: "hiking",
-      startAt: "2031-03-30T00:30:00.000Z",
-      endAt: "2031-03-30T02:30:00.000Z",
+      startAt: "2059-03-30T00:30:00.000Z",
+      endAt: "2059-03-30T02:30:00.000Z",
       timeZone: "Europe/Paris",
       notes: "Bring a torch",
     },
@@ -96,6 +96,7 @@ test("the organizer invites last game's players, and is told who is no longer a 
 test("the organizer reminds, asks again, removes and cancels", async ({ world, phone }) => {
   const [ana, bo, cy] = await Promise.all(["Ana", "Bo", "Cy"].map((name) => world.player(name)));
   const game = await world.game(ana, { invited: [bo, cy] });
+  await readNotices(ana);
   const a = await phone(ana, { path: pathOf(game) });
   await expect(rowOf(a, bo)).toContainText("Not seen yet");
   await a.button("Remind those who haven’t answered").click();

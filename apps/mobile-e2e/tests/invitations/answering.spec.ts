@@ -90,20 +90,20 @@ test("a new start asks those who accepted, shows old and new, and spares those w
   phone,
 }) => {
   const [ana, bo, cy] = await Promise.all(["Ana", "Bo", "Cy"].map((name) => world.player(name)));
-  const startAt = "2031-06-01T08:00:00Z";
+  const startAt = "2059-06-01T08:00:00Z";
   const game = await world.game(ana, { startAt, accepted: [bo], invited: [cy] });
   await world.answer(cy, game.id, "declined");
   const [a, b, c] = [await phone(ana, { path: pathOf(game) }), await phone(bo), await phone(cy)];
 
   await a.button("Edit game").click();
-  await a.field("Start").fill("2031-06-01T14:00");
+  await a.field("Start").fill("2059-06-01T14:00");
   await expect(a.text("will be asked “Still coming?”")).toBeVisible();
   await a.button("Save").click();
   await expect(a.text("1 to reconfirm")).toBeVisible();
 
   await expect(toastOf(b)).toContainText("Ana changed “Sunday skirmish”. Still coming?");
   await expect(
-    b.page.getByLabel("Start: was Sun 1 Jun 2031, 10:00, now Sun 1 Jun 2031, 14:00"),
+    b.page.getByLabel("Start: was Sun 1 Jun 2059, 10:00, now Sun 1 Jun 2059, 14:00"),
   ).toBeVisible();
   await b.button("Yes, still coming").click();
   await expect(a.text(/^1 going$/)).toBeVisible();
@@ -116,7 +116,10 @@ test("a new start asks those who accepted, shows old and new, and spares those w
 
   await c.button("Declined · 1").click();
   await expect(cardOf(c, game)).toContainText("14:00");
-  await expect(toastOf(c)).toBeEmpty();
+  const kindsSentTo = async (player) =>
+    (await player.call("listNotices")).items.map(({ kind }) => kind);
+  expect(await kindsSentTo(bo)).toContain("game_changed");
+  expect(await kindsSentTo(cy)).not.toContain("game_changed");
 });
 
 test("Accept and join keeps the acceptance when the Paywall is closed, and joins with access", async ({

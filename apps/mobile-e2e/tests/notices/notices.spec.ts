@@ -15,7 +15,9 @@ test("a notice sent while the app was closed shows once, and opens its game", as
 
   await b.page.reload();
   await expect(b.button("Notices, 1 unread")).toBeVisible();
-  await expect(toastOf(b)).toBeEmpty();
+  // Longer than the app holds a notice back, and shorter than a toast shows.
+  await b.page.waitForTimeout(1500);
+  expect(await toastOf(b).textContent()).toBe("");
 
   await ana.call("updateGame", { params: { id: game.id }, body: { startAt: at(9) } });
   await expect(toastOf(b)).toHaveText("Ana changed “Sunday skirmish”Open");
