@@ -24,6 +24,13 @@ async function inChromium(): Promise<Tally> {
   return runSuite(browserTests, join(reports, "playwright.xml"));
 }
 
+/** Starts at once, in the time that the tests spend waiting. The step shows how it went. */
+function phoneBundle(platform: "ios" | "android") {
+  const log = join(reports, `${platform}.log`);
+  const exported = check(exportBundle(platform, log));
+  return () => exported.finally(async () => console.log(await Bun.file(log).text()));
+}
+
 const steps: Record<string, () => Promise<Tally>> = {
   Format: () => check(run(["oxfmt", "--check"])),
   Lint: () => check(run(["bun", "run", "lint"])),
@@ -32,8 +39,8 @@ const steps: Record<string, () => Promise<Tally>> = {
   "Phone modules": () => runSuite(jestTests, join(reports, "jest.json")),
   Browser: inChromium,
   ...(process.argv.includes("--phone-bundles") && {
-    "iOS bundle": () => check(exportBundle("ios")),
-    "Android bundle": () => check(exportBundle("android")),
+    "iOS bundle": phoneBundle("ios"),
+    "Android bundle": phoneBundle("android"),
   }),
 };
 

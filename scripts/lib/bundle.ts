@@ -11,14 +11,18 @@ const SOURCES = [
   "packages/{client,shared}/src/**",
 ];
 
-export function exportBundle(platform: "web" | "ios" | "android"): Promise<boolean> {
+export function exportBundle(
+  platform: "web" | "ios" | "android",
+  backgroundLog?: string,
+): Promise<boolean> {
   // Hermes's compiler has no build for Linux on Arm.
   const noCompiler = process.platform === "linux" && process.arch === "arm64";
   const options = ["--platform", platform, "--output-dir", `dist/${platform}`];
   if (noCompiler) options.push("--no-bytecode");
   // As Gradle compiles. Without it the bytecode keeps its debug tables, and is larger than it ships.
   if (platform !== "web") options.push("--source-maps");
-  return run(["expo", "export", ...options], MOBILE, { EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1" });
+  const env = { EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1" };
+  return run(["expo", "export", ...options], { cwd: MOBILE, env, backgroundLog });
 }
 
 async function hashSources(): Promise<string> {

@@ -17,6 +17,8 @@ export const bunTests: Suite = {
       "test",
       ...BUN_TESTED,
       "--parallel=2",
+      // Each worker then loads the server and compiles PGlite once, not once a file.
+      "--no-isolate",
       "--timeout=60000",
       "--reporter=junit",
       `--reporter-outfile=${report}`,
@@ -25,14 +27,15 @@ export const bunTests: Suite = {
 };
 
 export const jestTests: Suite = {
-  run: (report) => run(["jest", "--json", `--outputFile=${report}`], MOBILE),
+  run: (report) => run(["jest", "--json", `--outputFile=${report}`], { cwd: MOBILE }),
   read: readJestReport,
 };
 
 export const browserTests: Suite = {
   run: (report) =>
-    run(["playwright", "test", "--reporter=list,junit"], join(ROOT, "apps/mobile-e2e"), {
-      PLAYWRIGHT_JUNIT_OUTPUT_FILE: report,
+    run(["playwright", "test", "--reporter=list,junit"], {
+      cwd: join(ROOT, "apps/mobile-e2e"),
+      env: { PLAYWRIGHT_JUNIT_OUTPUT_FILE: report },
     }),
   read: readJunitReport,
 };

@@ -102,8 +102,8 @@ describeWithPostgres("e-mail accounts in production", (postgres) =>
     test("known and unknown addresses get the same answer for the same work", async () => {
       const known = newAddress();
       await signUp(known);
-      const hash = spyOn(Bun.password, "hash");
-      const verify = spyOn(Bun.password, "verify");
+      using hash = spyOn(Bun.password, "hash");
+      using verify = spyOn(Bun.password, "verify");
       const work = (email: string) => [
         hash.mock.calls.length + verify.mock.calls.length,
         running.mailbox.mailsTo(email).length,
@@ -126,8 +126,6 @@ describeWithPostgres("e-mail accounts in production", (postgres) =>
           await observe(name as "login", newAddress()),
         );
       }
-      hash.mockRestore();
-      verify.mockRestore();
     });
 
     test("a reset changes the password, and ends the other sessions at once", async () => {

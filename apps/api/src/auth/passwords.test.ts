@@ -3,7 +3,7 @@ import { createPasswords } from "./passwords";
 
 test("however many sign in at once, only four hashes hold memory", async () => {
   let [running, most] = [0, 0];
-  const hash = spyOn(Bun.password, "hash").mockImplementation(async () => {
+  using hash = spyOn(Bun.password, "hash").mockImplementation(async () => {
     most = Math.max(most, ++running);
     await Bun.sleep(0);
     running--;
@@ -12,5 +12,4 @@ test("however many sign in at once, only four hashes hold memory", async () => {
   const passwords = createPasswords();
   await Promise.all(Array.from({ length: 500 }, () => passwords.matches("password", undefined)));
   expect([most, hash.mock.calls.length]).toEqual([4, 500]);
-  hash.mockRestore();
 });
