@@ -1,6 +1,5 @@
 import type { Clock } from "@rtgo/shared";
-import { backoffMs } from "../common/backoff";
-import { isTemporary } from "../common/failures";
+import { retrying } from "../common/retrying";
 import type { Connection } from "./connection";
 
 /**
@@ -12,20 +11,8 @@ export type Insist = (fetch: () => Promise<unknown>) => () => Promise<void>;
 export const createInsist =
   ({ store }: Connection, clock: Clock, report: (error: unknown) => void): Insist =>
   (fetch) => {
-    let failures = 0;
-    let cancelRetry = () => {};
     const isOnline = () => store.getState().status === "online";
-    store.subscribe(() => isOnline() || cancelRetry());
-
-    return async function run() {
-      cancelRetry();
-      try {
-        await fetch();
-        failures = 0;
-      } catch (error) {
-        report(error);
-        cancelRetry();
-        if (isTemporary(error) && isOnline()) cancelRetry = clock.after(backoffMs(failures++), run);
-      }
-    };
+    const { run, cancel } = retrying(fetch, { clock, report, mayRetry: isOnline });
+    store.subscribe(() => isOnline() || cancel());
+    return run;
   };

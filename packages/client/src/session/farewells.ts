@@ -1,6 +1,5 @@
 import { z } from "zod";
-import { backoffMs } from "../common/backoff";
-import { isTemporary } from "../common/failures";
+import { retrying } from "../common/retrying";
 import type { ClientOptions } from "../options";
 import type { Api } from "../rest/api";
 import { decodeRecord, encodeRecord } from "../storage/records";
@@ -19,8 +18,6 @@ export function createFarewells(
   const { secrets, network } = device;
   const read = async () => decodeRecord(await secrets.getItem(KEY), z.array(z.string())) ?? [];
   let edits = Promise.resolve();
-  let failures = 0;
-  let cancelRetry = () => {};
   let stopped = false;
 
   function edit(change: (tokens: string[]) => string[]) {
@@ -35,22 +32,15 @@ export function createFarewells(
     return edits;
   }
 
-  async function send() {
-    try {
-      for (const accessToken of await read()) {
-        await api.logout({ body: { accessToken } });
-        await edit((tokens) => tokens.filter((token) => token !== accessToken));
-      }
-      failures = 0;
-    } catch (error) {
-      report(error);
-      cancelRetry();
-      if (isTemporary(error) && network.current() && !stopped) {
-        cancelRetry = clock.after(backoffMs(failures++), send);
-      }
+  async function tellServer() {
+    for (const accessToken of await read()) {
+      await api.logout({ body: { accessToken } });
+      await edit((tokens) => tokens.filter((token) => token !== accessToken));
     }
   }
 
+  const mayRetry = () => network.current() && !stopped;
+  const { run: send, cancel: cancelRetry } = retrying(tellServer, { clock, report, mayRetry });
   const stopListening = network.onChange((hasNetwork) => hasNetwork && void send());
 
   return {
