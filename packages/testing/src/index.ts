@@ -3,6 +3,7 @@ export * from "./billing-contract";
 export * from "./data-dir";
 export * from "./entitle";
 export * from "./eventually";
+export * from "./faulty-database";
 export * from "./faulty-link";
 export * from "./free-port";
 export * from "./games";
