@@ -1,5 +1,14 @@
 import type { BattlefieldFeature, BattlefieldId } from "@rtgo/shared";
-import { doublePrecision, index, jsonb, pgTable, text, uuid } from "drizzle-orm/pg-core";
+import {
+  doublePrecision,
+  index,
+  integer,
+  jsonb,
+  pgTable,
+  text,
+  unique,
+  uuid,
+} from "drizzle-orm/pg-core";
 import { instant } from "../db/columns";
 import { userColumn } from "../users/schema";
 
@@ -12,7 +21,13 @@ export const battlefields = pgTable(
     centerLat: doublePrecision().notNull(),
     centerLng: doublePrecision().notNull(),
     features: jsonb().notNull().$type<BattlefieldFeature[]>(),
+    /** Counts the changes of `features`. */
+    version: integer().notNull().default(1),
+    clientId: text(),
     updatedAt: instant().notNull(),
   },
-  (battlefield) => [index().on(battlefield.ownerId, battlefield.updatedAt)],
+  (battlefield) => [
+    index().on(battlefield.ownerId, battlefield.updatedAt),
+    unique().on(battlefield.ownerId, battlefield.clientId),
+  ],
 );
