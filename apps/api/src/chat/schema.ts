@@ -20,6 +20,8 @@ export const messages = pgTable(
     audioKey: text(),
     durationS: integer(),
     sentAt: instant().notNull(),
+    /** Null if the sender did not say. */
+    writtenAt: instant(),
     clientId: text().notNull(),
   },
   (message) => [

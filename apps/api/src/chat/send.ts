@@ -11,12 +11,20 @@ import { type Context, currentDate, inTransaction } from "../context";
 import { theRow } from "../db/rows";
 import { isBlockedBetween } from "../friends/relations";
 import { raiseCount } from "../live/counters";
+import type { Pass } from "../live/passes";
 import { readPlayer } from "../live/roster";
 import { requireOwnUpload } from "../media/upload";
 import { readMessages } from "./read";
 import { messages } from "./schema";
 
 type Sent = z.output<typeof chatSendSchema>;
+
+/** A phone's clock may be wrong, so its word is held to the time that the game has been live. */
+function writtenAtOf(ctx: Context, { admission }: Pass, { writtenAt }: Sent) {
+  if (!writtenAt) return null;
+  const earliest = admission.liveStartedAt?.getTime() ?? 0;
+  return new Date(Math.min(Math.max(Date.parse(writtenAt), earliest), ctx.clock.now()));
+}
 
 async function checkRecipient(ctx: Context, gameId: GameId, senderId: UserId, recipientId: UserId) {
   const field = "recipientId";
@@ -32,7 +40,7 @@ async function checkRecipient(ctx: Context, gameId: GameId, senderId: UserId, re
 }
 
 /** Takes the game's next number in the same statement, so that numbers rise in commit order. */
-async function insertMessage(ctx: Context, senderId: UserId, sent: Sent) {
+async function insertMessage(ctx: Context, pass: Pass, sent: Sent) {
   const next = ctx.db.$with("next").as(raiseCount(ctx.db, sent.gameId, "messages"));
   const durationS = sent.kind === "voice" ? sent.durationS : null;
   await ctx.db
@@ -40,8 +48,9 @@ async function insertMessage(ctx: Context, senderId: UserId, sent: Sent) {
     .insert(messages)
     .values({
       ...sent,
-      senderId,
+      senderId: pass.userId,
       durationS,
+      writtenAt: writtenAtOf(ctx, pass, sent),
       seq: sql`(select * from ${next})`,
       sentAt: currentDate(ctx),
     })
@@ -49,11 +58,8 @@ async function insertMessage(ctx: Context, senderId: UserId, sent: Sent) {
 }
 
 /** Sending the same `clientId` again answers the first message, and changes nothing. */
-export async function sendMessage(
-  ctx: Context,
-  senderId: UserId,
-  sent: Sent,
-): Promise<ChatMessage> {
+export async function sendMessage(ctx: Context, pass: Pass, sent: Sent): Promise<ChatMessage> {
+  const senderId = pass.userId;
   const { gameId, recipientId, audioKey } = sent;
   const where = and(eq(messages.senderId, senderId), eq(messages.clientId, sent.clientId));
   const findStored = () => readMessages(ctx, gameId, { where, limit: 1 });
@@ -64,9 +70,9 @@ export async function sendMessage(
   if (audioKey) {
     await inTransaction(ctx, async (tx) => {
       await requireOwnUpload(tx, senderId, audioKey, "voice");
-      await insertMessage(tx, senderId, sent);
+      await insertMessage(tx, pass, sent);
     });
-  } else await insertMessage(ctx, senderId, sent);
+  } else await insertMessage(ctx, pass, sent);
 
   const message = theRow(await findStored());
   ctx.publish("messageSent", message);

@@ -55,5 +55,5 @@ export const createEventHandlers = (
 
   "marker:add": async (_, placed, pass) => ({ marker: await addMarker(ctx, pass, placed) }),
   "marker:remove": (_, { markerId }, pass) => removeMarker(ctx, pass, markerId),
-  "chat:send": async ({ userId }, sent) => ({ message: await sendMessage(ctx, userId, sent) }),
+  "chat:send": async (_, sent, pass) => ({ message: await sendMessage(ctx, pass, sent) }),
 });

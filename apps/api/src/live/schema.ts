@@ -43,6 +43,8 @@ export const seats = pgTable(
     erasedBefore: instant(),
     /** The `clientId` that last turned sharing off. */
     pausedBy: text(),
+    /** The session of the phone that shares, so that a second phone does not move the pin too. */
+    sharedBy: uuid(),
     /** Rises with each change, so that changes which overtake each other can be put in order. */
     version: integer().notNull().default(0),
   },

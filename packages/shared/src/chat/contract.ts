@@ -1,6 +1,6 @@
 import { z } from "zod";
 import type { EndpointTable } from "../common/endpoint";
-import { pageOf, pageQuerySchema, typedText } from "../common/fields";
+import { instantSchema, pageOf, pageQuerySchema, typedText } from "../common/fields";
 import { clientIdSchema, gameIdSchema, userIdSchema } from "../common/ids";
 import { LIMITS } from "../common/limits";
 import { gameParamsSchema } from "../games/contract";
@@ -24,11 +24,16 @@ export const chatMessageSchema = z
     sender: personSchema,
     channel: channelSchema,
     recipientId: userIdSchema.nullable(),
+    /** Of a private message. */
+    recipient: personSchema.optional(),
     kind: kindSchema,
     text: z.string().nullable(),
     audioKey: z.string().nullable(),
     durationS: z.number().nullable(),
+    /** When the server took it. */
     sentAt: z.string(),
+    /** When it was written, if its sender said. It may have waited long for a signal. */
+    writtenAt: z.string().optional(),
     clientId: z.string(),
   })
   .meta({ id: "ChatMessage" });
@@ -47,6 +52,7 @@ export const chatSendSchema = z
       .regex(/^[\w.-]{1,80}$/)
       .nullish(),
     durationS: z.number().min(0).max(LIMITS.voiceSeconds).overwrite(Math.ceil).nullish(),
+    writtenAt: instantSchema.nullish(),
   })
   .refine((sent) => (sent.channel === "private") === (sent.recipientId != null), {
     path: ["recipientId"],
