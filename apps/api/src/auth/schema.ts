@@ -16,6 +16,12 @@ export const sessions = pgTable(
   (session) => [index().on(session.userId), index().on(session.expiresAt)],
 );
 
+export const suspensions = pgTable("suspensions", {
+  userId: userColumn().primaryKey(),
+  /** The operator's words, which the user reads at sign-in. */
+  note: text(),
+});
+
 /** Only confirmed addresses are here. */
 export const emailLogins = pgTable("email_logins", {
   userId: userColumn().primaryKey(),

@@ -1,4 +1,5 @@
 import type { BattlefieldFeature, BattlefieldId } from "@rtgo/shared";
+import { sql } from "drizzle-orm";
 import {
   doublePrecision,
   index,
@@ -24,6 +25,11 @@ export const battlefields = pgTable(
     /** Counts the changes of `features`. */
     version: integer().notNull().default(1),
     clientId: text(),
+    vertexCount: integer()
+      .notNull()
+      .generatedAlwaysAs(
+        sql`jsonb_array_length(jsonb_path_query_array(features, '$[*].coords[*]'))`,
+      ),
     updatedAt: instant().notNull(),
   },
   (battlefield) => [

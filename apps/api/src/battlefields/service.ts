@@ -14,6 +14,8 @@ import { type Context, currentDate, inTransaction } from "../context";
 import { readCursor, toPage } from "../db/paging";
 import { theRow } from "../db/rows";
 import { detachBattlefield } from "../games/planning";
+import { withinQuotas } from "../rate-limit/quota";
+import { BATTLEFIELD_QUOTAS } from "./quotas";
 import { battlefields } from "./schema";
 
 const ownedBy = (ownerId: UserId, id: BattlefieldId) =>
@@ -52,7 +54,10 @@ export async function getBattlefield(ctx: Context, ownerId: UserId, id: Battlefi
 
 export async function createBattlefield(ctx: Context, ownerId: UserId, input: BattlefieldInput) {
   const values = { ...input, ownerId, updatedAt: currentDate(ctx) };
-  return withIsoTime(theRow(await ctx.db.insert(battlefields).values(values).returning()));
+  const rows = await withinQuotas(ctx, ownerId, BATTLEFIELD_QUOTAS, (tx) =>
+    tx.db.insert(battlefields).values(values).returning(),
+  );
+  return withIsoTime(theRow(rows));
 }
 
 export async function updateBattlefield(
@@ -63,7 +68,9 @@ export async function updateBattlefield(
 ) {
   const values = { ...changes, updatedAt: currentDate(ctx) };
   return found(
-    await ctx.db.update(battlefields).set(values).where(ownedBy(ownerId, id)).returning(),
+    await withinQuotas(ctx, ownerId, BATTLEFIELD_QUOTAS, (tx) =>
+      tx.db.update(battlefields).set(values).where(ownedBy(ownerId, id)).returning(),
+    ),
   );
 }
 

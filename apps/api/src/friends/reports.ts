@@ -1,10 +1,20 @@
-import type { NewReport, Page, PageQuery, Report, UserId } from "@rtgo/shared";
+import {
+  DAY,
+  HOUR,
+  type NewReport,
+  type Page,
+  type PageQuery,
+  type Report,
+  REPORT_KEPT_DAYS,
+  type UserId,
+} from "@rtgo/shared";
 import { desc, eq, lt } from "drizzle-orm";
 import { alias } from "drizzle-orm/pg-core";
 import { z } from "zod";
 import { type Context, currentDate } from "../context";
 import { readCursor, toPage } from "../db/paging";
-import { toPerson } from "../users/person";
+import type { Job } from "../jobs/job";
+import { loadPerson, toPerson } from "../users/person";
 import { users } from "../users/schema";
 import { lockPair } from "./pair";
 import { reports } from "./schema";
@@ -15,13 +25,27 @@ export async function reportUser(
   { userId, ...report }: NewReport,
 ) {
   await ctx.limiter.spend("report", reporterId);
-  await lockPair(ctx, [reporterId, userId], (tx) =>
-    tx.db
+  await lockPair(ctx, [reporterId, userId], async (tx) => {
+    const { username } = await loadPerson(tx, userId);
+    await tx.db
       .insert(reports)
-      .values({ ...report, reporterId, reportedId: userId, createdAt: currentDate(tx) }),
-  );
+      .values({
+        ...report,
+        reporterId,
+        reportedId: userId,
+        reportedUsername: username,
+        createdAt: currentDate(tx),
+      });
+  });
   ctx.log.warn({ reason: report.reason }, "a user was reported");
 }
+
+const deletedUserOf = ({ reportedId, reportedUsername }: typeof reports.$inferSelect) => ({
+  id: reportedId,
+  username: reportedUsername,
+  displayName: "",
+  avatarKey: null,
+});
 
 export async function listReports(ctx: Context, query: PageQuery): Promise<Page<Report>> {
   const before = readCursor(query, z.int32());
@@ -29,16 +53,26 @@ export async function listReports(ctx: Context, query: PageQuery): Promise<Page<
   const rows = await ctx.db
     .select()
     .from(reports)
-    .innerJoin(reporter, eq(reporter.id, reports.reporterId))
-    .innerJoin(reported, eq(reported.id, reports.reportedId))
+    .leftJoin(reporter, eq(reporter.id, reports.reporterId))
+    .leftJoin(reported, eq(reported.id, reports.reportedId))
     .where(before === undefined ? undefined : lt(reports.id, before))
     .orderBy(desc(reports.id))
     .limit(query.limit + 1);
   const items = rows.map((row) => ({
     ...row.reports,
-    reporter: toPerson(row.reporter),
-    reported: toPerson(row.reported),
+    reporter: row.reporter && toPerson(row.reporter),
+    reported: toPerson(row.reported ?? deletedUserOf(row.reports)),
+    reportedIsDeleted: row.reported === null,
     createdAt: row.reports.createdAt.toISOString(),
   }));
   return toPage(items, query, ({ id }) => id);
 }
+
+export const forgetOldReports: Job = {
+  name: "forget-old-reports",
+  everyMs: HOUR,
+  async run({ db, clock }) {
+    const oldestKept = new Date(clock.now() - REPORT_KEPT_DAYS * DAY);
+    await db.delete(reports).where(lt(reports.createdAt, oldestKept));
+  },
+};

@@ -1,8 +1,8 @@
-import { type FriendshipId, REPORT_REASONS } from "@rtgo/shared";
+import { type FriendshipId, REPORT_REASONS, type UserId } from "@rtgo/shared";
 import { sql } from "drizzle-orm";
 import { index, integer, pgTable, primaryKey, text, uniqueIndex, uuid } from "drizzle-orm/pg-core";
 import { instant } from "../db/columns";
-import { userColumn } from "../users/schema";
+import { userColumn, users } from "../users/schema";
 
 export const friendships = pgTable(
   "friendships",
@@ -37,13 +37,19 @@ export const reports = pgTable(
   "reports",
   {
     id: integer().primaryKey().generatedAlwaysAsIdentity(),
-    reporterId: userColumn(),
-    reportedId: userColumn(),
+    /** Null once the reporter's account is deleted. */
+    reporterId: uuid()
+      .references(() => users.id, { onDelete: "set null" })
+      .$type<UserId>(),
+    /** Not a foreign key, so that deleting an account does not clear its record. */
+    reportedId: uuid().notNull().$type<UserId>(),
+    /** As it was at the time of the report. */
+    reportedUsername: text(),
     reason: text({ enum: REPORT_REASONS }).notNull(),
     details: text().notNull(),
     createdAt: instant().notNull(),
   },
-  ({ reporterId, reportedId }) => [index().on(reporterId), index().on(reportedId)],
+  ({ reporterId }) => [index().on(reporterId)],
 );
 
 export type FriendshipRow = typeof friendships.$inferSelect;

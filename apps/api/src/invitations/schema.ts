@@ -6,6 +6,7 @@ import {
   type Plan,
 } from "@rtgo/shared";
 import {
+  bigserial,
   boolean,
   index,
   integer,
@@ -69,6 +70,7 @@ export const answerReceipts = pgTable(
       .references(() => invitations.id, { onDelete: "cascade" }),
     kind: text({ enum: ["answer", "undo"] }).notNull(),
     clientId: text().notNull(),
+    seq: bigserial({ mode: "number" }),
   },
   ({ invitationId, kind, clientId }) => [primaryKey({ columns: [invitationId, kind, clientId] })],
 );

@@ -1,5 +1,6 @@
 import { forgetExpiredSignIns } from "../auth/jobs";
 import { warnOfEndingTrials } from "../entitlements/trial-notice";
+import { forgetOldReports } from "../friends/reports";
 import { endOverdueGames } from "../games/lifecycle";
 import { sendDueReminders } from "../invitations/reminders";
 import { purgePositions } from "../live/purge";
@@ -12,6 +13,7 @@ export const JOBS: Job[] = [
   sendDueReminders,
   warnOfEndingTrials,
   forgetOldNotices,
+  forgetOldReports,
   forgetExpiredSignIns,
   deleteUnusedUploads,
   purgePositions,

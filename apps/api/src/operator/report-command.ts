@@ -1,14 +1,16 @@
-import { LIMITS, type Report } from "@rtgo/shared";
+import { LIMITS, type Person, type Report } from "@rtgo/shared";
 import type { Command } from "./command";
 import { UsageError } from "./errors";
 
 /** A user's text could otherwise move the terminal's cursor, or pass for another report. */
 const onOneLine = (text: string) => text.replace(/[\p{Cc}\p{Bidi_Control}]+/gu, " ");
 
-function describe({ createdAt, reporter, reported, reason, details }: Report): string {
-  const [by, about] = [reporter, reported].map(({ id, username }) =>
-    username ? `@${username}` : id,
-  );
+const nameOf = ({ id, username }: Person) => (username ? `@${username}` : id);
+
+function describe(report: Report): string {
+  const { createdAt, reporter, reported, reportedIsDeleted, reason, details } = report;
+  const by = reporter ? nameOf(reporter) : "a deleted account";
+  const about = nameOf(reported) + (reportedIsDeleted ? " (deleted)" : "");
   const summary = `${createdAt} ${by} reported ${about} for ${reason}`;
   return details ? `${summary}: ${onOneLine(details)}` : summary;
 }

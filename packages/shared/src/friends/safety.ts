@@ -14,6 +14,8 @@ export const REPORT_REASONS = [
 export type ReportReason = (typeof REPORT_REASONS)[number];
 
 export const LONGEST_REPORT = 1000;
+/** Also when either account is deleted meanwhile. */
+export const REPORT_KEPT_DAYS = 90;
 
 export const newReportSchema = z.object({
   userId: userIdSchema,
@@ -24,8 +26,11 @@ export type NewReport = z.infer<typeof newReportSchema>;
 
 export const reportSchema = z
   .object({
-    reporter: personSchema,
+    /** Null once the reporter's account is deleted. */
+    reporter: personSchema.nullable(),
+    /** Of a deleted account, only the id and the username at the time of the report are left. */
     reported: personSchema,
+    reportedIsDeleted: z.boolean(),
     reason: z.enum(REPORT_REASONS),
     details: z.string(),
     createdAt: z.string(),
