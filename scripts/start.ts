@@ -3,7 +3,7 @@ import { mkdirSync } from "node:fs";
 import { join } from "node:path";
 import { parseConfig, startServer, StartupError } from "@rtgo/api";
 import { systemClock } from "@rtgo/shared";
-import { startDemo } from "@rtgo/simulator";
+import { madeUpGround, startDemo } from "@rtgo/simulator";
 import { buildWeb, WEB_DIR } from "./lib/bundle";
 import { ROOT } from "./lib/run";
 
@@ -12,11 +12,18 @@ let stopping: Promise<never> | undefined;
 const stop = (code: number) => (stopping ??= parts.disposeAsync().then(() => process.exit(code)));
 for (const signal of ["SIGINT", "SIGTERM", "SIGHUP"]) process.on(signal, () => stop(0));
 
+async function demoMap(folder: string): Promise<string> {
+  const path = join(folder, "made-up-ground.pmtiles");
+  await Bun.write(path, madeUpGround());
+  return path;
+}
+
 try {
   // Only these are read: a DATABASE_URL left in a .env must never get the demo's users.
   const { PORT, HOST, MAP_TILE_URL, MAP_ATTRIBUTION } = process.env;
   const { DATA_DIR = join(ROOT, ".data"), LOG_LEVEL = "warn" } = process.env;
-  const settings = { PORT, HOST, MAP_TILE_URL, MAP_ATTRIBUTION, DATA_DIR, LOG_LEVEL };
+  const MAP_FILE = process.env.MAP_FILE || (MAP_TILE_URL ? undefined : await demoMap(DATA_DIR));
+  const settings = { PORT, HOST, MAP_FILE, MAP_TILE_URL, MAP_ATTRIBUTION, DATA_DIR, LOG_LEVEL };
   mkdirSync(WEB_DIR, { recursive: true });
   // The server starts first, so that a port in use is reported before the long build.
   const starting = startServer(parseConfig({ ...settings, APP_MODE: "local", WEB_DIR }));

@@ -13,6 +13,7 @@ const common = z.object({
   TRUSTED_PROXIES: z.coerce.number().int().min(0).default(0),
   TERMS_URL: z.url({ protocol: /^https?$/ }).optional(),
   PRIVACY_URL: z.url({ protocol: /^https?$/ }).optional(),
+  MAP_FILE: z.string().optional(),
   MAP_TILE_URL: z.url().optional(),
   MAP_ATTRIBUTION: z.string().optional(),
   FACEBOOK_APP_ID: z.string().optional(),

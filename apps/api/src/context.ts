@@ -8,6 +8,7 @@ import type { Publish } from "./bus";
 import type { Config } from "./config";
 import type { Db } from "./db/open";
 import type { Store } from "./entitlements/verifier";
+import type { MapFile } from "./map/map-file";
 import type { Pictures } from "./media/picture";
 import type { Gazetteer } from "./places/gazetteer";
 import type { RateLimiter } from "./rate-limit/limiter";
@@ -28,6 +29,7 @@ export interface Context {
   mailer: Mailer;
   facebook: Facebook;
   gazetteer: Gazetteer;
+  mapFile: MapFile | null;
   limiter: RateLimiter;
   /** Handles a client event, as a socket does. */
   dispatch: Dispatch;

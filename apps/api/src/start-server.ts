@@ -16,6 +16,7 @@ import { JOBS } from "./jobs/list";
 import { startScheduler } from "./jobs/scheduler";
 import { startLive } from "./live/start-live";
 import { createLog } from "./log";
+import { openMapFile } from "./map/map-file";
 import { createPictures } from "./media/picture";
 import { createGazetteer } from "./places/gazetteer";
 import { createRateLimiter } from "./rate-limit/limiter";
@@ -42,6 +43,7 @@ export async function startServer(config: Config, supplied: Supplied = {}): Prom
   await using parts = new AsyncDisposableStack();
   const { clock = systemClock, log = createLog(config) } = supplied;
 
+  const mapFile = await openMapFile(config);
   const database = await openDatabase(config, log);
   parts.defer(database.close);
   const { db } = database;
@@ -56,6 +58,7 @@ export async function startServer(config: Config, supplied: Supplied = {}): Prom
     publish: bus.publish,
     tokens: await createTokens(await signingSecret(config, db), clock),
     gazetteer: createGazetteer(),
+    mapFile,
     passwords: createPasswords(),
     pictures: createPictures(),
     mailer: createMailer(config, log),

@@ -1,1 +1,3 @@
 export { startDemo } from "./demo/demo";
+export { madeUpGround } from "./ground/made-up-ground";
+export { packTiles } from "./ground/pack-tiles";

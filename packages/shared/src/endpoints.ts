@@ -8,6 +8,7 @@ import { userSearchEndpoints } from "./friends/search";
 import { gameEndpoints } from "./games/contract";
 import { invitationEndpoints } from "./invitations/contract";
 import { liveEndpoints } from "./live/endpoints";
+import { mapEndpoints } from "./map/contract";
 import { mediaEndpoints } from "./media/contract";
 import { placeEndpoints } from "./places/contract";
 import { noticeEndpoints } from "./notices/contract";
@@ -21,6 +22,7 @@ export const ENDPOINTS = {
   ...userEndpoints,
   ...friendEndpoints,
   ...placeEndpoints,
+  ...mapEndpoints,
   ...mediaEndpoints,
   ...userSearchEndpoints,
   ...safetyEndpoints,

@@ -28,6 +28,8 @@ export * from "./live/events";
 export * from "./live/frame";
 export * from "./live/motion";
 export * from "./live/status";
+export * from "./map/contract";
+export * from "./map/tiles";
 export * from "./media/contract";
 export * from "./notices/contract";
 export * from "./notices/kinds";

@@ -8,6 +8,9 @@ async function profileAndFriends({ call }: Rest, player: TestUser, stranger: Tes
   await call("updateMe", { body: { avatarUrl: `/media/${key}` } });
   if (!(await player.send("getMedia", { params: { key } })).ok) throw new Error("No avatar");
   await call("getMe");
+  await call("getMap");
+  await call("getMapTile", { params: { z: 0, x: 0, y: 0 } });
+  await call("getTownTile", { params: { z: 10, x: 80, y: 512 } });
   await call("searchPlaces", { query: { q: "Lyon" } });
   await call("searchUsers", { query: { mode: "username", prefix: "team" } });
 

@@ -120,6 +120,9 @@ export const ROUTE_ROWS = [
   row("searchUsers", ANYONE, () => ({
     query: { mode: "place", lat: 43.2, lng: 5.4, radiusKm: 10, cursor: undefined },
   })),
+  row("getMap", ANYONE),
+  row("getMapTile", ANYONE, () => ({ params: { z: 0, x: 0, y: 0 } })),
+  row("getTownTile", ANYONE, () => ({ params: { z: 5, x: 0, y: 16 } })),
   row("searchPlaces", ANYONE, () => ({ query: { q: "Lyon" } })),
   row("listFriends", ANYONE, page),
   row("listFriendStatuses", SUBSCRIBERS, page),

@@ -27,15 +27,13 @@ export async function reportUser(
   await ctx.limiter.spend("report", reporterId);
   await lockPair(ctx, [reporterId, userId], async (tx) => {
     const { username } = await loadPerson(tx, userId);
-    await tx.db
-      .insert(reports)
-      .values({
-        ...report,
-        reporterId,
-        reportedId: userId,
-        reportedUsername: username,
-        createdAt: currentDate(tx),
-      });
+    await tx.db.insert(reports).values({
+      ...report,
+      reporterId,
+      reportedId: userId,
+      reportedUsername: username,
+      createdAt: currentDate(tx),
+    });
   });
   ctx.log.warn({ reason: report.reason }, "a user was reported");
 }

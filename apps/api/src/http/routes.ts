@@ -4,6 +4,7 @@ import { authRoutes } from "../auth/routes";
 import { chatRoutes } from "../chat/routes";
 import { entitlementRoutes } from "../entitlements/routes";
 import { friendRoutes } from "../friends/routes";
+import { mapRoutes } from "../map/routes";
 import { mediaRoutes } from "../media/routes";
 import { placeRoutes } from "../places/routes";
 import { gameRoutes } from "../games/routes";
@@ -24,6 +25,7 @@ export const ROUTES = {
   ...userRoutes,
   ...friendRoutes,
   ...placeRoutes,
+  ...mapRoutes,
   ...mediaRoutes,
   ...gameRoutes,
   ...invitationRoutes,

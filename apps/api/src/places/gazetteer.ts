@@ -1,7 +1,7 @@
-import { LIMITS, type Place } from "@rtgo/shared";
+import { type GeoBounds, LIMITS, type Place } from "@rtgo/shared";
 import { fold } from "./fold";
 import type { PackedTexts } from "./packed-texts";
-import { loadTownTable, type TownTable } from "./town-table";
+import { loadTownTable, type NamedTown, type TownTable } from "./town-table";
 
 /** How many times larger a town counts when the query is its whole name, or the start of it. */
 const WEIGHT = { whole: 300, start: 30, other: 1 };
@@ -12,6 +12,8 @@ const LEAST_BYTES_FOR_OTHER_NAMES = 4;
 
 export interface Gazetteer {
   search(query: string): Promise<Place[]>;
+  /** The largest first. The box must not cross the antimeridian. */
+  largestIn(bounds: GeoBounds, limit: number): Promise<NamedTown[]>;
 }
 
 function weightOf(name: string, typed: string): number {
@@ -46,8 +48,12 @@ function search(table: TownTable, query: string): Place[] {
   return best.map(([town]) => table.place(town));
 }
 
-/** Reads the towns at the first search, so a server that only runs games never holds them. */
+/** Reads the towns when first asked, so a server that only runs games never holds them. */
 export function createGazetteer(): Gazetteer {
   let table: Promise<TownTable> | undefined;
-  return { search: async (query) => search(await (table ??= loadTownTable()), query) };
+  const load = () => (table ??= loadTownTable());
+  return {
+    search: async (query) => search(await load(), query),
+    largestIn: async (bounds, limit) => (await load()).largestIn(bounds, limit),
+  };
 }

@@ -1,7 +1,9 @@
-import type { Place } from "@rtgo/shared";
+import type { GeoBounds, LatLng, Place } from "@rtgo/shared";
 import { fold } from "./fold";
 import { createTextPacker, type PackedTexts } from "./packed-texts";
 import { readTowns } from "./towns";
+
+export type NamedTown = LatLng & { name: string };
 
 /** Every town, by number. Each folded word follows a space, and each name ends its line. */
 export interface TownTable {
@@ -11,6 +13,7 @@ export interface TownTable {
   foldedArea(town: number): string;
   population(town: number): number;
   place(town: number): Place;
+  largestIn(bounds: GeoBounds, limit: number): NamedTown[];
 }
 
 const STEPS_A_DEGREE = 1e5;
@@ -52,6 +55,13 @@ export async function loadTownTable(): Promise<TownTable> {
   const { names, foldedNames, foldedOtherNames, numbers, areas } = await readColumns();
   const column = (index: number) => (town: number) => numbers[town * 4 + index] ?? 0;
   const [lat, lng, population, areaId] = [column(0), column(1), column(2), column(3)];
+  const placeOf = (town: number) => ({
+    lat: lat(town) / STEPS_A_DEGREE,
+    lng: lng(town) / STEPS_A_DEGREE,
+  });
+  const largestFirst = Int32Array.from({ length: numbers.length / 4 }, (_, town) => town).sort(
+    (a, b) => population(b) - population(a),
+  );
 
   return {
     foldedNames,
@@ -60,8 +70,16 @@ export async function loadTownTable(): Promise<TownTable> {
     population,
     place: (town) => ({
       label: [...new Set([names.at(town), ...(areas[areaId(town)]?.parts ?? [])])].join(", "),
-      lat: lat(town) / STEPS_A_DEGREE,
-      lng: lng(town) / STEPS_A_DEGREE,
+      ...placeOf(town),
     }),
+    largestIn({ south, west, north, east }, limit) {
+      const found: NamedTown[] = [];
+      for (const town of largestFirst) {
+        const at = placeOf(town);
+        if (at.lat <= south || at.lat > north || at.lng < west || at.lng >= east) continue;
+        if (found.push({ name: names.at(town), ...at }) === limit) break;
+      }
+      return found;
+    },
   };
 }

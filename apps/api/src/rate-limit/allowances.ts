@@ -26,6 +26,8 @@ export const ALLOWANCES = {
   /** An hour's queue of 720 fixes gets through even one at a time. */
   position: { most: 1500, windowMs: MINUTE },
   positionBatch: { most: 120, windowMs: MINUTE },
+  /** Saving a game's ground takes up to 2,000. */
+  tile: { most: 3000, windowMs: MINUTE },
   search: { most: 120, windowMs: MINUTE },
   invite: { most: 120, windowMs: MINUTE },
   /** Each one costs a call to the store. */

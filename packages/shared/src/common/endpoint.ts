@@ -14,7 +14,15 @@ export type GameNeed = "start" | "live" | "history";
  */
 export type Access = "open" | "operator" | "free" | `gated:${GameNeed | "account" | "content"}`;
 
-export type RateTier = "signIn" | "read" | "write" | "search" | "invite" | "upload" | "proof";
+export type RateTier =
+  | "signIn"
+  | "read"
+  | "write"
+  | "search"
+  | "invite"
+  | "upload"
+  | "proof"
+  | "tile";
 
 /** One REST call. The server's routes, its OpenAPI document and the client all derive from it. */
 export interface Endpoint {
