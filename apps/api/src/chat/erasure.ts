@@ -2,7 +2,7 @@ import type { GameId, UserId } from "@rtgo/shared";
 import { eq, inArray, or, sql } from "drizzle-orm";
 import { union } from "drizzle-orm/pg-core";
 import { askToRefresh, type Context } from "../context";
-import { memberships } from "../live/roster";
+import { memberships } from "../games/membership";
 import { liveCounters, markers } from "../live/schema";
 import { messages } from "./schema";
 

@@ -1,4 +1,11 @@
-import { autoEndOf, type GameId, type GameNeed, Refusal, type UserId } from "@rtgo/shared";
+import {
+  autoEndOf,
+  type GameId,
+  type GameNeed,
+  isPlayer,
+  Refusal,
+  type UserId,
+} from "@rtgo/shared";
 import type { Context } from "../context";
 import { gameOver, visibleGame } from "../games/access";
 import { requireEntitlement } from "./access";
@@ -25,7 +32,7 @@ export async function admit(
   if (invitation && need === "start") {
     throw new Refusal("forbidden", "Only the organizer starts a game");
   }
-  if (invitation && invitation.state !== "accepted") {
+  if (!isPlayer(invitation)) {
     throw new Refusal("forbidden", "Accept the invitation first");
   }
   if (state === "cancelled" || (state === "ended" && need !== "history")) throw gameOver(state);

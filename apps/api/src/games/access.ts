@@ -4,6 +4,7 @@ import {
   type GameState,
   isOpen,
   LONGEST_LIVE_MS,
+  meaningOf,
   Refusal,
   type UserId,
 } from "@rtgo/shared";
@@ -69,7 +70,7 @@ export async function visibleGame(ctx: Context, userId: UserId, id: GameId): Pro
   if (!found || (found.game.organizerId !== userId && !found.invitation)) {
     throw new Refusal("not_found", "No such game");
   }
-  if (found.invitation?.state === "removed") {
+  if (found.invitation && !meaningOf(found.invitation).seesGame) {
     throw new Refusal("not_found", "No such game", { reason: "invitation_removed" });
   }
   return { ...found, game: asOf(found.game, ctx.clock.now()) };

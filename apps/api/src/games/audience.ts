@@ -1,7 +1,8 @@
-import type { InvitationState, UserId } from "@rtgo/shared";
-import { and, eq, inArray, ne } from "drizzle-orm";
+import type { StateFlag, UserId } from "@rtgo/shared";
+import { and, eq } from "drizzle-orm";
 import { askToRefresh, type Context } from "../context";
 import { invitations } from "../invitations/schema";
+import { invitationThat } from "./membership";
 import type { GameRow } from "./schema";
 
 /** With more invitees than this, each fetching the game on each answer would be a storm. */
@@ -9,21 +10,17 @@ const MOST_LIVE_ROSTER = 30;
 
 const organizerOf = ({ organizerId }: GameRow) => (organizerId ? [organizerId] : []);
 
-export async function inviteesOf(
-  ctx: Context,
-  game: GameRow,
-  states: InvitationState[],
-): Promise<UserId[]> {
+export async function inviteesOf(ctx: Context, game: GameRow, flag: StateFlag): Promise<UserId[]> {
   const rows = await ctx.db
     .select({ id: invitations.inviteeId })
     .from(invitations)
-    .where(and(eq(invitations.gameId, game.id), inArray(invitations.state, states)));
+    .where(and(eq(invitations.gameId, game.id), invitationThat(flag)));
   return rows.map(({ id }) => id);
 }
 
 /** Everyone who can see the game. */
 export async function audienceOf(ctx: Context, game: GameRow): Promise<UserId[]> {
-  const invitees = await inviteesOf(ctx, game, ["invited", "accepted", "declined"]);
+  const invitees = await inviteesOf(ctx, game, "seesGame");
   return [...organizerOf(game), ...invitees];
 }
 
@@ -32,7 +29,7 @@ export async function announceRoster(ctx: Context, game: GameRow, concerned: Use
   const others = await ctx.db
     .select({ id: invitations.inviteeId })
     .from(invitations)
-    .where(and(eq(invitations.gameId, game.id), ne(invitations.state, "removed")))
+    .where(and(eq(invitations.gameId, game.id), invitationThat("seesGame")))
     .limit(MOST_LIVE_ROSTER + 1);
   const onlookers = others.length > MOST_LIVE_ROSTER ? [] : others.map(({ id }) => id);
   const userIds = new Set([...organizerOf(game), ...concerned, ...onlookers]);

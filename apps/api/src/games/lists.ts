@@ -4,19 +4,20 @@ import {
   gameIdSchema,
   type GameView,
   instantSchema,
-  type InvitationState,
   LAPSE_AFTER_MS,
   type Page,
   type PageQuery,
+  type StateFlag,
   type UserId,
 } from "@rtgo/shared";
-import { and, asc, desc, eq, exists, inArray, lte, ne, not, sql } from "drizzle-orm";
+import { and, asc, desc, eq, exists, lte, ne, not, sql } from "drizzle-orm";
 import { z } from "zod";
 import type { Context } from "../context";
 import { readCursor, toPage } from "../db/paging";
 import { invitations } from "../invitations/schema";
 import { asOf, isLiveAt, refuseNonOrganizer, visibleGame } from "./access";
 import { inviteesOf } from "./audience";
+import { invitationThat } from "./membership";
 import { toGames } from "./present";
 import { games } from "./schema";
 
@@ -29,7 +30,7 @@ const stillOpen = (now: number) => sql`(
     coalesce(${games.endAt}, ${games.startAt}) > ${new Date(now - LAPSE_AFTER_MS)}))`;
 
 /** Starts from the user's own rows, so its cost does not grow with other people's games. */
-function gameIdsOf({ db }: Context, userId: UserId, answers: InvitationState[]) {
+function gameIdsOf({ db }: Context, userId: UserId, flag: StateFlag) {
   const organized = db
     .select({ id: games.id })
     .from(games)
@@ -37,7 +38,7 @@ function gameIdsOf({ db }: Context, userId: UserId, answers: InvitationState[]) 
   const invited = db
     .select({ id: invitations.gameId })
     .from(invitations)
-    .where(and(eq(invitations.inviteeId, userId), inArray(invitations.state, answers)));
+    .where(and(eq(invitations.inviteeId, userId), invitationThat(flag)));
   return sql`${games.id} = any(array(${organized} union all ${invited}))`;
 }
 
@@ -58,7 +59,7 @@ export async function listGames(
     .leftJoin(invitations, and(eq(invitations.gameId, games.id), eq(invitations.inviteeId, userId)))
     .where(
       and(
-        gameIdsOf(ctx, userId, open ? ["invited", "accepted", "declined"] : ["accepted"]),
+        gameIdsOf(ctx, userId, open ? "seesGame" : "plays"),
         inView,
         last && sql`(${games.startAt}, ${games.id}) ${beyond} (${new Date(last[0])}, ${last[1]})`,
       ),
@@ -77,7 +78,7 @@ export async function lastPlayers(ctx: Context, userId: UserId, id: GameId) {
   const players = ctx.db
     .select({ id: invitations.id })
     .from(invitations)
-    .where(and(eq(invitations.gameId, games.id), eq(invitations.state, "accepted")));
+    .where(and(eq(invitations.gameId, games.id), invitationThat("plays")));
   const [last] = await ctx.db
     .select()
     .from(games)
@@ -93,5 +94,5 @@ export async function lastPlayers(ctx: Context, userId: UserId, id: GameId) {
     .orderBy(desc(games.startAt))
     .limit(1);
   if (!last) return { title: null, userIds: [] };
-  return { title: last.title, userIds: await inviteesOf(ctx, last, ["accepted"]) };
+  return { title: last.title, userIds: await inviteesOf(ctx, last, "plays") };
 }

@@ -1,5 +1,5 @@
 import type { Game, GameDetail, GameId, Participant, UserId } from "@rtgo/shared";
-import { and, eq, inArray, lte, ne, sql } from "drizzle-orm";
+import { and, eq, inArray, lte, ne, or, sql } from "drizzle-orm";
 import { battlefields } from "../battlefields/schema";
 import type { Context } from "../context";
 import { theRow } from "../db/rows";
@@ -9,6 +9,7 @@ import { invitations } from "../invitations/schema";
 import { personColumns, toPerson } from "../users/person";
 import { users } from "../users/schema";
 import { visibleGame, type VisibleGame } from "./access";
+import { invitationThat } from "./membership";
 import { gameBattlefields, games } from "./schema";
 
 const FACES_ON_A_CARD = 3;
@@ -36,7 +37,7 @@ const selectHosts = (ctx: Context, gameIds: GameId[]) =>
     .where(inArray(games.id, gameIds));
 
 function selectOthersGoing(ctx: Context, userId: UserId, gameIds: GameId[]) {
-  const { gameId, inviteeId, state, answeredAt } = invitations;
+  const { gameId, inviteeId, answeredAt } = invitations;
   const going = ctx.db
     .select({
       gameId,
@@ -45,7 +46,7 @@ function selectOthersGoing(ctx: Context, userId: UserId, gameIds: GameId[]) {
       rank: sql`row_number() over (partition by ${gameId} order by ${answeredAt})`.as("rank"),
     })
     .from(invitations)
-    .where(and(inArray(gameId, gameIds), eq(state, "accepted"), ne(inviteeId, userId)))
+    .where(and(inArray(gameId, gameIds), invitationThat("holdsPlace"), ne(inviteeId, userId)))
     .as("going");
   return ctx.db
     .select({ gameId: going.gameId, count: going.count, person: personColumns })
@@ -65,7 +66,7 @@ const selectBlockedPlayers = (ctx: Context, userId: UserId, gameIds: GameId[]) =
       and(
         eq(blocks.blockerId, userId),
         inArray(invitations.gameId, gameIds),
-        inArray(invitations.state, ["invited", "accepted"]),
+        or(invitationThat("plays"), invitationThat("awaitsAnswer")),
       ),
     );
 
@@ -101,7 +102,7 @@ export async function toGames(ctx: Context, userId: UserId, rows: VisibleGame[])
 }
 
 async function participantsOf(ctx: Context, id: GameId, forOrganizer: boolean) {
-  const shown = forOrganizer ? ne(invitations.state, "removed") : eq(invitations.state, "accepted");
+  const shown = invitationThat(forOrganizer ? "seesGame" : "holdsPlace");
   const rows = await ctx.db
     .select({ invitation: invitations, person: personColumns })
     .from(invitations)

@@ -5,6 +5,7 @@ import { removeFromGame } from "../invitations/removal";
 import { invitations } from "../invitations/schema";
 import { lockGames } from "./access";
 import { cancel, finish } from "./lifecycle";
+import { invitationThat } from "./membership";
 import { games } from "./schema";
 
 /**
@@ -12,7 +13,7 @@ import { games } from "./schema";
  * deletes those that nobody else can see. Call it before the account is deleted, in its transaction.
  */
 export async function windUpGames(tx: Context, userId: UserId): Promise<void> {
-  const standing = ne(invitations.state, "removed");
+  const standing = invitationThat("seesGame");
   const organized = tx.db.select({ id: games.id }).from(games).where(eq(games.organizerId, userId));
   const invited = tx.db
     .select({ id: invitations.gameId })

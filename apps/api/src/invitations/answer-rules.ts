@@ -2,6 +2,7 @@ import {
   type AnswerInput,
   type AnswerPhone,
   type InvitationAction,
+  meaningOf,
   obstacleTo,
   Refusal,
   UNDO_WINDOW_MS,
@@ -41,7 +42,7 @@ const withPhone = (phones: AnswerPhone[], phone: AnswerPhone | undefined) =>
 export function applyAnswer(situation: Situation, input: AnswerInput): InvitationRow {
   const { row, now } = situation;
   const { answer, version, phone, clientId } = input;
-  const repeats = row.state === answer;
+  const repeats = meaningOf(row).answer === answer;
   check(answer === "declined" ? "decline" : repeats ? "reconfirm" : "accept", situation);
   if (version > row.version) {
     throw new Refusal("invalid_input", "version: Not one that it has had", { field: "version" });
@@ -88,7 +89,7 @@ export function applyUndo(situation: Situation, input: UndoInput, arrived: boole
   const { row, now } = situation;
   if (!arrived) return row;
   check("undo", situation);
-  if (row.state === "invited") return row;
+  if (meaningOf(row).awaitsAnswer) return row;
   if (row.undoPoint?.clientId !== input.answerClientId) throw staleAnswer();
   // A phone's clock may be ahead, but no undo was made after it arrived.
   const madeAt = Math.min(input.madeAt ? Date.parse(input.madeAt) : Infinity, now.getTime());
@@ -101,7 +102,7 @@ export function applyUndo(situation: Situation, input: UndoInput, arrived: boole
     ...row,
     ...newAnswer(situation),
     // With no answer standing, there is none that another phone could overwrite.
-    ...(state === "invited" && { answerVersion: 0 }),
+    ...(meaningOf({ state }).awaitsAnswer && { answerVersion: 0 }),
     state,
     declineReason,
     answeredAt: answeredAt === null ? null : new Date(answeredAt),

@@ -1,3 +1,4 @@
+import { meaningOf, type InvitationState } from "@rtgo/shared";
 import { and, desc, eq, gte, ne, sql } from "drizzle-orm";
 import type { Context } from "../context";
 import type { GameRow } from "../games/schema";
@@ -25,7 +26,7 @@ export async function tellOrganizer(tx: Context, game: GameRow, answeredAt: Date
   const since = unread?.content.kind === "answers" ? new Date(unread.content.since) : answeredAt;
   if (!since) return;
 
-  const howMany = (state: string) =>
+  const howMany = (state: InvitationState) =>
     sql<number>`(count(*) filter (where ${invitations.state} = ${state}) over ())::int`;
   const [latest] = await tx.db
     .select({
@@ -47,7 +48,7 @@ export async function tellOrganizer(tx: Context, game: GameRow, answeredAt: Date
       kind: "answers",
       gameTitle: game.title,
       since: since.toISOString(),
-      latest: latest.state === "accepted" ? "accepted" : "declined",
+      latest: meaningOf(latest).answer ?? "declined",
       accepted: latest.accepted,
       declined: latest.declined,
     },

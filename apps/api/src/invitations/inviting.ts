@@ -1,19 +1,22 @@
 import {
   asksAgain,
   type GameId,
+  hasMove,
   INVITATION_TABLE,
   type InviteResult,
   LIMITS,
+  meaningOf,
   obstacleTo,
   Refusal,
   type UserId,
 } from "@rtgo/shared";
-import { and, count, eq, inArray, ne } from "drizzle-orm";
+import { and, count, eq, inArray } from "drizzle-orm";
 import { askToRefresh, type Context, currentDate, inTransaction } from "../context";
 import { theRow } from "../db/rows";
 import { friendsAmong } from "../friends/relations";
 import { lockOwnGame, requireOpen } from "../games/access";
 import { planOf } from "../games/battlefield";
+import { invitationThat } from "../games/membership";
 import type { GameRow } from "../games/schema";
 import { sendNotice } from "../notices/send";
 import { toInvitation } from "./present";
@@ -27,15 +30,14 @@ interface Invitee {
   again: boolean;
 }
 
-/** Those who declined keep their place, since they may change their mind. */
 async function requireRoom(tx: Context, game: GameRow, invitees: Invitee[]) {
   const { taken } = theRow(
     await tx.db
       .select({ taken: count() })
       .from(invitations)
-      .where(and(eq(invitations.gameId, game.id), ne(invitations.state, "removed"))),
+      .where(and(eq(invitations.gameId, game.id), invitationThat("countsToLimit"))),
   );
-  const newcomers = invitees.filter(({ row }) => row?.state !== "declined").length;
+  const newcomers = invitees.filter(({ row }) => !row || !meaningOf(row).countsToLimit).length;
   if (1 + taken + newcomers <= LIMITS.playersPerGame) return;
   const message = `A game has at most ${LIMITS.playersPerGame} players, with its organizer`;
   throw new Refusal("limit_reached", message, { reason: "playersPerGame" });
@@ -97,7 +99,7 @@ export function invite(
     const skipped: InviteResult["skipped"] = [];
     for (const inviteeId of new Set(inviteeIds)) {
       const row = rows.get(inviteeId);
-      const action = row?.state === "declined" ? "askAgain" : "invite";
+      const action = row && hasMove("askAgain", row.state) ? "askAgain" : "invite";
       const facts = factsOf(game, row, friends.has(inviteeId));
       const code = obstacleTo(action, facts);
       if (code === null) invitees.push({ inviteeId, row, again: asksAgain(action, facts) });

@@ -1,4 +1,4 @@
-import type { Plan } from "@rtgo/shared";
+import { meaningOf, type Plan } from "@rtgo/shared";
 import { eq } from "drizzle-orm";
 import type { Context } from "../context";
 import type { GameRow } from "../games/schema";
@@ -31,7 +31,7 @@ export async function announceNewPlan(tx: Context, game: GameRow, before: Plan, 
     }),
   );
 
-  const told = saved.filter(({ state }) => state === "invited" || state === "accepted");
+  const told = saved.filter((row) => meaningOf(row).toldOfChanges);
   for (const [needsReconfirm, group] of Map.groupBy(told, (row) => outdatedPlan(row) !== null)) {
     await sendNotice(
       tx,

@@ -1,4 +1,4 @@
-import { changedParts, type Invitation, type Plan } from "@rtgo/shared";
+import { changedParts, hasMove, type Invitation, type Plan } from "@rtgo/shared";
 import type { InvitationRow } from "./schema";
 
 /** The plan that was on the invitee's screen when they answered. */
@@ -9,7 +9,7 @@ export const answeredPlan = ({ plans, answeredOnVersion }: InvitationRow): Plan 
 export function outdatedPlan(row: InvitationRow): Plan | null {
   const accepted = answeredPlan(row);
   const current = row.plans.at(-1)?.plan;
-  if (row.state !== "accepted" || !accepted || !current) return null;
+  if (!hasMove("reconfirm", row.state) || !accepted || !current) return null;
   return changedParts(accepted, current).length > 0 ? accepted : null;
 }
 

@@ -8,7 +8,7 @@ import type { Job } from "../jobs/job";
 import { sendNotice } from "../notices/send";
 
 async function remind(tx: Context, game: GameRow): Promise<number> {
-  const userIds = await inviteesOf(tx, game, ["invited"]);
+  const userIds = await inviteesOf(tx, game, "awaitsAnswer");
   const subject = { gameId: game.id, actorId: game.organizerId };
   await sendNotice(tx, userIds, { kind: "reminder", gameTitle: game.title }, subject);
   return userIds.length;

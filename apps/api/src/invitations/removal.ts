@@ -2,14 +2,16 @@ import {
   type Invitation,
   INVITATION_TABLE,
   type InvitationId,
+  meaningOf,
   obstacleTo,
   Refusal,
   type UserId,
 } from "@rtgo/shared";
-import { and, eq, inArray, ne, or } from "drizzle-orm";
+import { and, eq, inArray, or } from "drizzle-orm";
 import { type Context, inTransaction } from "../context";
 import { lockGames, requireOpen } from "../games/access";
 import { announceRoster } from "../games/audience";
+import { invitationThat } from "../games/membership";
 import { type GameRow, games } from "../games/schema";
 import { markRead } from "../notices/inbox";
 import { sendNotice } from "../notices/send";
@@ -28,14 +30,15 @@ export async function removeFromGame(
     .select()
     .from(invitations)
     .where(and(eq(invitations.gameId, game.id), eq(invitations.inviteeId, inviteeId)));
-  if (!row || row.state === "removed" || obstacleTo(action, factsOf(game, row, false))) return null;
+  const { to } = INVITATION_TABLE[action];
+  if (!row || row.state === to || obstacleTo(action, factsOf(game, row, false))) return null;
 
   const removed = {
     ...row,
     ...NO_ANSWER,
     ...nextVersion(tx, row),
-    state: INVITATION_TABLE[action].to,
-    removedAfterDeclining: row.state === "declined",
+    state: to,
+    removedAfterDeclining: meaningOf(row).answer === "declined",
   };
   await saveMove(tx, row, removed);
   // Their earlier notices would lead to a game that they can no longer open.
@@ -52,7 +55,7 @@ export function removeInvitee(ctx: Context, userId: UserId, id: InvitationId): P
     }
     requireOpen(game);
     const removed = await removeFromGame(tx, game, row.inviteeId, "remove");
-    if (removed && row.state !== "declined") {
+    if (removed && meaningOf(row).toldOfChanges) {
       const content = { kind: "invitation_withdrawn", gameTitle: game.title } as const;
       await sendNotice(tx, [row.inviteeId], content, { gameId: game.id, actorId: userId });
     }
@@ -69,7 +72,7 @@ export async function partWays(tx: Context, one: UserId, other: UserId, how: "un
     const invited = tx.db
       .select({ id: invitations.gameId })
       .from(invitations)
-      .where(and(eq(invitations.inviteeId, inviteeId), ne(invitations.state, "removed")));
+      .where(and(eq(invitations.inviteeId, inviteeId), invitationThat("seesGame")));
     return and(eq(games.organizerId, organizerId), inArray(games.id, invited));
   };
   const open = inArray(games.state, ["planned", "live"]);

@@ -1,4 +1,10 @@
-import { type InvitationFacts, type InvitationId, Refusal, type UserId } from "@rtgo/shared";
+import {
+  type InvitationFacts,
+  type InvitationId,
+  isPlayer,
+  Refusal,
+  type UserId,
+} from "@rtgo/shared";
 import { and, eq, getTableColumns, or, sql } from "drizzle-orm";
 import { toSnakeCase } from "drizzle-orm/casing";
 import { type Context, currentDate } from "../context";
@@ -68,8 +74,8 @@ export async function saveInvitations(tx: Context, rows: (typeof invitations.$in
 /** Saves one invitation, and tells the live game if the invitee has joined or left the team. */
 export async function saveMove(tx: Context, before: InvitationRow, after: InvitationRow) {
   await saveInvitations(tx, [after]);
-  const member = after.state === "accepted";
-  if (member !== (before.state === "accepted")) {
+  const member = isPlayer(after);
+  if (member !== isPlayer(before)) {
     tx.publish("membershipChanged", { gameId: after.gameId, userId: after.inviteeId, member });
   }
 }

@@ -1,13 +1,12 @@
 import { type Page, type PageQuery, type Position, type UserId, userIdSchema } from "@rtgo/shared";
-import { and, desc, eq, gt, isNotNull, or } from "drizzle-orm";
+import { and, desc, eq, gt, isNotNull } from "drizzle-orm";
 import type { Context } from "../context";
 import { readCursor, toPage } from "../db/paging";
 import { friendshipOf } from "../friends/relations";
 import { friendships } from "../friends/schema";
 import { isLiveAt } from "../games/access";
+import { memberships } from "../games/membership";
 import { games } from "../games/schema";
-import { invitations } from "../invitations/schema";
-import { memberships } from "./roster";
 import { seats } from "./schema";
 import { toPosition } from "./snapshot";
 
@@ -18,7 +17,7 @@ export async function listFriendStatuses(
   query: PageQuery,
 ): Promise<Page<Position>> {
   const after = readCursor(query, userIdSchema) as UserId | undefined;
-  const mine = memberships(ctx);
+  const [mine, theirs] = [memberships(ctx, "mine"), memberships(ctx, "theirs")];
   const { gameId, newest, heardAt } = seats;
   const rows = await ctx.db
     .selectDistinctOn([seats.userId], { friendId: seats.userId, gameId, newest, heardAt })
@@ -26,17 +25,13 @@ export async function listFriendStatuses(
     .innerJoin(games, eq(games.id, mine.gameId))
     .innerJoin(seats, eq(seats.gameId, games.id))
     .innerJoin(friendships, friendshipOf(userId, seats.userId))
-    .leftJoin(
-      invitations,
-      and(eq(invitations.gameId, games.id), eq(invitations.inviteeId, seats.userId)),
-    )
+    .innerJoin(theirs, and(eq(theirs.gameId, games.id), eq(theirs.userId, seats.userId)))
     .where(
       and(
         eq(mine.userId, userId),
         isLiveAt(ctx.clock.now()),
         eq(friendships.state, "accepted"),
         isNotNull(seats.newest),
-        or(eq(games.organizerId, seats.userId), eq(invitations.state, "accepted")),
         after === undefined ? undefined : gt(seats.userId, after),
       ),
     )

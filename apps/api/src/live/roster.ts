@@ -1,22 +1,10 @@
 import type { GameId, Player, UserId } from "@rtgo/shared";
 import { and, eq } from "drizzle-orm";
-import { unionAll } from "drizzle-orm/pg-core";
 import type { Context } from "../context";
-import { games } from "../games/schema";
-import { invitations } from "../invitations/schema";
+import { memberships } from "../games/membership";
 import { personColumns, toPerson } from "../users/person";
 import { users } from "../users/schema";
 import { seats } from "./schema";
-
-/** Who plays in which game: its organizer, and everyone who accepted. */
-export const memberships = (ctx: Context) =>
-  unionAll(
-    ctx.db.select({ gameId: games.id, userId: games.organizerId }).from(games),
-    ctx.db
-      .select({ gameId: invitations.gameId, userId: invitations.inviteeId })
-      .from(invitations)
-      .where(eq(invitations.state, "accepted")),
-  ).as("memberships");
 
 /** The players of a game with their seats, or `only` one of them. */
 export async function readRoster(ctx: Context, gameId: GameId, only?: UserId) {

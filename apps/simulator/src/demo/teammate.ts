@@ -1,5 +1,5 @@
 import { type Account, isRefusal } from "@rtgo/client";
-import { DAY, type GameId, MINUTE, toIso } from "@rtgo/shared";
+import { DAY, type GameId, meaningOf, MINUTE, toIso } from "@rtgo/shared";
 import { answer } from "./answer";
 import type { Role } from "./cast";
 import { asTeammate, NEAR_LYON, openPhone, usernameOf } from "./phone";
@@ -36,7 +36,7 @@ export async function startTeammate(stage: Stage, role: Role): Promise<Teammate>
 
     const { items: games } = await api.listGames({ query: { view: "open" } });
     for (const { invitation } of games) {
-      if (invitation?.state === "invited" || invitation?.needsReconfirm) {
+      if (invitation && (meaningOf(invitation).awaitsAnswer || invitation.needsReconfirm)) {
         await answer(account, invitation, "accepted").catch(unlessOvertaken);
       }
     }

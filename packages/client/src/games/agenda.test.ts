@@ -1,6 +1,6 @@
 import { expect, test } from "bun:test";
 import { HOUR, toIso } from "@rtgo/shared";
-import { clashesWith, placeOf } from "./agenda";
+import { clashesWith, sectionOf } from "./agenda";
 
 const at = (hour) => toIso(Date.UTC(2030, 0, 1) + hour * HOUR);
 const entry = (start, end, invitation, more = {}) => ({
@@ -31,15 +31,15 @@ test.each([
 
 test("an invitation is pending until a day after its game's time, and while the game is live", () => {
   const invited = { state: "invited" };
-  const placeAt = (hour, game) => placeOf(game, Date.parse(at(hour)));
-  expect([33.9, 34].map((hour) => placeAt(hour, entry(10, null, invited)))).toEqual([
+  const sectionAt = (hour, game) => sectionOf(game, Date.parse(at(hour)));
+  expect([33.9, 34].map((hour) => sectionAt(hour, entry(10, null, invited)))).toEqual([
     "invitations",
     null,
   ]);
-  expect([35.9, 36].map((hour) => placeAt(hour, entry(10, 12, invited)))).toEqual([
+  expect([35.9, 36].map((hour) => sectionAt(hour, entry(10, 12, invited)))).toEqual([
     "invitations",
     null,
   ]);
   const late = entry(10, null, invited, { state: "live", liveStartedAt: at(30) });
-  expect([53.9, 54].map((hour) => placeAt(hour, late))).toEqual(["invitations", null]);
+  expect([53.9, 54].map((hour) => sectionAt(hour, late))).toEqual(["invitations", null]);
 });

@@ -1,12 +1,7 @@
-import type { Participant } from "@rtgo/shared";
+import { meaningOf, type Participant, type RosterGroup } from "@rtgo/shared";
 
-export const ROSTER_GROUPS = ["going", "reconfirm", "unanswered", "declined"] as const;
-type RosterGroup = (typeof ROSTER_GROUPS)[number];
-
-function groupOf({ state, invitation }: Participant): RosterGroup {
-  if (state === "accepted") return invitation?.needsReconfirm ? "reconfirm" : "going";
-  return state === "invited" ? "unanswered" : "declined";
-}
+export const rosterGroupOf = (participant: Participant): RosterGroup | null =>
+  participant.invitation?.needsReconfirm ? "reconfirm" : meaningOf(participant).roster;
 
 export function groupRoster(participants: readonly Participant[]) {
   const groups: Record<RosterGroup, Participant[]> = {
@@ -15,6 +10,9 @@ export function groupRoster(participants: readonly Participant[]) {
     unanswered: [],
     declined: [],
   };
-  for (const participant of participants) groups[groupOf(participant)].push(participant);
+  for (const participant of participants) {
+    const group = rosterGroupOf(participant);
+    if (group) groups[group].push(participant);
+  }
   return groups;
 }

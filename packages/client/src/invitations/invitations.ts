@@ -1,4 +1,12 @@
-import { type Answer, type Game, type GameId, type Invitation, MINUTE } from "@rtgo/shared";
+import {
+  type Answer,
+  type Game,
+  type GameId,
+  type Invitation,
+  isPlayer,
+  meaningOf,
+  MINUTE,
+} from "@rtgo/shared";
 import { createStore } from "zustand/vanilla";
 import type { AccountScope } from "../account/scope";
 import type { Live } from "../live/live";
@@ -36,8 +44,7 @@ export function createInvitations(scope: AccountScope, live: Live) {
     dismissRefusal(step.gameId);
     const queued = queue.add({ ...step, turn: nextTurn() }, clientId);
     // The GPS stops now, and not only once the server has heard.
-    const leavesLiveGame =
-      step.shows.state !== "accepted" && live.store.getState().gameId === step.gameId;
+    const leavesLiveGame = !isPlayer(step.shows) && live.store.getState().gameId === step.gameId;
     await Promise.all([queued, leavesLiveGame && live.leave()]);
   }
 
@@ -59,7 +66,7 @@ export function createInvitations(scope: AccountScope, live: Live) {
     async answer({ id: gameId, title, invitation }: InvitedGame, answer: Answer, reason?: string) {
       const before = shown(invitation);
       const declineReason = (answer === "declined" && reason?.trim()) || null;
-      const repeats = before.state === answer && !before.needsReconfirm;
+      const repeats = meaningOf(before).answer === answer && !before.needsReconfirm;
       if (repeats && (declineReason ?? before.declineReason) === before.declineReason) return;
 
       const clientId = device.newId();
@@ -96,7 +103,7 @@ export function createInvitations(scope: AccountScope, live: Live) {
 
     /** Whether the server counts the user as a player, whatever still waits on this phone. */
     isAdmitted: (invitation: Invitation) =>
-      lastHeard(invitation, acknowledged.getState()).state === "accepted",
+      isPlayer(lastHeard(invitation, acknowledged.getState())),
 
     /** Sends the game's answer now, for what can't go on without it. */
     async deliver(gameId: GameId): Promise<"settled" | "waiting"> {

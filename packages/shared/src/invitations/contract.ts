@@ -4,7 +4,7 @@ import { instantSchema, pageOf, pageQuerySchema, typedText } from "../common/fie
 import { clientIdSchema, gameIdSchema, invitationIdSchema, userIdSchema } from "../common/ids";
 import { LIMITS } from "../common/limits";
 import { planSchema } from "../games/plan";
-import { INVITATION_STATES } from "./table";
+import { INVITATION_STATES } from "./states";
 
 export const invitationSchema = z
   .object({

@@ -1,5 +1,6 @@
 import { expect, test } from "bun:test";
-import { INVITATION_STATES, INVITATION_TABLE, obstacleTo } from "./table";
+import { INVITATION_STATES } from "./states";
+import { INVITATION_TABLE, obstacleTo } from "./table";
 
 const usual = {
   gameState: "planned",

@@ -1,8 +1,6 @@
 import { MINUTE } from "../common/time";
 import { type GameState, isOpen } from "../games/rules";
-
-export const INVITATION_STATES = ["invited", "accepted", "declined", "removed"] as const;
-export type InvitationState = (typeof INVITATION_STATES)[number];
+import { INVITATION_STATES, type InvitationState } from "./states";
 
 interface Row {
   by: "organizer" | "invitee" | "either";
@@ -27,6 +25,12 @@ export const INVITATION_TABLE = {
 } as const satisfies Record<string, Row>;
 
 export type InvitationAction = keyof typeof INVITATION_TABLE;
+
+/** Whether the table has this move from this state. A screen offers a button only for such a move. */
+export function hasMove(action: InvitationAction, state: InvitationState | "none"): boolean {
+  const { from }: Row = INVITATION_TABLE[action];
+  return from.includes(state);
+}
 
 /** How long after an answer it can be undone. */
 export const UNDO_WINDOW_MS = 5 * MINUTE;
@@ -53,10 +57,10 @@ export const asksAgain = (action: InvitationAction, facts: InvitationFacts): boo
 
 /** What stops this move, or null when it is allowed. */
 export function obstacleTo(action: InvitationAction, facts: InvitationFacts): Obstacle | null {
-  const { by, from, to }: Row = INVITATION_TABLE[action];
+  const { by, to }: Row = INVITATION_TABLE[action];
   if (by === "invitee" && facts.state === "removed") return "invitation_removed";
   if (!isOpen(facts.gameState)) return "game_over";
-  if (!from.includes(facts.state)) return "no_such_move";
+  if (!hasMove(action, facts.state)) return "no_such_move";
 
   const leavesDeclined = facts.state === "declined" && to !== "removed";
   if ((action === "invite" || leavesDeclined) && !facts.friends) return "not_friends";

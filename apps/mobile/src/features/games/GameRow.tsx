@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import type { AgendaEntry } from "@rtgo/client";
-import { isOpen, phaseOf } from "@rtgo/shared";
+import { isOpen, isPlayer, meaningOf, phaseOf } from "@rtgo/shared";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { space } from "../../theme";
@@ -15,8 +15,7 @@ export function GameRow({ entry: { game, invitation }, now }: { entry: AgendaEnt
   const { t } = useTranslation();
   const navigation = useNavigation();
   const phase = phaseOf(game, now);
-  const plays = invitation?.state !== "declined";
-  const going = game.othersGoing.count + (invitation?.state === "accepted" ? 1 : 0);
+  const going = game.othersGoing.count + (invitation && meaningOf(invitation).holdsPlace ? 1 : 0);
   const underWay = isOpen(phase);
   return (
     <View testID={`game-${game.id}`}>
@@ -40,7 +39,7 @@ export function GameRow({ entry: { game, invitation }, now }: { entry: AgendaEnt
           </ChipRow>
         </View>
       </ListRow>
-      {phase === "live" && plays && (
+      {phase === "live" && isPlayer(invitation) && (
         <View style={styles.join}>
           <JoinButton game={game} />
         </View>

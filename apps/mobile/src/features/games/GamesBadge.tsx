@@ -1,9 +1,9 @@
-import { placeOf } from "@rtgo/client";
+import { sectionOf } from "@rtgo/client";
 import { Badge, useServerNow } from "../../ui";
 import { useAgenda } from "./use-agenda";
 
 export function GamesBadge() {
   const now = useServerNow();
   const { agenda } = useAgenda();
-  return <Badge count={agenda.filter((entry) => placeOf(entry, now) === "invitations").length} />;
+  return <Badge count={agenda.filter((entry) => sectionOf(entry, now) === "invitations").length} />;
 }

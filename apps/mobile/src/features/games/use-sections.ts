@@ -1,9 +1,9 @@
 import { useFocusEffect } from "@react-navigation/native";
-import { type AgendaEntry, type AgendaPlace, placeOf } from "@rtgo/client";
-import type { Game, GameId } from "@rtgo/shared";
+import { type AgendaEntry, sectionOf } from "@rtgo/client";
+import type { AgendaSection, Game, GameId } from "@rtgo/shared";
 import { useCallback, useState } from "react";
 
-export type SectionName = AgendaPlace | "past";
+export type SectionName = AgendaSection | "past";
 
 const ORDER: SectionName[] = ["live", "invitations", "upcoming", "declined", "past"];
 
@@ -19,11 +19,11 @@ export function useSections(agenda: AgendaEntry[], past: AgendaEntry[], now: num
   const placed = new Set<GameId>();
   let unanswered = 0;
   for (const entry of agenda) {
-    const place = placeOf(entry, now);
-    if (!place) continue;
-    if (place === "invitations") unanswered += 1;
+    const section = sectionOf(entry, now);
+    if (!section) continue;
+    if (section === "invitations") unanswered += 1;
     placed.add(entry.game.id);
-    entries.get(answered.includes(entry.game.id) ? "invitations" : place)?.push(entry);
+    entries.get(answered.includes(entry.game.id) ? "invitations" : section)?.push(entry);
   }
   entries.set(
     "past",

@@ -1,4 +1,5 @@
 import type { AgendaEntry } from "@rtgo/client";
+import { hasMove, meaningOf } from "@rtgo/shared";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { space } from "../../theme";
@@ -23,16 +24,18 @@ interface AnswerPanelProps {
 export function AnswerPanel({ entry: { game, invitation }, on, onAnswer }: AnswerPanelProps) {
   const { t } = useTranslation();
   const answering = useAnswering(game, onAnswer);
-  if (!invitation || invitation.state === "removed") return null;
+  if (!invitation || !meaningOf(invitation).seesGame) return null;
   const { state, acceptedPlan, declineReason, waiting } = invitation;
+  const { awaitsAnswer, plays } = meaningOf(invitation);
+  const [canAccept, canDecline] = [hasMove("accept", state), hasMove("decline", state)];
   const live = game.state === "live";
-  const asks = state === "invited" || acceptedPlan !== null;
+  const asks = awaitsAnswer || acceptedPlan !== null;
 
   const accept = (
     <Button
       label={t(live ? "invitations.acceptAndJoin" : "invitations.accept")}
-      variant={state === "declined" ? "secondary" : "success"}
-      size={state === "declined" ? "small" : "regular"}
+      variant={awaitsAnswer ? "success" : "secondary"}
+      size={awaitsAnswer ? "regular" : "small"}
       onPress={live ? answering.acceptAndJoin : answering.accept}
     />
   );
@@ -49,7 +52,7 @@ export function AnswerPanel({ entry: { game, invitation }, on, onAnswer }: Answe
   );
 
   function choices() {
-    if (state === "invited") {
+    if (awaitsAnswer) {
       return (
         <ButtonRow>
           {accept}
@@ -71,9 +74,9 @@ export function AnswerPanel({ entry: { game, invitation }, on, onAnswer }: Answe
     }
     return (
       <ButtonRow>
-        {undo || (state === "accepted" ? withdraw : accept)}
-        {state === "accepted" && !live && <CalendarButton game={game} />}
-        {state === "declined" && !declineReason && <ReasonButton onSend={answering.decline} />}
+        {undo || (canDecline ? withdraw : accept)}
+        {plays && !live && <CalendarButton game={game} />}
+        {!canDecline && !declineReason && <ReasonButton onSend={answering.decline} />}
       </ButtonRow>
     );
   }
@@ -84,15 +87,15 @@ export function AnswerPanel({ entry: { game, invitation }, on, onAnswer }: Answe
       <View role="status">{!asks && <AnswerResult invitation={invitation} />}</View>
       <View style={[styles.parts, answering.settling && styles.settling]}>
         {acceptedPlan && <PlanChange game={game} accepted={acceptedPlan} />}
-        {(asks || (state === "declined" && !undo)) && <AnswerWarnings game={game} />}
+        {(asks || (canAccept && !undo)) && <AnswerWarnings game={game} />}
         {asks && waiting && (
           <ChipRow>
             <WaitingChip />
           </ChipRow>
         )}
         {choices()}
-        {state === "accepted" && live && on === "card" && <JoinButton game={game} />}
-        {state === "accepted" && !asks && <TrialOffer />}
+        {plays && live && on === "card" && <JoinButton game={game} />}
+        {plays && !asks && <TrialOffer />}
       </View>
     </View>
   );

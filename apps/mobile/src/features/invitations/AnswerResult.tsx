@@ -1,4 +1,5 @@
 import type { ShownInvitation } from "@rtgo/client";
+import { meaningOf } from "@rtgo/shared";
 import CircleCheck from "lucide-react-native/icons/circle-check";
 import CircleX from "lucide-react-native/icons/circle-x";
 import { useTranslation } from "react-i18next";
@@ -9,7 +10,7 @@ import { WaitingChip } from "./WaitingChip";
 
 export function AnswerResult({ invitation }: { invitation: ShownInvitation }) {
   const { t } = useTranslation();
-  const going = invitation.state === "accepted";
+  const going = meaningOf(invitation).holdsPlace;
   const { ground, ink } = toneColors(useTheme().colors, going ? "success" : "neutral");
   const Icon = going ? CircleCheck : CircleX;
   return (

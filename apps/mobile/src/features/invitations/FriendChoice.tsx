@@ -1,4 +1,4 @@
-import type { InvitationState, Person } from "@rtgo/shared";
+import { hasMove, type InvitationState, meaningOf, type Person } from "@rtgo/shared";
 import { useTranslation } from "react-i18next";
 import { Avatar, Chip, ChipRow, ChoiceRow, ListRow } from "../../ui";
 
@@ -13,7 +13,7 @@ interface FriendChoiceProps {
 export function FriendChoice({ person, state, checked, onChange }: FriendChoiceProps) {
   const { t } = useTranslation();
   const row = { leading: <Avatar person={person} />, title: person.displayName };
-  if (!state || state === "removed") {
+  if (!state || hasMove("invite", state)) {
     const toggle = () => onChange(!checked);
     return (
       <ChoiceRow
@@ -29,7 +29,7 @@ export function FriendChoice({ person, state, checked, onChange }: FriendChoiceP
     <ListRow {...row}>
       <ChipRow>
         <Chip
-          tone={state === "accepted" ? "success" : "neutral"}
+          tone={meaningOf({ state }).holdsPlace ? "success" : "neutral"}
           label={t(`invitations.invite.state.${state}`)}
         />
       </ChipRow>

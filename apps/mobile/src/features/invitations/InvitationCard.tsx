@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import type { AgendaEntry } from "@rtgo/client";
-import type { Invitation } from "@rtgo/shared";
+import { type Invitation, meaningOf } from "@rtgo/shared";
 import { useTranslation } from "react-i18next";
 import { Pressable, View } from "react-native";
 import { makeStyles, space } from "../../theme";
@@ -17,7 +17,7 @@ interface InvitationCardProps {
 
 function occasionOf(invitation: Invitation | null) {
   if (invitation?.needsReconfirm) return "changedIt";
-  return invitation?.askedAgain && invitation.state === "invited" ? "askedAgain" : "invitedYou";
+  return invitation?.askedAgain && meaningOf(invitation).awaitsAnswer ? "askedAgain" : "invitedYou";
 }
 
 /** Enough to decide on, with the answer one tap away. */

@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
-import { groupRoster, ROSTER_GROUPS } from "@rtgo/client";
-import { REMINDER_PAUSE_MS } from "@rtgo/shared";
+import { groupRoster } from "@rtgo/client";
+import { REMINDER_PAUSE_MS, ROSTER_GROUPS } from "@rtgo/shared";
 import { useMutation } from "@tanstack/react-query";
 import BellRing from "lucide-react-native/icons/bell-ring";
 import { useTranslation } from "react-i18next";

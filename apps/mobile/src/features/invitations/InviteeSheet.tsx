@@ -1,4 +1,4 @@
-import type { Invitation, Person } from "@rtgo/shared";
+import { hasMove, type Invitation, type Person } from "@rtgo/shared";
 import Send from "lucide-react-native/icons/send";
 import UserMinus from "lucide-react-native/icons/user-minus";
 import { useTranslation } from "react-i18next";
@@ -46,7 +46,7 @@ export function InviteeSheet({ person, invitation, onClose }: InviteeSheetProps)
 
   return (
     <Sheet open flush title={name} onClose={onClose}>
-      {invitation.state === "declined" &&
+      {hasMove("askAgain", invitation.state) &&
         (invitation.askedAgain ? (
           <ListRow icon={Send} title={t("invitations.invitee.alreadyAsked")} />
         ) : (

@@ -1,5 +1,12 @@
-import { type AgendaEntry, groupRoster, ROSTER_GROUPS } from "@rtgo/client";
-import type { Participant, User, UserId } from "@rtgo/shared";
+import { type AgendaEntry, groupRoster } from "@rtgo/client";
+import {
+  meaningOf,
+  type Participant,
+  ROSTER_GROUPS,
+  type RosterGroup,
+  type User,
+  type UserId,
+} from "@rtgo/shared";
 import type { TFunction } from "i18next";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -18,23 +25,26 @@ interface RosterProps {
   footer: ReactElement;
 }
 
-function statusOf({ state, invitation }: Participant, t: TFunction): string {
-  if (state === "accepted") {
-    return t(`invitations.roster.${invitation?.needsReconfirm ? "beforeChange" : "accepted"}`);
+function statusOf({ invitation }: Participant, group: RosterGroup, t: TFunction): string {
+  const reason = invitation?.declineReason ?? "";
+  switch (group) {
+    case "going":
+      return t("invitations.roster.accepted");
+    case "reconfirm":
+      return t("invitations.roster.beforeChange");
+    case "unanswered":
+      return t(`invitations.roster.${invitation?.seen ? "seen" : "notSeen"}`);
+    case "declined":
+      return t(`invitations.roster.${reason ? "declinedBecause" : "declined"}`, { reason });
   }
-  if (state === "invited") return t(`invitations.roster.${invitation?.seen ? "seen" : "notSeen"}`);
-  const reason = invitation?.declineReason;
-  return reason
-    ? t("invitations.roster.declinedBecause", { reason })
-    : t("invitations.roster.declined");
 }
 
 /** An invitee's own row follows their answer at once, sent or not. */
 function participantsOf({ game, invitation }: RosterProps["entry"], me: User): Participant[] {
   const others = game.participants?.filter(({ person }) => person.id !== me.id) ?? [];
-  if (!game.participants || invitation?.state !== "accepted") return others;
+  if (!game.participants || !invitation || !meaningOf(invitation).holdsPlace) return others;
   const person = { ...me, username: me.username ?? "" };
-  return [{ person, state: "accepted", invitation: null }, ...others];
+  return [{ person, state: invitation.state, invitation: null }, ...others];
 }
 
 /** The players, grouped by answer. It is the page's one scrolling list, so 500 stay quick. */
@@ -64,7 +74,7 @@ export function Roster({ entry, open, header, footer }: RosterProps) {
             count={data.length}
           />
         )}
-        renderItem={({ item, item: { person } }) => (
+        renderItem={({ item, item: { person }, section }) => (
           <ListRow
             testID={`participant-${person.id}`}
             leading={<Avatar person={person} />}
@@ -73,7 +83,9 @@ export function Roster({ entry, open, header, footer }: RosterProps) {
                 ? t("invitations.roster.you", { name: person.displayName || person.username })
                 : person.displayName
             }
-            subtitle={!entry.invitation || person.id === me.id ? statusOf(item, t) : undefined}
+            subtitle={
+              !entry.invitation || person.id === me.id ? statusOf(item, section.key, t) : undefined
+            }
             chevron={manages}
             onPress={manages ? () => setChosenId(person.id) : undefined}
           />

@@ -97,7 +97,7 @@ export const invitations = {
     submitCount_other: "Invite {{count}} friends",
     sent_one: "Invited {{count}} friend",
     sent_other: "Invited {{count}} friends",
-    state: { invited: "Invited", accepted: "Going", declined: "Declined" },
+    state: { invited: "Invited", accepted: "Going", declined: "Declined", removed: "Removed" },
     skipped: {
       not_friends: "Not invited, as you are no longer friends: {{names}}.",
       already_asked_again: "Not invited, as you have already asked again: {{names}}.",

@@ -1,5 +1,5 @@
 import type { AgendaEntry } from "@rtgo/client";
-import { isOpen, phaseOf } from "@rtgo/shared";
+import { isOpen, isPlayer, phaseOf } from "@rtgo/shared";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useAccount } from "../../../client-context";
@@ -27,7 +27,7 @@ export function GamePage({ entry, rosterFailed }: GamePageProps) {
   function footer() {
     if (phase === "ended" || phase === "cancelled") return null;
     if (!invitation) return <OrganizerFooter game={game} />;
-    return phase === "live" && invitation.state === "accepted" && <JoinButton game={game} />;
+    return phase === "live" && isPlayer(invitation) && <JoinButton game={game} />;
   }
 
   const retry = { label: t("common.retry"), onPress: () => void queries.invalidate("getGame") };

@@ -1,5 +1,5 @@
 import type { AgendaEntry } from "@rtgo/client";
-import { isOpen, phaseOf } from "@rtgo/shared";
+import { isOpen, isPlayer, phaseOf } from "@rtgo/shared";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { space } from "../../../theme";
@@ -38,9 +38,7 @@ export function GameSummary({ entry, now }: GameSummaryProps) {
           ) : (
             <InviteActions game={game} now={now} />
           ))}
-        {open && (!invitation || invitation.state === "accepted") && (
-          <AccessEndsWarning game={game} />
-        )}
+        {open && isPlayer(invitation) && <AccessEndsWarning game={game} />}
       </View>
     </>
   );

@@ -1,5 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import type { AgendaEntry } from "@rtgo/client";
+import { isPlayer } from "@rtgo/shared";
 import CalendarX from "lucide-react-native/icons/calendar-x";
 import Flag from "lucide-react-native/icons/flag";
 import { useTranslation } from "react-i18next";
@@ -21,7 +22,7 @@ export function Outcome({ entry: { game, invitation }, phase }: OutcomeProps) {
   const title = t(`games.outcome.${phase}.title`);
 
   if (phase === "ended") {
-    const played = !invitation || invitation.state === "accepted";
+    const played = isPlayer(invitation);
     const readChat = {
       label: t("games.readChat"),
       onPress: () => gate({ to: "chat", gameId }, () => navigation.navigate("Chat", { gameId })),

@@ -1,0 +1,19 @@
+import { type StateFlag, statesWhere } from "@rtgo/shared";
+import { inArray } from "drizzle-orm";
+import { unionAll } from "drizzle-orm/pg-core";
+import type { Context } from "../context";
+import { invitations } from "../invitations/schema";
+import { games } from "./schema";
+
+/** The invitations whose state has this meaning. */
+export const invitationThat = (flag: StateFlag) => inArray(invitations.state, statesWhere(flag));
+
+/** Who plays in which game, as a table: `isPlayer` for a query. */
+export const memberships = (ctx: Context, alias = "memberships") =>
+  unionAll(
+    ctx.db.select({ gameId: games.id, userId: games.organizerId }).from(games),
+    ctx.db
+      .select({ gameId: invitations.gameId, userId: invitations.inviteeId })
+      .from(invitations)
+      .where(invitationThat("plays")),
+  ).as(alias);
