@@ -8,6 +8,7 @@ export type { ShownMarker } from "./live/markers";
 export * from "./entitlements";
 export * from "./games";
 export * from "./invitations";
+export * from "./map";
 export type { Notifier } from "./notices/notifier";
 export type { ClientOptions } from "./options";
 export type { Api, ApiInput } from "./rest/api";

@@ -1,6 +1,7 @@
 import type { Clock } from "@rtgo/shared";
 import type { Recordings } from "./chat";
 import type { Billing } from "./entitlements/billing";
+import type { TileStore } from "./map/tile-store";
 import type { Notifier } from "./notices/notifier";
 import type { Device } from "./ports";
 
@@ -19,4 +20,6 @@ export interface ClientOptions {
   timeoutMs?: number;
   /** Only a client that sends voice messages needs it. */
   recordings?: Recordings;
+  /** Only a client that shows a map needs it. */
+  tileStore?: TileStore;
 }

@@ -12,4 +12,5 @@ export { pickPhoto } from "./photo-picker";
 export { canPlayAudio, playAudio } from "./player";
 export { useVoiceRecorder } from "./recorder";
 export { openAppSettings } from "./settings";
+export { tileStore } from "./tile-store";
 export { voiceFiles } from "./voice-files";

@@ -2,7 +2,7 @@ import { createClient } from "@rtgo/client";
 import { systemClock } from "@rtgo/shared";
 import { withSimulatedWalk } from "../features/demo/simulated-walk";
 import { startI18n } from "../i18n";
-import { createCrashReporter, createDevice, voiceFiles } from "../native";
+import { createCrashReporter, createDevice, tileStore, voiceFiles } from "../native";
 import { serverUrl } from "./server-url";
 
 export type Services = ReturnType<typeof createServices>;
@@ -17,6 +17,7 @@ export function createServices() {
     baseUrl: serverUrl,
     device: { ...device, location: walk.location },
     recordings: voiceFiles,
+    tileStore,
     clock: systemClock,
     onError: crashReporter.report,
   });

@@ -2,6 +2,7 @@ import { createChat } from "../chat/chat";
 import { createGate } from "../entitlements/gate";
 import { createInvitations } from "../invitations/invitations";
 import { createLive } from "../live/live";
+import { createMaps } from "../map/maps";
 import { createNotices } from "../notices/notices";
 import { createLocalNotifier } from "../notices/notifier";
 import type { ClientOptions } from "../options";
@@ -27,6 +28,7 @@ export function composeAccount(scope: AccountScope, options: ClientOptions) {
     invitations: createInvitations(scope, live),
     notices: createNotices(scope, options.notifier ?? createLocalNotifier(scope)),
     chat,
+    maps: createMaps(scope, options.tileStore),
   };
 }
 

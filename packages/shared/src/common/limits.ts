@@ -14,6 +14,7 @@ export const LIMITS = {
   messageCharacters: 1000,
   voiceBytes: 2 * MEGABYTE,
   voiceSeconds: 60,
+  savedMapBytes: 25_000_000,
   jsonBytes: MEGABYTE,
   fixesPerBatch: 500,
   pageItems: 50,

@@ -53,3 +53,9 @@ export function boundsAround(center: LatLng, radiusM: number): GeoBounds {
   const reach = toDegrees(Math.asin(Math.sin(arc) / Math.cos(toRadians(center.lat))));
   return { south, west: wrapLng(center.lng - reach), north, east: wrapLng(center.lng + reach) };
 }
+
+export function boundsOverlap(a: GeoBounds, b: GeoBounds): boolean {
+  const beginsIn = (inner: GeoBounds, outer: GeoBounds) =>
+    (inner.west - outer.west + 360) % 360 <= boundsWidthDeg(outer);
+  return a.south <= b.north && b.south <= a.north && (beginsIn(a, b) || beginsIn(b, a));
+}

@@ -19,7 +19,7 @@ const mapFileSchema = z.object({
 });
 export type MapFileInfo = z.infer<typeof mapFileSchema>;
 
-const mapInfoSchema = z
+export const mapInfoSchema = z
   .object({
     file: mapFileSchema.nullable(),
     tileUrl: z.string().nullable(),

@@ -1,0 +1,2 @@
+export { savedStateOf, type TileSet } from "./maps";
+export type { TileBytes, TileStore } from "./tile-store";
