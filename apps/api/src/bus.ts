@@ -27,6 +27,8 @@ export interface BusEvents {
   sessionsEnded: { userId: UserId; sessionIds: string[] };
   accountDeleted: { userId: UserId };
   playerSeated: { gameId: GameId; player: Player };
+  /** Another of the player's phones now shares their position. */
+  sharingPhoneChanged: { gameId: GameId; userId: UserId };
   seatsChanged: SeatChange[];
   markerChanged: LiveMarker;
   messageSent: ChatMessage;

@@ -1,4 +1,5 @@
 import { expect, test } from "bun:test";
+import { DAY, MINUTE, toIso } from "@rtgo/shared";
 import {
   accepted,
   describeOnBothDatabases,
@@ -29,6 +30,20 @@ describeOnBothDatabases("chat", (server) => {
     await ana.settle();
     expect(ana.received("chat")).toEqual([message]);
     expect(await history(ana, gameId)).toEqual([text]);
+  });
+
+  test("a message says when it was written, within the game's time, and to whom", async () => {
+    const { ana, bo } = await makeTeam(server);
+    server.clock.advance(5 * MINUTE);
+    const now = server.clock.now();
+    const written = async (at) =>
+      accepted(await bo.say("At the bridge", { ...to(ana), writtenAt: toIso(at) })).message;
+    expect(await written(now - 2 * MINUTE)).toMatchObject({
+      writtenAt: toIso(now - 2 * MINUTE),
+      recipient: { id: ana.id, displayName: "Ana" },
+    });
+    expect((await written(now - DAY)).writtenAt).toBe((await ana.snapshot()).liveStartedAt);
+    expect(Date.parse((await written(now + DAY)).writtenAt)).toBeLessThanOrEqual(server.clock.now());
   });
 
   test("everyone gets a burst in the order of the history, with each sender's order kept", async () => {

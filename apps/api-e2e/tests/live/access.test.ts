@@ -26,8 +26,8 @@ async function expectShutOut(outsider: RawPlayer, teammate: RawPlayer, code: str
   for (const ack of await Promise.all(sends)) expect(ack).toMatchObject({ error: { code } });
   await teammate.say("Secret");
   await teammate.mark("Secret");
-  await teammate.move({ lat: 44.4 });
-  await teammate.sees({ lat: 44.4 });
+  await teammate.move({ lat: 45.764 });
+  await teammate.sees({ lat: 45.764 });
   await outsider.settle();
   expect(outsider.heard()).not.toContain("Secret");
   expect(outsider.received("marker")).toEqual([]);
@@ -59,19 +59,19 @@ describeOnBothDatabases("access to a live game", (server) => {
 
     await entitle(bo);
     await bo.join();
-    await bo.move({ lat: 45.2 });
-    await ana.sees({ lat: 45.2, sharing: true });
+    await bo.move({ lat: 45.762 });
+    await ana.sees({ lat: 45.762, sharing: true });
   });
 
   test("a fix that still waits for its commit does not undo the pause", async () => {
     const { ana, bo } = await makeTeam(server);
     await bo.move();
     server.clock.advance(MINUTE);
-    const waiting = bo.move({ lat: 45.2 });
+    const waiting = bo.move({ lat: 45.762 });
     await bo.settle();
     await setStatus(bo, "expired");
     accepted(await waiting);
-    await ana.sees({ lat: 45.2, sharing: false });
+    await ana.sees({ lat: 45.762, sharing: false });
     expect((await ana.snapshot()).positions).toMatchObject([{ sharing: false }]);
   });
 
@@ -121,15 +121,15 @@ describeOnBothDatabases("access to a live game", (server) => {
   test("a lapse shows as a pause also when the server has restarted since the last fix", async () => {
     const { ana, bo, cy, gameId } = await makeTeam(server);
     await entitle(cy, server.clock.now() + MINUTE);
-    await Promise.all([bo.move({ lat: 45.1 }), cy.move({ lat: 45.2 })]);
+    await Promise.all([bo.move({ lat: 45.761 }), cy.move({ lat: 45.762 })]);
     await server.restart(() => server.clock.advance(MINUTE));
     const watcher = await connectPlayer(server, ana, gameId);
     await watcher.join();
 
     await setStatus(bo, "expired");
-    await watcher.sees({ lat: 45.1, sharing: false });
+    await watcher.sees({ lat: 45.761, sharing: false });
     await (await connectPlayer(server, cy, gameId)).move();
-    await watcher.sees({ lat: 45.2, sharing: false });
+    await watcher.sees({ lat: 45.762, sharing: false });
   });
 
   test("a player who declines is shut out", async () => {

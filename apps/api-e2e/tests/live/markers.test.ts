@@ -35,6 +35,15 @@ describeOnBothDatabases("markers", (server) => {
     expect((await cy.snapshot()).markers).toEqual([]);
   });
 
+  test("whoever may remove a marker restores it, once, and it stays its creator's", async () => {
+    const { ana, bo, cy } = await makeTeam(server);
+    const restores = accepted(await bo.mark("Bridge")).marker.id;
+    await ana.sendEvent("marker:remove", { markerId: restores });
+    expect(await cy.mark("Bridge", { restores })).toMatchObject({ error: { code: "forbidden" } });
+    for (const name of ["Forged", "Again"]) await ana.mark(name, { restores, clientId: "undo" });
+    expect((await cy.snapshot()).markers).toMatchObject([{ name: "Bridge", creatorId: bo.id }]);
+  });
+
   test("an organizer can't remove another game's marker", async () => {
     const [here, there] = await Promise.all([makeTeam(server), makeTeam(server)]);
     const markerId = accepted(await there.bo.mark("A")).marker.id;

@@ -27,9 +27,9 @@ describeOnBothDatabases(
       const { ana, bo, cy } = await makeTeam(server);
       await Promise.all([bo.move(), cy.move()]);
       server.clock.advance(5 * SECOND);
-      await Promise.all([bo.move({ lat: 45.1 }), cy.move({ lat: 45.2 })]);
-      await ana.sees({ lat: 45.1 });
-      await ana.sees({ lat: 45.2 });
+      await Promise.all([bo.move({ lat: 45.761 }), cy.move({ lat: 45.762 })]);
+      await ana.sees({ lat: 45.761 });
+      await ana.sees({ lat: 45.762 });
       expect(await storedFixes(server, bo)).toHaveLength(2);
     });
 
@@ -40,6 +40,29 @@ describeOnBothDatabases(
       const [position] = (await ana.snapshot()).positions;
       expect(position!.speedMps).toBeCloseTo(2, 0);
       expect(position!.headingDeg).toBeNull();
+    });
+
+    test("a runner who stops is still at once", async () => {
+      const { ana, bo } = await makeTeam(server);
+      await bo.move({ speedMps: 3.5, ...ago(5 * SECOND) });
+      await bo.move({ ...destination(LYON, 0, 10), speedMps: 0 });
+      expect((await ana.snapshot()).positions).toMatchObject([{ speedMps: 0 }]);
+    });
+
+    test("a wild fix never moves the pin, and a real jump shows once a second fix agrees", async () => {
+      const { ana, bo } = await makeTeam(server);
+      const far = { ...destination(LYON, 0, 38_000), accuracyM: 10, speedMps: null };
+      const shown = async () => (await ana.snapshot()).positions[0];
+      await bo.move(ago(20 * SECOND));
+      accepted(await bo.move({ ...far, ...ago(15 * SECOND) }));
+      expect(await shown()).toMatchObject(LYON);
+      await bo.move({ ...destination(LYON, 0, 14), speedMps: null, ...ago(10 * SECOND) });
+      expect((await shown()).speedMps).toBeCloseTo(1.4, 0);
+      expect(ana.seen().filter(({ lat }) => lat > 45.8)).toEqual([]);
+
+      await bo.move({ ...far, ...ago(5 * SECOND) });
+      await bo.move(far);
+      expect(await shown()).toMatchObject({ lat: far.lat, speedMps: 0 });
     });
 
     test("a battery level of -1 is unknown, and the fix is still sent", async () => {
@@ -61,8 +84,8 @@ describeOnBothDatabases(
         expect(await bo.move(fields)).toMatchObject({ error: { code: "invalid_input", reason } });
       }
       expect((await ana.snapshot()).positions).toMatchObject([LYON]);
-      await bo.move({ lat: 45.8 });
-      expect((await ana.snapshot()).positions).toMatchObject([{ lat: 45.8 }]);
+      await bo.move({ lat: 45.768 });
+      expect((await ana.snapshot()).positions).toMatchObject([{ lat: 45.768 }]);
     });
 
     test("the tiniest numbers, and a jump across the globe, are stored all the same", async () => {

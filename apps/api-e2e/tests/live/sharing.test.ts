@@ -17,24 +17,24 @@ describeOnBothDatabases("sharing", (server) => {
   test("sharing off erases the trail, keeps one paused position and drops late fixes", async () => {
     const { ana, bo } = await makeTeam(server);
     await bo.move();
-    await bo.move({ lat: 45.5 });
-    const late = fixAt(server.clock.now(), { lat: 45.6 });
+    await bo.move({ lat: 45.765 });
+    const late = fixAt(server.clock.now(), { lat: 45.766 });
     server.clock.advance(SECOND);
     accepted(await bo.sendEvent("sharing:off"));
-    await ana.sees({ lat: 45.5, sharing: false });
+    await ana.sees({ lat: 45.765, sharing: false });
 
     accepted(await bo.move(late));
     expect(await storedFixes(server, bo)).toEqual([]);
-    expect((await ana.snapshot()).positions).toMatchObject([{ lat: 45.5, sharing: false }]);
+    expect((await ana.snapshot()).positions).toMatchObject([{ lat: 45.765, sharing: false }]);
   });
 
   test("a new fix resumes sharing, and a repeated sharing off does not stop it again", async () => {
     const { ana, bo } = await makeTeam(server);
     await bo.move();
     await bo.sendEvent("sharing:off", { clientId: "off" });
-    await bo.move({ lat: 45.5 });
+    await bo.move({ lat: 45.765 });
     await bo.sendEvent("sharing:off", { clientId: "off" });
-    expect((await ana.snapshot()).positions).toMatchObject([{ lat: 45.5, sharing: true }]);
+    expect((await ana.snapshot()).positions).toMatchObject([{ lat: 45.765, sharing: true }]);
     expect(await storedFixes(server, bo)).toHaveLength(1);
   });
 
@@ -58,8 +58,8 @@ describeOnBothDatabases("sharing", (server) => {
   test("a fix that says sharing is off pauses the player too", async () => {
     const { ana, bo } = await makeTeam(server);
     await bo.move();
-    await bo.move({ lat: 45.5, sharing: false });
-    await ana.sees({ lat: 45.5, sharing: false });
+    await bo.move({ lat: 45.765, sharing: false });
+    await ana.sees({ lat: 45.765, sharing: false });
     expect(await storedFixes(server, bo)).toEqual([]);
   });
 

@@ -80,7 +80,7 @@ test("a server that stops answers what it took in, and a restart loses nothing",
   const { bo, gameId } = await makeTeam(server);
   await bo.move();
   server.clock.advance(5000);
-  const waiting = bo.move({ lat: 45.2 });
+  const waiting = bo.move({ lat: 45.762 });
   await bo.settle();
   const closed = new Promise((resolve) => bo.socket.once("disconnect", resolve));
   await server.restart();
@@ -90,5 +90,5 @@ test("a server that stops answers what it took in, and a restart loses nothing",
   expect(await closed).toBe("transport close");
   expect(await storedFixes(server, bo)).toHaveLength(2);
   const { positions } = await (await connectPlayer(server, bo, gameId)).join();
-  expect(positions).toMatchObject([{ lat: 45.2 }]);
+  expect(positions).toMatchObject([{ lat: 45.762 }]);
 });

@@ -27,14 +27,14 @@ export const createEventHandlers = (
     if (socket) feeds.unfollow(socket, gameId);
   },
 
-  "sharing:off": ({ userId }, sent) => turnSharingOff(ctx, userId, sent),
+  "sharing:off": (caller, sent) => turnSharingOff(ctx, caller, sent),
 
-  async position(_, fix, pass) {
-    const [fault] = await intake.receive(pass, [fix]);
+  async position({ sessionId }, { takeOver, ...fix }, pass) {
+    const [fault] = await intake.receive(pass, { sessionId, takeOver }, [fix]);
     if (fault) throw fault;
   },
 
-  async "position:batch"(_, { fixes }, pass) {
+  async "position:batch"({ sessionId }, { fixes, takeOver }, pass) {
     const refused: { index: number; error: ErrorBody }[] = [];
     const parsed: { index: number; fix: Fix }[] = [];
     for (const [index, sent] of fixes.entries()) {
@@ -44,6 +44,7 @@ export const createEventHandlers = (
     }
     const faults = await intake.receive(
       pass,
+      { sessionId, takeOver },
       parsed.map(({ fix }) => fix),
     );
     for (const [at, { index }] of parsed.entries()) {

@@ -1,4 +1,4 @@
-import { type GameId, LIMITS, type LiveMarker, type MarkerId, Refusal } from "@rtgo/shared";
+import { type GameId, LIMITS, type LiveMarker, type MarkerId, Refusal, type UserId } from "@rtgo/shared";
 import { and, eq, gte, isNull, or, type SQL } from "drizzle-orm";
 import { type Context, currentDate, inTransaction } from "../context";
 import { theRow } from "../db/rows";
@@ -32,10 +32,28 @@ export function readMarkersChangedSince(ctx: Context, gameId: GameId, since: num
   return findMarkers(ctx, gameId, or(gte(markers.createdAt, then), gte(markers.deletedAt, then)));
 }
 
-export const addMarker = (ctx: Context, { gameId, userId }: Pass, placed: Placed) =>
+async function findRemovable(ctx: Context, pass: Pass, markerId: MarkerId, field: string) {
+  const [marker] = await findMarkers(ctx, pass.gameId, eq(markers.id, markerId));
+  if (!marker) throw new Refusal("not_found", "No such marker", { field });
+  if (pass.userId !== marker.creatorId && pass.userId !== pass.admission.organizerId) {
+    throw new Refusal("forbidden", "Only its creator or the organizer removes or restores a marker");
+  }
+  return marker;
+}
+
+/** A restored marker is a new one, since phones never let a removed one come back. */
+export async function addMarker(ctx: Context, pass: Pass, sent: Placed & { restores?: MarkerId }) {
+  if (!sent.restores) return insertMarker(ctx, pass.gameId, pass.userId, sent);
+  const old = await findRemovable(ctx, pass, sent.restores, "restores");
+  if (!old.deletedAt) return old;
+  return insertMarker(ctx, pass.gameId, old.creatorId, { ...old, clientId: sent.clientId });
+}
+
+const insertMarker = (ctx: Context, gameId: GameId, creatorId: UserId, placed: Placed) =>
   inTransaction(ctx, async (tx) => {
+    const { clientId, name, category, lat, lng } = placed;
     const everPlaced = theRow(await raiseCount(tx.db, gameId, "markers")).count;
-    const sentBefore = and(eq(markers.creatorId, userId), eq(markers.clientId, placed.clientId));
+    const sentBefore = and(eq(markers.creatorId, creatorId), eq(markers.clientId, clientId));
     const [known] = await findMarkers(tx, gameId, sentBefore);
     if (known) return known;
 
@@ -48,7 +66,7 @@ export const addMarker = (ctx: Context, { gameId, userId }: Pass, placed: Placed
     }
     const rows = await tx.db
       .insert(markers)
-      .values({ ...placed, gameId, creatorId: userId, createdAt: currentDate(tx) })
+      .values({ gameId, creatorId, clientId, name, category, lat, lng, createdAt: currentDate(tx) })
       .returning();
     const marker = toMarker(theRow(rows));
     tx.publish("markerChanged", marker);
@@ -56,11 +74,7 @@ export const addMarker = (ctx: Context, { gameId, userId }: Pass, placed: Placed
   });
 
 export async function removeMarker(ctx: Context, pass: Pass, markerId: MarkerId) {
-  const [marker] = await findMarkers(ctx, pass.gameId, eq(markers.id, markerId));
-  if (!marker) throw new Refusal("not_found", "No such marker", { field: "markerId" });
-  if (pass.userId !== marker.creatorId && pass.userId !== pass.admission.organizerId) {
-    throw new Refusal("forbidden", "Only its creator or the organizer removes a marker");
-  }
+  await findRemovable(ctx, pass, markerId, "markerId");
   const [removed] = await ctx.db
     .update(markers)
     .set({ deletedAt: currentDate(ctx) })

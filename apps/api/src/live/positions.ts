@@ -1,10 +1,11 @@
 import {
-  deriveMotion,
   type Fix,
+  followTrack,
   type GameId,
   knownOrNull,
   type Refusal,
   SECOND,
+  type Track,
   type UserId,
 } from "@rtgo/shared";
 import { DrizzleQueryError } from "drizzle-orm";
@@ -15,6 +16,7 @@ import type { Pass } from "./passes";
 import type { Reading } from "./schema";
 import { type Seat, takeSeat } from "./seats";
 import { eraseTrail } from "./sharing";
+import { claimSeat, otherPhoneRefusal, type SendingPhone } from "./sharing-phone";
 import { type CheckedFix, type Report, storeFixes } from "./store-fixes";
 
 /** A game's fixes are committed together once a beat, and go out as one frame. */
@@ -29,14 +31,22 @@ const HURRIED_WITHIN_MS = 2 * SECOND;
 
 export interface PositionIntake {
   /** Settles after the commit, with the refusal of each fix that failed a check. */
-  receive(pass: Pass, fixes: Fix[]): Promise<(Refusal | undefined)[]>;
+  receive(pass: Pass, phone: SendingPhone, fixes: Fix[]): Promise<(Refusal | undefined)[]>;
   /** Settles once what this player has sent so far is committed, or has failed. */
   committed(userId: UserId): Promise<unknown>;
   flush(): Promise<void>;
 }
 
+type TrackedSeat = Omit<Seat, "newest"> & { track: Track<Reading> };
+
+interface DatedFix {
+  fix: Fix;
+  recordedAt: number;
+}
+
 interface Sender {
-  seat: Promise<Seat>;
+  admission: Pass["admission"];
+  seat: Promise<TrackedSeat>;
   heardAt: number;
 }
 
@@ -51,37 +61,25 @@ const blamesAnItem = (error: unknown) =>
   error instanceof DrizzleQueryError &&
   /^(22|23|40)/.test((error.cause as { code?: string } | undefined)?.code ?? "");
 
-const sampleOf = ({ lat, lng, accuracyM, recordedAt }: Reading) => ({
-  lat,
-  lng,
-  accuracyM,
-  at: recordedAt,
-});
-
-function toChecked(fix: Fix, recordedAt: number, previous: Reading | null): CheckedFix {
-  const { clientId, lat, lng, accuracyM, charging, sharing } = fix;
-  const { speedMps, headingDeg } = deriveMotion(previous && sampleOf(previous), {
-    lat,
-    lng,
-    accuracyM,
-    at: recordedAt,
-    speedMps: fix.speedMps,
-    headingDeg: fix.headingDeg,
-  });
+function toReading(fix: Fix, recordedAt: number): Reading {
+  const { lat, lng, accuracyM, speedMps = null, headingDeg = null, charging, sharing } = fix;
   const battery = knownOrNull(fix.batteryPct);
   const batteryPct = battery === null ? null : Math.round(battery);
-  return {
-    clientId,
-    lat,
-    lng,
-    accuracyM,
-    speedMps,
-    headingDeg,
-    batteryPct,
-    charging,
-    sharing,
-    recordedAt,
-  };
+  return { lat, lng, accuracyM, speedMps, headingDeg, batteryPct, charging, sharing, recordedAt };
+}
+
+/** Gives each fix its motion, and moves the track on. A backlog is followed by itself. */
+function follow(seat: TrackedSeat, dated: DatedFix[]): CheckedFix[] {
+  let backlog: Track<Reading> = {};
+  return dated
+    .toSorted((a, b) => a.recordedAt - b.recordedAt)
+    .map(({ fix: sent, recordedAt }) => {
+      const isPast = recordedAt < (seat.track.believed?.recordedAt ?? 0);
+      const { fix, ...track } = followTrack(isPast ? backlog : seat.track, toReading(sent, recordedAt));
+      if (isPast) backlog = track;
+      else seat.track = track;
+      return { ...fix, clientId: sent.clientId };
+    });
 }
 
 export function createPositionIntake(ctx: Context, countPhones: () => number): PositionIntake {
@@ -93,31 +91,38 @@ export function createPositionIntake(ctx: Context, countPhones: () => number): P
     commit: async (reports) => ctx.publish("seatsChanged", await storeFixes(ctx.db, reports)),
   });
 
-  function senderOf(pass: Pass): Sender {
+  /** The seat is read again whenever the pass was in doubt, as when another phone took over. */
+  function senderOf(pass: Pass, sessionId: string): Sender {
+    const { gameId, userId, admission } = pass;
     let sender = senders.get(pass);
-    if (!sender) {
-      sender = { seat: takeSeat(ctx, pass.gameId, pass.userId), heardAt: ctx.clock.now() };
-      senders.set(pass, sender);
-      sender.seat.catch(() => senders.delete(pass));
+    if (sender?.admission !== admission) {
+      const seat = takeSeat(ctx, gameId, userId, sessionId).then(({ newest, ...rest }) => ({
+        ...rest,
+        track: { believed: newest ?? undefined },
+      }));
+      senders.set(pass, (sender = { admission, seat, heardAt: ctx.clock.now() }));
+      seat.catch(() => senders.delete(pass));
     }
     return sender;
   }
 
-  async function store(pass: Pass, dated: { fix: Fix; recordedAt: number }[], heardAt: number) {
-    const sender = senderOf(pass);
-    const hurried = dated.length > 1 || heardAt - sender.heardAt < HURRIED_WITHIN_MS;
-    sender.heardAt = heardAt;
+  /** Answers a refusal if another of the player's phones is sharing. */
+  async function store(pass: Pass, phone: SendingPhone, dated: DatedFix[], heardAt: number) {
+    const sender = senderOf(pass, phone.sessionId);
     const seat = await sender.seat;
+    const isNewPhone = seat.sharedBy !== phone.sessionId;
+    if (isNewPhone) {
+      if (!(await claimSeat(ctx, seat.id, phone))) return otherPhoneRefusal();
+      seat.track = {};
+    }
     pass.assertNotLost();
+    const hurried = isNewPhone || dated.length > 1 || heardAt - sender.heardAt < HURRIED_WITHIN_MS;
+    sender.heardAt = heardAt;
 
-    let previous = seat.newest;
-    const fixes = dated
-      .sort((a, b) => a.recordedAt - b.recordedAt)
-      .map(({ fix, recordedAt }) => (previous = toChecked(fix, recordedAt, previous)));
-    if (previous && previous.recordedAt >= (seat.newest?.recordedAt ?? 0)) seat.newest = previous;
-
+    const fixes = follow(seat, dated);
+    const report = { seatId: seat.id, heardAt, fixes, newest: seat.track.believed };
     const dueAt = hurried ? heardAt : nextBeat(pass.gameId, heardAt, countPhones());
-    const commit = commits.add({ seatId: seat.id, heardAt, fixes }, fixes.length, dueAt);
+    const commit = commits.add(report, fixes.length, dueAt);
     const waiting = { userId: pass.userId, commit };
     uncommitted.add(waiting);
     try {
@@ -127,6 +132,7 @@ export function createPositionIntake(ctx: Context, countPhones: () => number): P
     }
     const paused = fixes.findLast(({ sharing }) => !sharing);
     if (paused) await eraseTrail(ctx, pass.gameId, pass.userId, paused.recordedAt);
+    return undefined;
   }
 
   return {
@@ -135,7 +141,7 @@ export function createPositionIntake(ctx: Context, countPhones: () => number): P
       Promise.allSettled(
         [...uncommitted].flatMap((each) => (each.userId === userId ? each.commit : [])),
       ),
-    async receive(pass, fixes) {
+    async receive(pass, phone, fixes) {
       const now = ctx.clock.now();
       const liveStartedAt = pass.admission.liveStartedAt?.getTime() ?? now;
       const dated = fixes.map((fix) => ({ fix, recordedAt: Date.parse(fix.recordedAt) }));
@@ -143,8 +149,8 @@ export function createPositionIntake(ctx: Context, countPhones: () => number): P
         faultOf(fix, { recordedAt, now, liveStartedAt }),
       );
       const sound = dated.filter((_, index) => !faults[index]);
-      if (sound.length > 0) await store(pass, sound, now);
-      return faults;
+      const refusal = sound.length > 0 ? await store(pass, phone, sound, now) : undefined;
+      return faults.map((fault) => fault ?? refusal);
     },
   };
 }

@@ -4,13 +4,9 @@ import { type Context, currentDate } from "../context";
 import { theRow } from "../db/rows";
 import { raiseCount } from "./counters";
 import { readPlayer } from "./roster";
-import { type Reading, seats } from "./schema";
+import { seats } from "./schema";
 
-export interface Seat {
-  id: number;
-  /** The fix that the next one's speed is measured from. */
-  newest: Reading | null;
-}
+export type Seat = Pick<typeof seats.$inferSelect, "id" | "newest" | "sharedBy">;
 
 /** What the map shows of one seat, after a change. */
 export interface SeatChange {
@@ -32,8 +28,8 @@ export const readSeatChanges = async (ctx: Context, gameId: GameId) =>
   toSeatChanges(await ctx.db.select().from(seats).where(eq(seats.gameId, gameId)));
 
 /** Finds a player's seat, or gives them one and tells the team before any frame names it. */
-export async function takeSeat(ctx: Context, gameId: GameId, userId: UserId): Promise<Seat> {
-  const columns = { id: seats.id, newest: seats.newest };
+export async function takeSeat(ctx: Context, gameId: GameId, userId: UserId, sharedBy?: string): Promise<Seat> {
+  const columns = { id: seats.id, newest: seats.newest, sharedBy: seats.sharedBy };
   const [taken] = await ctx.db.select(columns).from(seats).where(seatOf(gameId, userId));
   if (taken) return taken;
 
@@ -41,7 +37,7 @@ export async function takeSeat(ctx: Context, gameId: GameId, userId: UserId): Pr
   const given = await ctx.db
     .with(next)
     .insert(seats)
-    .values({ gameId, userId, seat: sql`(select * from ${next})`, heardAt: currentDate(ctx) })
+    .values({ gameId, userId, sharedBy, seat: sql`(select * from ${next})`, heardAt: currentDate(ctx) })
     .onConflictDoUpdate({ target: [seats.gameId, seats.userId], set: { userId } })
     .returning(columns);
   const player = await readPlayer(ctx, gameId, userId);

@@ -1,9 +1,11 @@
 import type { GameId, UserId } from "@rtgo/shared";
 import { and, eq, lt } from "drizzle-orm";
+import type { Caller } from "../auth/tokens";
 import { type Context, inTransaction } from "../context";
 import { readPlayer } from "./roster";
 import { positions, seats } from "./schema";
 import { seatOf, takeSeat, toSeatChanges } from "./seats";
+import { isSharedByAnother } from "./sharing-phone";
 
 type SeatRow = typeof seats.$inferSelect;
 
@@ -45,12 +47,15 @@ export const eraseTrail = (ctx: Context, gameId: GameId, userId: UserId, until: 
 /** Keeps one paused position. It answers anyone alike, so it tells a stranger nothing. */
 export async function turnSharingOff(
   ctx: Context,
-  userId: UserId,
+  { userId, sessionId }: Caller,
   { gameId, clientId, at }: { gameId: GameId; clientId: string; at?: string },
 ) {
   const offAt = Math.min(ctx.clock.now(), at ? Date.parse(at) : Infinity);
   // Without a seat, there would be nowhere to note that fixes still on their way are unwanted.
-  if (await readPlayer(ctx, gameId, userId)) await takeSeat(ctx, gameId, userId);
+  if (await readPlayer(ctx, gameId, userId)) {
+    const { id } = await takeSeat(ctx, gameId, userId);
+    if (await isSharedByAnother(ctx, id, sessionId)) return;
+  }
   await changeSeat(ctx, gameId, userId, (seat) => {
     if (seat.pausedBy === clientId) return undefined;
     const before = Math.max(offAt, (seat.newest?.recordedAt ?? 0) + 1);

@@ -27,7 +27,7 @@ export function createSharingStops(ctx: Context, intake: PositionIntake) {
     // A fix that was let in just before would otherwise undo the stop.
     await intake.committed(userId);
     await changeSeat(ctx, gameId, userId, ({ newest }) => {
-      if (newest && how === "hide") return { newest: null };
+      if (newest && how === "hide") return { newest: null, sharedBy: null };
       return newest?.sharing ? { newest: { ...newest, sharing: false } } : undefined;
     });
   }

@@ -13,6 +13,8 @@ export interface Report {
   seatId: number;
   heardAt: number;
   fixes: CheckedFix[];
+  /** What the map should show. A wild fix is stored, but is not this. */
+  newest: Reading | undefined;
 }
 
 interface ChangedRow {
@@ -55,11 +57,9 @@ const statement = (seatIds: number[], latest: string, fixes: string) => sql`
 
 function latestOfEachSeat(reports: Report[]) {
   const latest = new Map<number, { id: number; heard: number; newest: Reading }>();
-  for (const { seatId, heardAt, fixes } of reports) {
-    let newest = latest.get(seatId)?.newest;
-    for (const { clientId: _, ...reading } of fixes) {
-      if (!newest || reading.recordedAt >= newest.recordedAt) newest = reading;
-    }
+  for (const { seatId, heardAt, newest: offered } of reports) {
+    const held = latest.get(seatId)?.newest;
+    const newest = offered && offered.recordedAt >= (held?.recordedAt ?? 0) ? offered : held;
     if (newest) latest.set(seatId, { id: seatId, heard: heardAt, newest });
   }
   return [...latest.values()];

@@ -6,9 +6,9 @@ import {
   type GameId,
   invalidInput,
   Refusal,
-  type UserId,
 } from "@rtgo/shared";
 import type { z } from "zod";
+import type { Caller } from "../auth/tokens";
 import type { Context } from "../context";
 import { toRefusal } from "../http/refusals";
 import type { Pass, Passes } from "../live/passes";
@@ -18,8 +18,7 @@ import type { PlayerSocket } from "./types";
 type Events = typeof CLIENT_EVENTS;
 
 /** There is no socket when the event came over REST. */
-interface Origin {
-  userId: UserId;
+interface Origin extends Caller {
   socket?: PlayerSocket;
 }
 
@@ -131,7 +130,8 @@ export function createDispatcher(
     dispatch,
     trustPasses: (next) => void (trusted = next),
     listenerFor(socket) {
-      const origin = { userId: socket.data.userId, socket };
+      const { userId, sessionId } = socket.data;
+      const origin = { userId, sessionId, socket };
       return (event, ...args) => {
         const last = args.at(-1);
         const acked = dispatch(origin, event, args[0]);

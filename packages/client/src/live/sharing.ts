@@ -59,7 +59,7 @@ export function createSharing(scope: AccountScope, options: SharingOptions) {
       headingDeg: fix.headingDeg === null ? null : rounded(fix.headingDeg, 0),
       batteryPct: knownOrNull(battery.batteryPct),
       charging: battery.charging,
-      recordedAt: toIso(fix.at),
+      recordedAt: toIso(fix.recordedAt),
       sharing: true,
     }) satisfies QueuedFix;
 

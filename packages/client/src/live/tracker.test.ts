@@ -12,7 +12,7 @@ function setUp() {
   const tracker = createTracker({
     clock: { ...phone, fromPhoneTime: (time) => time },
     onFix() {},
-    send: (fix, isRepeat) => sent.push({ ...fix, isRepeat, s: (fix.at - startedAt) / 1000 }),
+    send: (fix, isRepeat) => sent.push({ ...fix, isRepeat, s: (fix.recordedAt - startedAt) / 1000 }),
   });
   let metres = 0;
   const fix = (speedMps, rest = {}) => ({
@@ -90,6 +90,33 @@ test("a fix dated tomorrow counts as taken now, and holds up none after it", () 
   phone.advance(5000);
   go(1, 1.4);
   expect(seconds()).toEqual([0, 5]);
+});
+
+test("a runner's zero is believed at once, and Android's only until the phone has clearly moved", () => {
+  const { phone, tracker, fix, go, sent } = setUp();
+  const takeAfter5s = (taken) => {
+    phone.advance(5000);
+    tracker.take([{ ...taken, takenAt: phone.now() }]);
+    return sent.at(-1).speedMps;
+  };
+  go(1, 3.5);
+  expect(takeAfter5s(fix(17, { speedMps: 0 }))).toBe(0);
+  expect(takeAfter5s(fix(4, { speedMps: 0 }))).toBe(0);
+  expect(takeAfter5s(fix(20, { speedMps: 0 }))).toBeCloseTo(4);
+});
+
+test("a wild fix is never sent, and a real jump goes out as two fixes once the second agrees", () => {
+  const { phone, tracker, fix, go, seconds } = setUp();
+  const far = () => fix(0, destination(BASE, 90, 38_000));
+  go(5, 1.4);
+  tracker.take([far()]);
+  phone.advance(1000);
+  go(1, 1.4);
+  expect(seconds()).toEqual([0, 6]);
+  tracker.take([far()]);
+  phone.advance(1000);
+  tracker.take([far()]);
+  expect(seconds()).toEqual([0, 6, 7, 8]);
 });
 
 test("nothing more is sent after a reset", () => {

@@ -1,14 +1,17 @@
 import {
-  deriveMotion,
+  followTrack,
+  hasClearlyMoved,
   IMPRECISE_ABOVE_M,
   isMoving,
   isNullIsland,
+  isWithinReach,
   knownOrNull,
   type Motion,
   type Sample,
   SECOND,
   sendIntervalMs,
   STILL_INTERVAL_MS,
+  type Track,
 } from "@rtgo/shared";
 import type { ServerClock } from "../connection/server-clock";
 import type { DeviceFix } from "../ports";
@@ -18,7 +21,7 @@ export type TrackedFix = Sample & Motion;
 
 interface TrackerOptions {
   clock: ServerClock;
-  /** Every new fix, sent or not. */
+  /** Every new fix that is believed, sent or not. */
   onFix(fix: TrackedFix): void;
   /** `isRepeat` when the GPS has nothing new, and the phone only says that it is still there. */
   send(fix: TrackedFix, isRepeat: boolean): void;
@@ -32,7 +35,9 @@ const isPlace = ({ lat, lng, takenAt }: DeviceFix) =>
 
 /** Thins the GPS's fixes down to the ones worth a radio message. */
 export function createTracker({ clock, onFix, send }: TrackerOptions) {
-  let latest: { fix: TrackedFix; takenAt: number } | null = null;
+  let track: Track<TrackedFix> = {};
+  let lastTakenAt = 0;
+  let gaveSpeed = false;
   let sent: { fix: TrackedFix; at: number } | null = null;
   let cancelTimer = () => {};
 
@@ -48,38 +53,58 @@ export function createTracker({ clock, onFix, send }: TrackerOptions) {
     sent = { fix, at };
   }
 
-  function track(raw: DeviceFix) {
-    const at = Math.min(clock.fromPhoneTime(raw.takenAt), clock.now());
-    if (!isPlace(raw) || raw.takenAt === latest?.takenAt || at < (latest?.fix.at ?? 0)) return;
+  function speedOf(raw: DeviceFix, sample: Sample) {
+    // Android says zero for "unknown". A receiver that gave a speed just before means it.
+    const isUnknown =
+      raw.speedMps === 0 && !gaveSpeed && track.believed && hasClearlyMoved(track.believed, sample);
+    return isUnknown ? null : raw.speedMps;
+  }
+
+  function follow(raw: DeviceFix) {
+    const recordedAt = Math.min(clock.fromPhoneTime(raw.takenAt), clock.now());
+    const isOld = raw.takenAt === lastTakenAt || recordedAt < (track.believed?.recordedAt ?? 0);
+    if (!isPlace(raw) || isOld) return;
     const accuracyM = knownOrNull(raw.accuracyM) ?? IMPRECISE_ABOVE_M;
-    const sample = { lat: raw.lat, lng: raw.lng, accuracyM, at };
-    const fix = { ...sample, ...deriveMotion(latest?.fix, { ...raw, ...sample }) };
-    latest = { fix, takenAt: raw.takenAt };
+    const sample = { lat: raw.lat, lng: raw.lng, accuracyM, recordedAt };
+    const motion = { speedMps: speedOf(raw, sample), headingDeg: raw.headingDeg };
+    const { believed, doubted } = track;
+    const { fix, ...next } = followTrack(track, { ...sample, ...motion });
+    track = next;
+    lastTakenAt = raw.takenAt;
+    gaveSpeed = (raw.speedMps ?? 0) > 0;
+    if (track.doubted) return;
     onFix(fix);
+    // The server too believes a real jump only from two fixes.
+    if (believed && doubted && !isWithinReach(believed, fix)) {
+      send(doubted, false);
+      sent = null;
+    }
     // Fixes come in batches, so they are thinned by their own times.
-    sendIfDue(fix, at);
+    sendIfDue(fix, recordedAt);
   }
 
   /** Covers a GPS that falls silent. A backgrounded app has no timers, so wake-ups call it too. */
   function catchUp() {
     cancelTimer();
+    const latest = track.believed;
     if (!latest) return;
     const now = clock.now();
     // A correction of the clock can leave these in the future.
-    latest.fix.at = Math.min(latest.fix.at, now);
+    latest.recordedAt = Math.min(latest.recordedAt, now);
     if (sent) sent.at = Math.min(sent.at, now);
-    sendIfDue(latest.fix, now);
-    cancelTimer = clock.after(dueAt(latest.fix) - now + SLACK_MS, catchUp);
+    sendIfDue(latest, now);
+    cancelTimer = clock.after(dueAt(latest) - now + SLACK_MS, catchUp);
   }
 
   return {
     take(fixes: DeviceFix[]) {
-      [...fixes].sort((a, b) => a.takenAt - b.takenAt).forEach(track);
+      [...fixes].sort((a, b) => a.takenAt - b.takenAt).forEach(follow);
       catchUp();
     },
     reset() {
       cancelTimer();
-      latest = null;
+      track = {};
+      lastTakenAt = 0;
       sent = null;
     },
   };

@@ -18,6 +18,12 @@ import { fixSchema, type LiveMarker, type LiveSnapshot, type Player } from "./co
 const inGame = z.object({ gameId: gameIdSchema, clientId: clientIdSchema.optional() });
 const write = z.object({ gameId: gameIdSchema, clientId: clientIdSchema });
 
+/** `takeOver` moves sharing to this phone from another of the same account. */
+const fixWrite = write.extend({ takeOver: z.boolean().optional() });
+
+/** The `reason` of a fix that is refused because another phone of the account is sharing. */
+export const OTHER_PHONE = "other_phone";
+
 /** Every event that a client may send. Each is acknowledged. */
 export const CLIENT_EVENTS = {
   "game:join": { access: "gated:live", payload: inGame },
@@ -25,11 +31,11 @@ export const CLIENT_EVENTS = {
   "game:leave": { access: "free", payload: inGame },
   /** `at` is when the player turned it off, which can be long ago if it was queued. */
   "sharing:off": { access: "free", payload: write.extend({ at: instantSchema.optional() }) },
-  position: { access: "gated:live", payload: fixSchema.extend(write.shape) },
+  position: { access: "gated:live", payload: fixSchema.extend(fixWrite.shape) },
   /** Each fix is parsed by itself, so that a bad one fails alone. */
   "position:batch": {
     access: "gated:live",
-    payload: write.extend({ fixes: z.array(z.unknown()).min(1).max(LIMITS.fixesPerBatch) }),
+    payload: fixWrite.extend({ fixes: z.array(z.unknown()).min(1).max(LIMITS.fixesPerBatch) }),
   },
   "marker:add": {
     access: "gated:live",
@@ -38,6 +44,8 @@ export const CLIENT_EVENTS = {
       category: categorySchema,
       lat: latSchema,
       lng: lngSchema,
+      /** A removed marker that this one brings back, with its creator, name and place. */
+      restores: markerIdSchema.optional(),
     }),
   },
   "marker:remove": { access: "gated:live", payload: write.extend({ markerId: markerIdSchema }) },

@@ -9,7 +9,14 @@ export interface Motion {
 export interface Sample extends LatLng {
   accuracyM: number;
   /** When the fix was taken, in epoch milliseconds. */
-  at: number;
+  recordedAt: number;
+}
+
+/** What is remembered of one phone's fixes, to judge its next. */
+export interface Track<Fix extends Sample> {
+  believed?: Fix;
+  /** A jump that no second fix has agreed with yet. */
+  doubted?: Fix;
 }
 
 const MOVING_ABOVE_MPS = 0.5;
@@ -17,7 +24,11 @@ const MOVING_ABOVE_MPS = 0.5;
 export const IMPRECISE_ABOVE_M = 100;
 /** Up to this a fix comes from satellites, and two of them can be compared at walking pace. */
 const SATELLITE_ACCURACY_M = 25;
-const LONGEST_GAP_MS = 5 * MINUTE;
+const MAX_GAP_MS = 5 * MINUTE;
+/** A jump up to this is believed, however fast. */
+const MAX_JUMP_M = 2000;
+/** Two fixes that imply more than this, 216 km/h, show an error and not a speed. */
+const MAX_TRAVEL_MPS = 60;
 
 export const isMoving = (speedMps: number | null): boolean => (speedMps ?? 0) > MOVING_ABOVE_MPS;
 
@@ -28,23 +39,44 @@ export const isNullIsland = ({ lat, lng }: LatLng): boolean => lat === 0 && lng 
 export const knownOrNull = (value: number | null | undefined): number | null =>
   value != null && value >= 0 ? value : null;
 
-function measuredSpeed(previous: Sample, fix: Sample, claimsStill: boolean): number | null {
-  const gapMs = fix.at - previous.at;
+const secondsBetween = (from: Sample, to: Sample) => (to.recordedAt - from.recordedAt) / SECOND;
+
+/** Whether the phone has gone farther than the error of either fix. */
+export const hasClearlyMoved = (from: Sample, to: Sample): boolean =>
+  distanceM(from, to) > Math.max(from.accuracyM, to.accuracyM);
+
+function measuredSpeed(previous: Sample, fix: Sample): number | null {
+  const gapS = secondsBetween(previous, fix);
   const errorM = Math.max(previous.accuracyM, fix.accuracyM);
-  if (gapMs <= 0 || gapMs > LONGEST_GAP_MS || errorM > IMPRECISE_ABOVE_M) return null;
-  const movedM = distanceM(previous, fix);
-  if (movedM <= errorM && (claimsStill || errorM > SATELLITE_ACCURACY_M)) return null;
-  return movedM / (gapMs / SECOND);
+  if (gapS <= 0 || gapS * SECOND > MAX_GAP_MS || errorM > IMPRECISE_ABOVE_M) return null;
+  if (errorM > SATELLITE_ACCURACY_M && !hasClearlyMoved(previous, fix)) return null;
+  const speedMps = distanceM(previous, fix) / gapS;
+  return speedMps > MAX_TRAVEL_MPS ? null : speedMps;
 }
 
-/** The device's speed, or else distance over time. Android's "unknown" is a zero. */
-export function deriveMotion(
-  previous: Sample | null | undefined,
-  fix: Sample & { speedMps?: number | null; headingDeg?: number | null },
-): Motion {
+/** A known speed stands, zero too, so deriving twice changes nothing. Else distance over time. */
+export function deriveMotion(previous: Sample | undefined, fix: Sample & Partial<Motion>): Motion {
   const speedMps = knownOrNull(fix.speedMps);
   const heading = knownOrNull(fix.headingDeg);
   const headingDeg = heading === null || (!speedMps && !heading) ? null : normalizeDeg(heading);
-  if (speedMps || !previous) return { speedMps, headingDeg };
-  return { speedMps: measuredSpeed(previous, fix, speedMps === 0) ?? speedMps, headingDeg };
+  return { speedMps: speedMps ?? (previous ? measuredSpeed(previous, fix) : null), headingDeg };
+}
+
+/** Whether someone could have got from one fix to the other. */
+export const isWithinReach = (from: Sample, to: Sample): boolean =>
+  distanceM(from, to) - from.accuracyM <=
+  Math.max(MAX_JUMP_M, MAX_TRAVEL_MPS * secondsBetween(from, to));
+
+/**
+ * Takes a phone's next fix, and answers it with its motion. It becomes the believed one, unless it
+ * is a jump that nobody could have made, which is doubted until a later fix agrees with it.
+ */
+export function followTrack<Fix extends Sample & Partial<Motion>>(
+  { believed, doubted }: Track<Fix & Motion>,
+  sent: Fix,
+): Track<Fix & Motion> & { fix: Fix & Motion } {
+  const followsOn = !believed || isWithinReach(believed, sent);
+  const agrees = doubted && sent.recordedAt > doubted.recordedAt && isWithinReach(doubted, sent);
+  const fix = { ...sent, ...deriveMotion(followsOn ? believed : doubted, sent) };
+  return followsOn || agrees ? { fix, believed: fix } : { fix, believed, doubted: fix };
 }

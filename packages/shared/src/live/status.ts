@@ -3,7 +3,7 @@ import type { Position } from "./contract";
 import { IMPRECISE_ABOVE_M, isMoving } from "./motion";
 
 const STALE_AFTER_MS = MINUTE;
-const LOST_AFTER_MS = 5 * MINUTE;
+export const LOST_AFTER_MS = 5 * MINUTE;
 const LOW_BATTERY_BELOW_PCT = 15;
 
 export type Presence = "current" | "stale" | "lost" | "paused";
