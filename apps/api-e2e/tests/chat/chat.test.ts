@@ -43,7 +43,9 @@ describeOnBothDatabases("chat", (server) => {
       recipient: { id: ana.id, displayName: "Ana" },
     });
     expect((await written(now - DAY)).writtenAt).toBe((await ana.snapshot()).liveStartedAt);
-    expect(Date.parse((await written(now + DAY)).writtenAt)).toBeLessThanOrEqual(server.clock.now());
+    expect(Date.parse((await written(now + DAY)).writtenAt)).toBeLessThanOrEqual(
+      server.clock.now(),
+    );
   });
 
   test("everyone gets a burst in the order of the history, with each sender's order kept", async () => {

@@ -74,9 +74,9 @@ describeWithPostgres("server faults", (postgres) => {
 
     const back = await connectPlayer(west, ana, gameId);
     await back.join();
-    accepted(await back.move({ lat: 45.1 }));
+    accepted(await back.move({ lat: 45.761 }));
     accepted(await back.say("Back"));
-    await bo.sees({ lat: 45.1 });
+    await bo.sees({ lat: 45.761 });
     await bo.waitFor("chat", ({ text }) => text === "Back");
     expect(bo.heard()).toEqual(expect.arrayContaining(acked.texts));
   });
@@ -99,8 +99,8 @@ describeWithPostgres("server faults", (postgres) => {
     for (const player of [ana, bo]) await eventually(player.join);
     await eventually(async () => accepted(await bo.say("Back", { clientId: "back" })));
     await ana.waitFor("chat", ({ text }) => text === "Back");
-    accepted(await bo.move({ lat: 45.1 }));
-    await ana.sees({ lat: 45.1 });
+    accepted(await bo.move({ lat: 45.761 }));
+    await ana.sees({ lat: 45.761 });
   });
 
   test("a server that was deaf for a while trusts no old pass, and sends what it missed", async () => {

@@ -1,4 +1,11 @@
-import { type GameId, LIMITS, type LiveMarker, type MarkerId, Refusal, type UserId } from "@rtgo/shared";
+import {
+  type GameId,
+  LIMITS,
+  type LiveMarker,
+  type MarkerId,
+  Refusal,
+  type UserId,
+} from "@rtgo/shared";
 import { and, eq, gte, isNull, or, type SQL } from "drizzle-orm";
 import { type Context, currentDate, inTransaction } from "../context";
 import { theRow } from "../db/rows";
@@ -36,7 +43,10 @@ async function findRemovable(ctx: Context, pass: Pass, markerId: MarkerId, field
   const [marker] = await findMarkers(ctx, pass.gameId, eq(markers.id, markerId));
   if (!marker) throw new Refusal("not_found", "No such marker", { field });
   if (pass.userId !== marker.creatorId && pass.userId !== pass.admission.organizerId) {
-    throw new Refusal("forbidden", "Only its creator or the organizer removes or restores a marker");
+    throw new Refusal(
+      "forbidden",
+      "Only its creator or the organizer removes or restores a marker",
+    );
   }
   return marker;
 }

@@ -75,7 +75,10 @@ function follow(seat: TrackedSeat, dated: DatedFix[]): CheckedFix[] {
     .toSorted((a, b) => a.recordedAt - b.recordedAt)
     .map(({ fix: sent, recordedAt }) => {
       const isPast = recordedAt < (seat.track.believed?.recordedAt ?? 0);
-      const { fix, ...track } = followTrack(isPast ? backlog : seat.track, toReading(sent, recordedAt));
+      const { fix, ...track } = followTrack(
+        isPast ? backlog : seat.track,
+        toReading(sent, recordedAt),
+      );
       if (isPast) backlog = track;
       else seat.track = track;
       return { ...fix, clientId: sent.clientId };

@@ -6,5 +6,6 @@ import { readSnapshot } from "./snapshot";
 export const liveRoutes: Handlers<typeof liveEndpoints> = {
   listFriendStatuses: ({ ctx, userId, query }) => listFriendStatuses(ctx, userId, query),
   getLiveSnapshot: ({ ctx, params }) => readSnapshot(ctx, params.id),
-  deliverEvent: ({ ctx, userId, sessionId, body }) => ctx.dispatch({ userId, sessionId }, body.event, body.payload),
+  deliverEvent: ({ ctx, userId, sessionId, body }) =>
+    ctx.dispatch({ userId, sessionId }, body.event, body.payload),
 };

@@ -28,7 +28,12 @@ export const readSeatChanges = async (ctx: Context, gameId: GameId) =>
   toSeatChanges(await ctx.db.select().from(seats).where(eq(seats.gameId, gameId)));
 
 /** Finds a player's seat, or gives them one and tells the team before any frame names it. */
-export async function takeSeat(ctx: Context, gameId: GameId, userId: UserId, sharedBy?: string): Promise<Seat> {
+export async function takeSeat(
+  ctx: Context,
+  gameId: GameId,
+  userId: UserId,
+  sharedBy?: string,
+): Promise<Seat> {
   const columns = { id: seats.id, newest: seats.newest, sharedBy: seats.sharedBy };
   const [taken] = await ctx.db.select(columns).from(seats).where(seatOf(gameId, userId));
   if (taken) return taken;
@@ -37,7 +42,13 @@ export async function takeSeat(ctx: Context, gameId: GameId, userId: UserId, sha
   const given = await ctx.db
     .with(next)
     .insert(seats)
-    .values({ gameId, userId, sharedBy, seat: sql`(select * from ${next})`, heardAt: currentDate(ctx) })
+    .values({
+      gameId,
+      userId,
+      sharedBy,
+      seat: sql`(select * from ${next})`,
+      heardAt: currentDate(ctx),
+    })
     .onConflictDoUpdate({ target: [seats.gameId, seats.userId], set: { userId } })
     .returning(columns);
   const player = await readPlayer(ctx, gameId, userId);

@@ -7,7 +7,9 @@ import { seats } from "./schema";
 /** A phone keeps the player's seat until it stops sharing, is lost or signs out. */
 const heldByAnother = (ctx: Context, sessionId: string) =>
   sql`${and(
-    exists(ctx.db.select({ id: sessions.id }).from(sessions).where(eq(sessions.id, seats.sharedBy))),
+    exists(
+      ctx.db.select({ id: sessions.id }).from(sessions).where(eq(sessions.id, seats.sharedBy)),
+    ),
     ne(seats.sharedBy, sessionId),
     sql`coalesce((${seats.newest}->'sharing')::boolean, true)`,
     gte(seats.heardAt, new Date(ctx.clock.now() - LOST_AFTER_MS)),
