@@ -11,6 +11,8 @@ const common = z.object({
   LOG_LEVEL: z.enum(["debug", "info", "warn", "error", "silent"]).default("info"),
   /** How many proxies stand in front and append to X-Forwarded-For. */
   TRUSTED_PROXIES: z.coerce.number().int().min(0).default(0),
+  /** The longest wait for a connection, and for a statement's answer. */
+  DATABASE_TIMEOUT_MS: z.coerce.number().int().min(100).max(600_000).default(8000),
   TERMS_URL: z.url({ protocol: /^https?$/ }).optional(),
   PRIVACY_URL: z.url({ protocol: /^https?$/ }).optional(),
   MAP_FILE: z.string().optional(),

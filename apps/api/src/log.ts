@@ -1,6 +1,8 @@
 import { DrizzleQueryError } from "drizzle-orm";
+import type { DatabaseError } from "pg";
 import pino, { type DestinationStream, type Logger } from "pino";
 import type { Config } from "./config";
+import { isDatabaseUnavailable } from "./db/errors";
 
 /** A failed query's message repeats its values, which may be positions or messages. */
 function describeError(error: unknown): object {
@@ -9,8 +11,9 @@ function describeError(error: unknown): object {
   if (!(error instanceof DrizzleQueryError)) {
     return { type: error.name, message: error.message, frames };
   }
-  const { code, constraint } = (error.cause ?? {}) as { code?: string; constraint?: string };
-  return { type: "QueryError", code, constraint, query: error.query.slice(0, 500) };
+  const { code, constraint, message } = (error.cause ?? {}) as Partial<DatabaseError>;
+  const reason = isDatabaseUnavailable(error) ? message : undefined;
+  return { type: "QueryError", code, constraint, reason, query: error.query.slice(0, 500) };
 }
 
 export const createLog = (config: Config, to?: DestinationStream): Logger =>

@@ -6,7 +6,7 @@ import { seats } from "./schema";
 
 const POSITIONS_KEPT_MS = 30 * DAY;
 /** A seat's trail goes with it, and can be 17,000 fixes long. */
-const SEATS_AT_A_TIME = 50;
+const SEATS_AT_A_TIME = 10;
 
 export const purgePositions: Job = {
   name: "purge positions",

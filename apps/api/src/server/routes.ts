@@ -1,12 +1,10 @@
-import { Refusal, type serverEndpoints, toIso } from "@rtgo/shared";
+import { type serverEndpoints, toIso } from "@rtgo/shared";
 import { sql } from "drizzle-orm";
 import type { Handlers } from "../http/handlers";
 
 export const serverRoutes: Handlers<typeof serverEndpoints> = {
   async health({ ctx }) {
-    await ctx.db.execute(sql`select 1`).catch(() => {
-      throw new Refusal("unavailable", "The database can't be reached");
-    });
+    await ctx.db.execute(sql`select 1`);
     return { ok: true };
   },
   getServerInfo: async ({ ctx: { config, clock } }) => ({

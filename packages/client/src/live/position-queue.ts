@@ -67,7 +67,8 @@ export function createPositionQueue({ outbox, connection }: AccountScope, listen
     lane,
     send: ({ clientId, payload, queuedAt }) =>
       connection.deliver("sharing:off", { ...payload, clientId, at: toIso(queuedAt) }),
-    // It is refused only when the player is out of the game, and so shares nothing anyway.
+    // The phone already shows "off", so the team must come to see it too.
+    retryForever: true,
     onRefused() {},
   });
 

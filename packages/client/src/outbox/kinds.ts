@@ -25,8 +25,13 @@ export interface ItemKind<Payload> extends KindBase<Payload> {
   onRefused(item: Queued<Payload>, refusal: Refusal): void;
   /** Whether a new item makes an older one pointless. One that may have arrived is kept. */
   replaces?(newer: Payload, older: Payload): boolean;
-  /** Gives up after this many failed tries in a row, with the refusal `unavailable`. */
+  /**
+   * Gives up after this many failed tries in a row, with the refusal `unavailable`. Tries that the
+   * server answers with `unavailable` don't count.
+   */
   mostTries?: number;
+  /** For what can't be undone: the item stays until the server takes it, whatever it answers. */
+  retryForever?: boolean;
 }
 
 /** A sort of write that comes in thousands, and goes out many at a time. */

@@ -7,6 +7,7 @@ import type { Entry } from "./chunks";
 export interface Sender {
   batchSize: number;
   mostTries?: number;
+  retryForever?: boolean;
   send(entries: Entry[]): Promise<unknown>;
   /** Takes the entries out of the queue, as delivered or refused. */
   finish(entries: Entry[], refusal?: Refusal): void;
@@ -40,7 +41,7 @@ export function createLane({ clock, canSend, senderOf, report }: LaneOptions): L
   let retryAt = 0;
   let limitedUntil = 0;
   let hurried = false;
-  let failed = { entry: null as Entry | null, tries: 0, serverErrors: 0 };
+  let failed = { entry: null as Entry | null, tries: 0, countedTries: 0, serverErrors: 0 };
 
   function nextBatch(first: Entry, size: number) {
     const batch: Entry[] = [];
@@ -52,14 +53,20 @@ export function createLane({ clock, canSend, senderOf, report }: LaneOptions): L
 
   /** The refusal that ends the item, or undefined to try it again. */
   function judge(entry: Entry, sender: Sender, error: unknown) {
-    if (failed.entry !== entry) failed = { entry, tries: 0, serverErrors: 0 };
+    if (failed.entry !== entry) failed = { entry, tries: 0, countedTries: 0, serverErrors: 0 };
+    failed.tries += 1;
+    if (isRefusal(error, "unavailable")) return undefined;
+    if (sender.retryForever) {
+      if (!isTemporary(error)) report(error);
+      return undefined;
+    }
     if (!isTemporary(error)) {
       if (error instanceof Refusal) return error;
       report(error);
       return new Refusal("internal", "The item could not be sent");
     }
     if (isRefusal(error, "internal") && ++failed.serverErrors >= MOST_SERVER_ERRORS) return error;
-    if (++failed.tries >= (sender.mostTries ?? Infinity)) {
+    if (++failed.countedTries >= (sender.mostTries ?? Infinity)) {
       return new Refusal("unavailable", "The item could not be sent");
     }
     return undefined;

@@ -89,6 +89,31 @@ test("an outage of any length refuses nothing", async () => {
   expect(waitingIn(queue)).toEqual(["hello"]);
 });
 
+test("an outage uses up none of a kind's tries", async () => {
+  const { register, wait } = await setUp();
+  const queue = register({ send: failing(new Refusal("unavailable", "Down")), mostTries: 4 });
+  await queue.add("voice");
+  for (let round = 0; round < 10; round++) await wait(MINUTE);
+  expect(waitingIn(queue)).toEqual(["voice"]);
+});
+
+test.each([new Refusal("internal", "Broken"), new Refusal("not_found", "Gone"), new Error("Bug")])(
+  "a kind that is retried for ever outlasts %p",
+  async (error) => {
+    const { register, refused, wait } = await setUp();
+    const send = failing(error);
+    const queue = register({ send, retryForever: true });
+    await queue.add("off");
+    for (let round = 0; round < 20; round++) await wait(MINUTE);
+    expect(waitingIn(queue)).toEqual(["off"]);
+    expect(send.mock.calls.length).toBeLessThanOrEqual(21);
+
+    send.mockResolvedValue(undefined);
+    await wait(MINUTE);
+    expect([waitingIn(queue), refused]).toEqual([[], []]);
+  },
+);
+
 test("a rate limit is waited out, also when a flush is asked for", async () => {
   const { register, outbox, wait } = await setUp();
   const send = failing(new Refusal("rate_limited", "Slow down", { retryAfterS: 40 }));
