@@ -4,13 +4,21 @@ import type {
   GameState,
   LiveMarker,
   Player,
+  SeatPosition,
   ServerPayloads,
   UserId,
 } from "@rtgo/shared";
 import type { Logger } from "pino";
-import type { SeatChange } from "./live/seats";
+import type { Db } from "./db/open";
 
 type Personal = "notice" | "refresh" | "entitlement:stopped";
+
+/** What the map shows of one seat, after a change. */
+export interface SeatChange {
+  gameId: GameId;
+  version: number;
+  position: SeatPosition;
+}
 
 /** What one feature tells the others, on every server. Payloads are plain JSON. */
 export interface BusEvents {
@@ -29,7 +37,7 @@ export interface BusEvents {
   playerSeated: { gameId: GameId; player: Player };
   /** Another of the player's phones now shares their position. */
   sharingPhoneChanged: { gameId: GameId; userId: UserId };
-  seatsChanged: SeatChange[];
+  seatsChanged: { gameId: GameId; changes: SeatChange[] };
   markerChanged: LiveMarker;
   messageSent: ChatMessage;
   /** The relay tells its own server whether it can hear the others. */
@@ -39,34 +47,69 @@ export interface BusEvents {
 }
 
 export type Topic = keyof BusEvents;
+export type BusEvent = { [T in Topic]: { topic: T; payload: BusEvents[T] } }[Topic];
 export type Publish = <T extends Topic>(topic: T, payload: BusEvents[T]) => void;
 type Listener<T extends Topic> = (payload: BusEvents[T]) => void | Promise<void>;
 
-export interface Bus {
+/** Ties events to an open transaction. Call what it answers once that has committed. */
+export type PublishWithCommit = (tx: Db, events: BusEvent[]) => Promise<() => void>;
+
+/** The game of an event that only the servers which follow that game need to hear. */
+export function gameOf(event: BusEvent): GameId | undefined {
+  switch (event.topic) {
+    case "playerSeated":
+    case "seatsChanged":
+    case "markerChanged":
+    case "messageSent":
+      return event.payload.gameId;
+    default:
+      return undefined;
+  }
+}
+
+export interface GameFollowing {
+  /** Settles once this server hears the game's events from the others. */
+  follow(gameId: GameId): Promise<void>;
+  unfollow(gameId: GameId): void;
+}
+
+/** The way to the other servers. */
+export interface Relay extends GameFollowing {
+  send(event: BusEvent): void;
+  /** Every server is told if the transaction commits, this one too, even if the reply is lost. */
+  sendWithCommit: PublishWithCommit;
+}
+
+export interface Bus extends GameFollowing {
   /** Tells this server's listeners at once, and the other servers' through the relay. */
   publish: Publish;
-  /** Tells this server's listeners of an event that another server published. */
-  deliver: Publish;
+  publishWithCommit: PublishWithCommit;
+  /** Tells this server's listeners alone. */
+  deliver(event: BusEvent): void;
   subscribe<T extends Topic>(topic: T, listener: Listener<T>): void;
-  relayThrough(relay: Publish): void;
+  relayThrough(relay: Relay): void;
 }
 
 export function createBus(log: Logger): Bus {
   const listeners: { [T in Topic]?: Listener<T>[] } = {};
-  let relay: Publish | undefined;
+  let relay: Relay | undefined;
 
-  const deliver: Publish = (topic, payload) => {
+  function deliver<T extends Topic>({ topic, payload }: { topic: T; payload: BusEvents[T] }) {
     for (const listener of listeners[topic] ?? []) {
       Promise.try(listener, payload).catch((err) => log.error({ err, topic }, "listener failed"));
     }
-  };
+  }
 
   return {
     deliver,
     publish(topic, payload) {
-      deliver(topic, payload);
-      relay?.(topic, payload);
+      deliver({ topic, payload });
+      relay?.send({ topic, payload } as BusEvent);
     },
+    publishWithCommit: async (tx, events) =>
+      relay ? relay.sendWithCommit(tx, events) : () => events.forEach(deliver),
+    follow: async (gameId) => relay?.follow(gameId),
+    unfollow: (gameId) => relay?.unfollow(gameId),
     subscribe<T extends Topic>(topic: T, listener: Listener<T>) {
       const known: Listener<T>[] = (listeners[topic] ??= []);
       known.push(listener);

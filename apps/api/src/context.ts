@@ -4,7 +4,7 @@ import type { Facebook } from "./auth/facebook";
 import type { Mailer } from "./auth/mailer";
 import type { Passwords } from "./auth/passwords";
 import type { Tokens } from "./auth/tokens";
-import type { Publish } from "./bus";
+import type { BusEvent, Publish, PublishWithCommit } from "./bus";
 import type { Config } from "./config";
 import type { Db } from "./db/open";
 import type { Store } from "./entitlements/verifier";
@@ -22,7 +22,9 @@ export interface Context {
   /** Null where subscriptions are not sold. */
   store: Store | null;
   log: Logger;
+  /** Publish a change inside its transaction. Outside one, a lost reply would lose the event. */
   publish: Publish;
+  publishWithCommit: PublishWithCommit;
   tokens: Tokens;
   passwords: Passwords;
   pictures: Pictures;
@@ -36,17 +38,23 @@ export interface Context {
 }
 
 /**
- * Runs `work` in a transaction, or a savepoint inside one. What it publishes is held back until
- * the commit, so nobody hears of a change that was rolled back.
+ * Runs `work` in a transaction, or a savepoint inside one. What it publishes travels with the
+ * commit, so everyone hears of a change that was stored, and nobody of one that was rolled back.
  */
 export async function inTransaction<T>(
   ctx: Context,
   work: (tx: Context) => Promise<T>,
 ): Promise<T> {
-  const held: (() => void)[] = [];
-  const publish: Publish = (topic, payload) => void held.push(() => ctx.publish(topic, payload));
-  const result = await ctx.db.transaction((db) => work({ ...ctx, db, publish }));
-  for (const release of held) release();
+  const events: BusEvent[] = [];
+  const publish: Publish = (topic, payload) => void events.push({ topic, payload } as BusEvent);
+  // A savepoint's events wait for the commit of the whole.
+  const publishWithCommit: PublishWithCommit = async (_, inner) => () => events.push(...inner);
+
+  const { result, onCommitted } = await ctx.db.transaction(async (db) => ({
+    result: await work({ ...ctx, db, publish, publishWithCommit }),
+    onCommitted: events.length > 0 ? await ctx.publishWithCommit(db, events) : undefined,
+  }));
+  onCommitted?.();
   return result;
 }
 

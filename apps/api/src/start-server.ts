@@ -56,6 +56,7 @@ export async function startServer(config: Config, supplied: Supplied = {}): Prom
     store: chooseStore(config, clock, supplied.verifier),
     log,
     publish: bus.publish,
+    publishWithCommit: bus.publishWithCommit,
     tokens: await createTokens(await signingSecret(config, db), clock),
     gazetteer: createGazetteer(),
     mapFile,
@@ -72,7 +73,8 @@ export async function startServer(config: Config, supplied: Supplied = {}): Prom
   admitUsers(ctx, bus, io);
   informUsers(bus, io);
   const live = startLive(ctx, bus, sockets);
-  if (config.DATABASE_URL) parts.defer(await startRelay(ctx, bus, io, config.DATABASE_URL));
+  const databaseUrl = config.DATABASE_URL;
+  if (databaseUrl) parts.defer(await startRelay({ databaseUrl, bus, clock, log }));
 
   const { url, drain } = listen(config, createHttpApp(ctx), sockets);
   parts.defer(drain);

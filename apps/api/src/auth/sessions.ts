@@ -1,7 +1,7 @@
 import { createHmac, randomBytes } from "node:crypto";
 import { DAY, Refusal, type SignedIn, type TokenPair, type UserId } from "@rtgo/shared";
 import { and, eq, gt, or, sql } from "drizzle-orm";
-import { type Context, currentDate } from "../context";
+import { type Context, currentDate, inTransaction } from "../context";
 import { theRow } from "../db/rows";
 import { loadUser } from "../users/profile";
 import { users } from "../users/schema";
@@ -79,11 +79,13 @@ export async function refreshSession(
 export async function endSession(ctx: Context, accessToken: string) {
   const caller = await ctx.tokens.issuedTo(accessToken);
   if (!caller) return;
-  const [ended] = await ctx.db
-    .delete(sessions)
-    .where(eq(sessions.id, caller.sessionId))
-    .returning();
-  if (ended) ctx.publish("sessionsEnded", { userId: ended.userId, sessionIds: [ended.id] });
+  await inTransaction(ctx, async (tx) => {
+    const [ended] = await tx.db
+      .delete(sessions)
+      .where(eq(sessions.id, caller.sessionId))
+      .returning();
+    if (ended) tx.publish("sessionsEnded", { userId: ended.userId, sessionIds: [ended.id] });
+  });
 }
 
 export async function endEverySession(ctx: Context, userId: UserId) {

@@ -62,19 +62,16 @@ export async function sendMessage(ctx: Context, pass: Pass, sent: Sent): Promise
   const senderId = pass.userId;
   const { gameId, recipientId, audioKey } = sent;
   const where = and(eq(messages.senderId, senderId), eq(messages.clientId, sent.clientId));
-  const findStored = () => readMessages(ctx, gameId, { where, limit: 1 });
+  const findStored = (within: Context) => readMessages(within, gameId, { where, limit: 1 });
 
-  const [known] = await findStored();
+  const [known] = await findStored(ctx);
   if (known) return known;
   if (recipientId) await checkRecipient(ctx, gameId, senderId, recipientId);
-  if (audioKey) {
-    await inTransaction(ctx, async (tx) => {
-      await requireOwnUpload(tx, senderId, audioKey, "voice");
-      await insertMessage(tx, pass, sent);
-    });
-  } else await insertMessage(ctx, pass, sent);
-
-  const message = theRow(await findStored());
-  ctx.publish("messageSent", message);
-  return message;
+  return inTransaction(ctx, async (tx) => {
+    if (audioKey) await requireOwnUpload(tx, senderId, audioKey, "voice");
+    await insertMessage(tx, pass, sent);
+    const message = theRow(await findStored(tx));
+    tx.publish("messageSent", message);
+    return message;
+  });
 }

@@ -1,95 +1,151 @@
-import { MINUTE, SECOND, systemClock } from "@rtgo/shared";
-import type { Bus, BusEvents, Topic } from "../bus";
-import type { Context } from "../context";
-import type { SocketServer } from "../sockets/types";
-import { connectAdapter } from "./adapter";
-import { createPeers, type Letter } from "./peers";
+import { type Clock, MINUTE, systemClock } from "@rtgo/shared";
+import { type SQL, sql } from "drizzle-orm";
+import { PgDialect } from "drizzle-orm/pg-core";
+import type { Logger } from "pino";
+import { type Bus, type BusEvent, gameOf, type Relay } from "../bus";
+import { keepConnected, listenTo, unlistenTo } from "./connection";
+import { type Packet, toParts } from "./packets";
 
-const HEARTBEAT_MS = 5 * SECOND;
 /** Covers slow commits, and servers whose clocks differ. */
 const CATCH_UP_MARGIN_MS = MINUTE;
+/** A commit that nothing was heard of for this long was rolled back. */
+const MAX_COMMIT_MS = 10 * MINUTE;
 
-type BusEvent = [Topic, BusEvents[Topic]];
+const COMMON_CHANNEL = "rtgo";
+const channelOf = (gameId?: string) => (gameId ? `rtgo ${gameId}` : COMMON_CHANNEL);
+
+/** `lostMs` is how long the sender was cut off, and so may have failed to send. */
+type Greeting = { greeting: "hello" | "here" | "goodbye"; lostMs?: number };
+type Message = BusEvent | Greeting;
+
+interface Numbered {
+  id: number;
+  message: Message;
+}
+
+function notifyStatement(from: string, messages: Numbered[]): SQL {
+  const rows = messages.flatMap(({ id, message }) => {
+    const channel = channelOf("topic" in message ? gameOf(message) : undefined);
+    return toParts({ from, id, json: JSON.stringify(message) }).map((part) => ({ channel, part }));
+  });
+  const channels = sql.param(rows.map(({ channel }) => channel));
+  const parts = sql.param(rows.map(({ part }) => part));
+  return sql`select pg_notify(channel, part)
+    from unnest(${channels}::text[], ${parts}::text[]) as sent(channel, part)`;
+}
+
+interface RelayOptions {
+  databaseUrl: string;
+  bus: Bus;
+  clock: Clock;
+  log: Logger;
+}
 
 /**
- * Carries the bus between the servers on one PostgreSQL. A server greets the others when it starts
- * to listen, and sends nothing more unless one answers. Settles once this server listens.
+ * Carries the bus between the servers on one PostgreSQL, by LISTEN and NOTIFY. Each live game has
+ * a channel of its own. Settles once this server listens.
  */
-export async function startRelay(ctx: Context, bus: Bus, io: SocketServer, databaseUrl: string) {
-  const from = crypto.randomUUID();
-  const firstListening = Promise.withResolvers<void>();
-  let lastNumber = 0;
-  let unsent: BusEvent[] = [];
-  let lastSendFailed = false;
-  let deafSince: number | undefined;
-  let stopped = false;
-  let cancelHeartbeat: (() => void) | undefined;
+export async function startRelay({ databaseUrl, bus, clock, log }: RelayOptions) {
+  const self = crypto.randomUUID();
+  const dialect = new PgDialect();
+  const firstConnected = Promise.withResolvers<void>();
+  const peers = new Set<string>();
+  const gameChannels = new Set<string>();
+  /** This server's events that wait for their commit's reply or notification, whichever is first. */
+  const uncommitted = new Map<number, { event: BusEvent; sentAt: number }>();
+  let unsent: Numbered[] = [];
+  let lastId = 0;
+  let lostAt: number | undefined;
 
-  const peers = createPeers(systemClock, {
-    open({ events = "[]" }) {
-      for (const [topic, payload] of JSON.parse(events) as BusEvent[]) bus.deliver(topic, payload);
-    },
-    met: () => queueMicrotask(send),
-    missed,
-  });
-
-  function missed(forMs: number) {
-    bus.deliver("eventsMissed", { since: ctx.clock.now() - forMs - CATCH_UP_MARGIN_MS });
-  }
-
-  function send(leaving?: true) {
-    if (stopped) return;
-    const events = unsent.length > 0 ? JSON.stringify(unsent) : undefined;
+  function flush() {
+    if (unsent.length === 0) return;
+    const statement = dialect.sqlToQuery(notifyStatement(self, unsent));
     unsent = [];
-    io.serverSideEmit("letter", { from, number: ++lastNumber, events, leaving } satisfies Letter);
-    keepBeating();
+    void connection.query(statement.sql, statement.params);
   }
 
-  function keepBeating() {
-    if (stopped || !(peers.any() || lastSendFailed)) return;
-    cancelHeartbeat ??= systemClock.after(HEARTBEAT_MS, () => {
-      cancelHeartbeat = undefined;
-      lastSendFailed = false;
-      send();
-      peers.forgetSilent();
-    });
+  function send(message: Message) {
+    if (unsent.push({ id: ++lastId, message }) === 1) queueMicrotask(flush);
   }
 
-  const connection = connectAdapter(databaseUrl, {
-    listening() {
-      if (deafSince !== undefined) missed(systemClock.elapsed() - deafSince);
-      deafSince = undefined;
-      bus.deliver("relayChanged", { listening: true });
-      send();
-      firstListening.resolve();
+  function deliverCommitted(id: number) {
+    const waiting = uncommitted.get(id);
+    uncommitted.delete(id);
+    if (waiting) bus.deliver(waiting.event);
+  }
+
+  function forgetRolledBack() {
+    for (const [id, { sentAt }] of uncommitted) {
+      if (systemClock.elapsed() - sentAt < MAX_COMMIT_MS) return;
+      uncommitted.delete(id);
+    }
+  }
+
+  function catchUp(lostMs: number) {
+    const since = clock.now() - lostMs - CATCH_UP_MARGIN_MS;
+    bus.deliver({ topic: "eventsMissed", payload: { since } });
+  }
+
+  function receive({ from, id, json }: Packet) {
+    if (from === self) return deliverCommitted(id);
+    const message = JSON.parse(json) as Message;
+    if ("topic" in message) return bus.deliver(message);
+    if (message.greeting === "goodbye") peers.delete(from);
+    else peers.add(from);
+    if (message.greeting === "hello") send({ greeting: "here" });
+    if (message.lostMs !== undefined) catchUp(message.lostMs);
+  }
+
+  const connection = keepConnected(databaseUrl, {
+    channels: () => [COMMON_CHANNEL, ...gameChannels],
+    packet: receive,
+    connected() {
+      const lostMs = lostAt === undefined ? undefined : systemClock.elapsed() - lostAt;
+      lostAt = undefined;
+      send({ greeting: "hello", lostMs });
+      if (lostMs !== undefined) {
+        log.info("the relay between servers is connected again");
+        catchUp(lostMs);
+      }
+      bus.deliver({ topic: "relayChanged", payload: { listening: true } });
+      firstConnected.resolve();
     },
-    deafened() {
-      ctx.log.warn("the relay between servers lost its connection");
-      deafSince ??= systemClock.elapsed();
-      bus.deliver("relayChanged", { listening: false });
-    },
-    failed(err) {
-      if (stopped) return;
-      ctx.log.warn({ err }, "the relay between servers failed");
-      lastSendFailed = true;
-      keepBeating();
+    lost(err, silentMs) {
+      if (lostAt !== undefined) return;
+      lostAt = systemClock.elapsed() - silentMs;
+      log.warn({ err }, "the relay between servers lost its connection");
+      bus.deliver({ topic: "relayChanged", payload: { listening: false } });
     },
   });
-  io.adapter(connection.adapter);
-  io.on("letter", peers.receive);
 
-  bus.relayThrough((topic, payload) => {
-    if (!peers.any()) lastNumber += 1;
-    else if (unsent.push([topic, payload]) === 1) queueMicrotask(send);
-  });
+  const relay: Relay = {
+    send(event) {
+      // Spares a lone server a statement on every beat.
+      if (peers.size > 0 || !gameOf(event)) send(event);
+    },
+    async sendWithCommit(tx, events) {
+      forgetRolledBack();
+      const sentAt = systemClock.elapsed();
+      const numbered = events.map((message) => ({ id: ++lastId, message }));
+      for (const { id, message } of numbered) uncommitted.set(id, { event: message, sentAt });
+      await tx.execute(notifyStatement(self, numbered));
+      return () => numbered.forEach(({ id }) => deliverCommitted(id));
+    },
+    follow(gameId) {
+      gameChannels.add(channelOf(gameId));
+      return connection.query(listenTo(channelOf(gameId)));
+    },
+    unfollow(gameId) {
+      gameChannels.delete(channelOf(gameId));
+      void connection.query(unlistenTo(channelOf(gameId)));
+    },
+  };
+  bus.relayThrough(relay);
 
-  await firstListening.promise;
-  return async function stop() {
-    if (peers.any()) send(true);
-    stopped = true;
-    cancelHeartbeat?.();
-    peers.forgetAll();
-    await io.sockets.adapter.close();
-    await connection.close();
+  await firstConnected.promise;
+  return function stop() {
+    send({ greeting: "goodbye" });
+    flush();
+    return connection.close();
   };
 }

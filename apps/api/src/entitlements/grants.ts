@@ -1,6 +1,6 @@
 import { Refusal, type UserId } from "@rtgo/shared";
 import { and, eq, gt, sql } from "drizzle-orm";
-import { type Context, currentDate } from "../context";
+import { type Context, currentDate, inTransaction } from "../context";
 import { users } from "../users/schema";
 import { announceChange } from "./announce";
 import { grants } from "./schema";
@@ -15,20 +15,22 @@ export async function userNamed(ctx: Context, typed: string): Promise<UserId> {
   return user.id;
 }
 
-export async function grantUntil(ctx: Context, userId: UserId, until: Date): Promise<void> {
-  await ctx.db
-    .insert(grants)
-    .values({ userId, until })
-    .onConflictDoUpdate({ target: grants.userId, set: { until } });
-  announceChange(ctx, userId);
-}
+export const grantUntil = (ctx: Context, userId: UserId, until: Date): Promise<void> =>
+  inTransaction(ctx, async (tx) => {
+    await tx.db
+      .insert(grants)
+      .values({ userId, until })
+      .onConflictDoUpdate({ target: grants.userId, set: { until } });
+    announceChange(tx, userId);
+  });
 
 /** The row stays, so that the app can say when access ended. */
-export async function endGrant(ctx: Context, userId: UserId): Promise<void> {
-  const now = currentDate(ctx);
-  await ctx.db
-    .update(grants)
-    .set({ until: now })
-    .where(and(eq(grants.userId, userId), gt(grants.until, now)));
-  announceChange(ctx, userId);
-}
+export const endGrant = (ctx: Context, userId: UserId): Promise<void> =>
+  inTransaction(ctx, async (tx) => {
+    const now = currentDate(tx);
+    await tx.db
+      .update(grants)
+      .set({ until: now })
+      .where(and(eq(grants.userId, userId), gt(grants.until, now)));
+    announceChange(tx, userId);
+  });

@@ -21,20 +21,22 @@ export async function applyStoreUpdate(ctx: Context, update: StorePurchase): Pro
   const outdated = and(eq(purchases.id, update.id), lt(purchases.updatedAt, next.updatedAt));
   const owner = { userId: purchases.userId };
 
-  // A purchase that was never approved must not use up the trial.
-  const [unapproved] =
-    update.state === "expired"
-      ? await ctx.db
-          .delete(purchases)
-          .where(and(outdated, eq(purchases.state, "pending")))
-          .returning(owner)
-      : [];
-  const [changed] = unapproved
-    ? [unapproved]
-    : await ctx.db.update(purchases).set(next).where(outdated).returning(owner);
+  return inTransaction(ctx, async (tx) => {
+    // A purchase that was never approved must not use up the trial.
+    const [unapproved] =
+      update.state === "expired"
+        ? await tx.db
+            .delete(purchases)
+            .where(and(outdated, eq(purchases.state, "pending")))
+            .returning(owner)
+        : [];
+    const [changed] = unapproved
+      ? [unapproved]
+      : await tx.db.update(purchases).set(next).where(outdated).returning(owner);
 
-  if (changed) announceChange(ctx, changed.userId);
-  return changed !== undefined;
+    if (changed) announceChange(tx, changed.userId);
+    return changed !== undefined;
+  });
 }
 
 /** Ties a purchase to the first account that brings it. */

@@ -12,7 +12,7 @@ import { readSnapshot } from "./snapshot";
 export type Feed = ReturnType<typeof createFeed>;
 
 /** Everything that this server sends about one live game. It exists while a socket follows it. */
-export function createFeed(ctx: Context, rooms: Rooms, gameId: GameId) {
+export function createFeed(ctx: Context, rooms: Rooms, gameId: GameId, listening: Promise<void>) {
   const audience = createAudience(rooms, gameId);
   const frames = createFrames(ctx.clock, gameId, (frame) => audience.send("position", frame));
   const chat = createChatOrder(ctx, gameId, (message) => {
@@ -38,7 +38,8 @@ export function createFeed(ctx: Context, rooms: Rooms, gameId: GameId) {
   }
 
   const snapshot = shareRuns(async () => {
-    await chat.ready;
+    // What commits after this is heard, and what committed before is read.
+    await Promise.all([listening, chat.ready]);
     const read = await readSnapshot(ctx, gameId);
     read.players.forEach(note);
     return read;

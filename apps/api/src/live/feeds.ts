@@ -1,4 +1,5 @@
 import type { GameId, LiveSnapshot, UserId } from "@rtgo/shared";
+import type { GameFollowing } from "../bus";
 import type { Context } from "../context";
 import type { Rooms } from "../sockets/server";
 import type { PlayerSocket } from "../sockets/types";
@@ -7,7 +8,7 @@ import { createFeed, type Feed } from "./feed";
 export type Feeds = ReturnType<typeof createFeeds>;
 
 /** The feeds of the games that this server's sockets follow. */
-export function createFeeds(ctx: Context, rooms: Rooms) {
+export function createFeeds(ctx: Context, rooms: Rooms, bus: GameFollowing) {
   const feeds = new Map<GameId, Feed>();
 
   function unfollow(socket: PlayerSocket, gameId: GameId) {
@@ -17,6 +18,7 @@ export function createFeeds(ctx: Context, rooms: Rooms) {
     if (!feed?.audience.isEmpty()) return;
     feed.frames.stop();
     feeds.delete(gameId);
+    bus.unfollow(gameId);
   }
 
   /** Takes a user's sockets off a game, or everyone's, and returns them. */
@@ -33,7 +35,7 @@ export function createFeeds(ctx: Context, rooms: Rooms) {
     gameId: GameId,
     confirm: () => Promise<unknown>,
   ): Promise<LiveSnapshot> {
-    const feed = feeds.get(gameId) ?? createFeed(ctx, rooms, gameId);
+    const feed = feeds.get(gameId) ?? createFeed(ctx, rooms, gameId, bus.follow(gameId));
     feeds.set(gameId, feed);
     socket.data.gameIds.add(gameId);
     feed.audience.add(socket);

@@ -1,5 +1,5 @@
 import { type Clock, encodePositionFrame, type GameId, type SeatPosition } from "@rtgo/shared";
-import type { SeatChange } from "./seats";
+import type { SeatChange } from "../bus";
 
 /** Commits set the pace, one a second. This bounds it while phones empty their queues. */
 const LEAST_GAP_MS = 200;

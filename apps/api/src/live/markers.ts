@@ -85,10 +85,12 @@ const insertMarker = (ctx: Context, gameId: GameId, creatorId: UserId, placed: P
 
 export async function removeMarker(ctx: Context, pass: Pass, markerId: MarkerId) {
   await findRemovable(ctx, pass, markerId, "markerId");
-  const [removed] = await ctx.db
-    .update(markers)
-    .set({ deletedAt: currentDate(ctx) })
-    .where(and(eq(markers.id, markerId), standing))
-    .returning();
-  if (removed) ctx.publish("markerChanged", toMarker(removed));
+  await inTransaction(ctx, async (tx) => {
+    const [removed] = await tx.db
+      .update(markers)
+      .set({ deletedAt: currentDate(tx) })
+      .where(and(eq(markers.id, markerId), standing))
+      .returning();
+    if (removed) tx.publish("markerChanged", toMarker(removed));
+  });
 }

@@ -22,6 +22,8 @@ export interface PassWatcher {
 
 export interface Passes {
   obtain(userId: UserId, gameId: GameId): Promise<Pass>;
+  /** The same, but asks the guard even if a pass is kept. */
+  obtainFresh(userId: UserId, gameId: GameId): Promise<Pass>;
   /** Asks the guard again about every pass that matches. */
   doubt(which: { userId?: UserId; gameId?: GameId }): void;
   stop(): Promise<void>;
@@ -94,14 +96,20 @@ export function createPasses(ctx: Context, watcher: PassWatcher): Passes {
     slot.asking.catch(() => {});
   }
 
+  async function obtain(userId: UserId, gameId: GameId) {
+    const slot = slotFor(userId, gameId);
+    if (slot.asking) return slot.asking;
+    if (!slot.pass) return (slot.asking = ask(slot));
+    // A busy server's timer can be late.
+    if (slot.pass.admission.validUntil <= ctx.clock.now()) doubt(slot);
+    return slot.asking ?? slot.pass;
+  }
+
   return {
-    async obtain(userId, gameId) {
-      const slot = slotFor(userId, gameId);
-      if (slot.asking) return slot.asking;
-      if (!slot.pass) return (slot.asking = ask(slot));
-      // A busy server's timer can be late.
-      if (slot.pass.admission.validUntil <= ctx.clock.now()) doubt(slot);
-      return slot.asking ?? slot.pass;
+    obtain,
+    obtainFresh(userId, gameId) {
+      doubt(slotFor(userId, gameId));
+      return obtain(userId, gameId);
     },
     doubt({ userId, gameId }) {
       const candidates = userId ? [...(slots.get(userId)?.values() ?? [])] : allSlots();

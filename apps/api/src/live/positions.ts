@@ -14,7 +14,7 @@ import { faultOf } from "./fix-checks";
 import { createGroupCommit } from "./group-commit";
 import type { Pass } from "./passes";
 import type { Reading } from "./schema";
-import { type Seat, takeSeat } from "./seats";
+import { publishSeatChanges, type Seat, takeSeat } from "./seats";
 import { eraseTrail } from "./sharing";
 import { claimSeat, otherPhoneRefusal, type SendingPhone } from "./sharing-phone";
 import { type CheckedFix, type Report, storeFixes } from "./store-fixes";
@@ -91,7 +91,7 @@ export function createPositionIntake(ctx: Context, countPhones: () => number): P
   const commits = createGroupCommit<Report>({
     clock: ctx.clock,
     blamesAnItem,
-    commit: async (reports) => ctx.publish("seatsChanged", await storeFixes(ctx.db, reports)),
+    commit: async (reports) => publishSeatChanges(ctx, await storeFixes(ctx.db, reports)),
   });
 
   /** The seat is read again whenever the pass was in doubt, as when another phone took over. */

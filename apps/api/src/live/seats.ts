@@ -1,19 +1,13 @@
-import type { GameId, SeatPosition, UserId } from "@rtgo/shared";
+import type { GameId, UserId } from "@rtgo/shared";
 import { and, eq, sql } from "drizzle-orm";
-import { type Context, currentDate } from "../context";
+import type { SeatChange } from "../bus";
+import { type Context, currentDate, inTransaction } from "../context";
 import { theRow } from "../db/rows";
 import { raiseCount } from "./counters";
 import { readPlayer } from "./roster";
 import { seats } from "./schema";
 
 export type Seat = Pick<typeof seats.$inferSelect, "id" | "newest" | "sharedBy">;
-
-/** What the map shows of one seat, after a change. */
-export interface SeatChange {
-  gameId: GameId;
-  version: number;
-  position: SeatPosition;
-}
 
 export const seatOf = (gameId: GameId, userId: UserId) =>
   and(eq(seats.gameId, gameId), eq(seats.userId, userId));
@@ -22,6 +16,12 @@ export function toSeatChanges(rows: (typeof seats.$inferSelect)[]): SeatChange[]
   return rows.flatMap(({ gameId, version, seat, newest, heardAt }) =>
     newest ? [{ gameId, version, position: { ...newest, seat, heardAt: heardAt.getTime() } }] : [],
   );
+}
+
+export function publishSeatChanges(ctx: Context, all: SeatChange[]) {
+  for (const [gameId, changes] of Map.groupBy(all, (change) => change.gameId)) {
+    ctx.publish("seatsChanged", { gameId, changes });
+  }
 }
 
 export const readSeatChanges = async (ctx: Context, gameId: GameId) =>
@@ -38,20 +38,22 @@ export async function takeSeat(
   const [taken] = await ctx.db.select(columns).from(seats).where(seatOf(gameId, userId));
   if (taken) return taken;
 
-  const next = ctx.db.$with("next").as(raiseCount(ctx.db, gameId, "seats"));
-  const given = await ctx.db
-    .with(next)
-    .insert(seats)
-    .values({
-      gameId,
-      userId,
-      sharedBy,
-      seat: sql`(select * from ${next})`,
-      heardAt: currentDate(ctx),
-    })
-    .onConflictDoUpdate({ target: [seats.gameId, seats.userId], set: { userId } })
-    .returning(columns);
-  const player = await readPlayer(ctx, gameId, userId);
-  if (player) ctx.publish("playerSeated", { gameId, player });
-  return theRow(given);
+  return inTransaction(ctx, async (tx) => {
+    const next = tx.db.$with("next").as(raiseCount(tx.db, gameId, "seats"));
+    const given = await tx.db
+      .with(next)
+      .insert(seats)
+      .values({
+        gameId,
+        userId,
+        sharedBy,
+        seat: sql`(select * from ${next})`,
+        heardAt: currentDate(tx),
+      })
+      .onConflictDoUpdate({ target: [seats.gameId, seats.userId], set: { userId } })
+      .returning(columns);
+    const player = await readPlayer(tx, gameId, userId);
+    if (player) tx.publish("playerSeated", { gameId, player });
+    return theRow(given);
+  });
 }

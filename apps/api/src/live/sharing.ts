@@ -4,7 +4,7 @@ import type { Caller } from "../auth/tokens";
 import { type Context, inTransaction } from "../context";
 import { readPlayer } from "./roster";
 import { positions, seats } from "./schema";
-import { seatOf, takeSeat, toSeatChanges } from "./seats";
+import { publishSeatChanges, seatOf, takeSeat, toSeatChanges } from "./seats";
 import { isSharedByAnother } from "./sharing-phone";
 
 type SeatRow = typeof seats.$inferSelect;
@@ -29,7 +29,7 @@ export function changeSeat(
       const erased = lt(positions.recordedAt, change.erasedBefore);
       await tx.db.delete(positions).where(and(eq(positions.seatId, seat.id), erased));
     }
-    tx.publish("seatsChanged", toSeatChanges(changed));
+    publishSeatChanges(tx, toSeatChanges(changed));
   });
 }
 

@@ -18,7 +18,7 @@ interface Live {
 }
 
 export function startLive(ctx: Context, bus: Bus, { io, rooms }: Sockets): Live {
-  const feeds = createFeeds(ctx, rooms);
+  const feeds = createFeeds(ctx, rooms, bus);
   const intake = createPositionIntake(ctx, () => io.sockets.sockets.size);
   const stops = createSharingStops(ctx, intake);
   const passes = createPasses(ctx, createPassWatcher(ctx, feeds, stops));

@@ -1,8 +1,8 @@
 import type { GameId } from "@rtgo/shared";
 import { sql } from "drizzle-orm";
+import type { SeatChange } from "../bus";
 import type { Db } from "../db/open";
 import type { Reading } from "./schema";
-import type { SeatChange } from "./seats";
 
 export interface CheckedFix extends Reading {
   clientId: string;

@@ -13,11 +13,7 @@ export function subscribeLive(
   feeds: Feeds,
   stops: SharingStops,
 ) {
-  bus.subscribe("seatsChanged", (changes) => {
-    for (const [gameId, ofGame] of Map.groupBy(changes, (change) => change.gameId)) {
-      feeds.of(gameId)?.frames.add(ofGame);
-    }
-  });
+  bus.subscribe("seatsChanged", ({ gameId, changes }) => feeds.of(gameId)?.frames.add(changes));
   bus.subscribe("playerSeated", ({ gameId, player }) => feeds.of(gameId)?.showPlayer(player));
   bus.subscribe("markerChanged", (marker) =>
     feeds.of(marker.gameId)?.audience.send("marker", marker),
@@ -46,7 +42,7 @@ export function subscribeLive(
     stops.hide(gameId, userId);
     feed?.dropPlayer(userId);
     // Also to a phone that is in a pocket, and sends without following the game.
-    io.local.to(userRoom(userId)).emit("player:left", { gameId, userId });
+    io.to(userRoom(userId)).emit("player:left", { gameId, userId });
     return undefined;
   });
 

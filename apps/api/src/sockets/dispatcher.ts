@@ -86,7 +86,8 @@ export function createDispatcher(
     const handler = handlers[event] as AnyHandler;
     if (CLIENT_EVENTS[event].access === "free") return handler(origin, payload);
     if (!trusted) throw unavailable();
-    return handler(origin, payload, await passes.obtain(origin.userId, payload.gameId));
+    const obtain = event === "game:join" ? passes.obtainFresh : passes.obtain;
+    return handler(origin, payload, await obtain(origin.userId, payload.gameId));
   }
 
   function inLine<T>(socket: PlayerSocket, work: () => Promise<T>): Promise<T> {

@@ -56,12 +56,18 @@ export function admitUsers(ctx: Context, bus: Bus, io: SocketServer) {
   bus.subscribe("eventsMissed", async () => {
     const sockets = [...io.sockets.sockets.values()];
     const ids = sql.param(sockets.map(({ data }) => data.sessionId));
-    const rows = await ctx.db
-      .select({ id: sessions.id })
-      .from(sessions)
-      .where(sql`${sessions.id} = any(${ids})`);
-    const open = new Set(rows.map(({ id }) => id));
-    for (const socket of sockets) if (!open.has(socket.data.sessionId)) socket.disconnect(true);
+    try {
+      const rows = await ctx.db
+        .select({ id: sessions.id })
+        .from(sessions)
+        .where(sql`${sessions.id} = any(${ids})`);
+      const open = new Set(rows.map(({ id }) => id));
+      for (const socket of sockets) if (!open.has(socket.data.sessionId)) socket.disconnect(true);
+    } catch (err) {
+      // Nothing is known, so the phones reconnect and are checked then.
+      ctx.log.warn({ err }, "could not check the open sessions");
+      for (const socket of sockets) socket.conn.close();
+    }
   });
 }
 
@@ -69,7 +75,7 @@ export function admitUsers(ctx: Context, bus: Bus, io: SocketServer) {
 export function informUsers(bus: Bus, io: SocketServer) {
   function send(userIds: UserId[], event: string, payload: unknown) {
     // With no room named, Socket.IO would send to everyone.
-    if (userIds.length > 0) io.local.to(userIds.map(userRoom)).emit(event, payload);
+    if (userIds.length > 0) io.to(userIds.map(userRoom)).emit(event, payload);
   }
 
   bus.subscribe("toUsers", ({ userIds, event, payload }) => send(userIds, event, payload));
@@ -77,6 +83,6 @@ export function informUsers(bus: Bus, io: SocketServer) {
     send(userIds, "game:state", change),
   );
   bus.subscribe("eventsMissed", () => {
-    for (const topic of REFRESH_TOPICS) io.local.emit("refresh", { topic });
+    for (const topic of REFRESH_TOPICS) io.emit("refresh", { topic });
   });
 }
