@@ -9,14 +9,27 @@ export interface Mailbox {
   mailsTo(address: string): string[];
   /** The code in the newest mail to this address, if it has one. */
   codeFor(address: string): string | undefined;
+  /** Each password that a sender has logged in with. It offers no TLS. */
+  passwords: string[];
+  /** Turns every connection away while `work` runs. */
+  whileDown(work: () => Promise<void>): Promise<void>;
   stop(): Promise<void>;
 }
 
 /** An SMTP server on loopback. It knows no mailbox at `unknown.example`. */
 export async function startMailbox(): Promise<Mailbox> {
   const mails: { to: string[]; source: string }[] = [];
+  const passwords: string[] = [];
+  let isDown = false;
   const smtp = new SMTPServer({
-    disabledCommands: ["AUTH", "STARTTLS"],
+    disabledCommands: ["STARTTLS"],
+    authOptional: true,
+    allowInsecureAuth: true,
+    onConnect: (_session, done) => done(isDown ? new Error("Down") : undefined),
+    onAuth({ username, password }, _session, done) {
+      passwords.push(password ?? "");
+      done(null, { user: username });
+    },
     disableReverseLookup: true,
     onRcptTo: ({ address }, _session, done) =>
       done(address.endsWith("@unknown.example") ? new Error("No such mailbox") : undefined),
@@ -32,6 +45,11 @@ export async function startMailbox(): Promise<Mailbox> {
   return {
     url: `smtp://127.0.0.1:${(smtp.server.address() as AddressInfo).port}`,
     mailsTo,
+    passwords,
+    whileDown(work) {
+      isDown = true;
+      return work().finally(() => (isDown = false));
+    },
     codeFor: (address) =>
       mailsTo(address)
         .at(-1)

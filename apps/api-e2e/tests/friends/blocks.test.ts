@@ -15,6 +15,18 @@ const finds = async (who: TestUser, whom: TestUser) =>
 describeOnBothDatabases("parting ways", (server) => {
   const pair = async () => [await makeUser(server, "Ana"), await makeUser(server, "Ben")] as const;
 
+  test("a block takes the blocked person's notices away, and leaves the others", async () => {
+    const [[ana, ben], cy] = [await pair(), await makeUser(server, "Cy")];
+    await ben.call("deleteGame", { params: await planGame(ben, { invited: [ana] }) });
+    await planGame(ben, { invited: [ana] });
+    const shared = await planGame(cy, { invited: [ana], accepted: [ben] });
+    await block(ana, ben);
+
+    const { items } = await ana.call("listNotices");
+    expect(items.map(({ gameId }) => gameId).filter(Boolean)).toEqual([shared.id]);
+    expect(items.map(({ actor }) => actor?.id)).not.toContain(ben.id);
+  });
+
   test("a block ends the friendship, and hides each from the other until it is lifted", async () => {
     const [ana, ben] = await pair();
     await befriend(ana, ben);

@@ -100,6 +100,11 @@ export const ROUTE_ROWS = [
     params: { username: me.username },
     body: { until: toIso(w.now + 1e9) },
   })),
+  row("suspendUser", OPERATOR, (w, me) => ({
+    params: { username: me.username },
+    body: { note: "Spam" },
+  })),
+  row("unsuspendUser", OPERATOR, (w, me) => ({ params: { username: me.username } })),
   row("revokeAccess", OPERATOR, (w, me) => ({ params: { username: me.username } })),
 
   row("getMe", ANYONE),

@@ -1,22 +1,8 @@
 import { expect, test } from "bun:test";
 import { DAY } from "@rtgo/shared";
-import { describeOnBothDatabases } from "@rtgo/testing";
-import { sql } from "drizzle-orm";
-import { makeWorld, SECRETS } from "./world";
-
-/** Names each table that holds any of these values, in whichever column. */
-async function tablesHolding({ ctx: { db } }, values) {
-  const tables = await db.execute(sql`select tablename from pg_tables where schemaname = 'public'`);
-  const found = [];
-  for (const { tablename } of tables.rows) {
-    const { rows } = await db.execute(
-      sql`select t::text as text from ${sql.identifier(tablename)} t`,
-    );
-    const held = values.filter((value) => rows.some(({ text }) => text.includes(value)));
-    found.push(...held.map((value) => `${tablename} holds ${value}`));
-  }
-  return found;
-}
+import { describeOnBothDatabases, makeLiveGame, makeUser, planGame } from "@rtgo/testing";
+import { tablesHolding } from "./tables-holding";
+import { FEATURE, makeWorld, SECRETS } from "./world";
 
 const identityOf = ({ id, username, email }) => [id, username, email];
 const deleteAccount = (user) => user.call("deleteMe", { body: { username: user.username } });
@@ -25,7 +11,7 @@ describeOnBothDatabases("what is erased is in no table", (server) => {
   test("after a player deletes their account", async () => {
     const { people, avatar, privateVoice, publicVoice } = await makeWorld(server);
     const { teammate, member } = people;
-    await member.call("reportUser", { body: { userId: teammate.id, reason: "spam" } });
+    await teammate.call("reportUser", { body: { userId: member.id, reason: "spam" } });
     await teammate.call("requestPasswordReset", { body: { email: teammate.email } });
     const { publicMessage, privateMessage, markerName } = SECRETS;
     const theirs = [...identityOf(teammate), avatar, privateVoice, publicVoice];
@@ -59,6 +45,40 @@ describeOnBothDatabases("what is erased is in no table", (server) => {
     expect(await tablesHolding(server, [...identityOf(organizer), body.title])).toEqual([]);
     const stateOf = async ({ id }) => (await member.call("getGame", { params: { id } })).state;
     expect([await stateOf(planned), await stateOf(live)]).toEqual(["cancelled", "ended"]);
+  });
+
+  test("an organizer's battlefield and notes, in games of every state", async () => {
+    const [ana, ben, cy] = await Promise.all(
+      ["Ana", "Ben", "Cy"].map((name) => makeUser(server, name)),
+    );
+    const features = [{ ...FEATURE, name: "My house", coords: [[4.123451, 45.543219]] }];
+    const { id: battlefieldId } = await ana.call("createBattlefield", {
+      body: { name: "Home farm", centerLat: 45.543218, centerLng: 4.123452, features },
+    });
+    const setUp = { battlefieldId, notes: "Gate code 4471", invited: [ben], accepted: [cy] };
+    const [moved, cancelled] = [await planGame(ana, setUp), await planGame(ana, setUp)];
+    const [live, ended] = [await makeLiveGame(ana, [], setUp), await makeLiveGame(ana, [], setUp)];
+    await ana.call("updateGame", { params: moved, body: { battlefieldId: null } });
+    await ana.call("deleteGame", { params: cancelled });
+    await ana.call("endGame", { params: ended });
+
+    async function readBy(user) {
+      const answers = [await user.send("listNotices"), await user.send("listInvitations")];
+      for (const params of [moved, cancelled, live, ended]) {
+        for (const name of ["getGame", "getGameBattlefield", "getGameCalendar"]) {
+          answers.push(await user.send(name, { params }));
+        }
+      }
+      expect(answers.every(({ ok }) => ok)).toBe(true);
+      const text = (await Promise.all(answers.map((answer) => answer.text()))).join();
+      return theirs.filter((value) => text.includes(value));
+    }
+    const theirs = ["My house", "Home farm", "Gate code 4471", "45.54321", "4.12345"];
+    expect(await readBy(ben)).toEqual(theirs);
+
+    await deleteAccount(ana);
+    expect([await readBy(ben), await readBy(cy)]).toEqual([[], []]);
+    expect(await tablesHolding(server, theirs)).toEqual([]);
   });
 
   test("after everyone in a game has deleted their account", async () => {

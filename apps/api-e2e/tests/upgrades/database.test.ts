@@ -10,6 +10,7 @@ import {
   visitorOf,
 } from "@rtgo/testing";
 import { Client } from "pg";
+import { tablesHolding } from "../privacy/tables-holding";
 import { replay } from "./replay";
 
 const FOLDER = join(import.meta.dir, "fixtures/database");
@@ -53,5 +54,25 @@ describeWithPostgres("on PostgreSQL", (postgres) => {
     await client.connect();
     await client.query(await dumpOf(release)).finally(() => client.end());
     await expectWhole(release, { DATABASE_URL });
+  });
+
+  test("what a deleted organizer left in a database of 1.0.0 is cleared", async () => {
+    const DATABASE_URL = await postgres.createDatabase();
+    const client = new Client(DATABASE_URL);
+    await client.connect();
+    await client.query(await dumpOf("1.0.0"));
+    await client.query(
+      "delete from public.users where id in (select organizer_id from public.games)",
+    );
+    const left = await client
+      .query("select name from public.game_battlefields")
+      .finally(() => client.end());
+    expect(left.rows).toEqual([{ name: "Quarry" }]);
+
+    const server = await startTestServer({ env: { DATABASE_URL } });
+    const found = await tablesHolding(server, ["Quarry", "gate code 4711", '""Flag""']).finally(
+      server.stop,
+    );
+    expect(found).toEqual([]);
   });
 });

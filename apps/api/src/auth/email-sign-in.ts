@@ -2,7 +2,7 @@ import { Refusal, type SignedIn } from "@rtgo/shared";
 import { eq } from "drizzle-orm";
 import { type Context, currentDate, inTransaction } from "../context";
 import { users } from "../users/schema";
-import { checkCode, issueCode, signUpPasswords, spendCode, wrongCode } from "./codes";
+import { checkCode, mailCode, signUpPasswords, spendCode, wrongCode } from "./codes";
 import {
   ALREADY_REGISTERED_MAIL,
   NO_ACCOUNT_MAIL,
@@ -32,9 +32,12 @@ export async function register(ctx: Context, { email, password }: Login) {
   const [earlier] = await signUpPasswords(ctx, email);
   const isResend = earlier !== undefined && (await ctx.passwords.matches(password, earlier));
   const passwordHash = isResend ? earlier : await ctx.passwords.hash(password);
-  const code = await issueCode(ctx, { email, purpose: "signUp", passwordHash });
   const known = await findLogin(ctx, email);
-  await ctx.mailer.send(email, known ? ALREADY_REGISTERED_MAIL : signUpMail(code));
+  await mailCode(
+    ctx,
+    { email, purpose: "signUp", passwordHash },
+    known ? () => ALREADY_REGISTERED_MAIL : signUpMail,
+  );
 }
 
 /**
@@ -84,9 +87,8 @@ export async function login(ctx: Context, { email, password }: Login): Promise<S
 }
 
 export async function requestPasswordReset(ctx: Context, { email }: { email: string }) {
-  const code = await issueCode(ctx, { email, purpose: "reset" });
   const known = await findLogin(ctx, email);
-  await ctx.mailer.send(email, known ? resetMail(code) : NO_ACCOUNT_MAIL);
+  await mailCode(ctx, { email, purpose: "reset" }, known ? resetMail : () => NO_ACCOUNT_MAIL);
 }
 
 export async function resetPassword(

@@ -1,6 +1,6 @@
 import { displayNameSchema, MINUTE, type SignedIn } from "@rtgo/shared";
 import { and, eq, gt } from "drizzle-orm";
-import { type Context, currentDate } from "../context";
+import { type Context, currentDate, inTransaction } from "../context";
 import { theRow } from "../db/rows";
 import { users } from "../users/schema";
 import { refusedByFacebook } from "./facebook";
@@ -34,5 +34,5 @@ export async function loginWithFacebook(ctx: Context, token: string): Promise<Si
     .values({ authSubject, displayName, createdAt: currentDate(ctx) })
     .onConflictDoUpdate({ target: users.authSubject, set: { authSubject } })
     .returning();
-  return openSession(ctx, theRow(user).id);
+  return inTransaction(ctx, (tx) => openSession(tx, theRow(user).id));
 }

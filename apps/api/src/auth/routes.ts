@@ -11,28 +11,47 @@ interface Counts {
   onAll?: AllowanceName[];
 }
 
+interface Call<Body> {
+  ctx: Context;
+  address: string;
+  body: Body;
+}
+
 const MAILS: Counts = {
   onOneNetwork: ["mailedCode", "dailyMailedCode"],
   onAll: ["everyMailedCode", "everyDailyMailedCode"],
 };
 
-/** Counts a call against its network first, so that refused calls cost the address's owner nothing. */
+/** The network comes first, so that refused calls cost the address's owner nothing. */
+const chargesOf = ({ onOneNetwork, onAll = [] }: Counts, email: string, address: string) => [
+  ...onOneNetwork.map((name) => ({ name, subject: `${email} ${address}` })),
+  ...onAll.map((name) => ({ name, subject: email })),
+];
+
+/** Counts every try, right or wrong. */
 const counted =
   <Body extends { email: string }, Result>(
-    { onOneNetwork, onAll = [] }: Counts,
+    counts: Counts,
     service: (ctx: Context, body: Body) => Promise<Result>,
   ) =>
-  async ({ ctx, address, body }: { ctx: Context; address: string; body: Body }) => {
-    for (const name of onOneNetwork) await ctx.limiter.spend(name, `${body.email} ${address}`);
-    for (const name of onAll) await ctx.limiter.spend(name, body.email);
+  async ({ ctx, address, body }: Call<Body>) => {
+    for (const { name, subject } of chargesOf(counts, body.email, address)) {
+      await ctx.limiter.spend(name, subject);
+    }
     return service(ctx, body);
   };
 
+/** Counts only the mails that were sent. */
+const mailing =
+  <Body extends { email: string }>(service: (ctx: Context, body: Body) => Promise<void>) =>
+  ({ ctx, address, body }: Call<Body>) =>
+    ctx.limiter.spendOn(chargesOf(MAILS, body.email, address), () => service(ctx, body));
+
 export const authRoutes: Handlers<typeof authEndpoints> = {
-  register: counted(MAILS, register),
+  register: mailing(register),
   confirm: counted({ onOneNetwork: ["codeTry"] }, confirm),
   login: counted({ onOneNetwork: ["passwordTry"], onAll: ["everyPasswordTry"] }, login),
-  requestPasswordReset: counted(MAILS, requestPasswordReset),
+  requestPasswordReset: mailing(requestPasswordReset),
   resetPassword: counted({ onOneNetwork: ["codeTry"] }, resetPassword),
   createFacebookNonce: async ({ ctx }) => ({ nonce: await createNonce(ctx) }),
   loginWithFacebook: ({ ctx, body }) => loginWithFacebook(ctx, body.token),

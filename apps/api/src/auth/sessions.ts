@@ -1,14 +1,15 @@
 import { createHmac, randomBytes } from "node:crypto";
 import { DAY, Refusal, type SignedIn, type TokenPair, type UserId } from "@rtgo/shared";
-import { and, eq, gt, or, sql } from "drizzle-orm";
+import { and, desc, eq, gt, inArray, ne, or, type SQL, sql } from "drizzle-orm";
 import { type Context, currentDate, inTransaction } from "../context";
 import { theRow } from "../db/rows";
 import { loadUser } from "../users/profile";
 import { users } from "../users/schema";
-import { sessions } from "./schema";
+import { sessions, suspensions } from "./schema";
 
 /** Long enough for a hunter to stay signed in from one season to the next. */
 const IDLE_LIFE_MS = 400 * DAY;
+const MAX_SESSIONS = 50;
 
 const randomToken = () => randomBytes(32).toString("base64url");
 const hashOf = (token: string) => Bun.SHA256.hash(token, "base64url");
@@ -19,6 +20,24 @@ const idleEnd = (ctx: Context) => new Date(ctx.clock.now() + IDLE_LIFE_MS);
 const holding = (token: string) =>
   or(eq(sessions.refreshHash, hashOf(token)), eq(sessions.previousHash, hashOf(token)));
 
+async function refuseIfSuspended(ctx: Context, userId: UserId) {
+  const [suspension] = await ctx.db
+    .select()
+    .from(suspensions)
+    .where(eq(suspensions.userId, userId));
+  if (!suspension) return;
+  const note = suspension.note ?? undefined;
+  const message = `This account is suspended${note ? `: ${note}` : ""}`;
+  throw new Refusal("forbidden", message, { reason: "account_suspended", note });
+}
+
+async function endSessions(ctx: Context, userId: UserId, which: SQL) {
+  const ended = await ctx.db.delete(sessions).where(which).returning();
+  if (ended.length === 0) return;
+  ctx.publish("sessionsEnded", { userId, sessionIds: ended.map(({ id }) => id) });
+}
+
+/** Call it in a transaction. Past `MAX_SESSIONS`, it ends those that were unused the longest. */
 export async function openSession(ctx: Context, userId: UserId): Promise<SignedIn> {
   const refreshToken = randomToken();
   const { id: sessionId } = theRow(
@@ -27,6 +46,15 @@ export async function openSession(ctx: Context, userId: UserId): Promise<SignedI
       .values({ userId, refreshHash: hashOf(refreshToken), expiresAt: idleEnd(ctx) })
       .returning(),
   );
+  // After the insert, which has waited for any suspension under way.
+  await refuseIfSuspended(ctx, userId);
+  const surplus = ctx.db
+    .select({ id: sessions.id })
+    .from(sessions)
+    .where(and(eq(sessions.userId, userId), ne(sessions.id, sessionId)))
+    .orderBy(desc(sessions.expiresAt))
+    .offset(MAX_SESSIONS - 1);
+  await endSessions(ctx, userId, inArray(sessions.id, surplus));
   const accessToken = await ctx.tokens.signAccess({ userId, sessionId });
   return { accessToken, refreshToken, user: await loadUser(ctx, userId) };
 }
@@ -79,16 +107,10 @@ export async function refreshSession(
 export async function endSession(ctx: Context, accessToken: string) {
   const caller = await ctx.tokens.issuedTo(accessToken);
   if (!caller) return;
-  await inTransaction(ctx, async (tx) => {
-    const [ended] = await tx.db
-      .delete(sessions)
-      .where(eq(sessions.id, caller.sessionId))
-      .returning();
-    if (ended) tx.publish("sessionsEnded", { userId: ended.userId, sessionIds: [ended.id] });
-  });
+  await inTransaction(ctx, (tx) =>
+    endSessions(tx, caller.userId, eq(sessions.id, caller.sessionId)),
+  );
 }
 
-export async function endEverySession(ctx: Context, userId: UserId) {
-  const ended = await ctx.db.delete(sessions).where(eq(sessions.userId, userId)).returning();
-  ctx.publish("sessionsEnded", { userId, sessionIds: ended.map(({ id }) => id) });
-}
+export const endEverySession = (ctx: Context, userId: UserId) =>
+  endSessions(ctx, userId, eq(sessions.userId, userId));

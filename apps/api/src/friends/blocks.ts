@@ -6,6 +6,7 @@ import { readCursor, toPage } from "../db/paging";
 import { partWays } from "../invitations/removal";
 import { personColumns, toPerson } from "../users/person";
 import { users } from "../users/schema";
+import { dropNoticesFrom } from "./notices";
 import { changePair } from "./pair";
 import { dropFriendship } from "./requests";
 import { blocks } from "./schema";
@@ -18,6 +19,9 @@ export const blockUser = (ctx: Context, blockerId: UserId, blockedId: UserId) =>
       .onConflictDoNothing();
     if (friendship) await dropFriendship(tx, friendship);
     await partWays(tx, blockerId, blockedId, "block");
+    await dropNoticesFrom(tx, blockerId, blockedId);
+    // Each game names the blocked people in it.
+    askToRefresh(tx, [blockerId], "games");
   });
 
 export async function unblockUser(ctx: Context, blockerId: UserId, blockedId: UserId) {
@@ -25,6 +29,7 @@ export async function unblockUser(ctx: Context, blockerId: UserId, blockedId: Us
     .delete(blocks)
     .where(and(eq(blocks.blockerId, blockerId), eq(blocks.blockedId, blockedId)));
   askToRefresh(ctx, [blockerId], "friends");
+  askToRefresh(ctx, [blockerId], "games");
 }
 
 export async function listBlocked(

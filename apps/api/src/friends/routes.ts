@@ -1,5 +1,7 @@
 import type { friendEndpoints, safetyEndpoints, userSearchEndpoints } from "@rtgo/shared";
+import { userNamed } from "../entitlements/grants";
 import type { Handlers } from "../http/handlers";
+import { suspendUser, unsuspendUser } from "../users/suspension";
 import { blockUser, listBlocked, unblockUser } from "./blocks";
 import { listFriends } from "./list";
 import { listReports, reportUser } from "./reports";
@@ -20,4 +22,8 @@ export const friendRoutes: Handlers<
   unblockUser: ({ ctx, userId, params }) => unblockUser(ctx, userId, params.userId),
   reportUser: ({ ctx, userId, body }) => reportUser(ctx, userId, body),
   listReports: ({ ctx, query }) => listReports(ctx, query),
+  suspendUser: async ({ ctx, params, body }) =>
+    suspendUser(ctx, await userNamed(ctx, params.username), body.note || null),
+  unsuspendUser: async ({ ctx, params }) =>
+    unsuspendUser(ctx, await userNamed(ctx, params.username)),
 };

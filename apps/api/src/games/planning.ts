@@ -12,6 +12,7 @@ import { and, eq, sql } from "drizzle-orm";
 import { askToRefresh, type Context, inTransaction } from "../context";
 import { theRow } from "../db/rows";
 import { announceNewPlan } from "../invitations/new-plan";
+import type { Charge } from "../rate-limit/limiter";
 import { lockGames, lockOwnGame, requireOpen } from "./access";
 import { audienceOf } from "./audience";
 import { planOf, requireOwnBattlefield } from "./battlefield";
@@ -29,13 +30,21 @@ function toSchedule(ctx: Context, startAt: string, endAt: string | null) {
   };
 }
 
-export function createGame(
+export async function createGame(
   ctx: Context,
   organizerId: UserId,
   { startAt, endAt = null, notes, timeZone = "UTC", ...rest }: GameInput & { clientId?: string },
 ): Promise<GameId> {
   const schedule = toSchedule(ctx, startAt, endAt);
-  return inTransaction(ctx, async (tx) => {
+  const { clientId } = rest;
+  const isRepeat =
+    clientId &&
+    (await ctx.db.$count(
+      games,
+      and(eq(games.organizerId, organizerId), eq(games.clientId, clientId)),
+    ));
+
+  async function insert(tx: Context) {
     if (rest.battlefieldId) await requireOwnBattlefield(tx, organizerId, rest.battlefieldId);
     const rows = await tx.db
       .insert(games)
@@ -48,7 +57,9 @@ export function createGame(
     const { id } = theRow(rows);
     askToRefresh(tx, [organizerId], "games", id);
     return id;
-  });
+  }
+  const charges: Charge[] = isRepeat ? [] : [{ name: "gamesPerDay", subject: organizerId }];
+  return ctx.limiter.spendOn(charges, () => inTransaction(ctx, insert));
 }
 
 async function revise(tx: Context, game: GameRow, changes: Partial<GameRow>) {

@@ -1,8 +1,10 @@
 import { OpenAPIHono } from "@hono/zod-openapi";
 import { type Endpoint, ENDPOINTS, ERROR_STATUS, invalidInput, Refusal } from "@rtgo/shared";
+import type { ErrorHandler } from "hono";
 import { compress } from "hono/compress";
 import { secureHeaders } from "hono/secure-headers";
 import type { Context } from "../context";
+import { warnOfUntrustedProxy } from "./address";
 import { type HttpEnv, mountEndpoint } from "./mount";
 import { toRefusal } from "./refusals";
 import { ROUTES } from "./routes";
@@ -18,6 +20,12 @@ export function createHttpApp(ctx: Context): OpenAPIHono<HttpEnv> {
   // Tile servers ask for the referring site. HSTS is for the proxy that holds the certificate.
   app.use(secureHeaders({ referrerPolicy: "strict-origin", strictTransportSecurity: false }));
   app.use(compress());
+  app.use(warnOfUntrustedProxy(ctx));
+  // iOS would otherwise keep answers, tokens included, in its URL cache.
+  app.use(async (c, next) => {
+    await next();
+    if (!c.res.headers.has("cache-control")) c.header("cache-control", "no-store");
+  });
 
   for (const [name, handler] of Object.entries(ROUTES)) {
     const endpoint: Endpoint = ENDPOINTS[name as keyof typeof ROUTES];
@@ -35,13 +43,12 @@ export function createHttpApp(ctx: Context): OpenAPIHono<HttpEnv> {
   });
   if (ctx.config.WEB_DIR) serveWebApp(app, ctx.config.WEB_DIR);
 
-  app.notFound(() => {
-    throw new Refusal("not_found", "No such route");
-  });
-  app.onError((error, c) => {
+  const refuse: ErrorHandler<HttpEnv> = (error, c) => {
     const { body } = toRefusal(error, ctx.log);
     if (body.retryAfterS) c.header("retry-after", String(body.retryAfterS));
     return c.json({ error: body }, ERROR_STATUS[body.code]);
-  });
+  };
+  app.onError(refuse);
+  app.notFound((c) => refuse(new Refusal("not_found", "No such route"), c));
   return app;
 }

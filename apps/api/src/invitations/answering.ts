@@ -16,17 +16,9 @@ import { markRead } from "../notices/inbox";
 import { tellOrganizer } from "./answers-notice";
 import { applyAnswer, applyUndo, type Situation } from "./answer-rules";
 import { toInvitation } from "./present";
-import { answerReceipts, type InvitationRow } from "./schema";
+import { isFirstArrival, type Receipt } from "./receipts";
+import type { InvitationRow } from "./schema";
 import { lockInvitation, saveMove } from "./store";
-
-async function isFirstArrival(tx: Context, receipt: typeof answerReceipts.$inferInsert) {
-  const written = await tx.db
-    .insert(answerReceipts)
-    .values(receipt)
-    .onConflictDoNothing()
-    .returning();
-  return written.length > 0;
-}
 
 /** Takes no lock: an unfriending under way waits for the game's, and so comes after the answer. */
 async function isFriendOfOrganizer(tx: Context, { organizerId }: GameRow, userId: UserId) {
@@ -38,7 +30,7 @@ async function isFriendOfOrganizer(tx: Context, { organizerId }: GameRow, userId
 function respond(
   ctx: Context,
   userId: UserId,
-  receipt: typeof answerReceipts.$inferInsert & { invitationId: InvitationId },
+  receipt: Receipt & { invitationId: InvitationId },
   decide: (tx: Context, situation: Situation) => Promise<InvitationRow>,
 ): Promise<Invitation> {
   return inTransaction(ctx, async (tx) => {

@@ -1,12 +1,22 @@
 import { type ErrorBody, type Fix, fixSchema, invalidInput, Refusal, toIso } from "@rtgo/shared";
 import { sendMessage } from "../chat/send";
 import type { Context } from "../context";
+import type { AllowanceName } from "../rate-limit/allowances";
 import type { EventHandlers } from "../sockets/dispatcher";
 import type { Feeds } from "./feeds";
 import { addMarker, removeMarker } from "./markers";
-import type { Passes } from "./passes";
+import type { Pass, Passes } from "./passes";
 import type { PositionIntake } from "./positions";
 import { turnSharingOff } from "./sharing";
+
+/** Counts what `store` keeps against the player's allowance for the day. */
+const charged = <T>(
+  ctx: Context,
+  pass: Pass,
+  name: AllowanceName,
+  store: () => Promise<T>,
+  uses = 1,
+) => ctx.limiter.spendOn([{ name, subject: pass.userId, uses }], store);
 
 export const createEventHandlers = (
   ctx: Context,
@@ -30,7 +40,9 @@ export const createEventHandlers = (
   "sharing:off": (caller, sent) => turnSharingOff(ctx, caller, sent),
 
   async position({ sessionId }, { takeOver, ...fix }, pass) {
-    const [fault] = await intake.receive(pass, { sessionId, takeOver }, [fix]);
+    const [fault] = await charged(ctx, pass, "fixesPerDay", () =>
+      intake.receive(pass, { sessionId, takeOver }, [fix]),
+    );
     if (fault) throw fault;
   },
 
@@ -42,10 +54,17 @@ export const createEventHandlers = (
       if (error) refused.push({ index, error: invalidInput(error).body });
       else parsed.push({ index, fix: data });
     }
-    const faults = await intake.receive(
+    const faults = await charged(
+      ctx,
       pass,
-      { sessionId, takeOver },
-      parsed.map(({ fix }) => fix),
+      "fixesPerDay",
+      () =>
+        intake.receive(
+          pass,
+          { sessionId, takeOver },
+          parsed.map(({ fix }) => fix),
+        ),
+      parsed.length,
     );
     for (const [at, { index }] of parsed.entries()) {
       const fault = faults[at];
@@ -54,7 +73,11 @@ export const createEventHandlers = (
     return { refused: refused.sort((a, b) => a.index - b.index) };
   },
 
-  "marker:add": async (_, placed, pass) => ({ marker: await addMarker(ctx, pass, placed) }),
+  "marker:add": async (_, placed, pass) => ({
+    marker: await charged(ctx, pass, "markersPerDay", () => addMarker(ctx, pass, placed)),
+  }),
   "marker:remove": (_, { markerId }, pass) => removeMarker(ctx, pass, markerId),
-  "chat:send": async (_, sent, pass) => ({ message: await sendMessage(ctx, pass, sent) }),
+  "chat:send": async (_, sent, pass) => ({
+    message: await charged(ctx, pass, "messagesPerDay", () => sendMessage(ctx, pass, sent)),
+  }),
 });

@@ -3,6 +3,8 @@ import { and, eq } from "drizzle-orm";
 import { fileTypeFromBuffer } from "file-type";
 import { type Context, currentDate } from "../context";
 import { requireEntitlement } from "../entitlements/access";
+import { withinQuotas } from "../rate-limit/quota";
+import { UPLOAD_QUOTA } from "./quota";
 import { media, type MediaKind } from "./schema";
 
 const PICTURE_FORMATS = new Set(["jpg", "png", "apng", "webp", "gif", "avif"]);
@@ -47,7 +49,9 @@ export async function storeUpload(ctx: Context, ownerId: UserId, file: File): Pr
   await ctx.limiter.spend("dailyUpload", ownerId);
   const { extension, ...stored } = await prepare(ctx, ownerId, await file.bytes());
   const key = `${crypto.randomUUID()}.${extension}`;
-  await ctx.db.insert(media).values({ ...stored, key, ownerId, createdAt: currentDate(ctx) });
+  await withinQuotas(ctx, ownerId, [UPLOAD_QUOTA], (tx) =>
+    tx.db.insert(media).values({ ...stored, key, ownerId, createdAt: currentDate(tx) }),
+  );
   return key;
 }
 

@@ -1,6 +1,6 @@
-import { parseArgs } from "node:util";
 import { DAY, type Entitlement, monthsAfter, toIso } from "@rtgo/shared";
 import { z } from "zod";
+import { readArguments } from "./arguments";
 import type { Command } from "./command";
 import { UsageError } from "./errors";
 
@@ -13,17 +13,6 @@ const SPANS = {
   // The day named is the last one with access.
   until: z.iso.date().transform((date) => Date.parse(date) + DAY - 1),
 };
-
-function read(args: string[], spans: string[]) {
-  const options = Object.fromEntries(spans.map((name) => [name, { type: "string" as const }]));
-  try {
-    const { positionals, values } = parseArgs({ args, options, allowPositionals: true });
-    if (positionals.length === 0) throw new Error("Name at least one user.");
-    return { usernames: positionals, values };
-  } catch (error) {
-    throw new UsageError((error as Error).message);
-  }
-}
 
 function endOf(values: Record<string, unknown>): number {
   const [given, another] = Object.entries(values);
@@ -45,7 +34,7 @@ export const grant: Command = {
   usage: "<username>... [--months N | --days N | --until YYYY-MM-DD]",
   summary: `Give access without a purchase, for ${USUAL_MONTHS} months unless told otherwise`,
   async *run(args, call) {
-    const { usernames, values } = read(args, Object.keys(SPANS));
+    const { usernames, values } = readArguments(args, Object.keys(SPANS));
     const body = { until: toIso(endOf(values)) };
     for (const username of usernames) {
       yield describe(username, await call("grantAccess", { params: { username }, body }));
@@ -57,7 +46,7 @@ export const revoke: Command = {
   usage: "<username>...",
   summary: "End granted access now, also in a game that is under way",
   async *run(args, call) {
-    for (const username of read(args, []).usernames) {
+    for (const username of readArguments(args).usernames) {
       yield describe(username, await call("revokeAccess", { params: { username } }));
     }
   },

@@ -1,5 +1,6 @@
 import { grant, revoke } from "./access-commands";
 import type { Command } from "./command";
 import { reports } from "./report-command";
+import { suspend, unsuspend } from "./suspension-commands";
 
-export const COMMANDS: Record<string, Command> = { grant, revoke, reports };
+export const COMMANDS: Record<string, Command> = { grant, revoke, reports, suspend, unsuspend };

@@ -1,10 +1,12 @@
-import { DAY, HOUR, MINUTE } from "@rtgo/shared";
+import { DAY, HOUR, LIMITS, MINUTE } from "@rtgo/shared";
 
 export interface Allowance {
   most: number;
   windowMs: number;
   /** Counted in the database, so that several servers share one count. */
   shared?: true;
+  /** What it counts, for a refusal that names the limit. */
+  counts?: string;
 }
 
 export const ALLOWANCES = {
@@ -32,9 +34,14 @@ export const ALLOWANCES = {
   invite: { most: 120, windowMs: MINUTE },
   /** Each one costs a call to the store. */
   proof: { most: 30, windowMs: MINUTE },
-  report: { most: 20, windowMs: DAY, shared: true },
-  dailyUpload: { most: 1500, windowMs: DAY, shared: true },
+  report: { most: 20, windowMs: DAY, shared: true, counts: "reports a day" },
+  dailyUpload: { most: 1500, windowMs: DAY, shared: true, counts: "files a day" },
   upload: { most: 30, windowMs: MINUTE },
+  gamesPerDay: { most: LIMITS.gamesPerDay, windowMs: DAY, shared: true, counts: "new games a day" },
+  /** These three bound what a player stores. Each server counts its own, to spare a query. */
+  messagesPerDay: { most: 10_000, windowMs: DAY, counts: "messages a day" },
+  markersPerDay: { most: 10_000, windowMs: DAY, counts: "markers a day" },
+  fixesPerDay: { most: 200_000, windowMs: DAY, counts: "fixes a day" },
 } as const satisfies Record<string, Allowance>;
 
 export type AllowanceName = keyof typeof ALLOWANCES;

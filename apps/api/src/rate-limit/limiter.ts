@@ -1,5 +1,5 @@
 import { type Clock, Refusal, SECOND } from "@rtgo/shared";
-import { lte, sql } from "drizzle-orm";
+import { and, eq, lte, sql } from "drizzle-orm";
 import type { Config } from "../config";
 import type { Db } from "../db/open";
 import { theRow } from "../db/rows";
@@ -11,55 +11,100 @@ interface Window {
   endsAt: number;
 }
 
+interface Counted extends Window {
+  refund(): Promise<void>;
+}
+
+export interface Charge {
+  name: AllowanceName;
+  subject: string;
+  /** One unless given. */
+  uses?: number;
+}
+
 export interface RateLimiter {
   /** Counts one use, and refuses past the allowance. Call it outside any transaction. */
   spend(name: AllowanceName, subject: string): Promise<void>;
+  /** The same, but gives every charge back if one is refused or `work` fails. */
+  spendOn<T>(charges: Charge[], work: () => Promise<T>): Promise<T>;
   forgetEnded(): Promise<void>;
 }
 
 export function createRateLimiter(config: Config, db: Db, clock: Clock): RateLimiter {
   const windows = new Map<string, Window>();
 
-  function countHere(key: string, now: number, windowMs: number): Window {
-    let window = windows.get(key);
-    if (!window || window.endsAt <= now) {
-      window = { used: 0, endsAt: now + windowMs };
-      windows.set(key, window);
-    }
-    window.used += 1;
-    return window;
+  function countHere(key: string, uses: number, windowMs: number): Counted {
+    const now = clock.now();
+    const known = windows.get(key);
+    const window = known && known.endsAt > now ? known : { used: 0, endsAt: now + windowMs };
+    windows.set(key, window);
+    window.used += uses;
+    return { ...window, refund: async () => void (window.used -= uses) };
   }
 
-  async function countShared(key: string, now: number, windowMs: number): Promise<Window> {
+  async function countShared(key: string, uses: number, windowMs: number): Promise<Counted> {
+    const now = clock.now();
     const ended = lte(rateWindows.endsAt, new Date(now));
     const rows = await db
       .insert(rateWindows)
-      .values({ key: Bun.SHA256.hash(key, "base64url"), used: 1, endsAt: new Date(now + windowMs) })
+      .values({
+        key: Bun.SHA256.hash(key, "base64url"),
+        used: uses,
+        endsAt: new Date(now + windowMs),
+      })
       .onConflictDoUpdate({
         target: rateWindows.key,
         set: {
-          used: sql`case when ${ended} then 1 else ${rateWindows.used} + 1 end`,
+          used: sql`excluded.used + case when ${ended} then 0 else ${rateWindows.used} end`,
           endsAt: sql`case when ${ended} then excluded.ends_at else ${rateWindows.endsAt} end`,
         },
       })
       .returning();
-    const { used, endsAt } = theRow(rows);
-    return { used, endsAt: endsAt.getTime() };
+    const window = theRow(rows);
+    async function refund() {
+      await db
+        .update(rateWindows)
+        .set({ used: sql`${rateWindows.used} - ${uses}` })
+        .where(and(eq(rateWindows.key, window.key), eq(rateWindows.endsAt, window.endsAt)));
+    }
+    return { used: window.used, endsAt: window.endsAt.getTime(), refund };
+  }
+
+  function count({ name, subject, uses = 1 }: Charge) {
+    const { windowMs, shared }: Allowance = ALLOWANCES[name];
+    return (shared ? countShared : countHere)(`${name}:${subject}`, uses, windowMs);
+  }
+
+  function refuseIfOver(name: AllowanceName, { used, endsAt }: Window) {
+    const { most, counts }: Allowance = ALLOWANCES[name];
+    if (used <= most) return;
+    const retryAfterS = Math.ceil((endsAt - clock.now()) / SECOND);
+    const cause = counts ? `At most ${most} ${counts}` : "Too many tries";
+    throw new Refusal("rate_limited", `${cause}. Wait ${retryAfterS} s.`, {
+      reason: name,
+      retryAfterS,
+    });
   }
 
   return {
     async spend(name, subject) {
-      if (config.RATE_LIMITS === "off") return;
-      const { most, windowMs, shared }: Allowance = ALLOWANCES[name];
-      const key = `${name}:${subject}`;
-      const now = clock.now();
-      const window = shared ? await countShared(key, now, windowMs) : countHere(key, now, windowMs);
-      if (window.used <= most) return;
-      const retryAfterS = Math.ceil((window.endsAt - now) / SECOND);
-      throw new Refusal("rate_limited", `Too many tries. Wait ${retryAfterS} s.`, {
-        reason: name,
-        retryAfterS,
-      });
+      if (config.RATE_LIMITS === "on") refuseIfOver(name, await count({ name, subject }));
+    },
+    async spendOn(charges, work) {
+      if (config.RATE_LIMITS === "off") return work();
+      const spent: Counted[] = [];
+      try {
+        for (const charge of charges) {
+          const counted = await count(charge);
+          spent.push(counted);
+          refuseIfOver(charge.name, counted);
+        }
+        return await work();
+      } catch (error) {
+        // A refund that fails must not hide why the work did.
+        await Promise.allSettled(spent.map(({ refund }) => refund()));
+        throw error;
+      }
     },
     async forgetEnded() {
       const now = clock.now();

@@ -1,7 +1,6 @@
 import { LIMITS, Refusal, type UserId } from "@rtgo/shared";
-import { eq } from "drizzle-orm";
 import { type Context, inTransaction } from "../context";
-import { users } from "../users/schema";
+import { lockUser } from "../users/lock";
 
 /** A limit on what one account has stored. */
 export interface Quota {
@@ -21,11 +20,7 @@ export const withinQuotas = <T>(
   write: (tx: Context) => Promise<T>,
 ): Promise<T> =>
   inTransaction(ctx, async (tx) => {
-    await tx.db
-      .select({ id: users.id })
-      .from(users)
-      .where(eq(users.id, userId))
-      .for("no key update");
+    await lockUser(tx, userId);
     const ceilings = new Map<Quota, number>();
     for (const quota of quotas) {
       ceilings.set(quota, Math.max(LIMITS[quota.limit], await quota.used(tx, userId)));

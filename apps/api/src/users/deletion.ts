@@ -6,17 +6,15 @@ import { announceErasure } from "../chat/erasure";
 import { askToRefresh, type Context, inTransaction } from "../context";
 import { friendshipsOf, otherThan } from "../friends/relations";
 import { friendships } from "../friends/schema";
+import { eraseOrganizerDetails } from "../games/erasure";
 import { windUpGames } from "../games/wind-up";
+import { lockUser } from "./lock";
 import { users } from "./schema";
 
 /** Whatever else names the user, files included, goes with their row through `userColumn`. */
 export const deleteAccount = (ctx: Context, userId: UserId, typedUsername: string) =>
   inTransaction(ctx, async (tx) => {
-    const [user] = await tx.db
-      .select()
-      .from(users)
-      .where(eq(users.id, userId))
-      .for("no key update");
+    const user = await lockUser(tx, userId);
     if (!user) return;
     if (!confirmsUsername(typedUsername, user.username)) {
       throw new Refusal("invalid_input", "username: Type your own", { field: "username" });
@@ -33,8 +31,9 @@ export const deleteAccount = (ctx: Context, userId: UserId, typedUsername: strin
     if (login) await tx.db.delete(mailedCodes).where(eq(mailedCodes.email, login.email));
     // This lock stops new games, and so the second pass finds any that were made meanwhile. Taken
     // any sooner, it would deadlock with calls that hold a game and then name the user.
-    await tx.db.select({ id: users.id }).from(users).where(eq(users.id, userId)).for("update");
+    await lockUser(tx, userId, "update");
     await windUpGames(tx, userId);
+    await eraseOrganizerDetails(tx, userId);
     await tx.db.delete(users).where(eq(users.id, userId));
 
     askToRefresh(

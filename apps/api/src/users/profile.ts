@@ -10,6 +10,7 @@ import { DrizzleQueryError, eq } from "drizzle-orm";
 import { askToRefresh, type Context, inTransaction } from "../context";
 import { media } from "../media/schema";
 import { requireOwnUpload } from "../media/upload";
+import { lockUser } from "./lock";
 import { toPerson } from "./person";
 import { users } from "./schema";
 
@@ -37,11 +38,7 @@ function homeColumns({ homeLat, homeLng }: ProfileChange) {
 /** Checks the new picture, and deletes the one that it replaces. */
 async function replaceAvatar(tx: Context, userId: UserId, avatarUrl: string | null) {
   const avatarKey = avatarUrl && mediaKeyOf(avatarUrl);
-  const [before] = await tx.db
-    .select()
-    .from(users)
-    .where(eq(users.id, userId))
-    .for("no key update");
+  const before = await lockUser(tx, userId);
   if (avatarKey) await requireOwnUpload(tx, userId, avatarKey, "picture");
   if (before?.avatarKey && before.avatarKey !== avatarKey) {
     await tx.db.delete(media).where(eq(media.key, before.avatarKey));

@@ -16,7 +16,7 @@ type Refresh = ServerPayloads["refresh"];
 /** The paths that each topic makes stale. */
 const TOPIC_PATHS: Record<RefreshTopic, RegExp> = {
   games: /^\/(games|invitations)(?!.*\/(messages|live)$)/,
-  friends: /^\/(friends|blocks|users$)/,
+  friends: /^\/(friends|blocks|notices|users$)/,
   entitlement: /^\/(entitlement|friends)/,
   erasure: /\/(messages|live)$/,
   profile: /^\/users\/me/,

@@ -38,6 +38,8 @@ export const errorSchema = z
     field: z.string().optional(),
     /** Narrows the code: which limit, or whether a game ended or was cancelled. */
     reason: z.string().optional(),
+    /** What the operator wrote for this user to read. */
+    note: z.string().optional(),
     retryAfterS: z.number().optional(),
   })
   .meta({ id: "Error" });

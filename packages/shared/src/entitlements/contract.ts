@@ -1,9 +1,10 @@
 import { z } from "zod";
 import type { EndpointTable } from "../common/endpoint";
-import { instantSchema, typedText } from "../common/fields";
+import { instantSchema } from "../common/fields";
 import { userIdSchema } from "../common/ids";
 import { ENTITLEMENT_STATUSES } from "./access";
 import { PLAN_IDS } from "./plans";
+import { usernameParams } from "../users/contract";
 
 export const entitlementSchema = z
   .object({
@@ -31,8 +32,6 @@ const saleTermsSchema = z.object({
   privacyUrl: z.string().nullable(),
 });
 export type SaleTerms = z.infer<typeof saleTermsSchema>;
-
-const usernameParams = z.object({ username: typedText(1, 40) });
 
 export const entitlementEndpoints = {
   getEntitlement: {

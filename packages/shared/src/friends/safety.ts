@@ -2,7 +2,7 @@ import { z } from "zod";
 import type { EndpointTable } from "../common/endpoint";
 import { pageOf, pageQuerySchema, typedText } from "../common/fields";
 import { userIdSchema } from "../common/ids";
-import { personSchema } from "../users/contract";
+import { personSchema, usernameParams } from "../users/contract";
 
 export const REPORT_REASONS = [
   "harassment",
@@ -13,6 +13,7 @@ export const REPORT_REASONS = [
 ] as const;
 export type ReportReason = (typeof REPORT_REASONS)[number];
 
+const LONGEST_SUSPENSION_NOTE = 300;
 export const LONGEST_REPORT = 1000;
 /** Also when either account is deleted meanwhile. */
 export const REPORT_KEPT_DAYS = 90;
@@ -75,5 +76,20 @@ export const safetyEndpoints = {
     access: "operator",
     query: pageQuerySchema,
     response: pageOf(reportSchema),
+  },
+  suspendUser: {
+    method: "put",
+    path: "/operator/suspensions/{username}",
+    summary: "Sign a user out, take them out of live games, and refuse their sign-in with `note`",
+    access: "operator",
+    params: usernameParams,
+    body: z.object({ note: typedText(0, LONGEST_SUSPENSION_NOTE).optional() }),
+  },
+  unsuspendUser: {
+    method: "delete",
+    path: "/operator/suspensions/{username}",
+    summary: "Let a suspended user sign in again",
+    access: "operator",
+    params: usernameParams,
   },
 } as const satisfies EndpointTable;

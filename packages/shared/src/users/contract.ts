@@ -87,3 +87,6 @@ export const userEndpoints = {
     body: z.object({ username: z.string().max(60) }),
   },
 } as const satisfies EndpointTable;
+
+/** How an operator's call names a user. */
+export const usernameParams = z.object({ username: typedText(1, 40) });
