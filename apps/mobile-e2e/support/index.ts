@@ -1,11 +1,11 @@
 import { test as base, expect } from "@playwright/test";
+import { createWorld, type Player, type World } from "@rtgo/testing/scenes";
 import { openPhone, type Phone, type PhoneOptions } from "./phone";
 import { startServer, type Server } from "./server";
-import { createWorld, type Player, type World } from "./world";
 
 export { longPress, pinsChangedBy } from "./map";
 export { LYON, type Phone } from "./phone";
-export type { Player, World } from "./world";
+export type { Player, World };
 export { expect };
 
 interface Fixtures {

@@ -1,11 +1,11 @@
 import type { Browser, BrowserContextOptions } from "@playwright/test";
 import { destination, type LatLng } from "@rtgo/shared";
+import { LYON, type Player } from "@rtgo/testing/scenes";
 import { PHONE, takeScreenshots } from "./screenshots";
 import { storedSession } from "./session";
 import { fitSignal } from "./signal";
-import type { Player } from "./world";
 
-export const LYON = { lat: 45.748, lng: 4.847 };
+export { LYON };
 
 export interface PhoneOptions extends BrowserContextOptions {
   /** The first address to open. */

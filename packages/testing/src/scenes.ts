@@ -1,5 +1,7 @@
-// The helpers that need only HTTP, for Playwright: it runs on Node, without Bun's APIs.
+// The helpers for Playwright and jest, which run on Node, without Bun's APIs.
 export * from "./befriend";
 export * from "./entitle";
 export * from "./games";
+export * from "./test-clock";
 export * from "./test-user";
+export * from "./world";

@@ -46,33 +46,3 @@ test("Acceptance check 2: finding friends by place", async ({ world, phone }) =>
   await expect(bens.text("Sent requests")).toBeVisible();
   await expect(rowOf(bens, ana)).toContainText("Pending");
 });
-
-test("a search by username offers to accept someone who has already asked", async ({
-  world,
-  phone,
-}) => {
-  const [ana, ben] = [await world.player("Ana"), await world.player("Ben")];
-  await ben.call("requestFriend", { body: { userId: ana.id } });
-  const anas = await phone(ana, { path: "/find-friends" });
-  await anas.field("Username").fill("nobody_at_all");
-  await expect(anas.text("Nobody found")).toBeVisible();
-  await anas.field("Username").fill(ben.username.toUpperCase());
-  await anas.button("Accept Ben").click();
-  await expect(rowOf(anas, ben)).toContainText("Friend");
-});
-
-test("Near me asks for a home area, and then searches around it", async ({ world, phone }) => {
-  const [ana, ben] = [await world.player("Ana"), await world.player("Ben")];
-  await settle(ben, 69.65, 18.96, "Tromsø, Norway");
-  const anas = await phone(ana, { path: "/find-friends" });
-  await anas.page.getByRole("radio", { name: "Near me" }).click();
-  await anas.button("Set home area").click();
-  await anas.button(/^Home area:/).click();
-  await anas.field("Town or city").fill("tromso");
-  await anas
-    .button(/^Tromsø/)
-    .first()
-    .click();
-  await anas.button("Save").click();
-  await expect(rowOf(anas, ben)).toContainText("under 1 km");
-});

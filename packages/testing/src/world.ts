@@ -1,12 +1,10 @@
-import { toIso } from "@rtgo/shared";
-import {
-  answerGame,
-  befriend,
-  entitle,
-  makeUser,
-  planGame,
-  type TestUser,
-} from "@rtgo/testing/scenes";
+import { DAY, HOUR, toIso } from "@rtgo/shared";
+import { befriend } from "./befriend";
+import { entitle } from "./entitle";
+import { answerGame, planGame } from "./games";
+import { makeUser, type TestUser } from "./test-user";
+
+export const LYON = { lat: 45.748, lng: 4.847 };
 
 export type World = ReturnType<typeof createWorld>;
 export type Player = Awaited<ReturnType<World["player"]>>;
@@ -41,3 +39,35 @@ export const createWorld = (url: string) => ({
 
   answer: answerGame,
 });
+
+/** A whole hour in UTC, that many days from today. */
+export const at = (days: number, hour = 9) =>
+  toIso(Math.floor(Date.now() / DAY + days) * DAY + hour * HOUR);
+
+export const pathOf = (game: { id: string }) => `/game/${game.id}`;
+
+export const drawQuarry = (owner: TestUser, name = "Old quarry") =>
+  owner.call("createBattlefield", {
+    body: {
+      name,
+      centerLat: 45.85,
+      centerLng: 4.85,
+      features: [
+        {
+          id: "pit",
+          kind: "area",
+          name: "Pit",
+          category: "zone",
+          color: "#1264a3",
+          coords: [
+            [4.848, 45.849],
+            [4.852, 45.849],
+            [4.851, 45.851],
+          ],
+        },
+      ],
+    },
+  });
+
+/** So that no toast of the set-up's notices covers the screen. */
+export const readNotices = (player: TestUser) => player.call("markNoticesRead", { body: {} });
