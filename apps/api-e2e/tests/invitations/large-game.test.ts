@@ -7,22 +7,7 @@ import {
   invitationOf,
   planGame,
 } from "@rtgo/testing";
-import { sql } from "drizzle-orm";
-import { makeUsers, outcomeOf } from "./support";
-
-/** Friends who never sign in, since hashing 500 passwords would take too long. */
-async function addFriends({ ctx: { db } }, user, count) {
-  const { rows } = await db.execute(sql`
-    with made as (
-      insert into users (auth_subject, display_name, created_at)
-      select gen_random_uuid(), 'Player ' || n, now() from generate_series(1, ${count}) n
-      returning id
-    )
-    insert into friendships (requester_id, addressee_id, state, created_at)
-    select ${user.id}, id, 'accepted', now() from made
-    returning addressee_id`);
-  return rows.map((row) => row.addressee_id);
-}
+import { addFriends, makeUsers, outcomeOf } from "./support";
 
 describeOnBothDatabases("a game with 500 players", (server) => {
   test("takes no more, and an answer in it wakes the organizer and not the other players", async () => {

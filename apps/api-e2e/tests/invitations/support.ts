@@ -1,8 +1,23 @@
-import { DAY, type GameId, toIso } from "@rtgo/shared";
+import { DAY, type GameId, toIso, type UserId } from "@rtgo/shared";
 import { invitationOf, makeUser, planGame, type TestServer, type TestUser } from "@rtgo/testing";
+import { sql } from "drizzle-orm";
 
 export const makeUsers = (server: TestServer, ...names: string[]) =>
   Promise.all(names.map((name) => makeUser(server, name)));
+
+/** Friends who never sign in, since hashing 500 passwords would take too long. */
+export async function addFriends({ ctx: { db } }: TestServer, user: TestUser, count: number) {
+  const { rows } = (await db.execute(sql`
+    with made as (
+      insert into users (auth_subject, display_name, created_at)
+      select gen_random_uuid(), 'Player ' || n, now() from generate_series(1, ${count}) n
+      returning id
+    )
+    insert into friendships (requester_id, addressee_id, state, created_at)
+    select ${user.id}, id, 'accepted', now() from made
+    returning addressee_id`)) as { rows: { addressee_id: UserId }[] };
+  return rows.map((row) => row.addressee_id);
+}
 
 /** Ana has invited Bo, who has not answered. */
 export async function invitedGame(server: TestServer, setUp = {}) {

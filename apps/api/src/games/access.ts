@@ -10,6 +10,7 @@ import {
 } from "@rtgo/shared";
 import { and, eq, gt, type SQL, sql } from "drizzle-orm";
 import { type Context, inTransaction } from "../context";
+import { queueForLock } from "../db/lock-queue";
 import { type InvitationRow, invitations } from "../invitations/schema";
 import { type GameRow, games } from "./schema";
 
@@ -40,6 +41,17 @@ export async function lockGames(tx: Context, which: SQL | undefined): Promise<Ga
   return rows.map((game) => asOf(game, tx.clock.now()));
 }
 
+/**
+ * A transaction that will lock this game, and holds no connection until its turn. The organizer
+ * has a queue of their own, so that a removal never waits behind 499 answers.
+ */
+export const inGameTransaction = <T>(
+  ctx: Context,
+  gameId: GameId,
+  queue: "organizer" | "others",
+  work: (tx: Context) => Promise<T>,
+): Promise<T> => queueForLock(ctx.db, `game/${gameId}/${queue}`, () => inTransaction(ctx, work));
+
 /** Runs `work` on each game that matches, holding one lock at a time. */
 export async function forEachGame(
   ctx: Context,
@@ -47,7 +59,7 @@ export async function forEachGame(
   work: (tx: Context, game: GameRow) => Promise<void>,
 ) {
   for (const { id } of await ctx.db.select({ id: games.id }).from(games).where(which)) {
-    await inTransaction(ctx, async (tx) => {
+    await inGameTransaction(ctx, id, "others", async (tx) => {
       const [game] = await lockGames(tx, and(eq(games.id, id), which));
       if (game) await work(tx, game);
     });

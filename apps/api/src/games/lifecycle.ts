@@ -1,9 +1,9 @@
 import { type GameId, MINUTE, Refusal, type UserId } from "@rtgo/shared";
 import { and, eq, not } from "drizzle-orm";
-import { askToRefresh, type Context, currentDate, inTransaction } from "../context";
+import { askToRefresh, type Context, currentDate } from "../context";
 import type { Job } from "../jobs/job";
 import { sendNotice } from "../notices/send";
-import { forEachGame, isLiveAt, lockOwnGame, requireOpen } from "./access";
+import { forEachGame, inGameTransaction, isLiveAt, lockOwnGame, requireOpen } from "./access";
 import { audienceOf, inviteesOf } from "./audience";
 import { snapshotBattlefield } from "./battlefield";
 import { type GameRow, games } from "./schema";
@@ -35,7 +35,7 @@ export const finish = (tx: Context, game: GameRow) =>
   moveGame(tx, game, { state: "ended", liveEndedAt: game.liveEndedAt ?? currentDate(tx) });
 
 export const startGame = (ctx: Context, userId: UserId, id: GameId) =>
-  inTransaction(ctx, async (tx) => {
+  inGameTransaction(ctx, id, "organizer", async (tx) => {
     const game = await lockOwnGame(tx, userId, id);
     requireOpen(game);
     if (game.state === "live") return;
@@ -45,7 +45,7 @@ export const startGame = (ctx: Context, userId: UserId, id: GameId) =>
   });
 
 export const endGame = (ctx: Context, userId: UserId, id: GameId) =>
-  inTransaction(ctx, async (tx) => {
+  inGameTransaction(ctx, id, "organizer", async (tx) => {
     const game = await lockOwnGame(tx, userId, id);
     if (game.state === "ended") return;
     requireOpen(game);
@@ -54,7 +54,7 @@ export const endGame = (ctx: Context, userId: UserId, id: GameId) =>
   });
 
 export const deleteGame = (ctx: Context, userId: UserId, id: GameId) =>
-  inTransaction(ctx, async (tx) => {
+  inGameTransaction(ctx, id, "organizer", async (tx) => {
     const game = await lockOwnGame(tx, userId, id);
     if (game.state === "live") throw new Refusal("game_live", "End the game before deleting it");
     if (game.state === "planned") return cancel(tx, game);

@@ -13,7 +13,7 @@ import { askToRefresh, type Context, inTransaction } from "../context";
 import { theRow } from "../db/rows";
 import { announceNewPlan } from "../invitations/new-plan";
 import type { Charge } from "../rate-limit/limiter";
-import { lockGames, lockOwnGame, requireOpen } from "./access";
+import { inGameTransaction, lockGames, lockOwnGame, requireOpen } from "./access";
 import { audienceOf } from "./audience";
 import { planOf, requireOwnBattlefield } from "./battlefield";
 import { type GameRow, games } from "./schema";
@@ -81,7 +81,7 @@ export function updateGame(
   id: GameId,
   { startAt, endAt, notes, ...rest }: Partial<GameInput>,
 ): Promise<void> {
-  return inTransaction(ctx, async (tx) => {
+  return inGameTransaction(ctx, id, "organizer", async (tx) => {
     if (rest.battlefieldId) await requireOwnBattlefield(tx, userId, rest.battlefieldId);
     const game = await lockOwnGame(tx, userId, id);
     requireOpen(game);

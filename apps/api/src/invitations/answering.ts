@@ -7,7 +7,7 @@ import {
   type UserId,
 } from "@rtgo/shared";
 import { and, eq } from "drizzle-orm";
-import { type Context, currentDate, inTransaction } from "../context";
+import { type Context, currentDate } from "../context";
 import { friendshipOf } from "../friends/relations";
 import { friendships } from "../friends/schema";
 import type { GameRow } from "../games/schema";
@@ -18,7 +18,7 @@ import { applyAnswer, applyUndo, type Situation } from "./answer-rules";
 import { toInvitation } from "./present";
 import { isFirstArrival, type Receipt } from "./receipts";
 import type { InvitationRow } from "./schema";
-import { lockInvitation, saveMove } from "./store";
+import { saveMove, withLockedInvitation } from "./store";
 
 /** Takes no lock: an unfriending under way waits for the game's, and so comes after the answer. */
 async function isFriendOfOrganizer(tx: Context, { organizerId }: GameRow, userId: UserId) {
@@ -33,8 +33,7 @@ function respond(
   receipt: Receipt & { invitationId: InvitationId },
   decide: (tx: Context, situation: Situation) => Promise<InvitationRow>,
 ): Promise<Invitation> {
-  return inTransaction(ctx, async (tx) => {
-    const { game, row } = await lockInvitation(tx, userId, receipt.invitationId);
+  return withLockedInvitation(ctx, userId, receipt.invitationId, async (tx, game, row) => {
     if (row.inviteeId !== userId) throw new Refusal("forbidden", "Only the invitee can answer");
     if (!(await isFirstArrival(tx, receipt))) return toInvitation(row);
 

@@ -11,10 +11,10 @@ import {
   type UserId,
 } from "@rtgo/shared";
 import { and, count, eq, inArray } from "drizzle-orm";
-import { askToRefresh, type Context, currentDate, inTransaction } from "../context";
+import { askToRefresh, type Context, currentDate } from "../context";
 import { theRow } from "../db/rows";
 import { friendsAmong } from "../friends/relations";
-import { lockOwnGame, requireOpen } from "../games/access";
+import { inGameTransaction, lockOwnGame, requireOpen } from "../games/access";
 import { planOf } from "../games/battlefield";
 import { invitationThat } from "../games/membership";
 import type { GameRow } from "../games/schema";
@@ -83,7 +83,7 @@ export function invite(
   userId: UserId,
   { gameId, inviteeIds }: { gameId: GameId; inviteeIds: UserId[] },
 ): Promise<InviteResult> {
-  return inTransaction(ctx, async (tx) => {
+  return inGameTransaction(ctx, gameId, "organizer", async (tx) => {
     // Held to the commit, so an unfriending or a block comes wholly before or wholly after.
     const friends = await friendsAmong(tx, userId, inviteeIds);
     const game = await lockOwnGame(tx, userId, gameId);

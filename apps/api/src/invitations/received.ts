@@ -9,9 +9,9 @@ import {
 } from "@rtgo/shared";
 import { and, desc, eq, inArray, not, sql } from "drizzle-orm";
 import { z } from "zod";
-import { askToRefresh, type Context, inTransaction } from "../context";
+import { askToRefresh, type Context } from "../context";
 import { readCursor, toPage } from "../db/paging";
-import { lockGames } from "../games/access";
+import { forEachGame } from "../games/access";
 import { games } from "../games/schema";
 import { toInvitation } from "./present";
 import { invitations } from "./schema";
@@ -34,17 +34,18 @@ export async function listInvitations(
   return { ...page, items: page.items.map(toInvitation) };
 }
 
-export const markSeen = (ctx: Context, userId: UserId, ids: InvitationId[]) =>
-  inTransaction(ctx, async (tx) => {
-    const unseen = and(
-      eq(invitations.inviteeId, userId),
-      inArray(invitations.id, ids),
-      not(invitations.seen),
-    );
-    const gameIds = tx.db.select({ id: invitations.gameId }).from(invitations).where(unseen);
-    const locked = await lockGames(tx, inArray(games.id, gameIds));
-    await tx.db.update(invitations).set({ seen: true }).where(unseen);
-    for (const { id, organizerId } of locked) {
-      if (organizerId) askToRefresh(tx, [organizerId], "games", id);
-    }
+export function markSeen(ctx: Context, userId: UserId, ids: InvitationId[]) {
+  const unseen = and(
+    eq(invitations.inviteeId, userId),
+    inArray(invitations.id, ids),
+    not(invitations.seen),
+  );
+  const gameIds = ctx.db.select({ id: invitations.gameId }).from(invitations).where(unseen);
+  return forEachGame(ctx, inArray(games.id, gameIds), async (tx, { id, organizerId }) => {
+    await tx.db
+      .update(invitations)
+      .set({ seen: true })
+      .where(and(unseen, eq(invitations.gameId, id)));
+    if (organizerId) askToRefresh(tx, [organizerId], "games", id);
   });
+}

@@ -1,7 +1,7 @@
 import { type GameId, MINUTE, Refusal, REMINDER_PAUSE_MS, SECOND, type UserId } from "@rtgo/shared";
 import { eq, lte } from "drizzle-orm";
-import { askToRefresh, type Context, currentDate, inTransaction } from "../context";
-import { forEachGame, lockOwnGame, requireOpen } from "../games/access";
+import { askToRefresh, type Context, currentDate } from "../context";
+import { forEachGame, inGameTransaction, lockOwnGame, requireOpen } from "../games/access";
 import { inviteesOf } from "../games/audience";
 import { type GameRow, games } from "../games/schema";
 import type { Job } from "../jobs/job";
@@ -15,7 +15,7 @@ async function remind(tx: Context, game: GameRow): Promise<number> {
 }
 
 export const remindInvitees = (ctx: Context, userId: UserId, id: GameId) =>
-  inTransaction(ctx, async (tx) => {
+  inGameTransaction(ctx, id, "organizer", async (tx) => {
     const game = await lockOwnGame(tx, userId, id);
     requireOpen(game);
     const waitMs = (game.remindedAt?.getTime() ?? 0) + REMINDER_PAUSE_MS - tx.clock.now();

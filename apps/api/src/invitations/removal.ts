@@ -8,7 +8,7 @@ import {
   type UserId,
 } from "@rtgo/shared";
 import { and, eq, inArray, or } from "drizzle-orm";
-import { type Context, inTransaction } from "../context";
+import { type Context } from "../context";
 import { lockGames, requireOpen } from "../games/access";
 import { announceRoster } from "../games/audience";
 import { invitationThat } from "../games/membership";
@@ -17,7 +17,7 @@ import { markRead } from "../notices/inbox";
 import { sendNotice } from "../notices/send";
 import { toInvitation } from "./present";
 import { invitations } from "./schema";
-import { factsOf, lockInvitation, nextVersion, NO_ANSWER, saveMove } from "./store";
+import { factsOf, nextVersion, NO_ANSWER, saveMove, withLockedInvitation } from "./store";
 
 /** Removes the invitee where the table allows it, and gives the result. The game must be locked. */
 export async function removeFromGame(
@@ -48,8 +48,7 @@ export async function removeFromGame(
 }
 
 export function removeInvitee(ctx: Context, userId: UserId, id: InvitationId): Promise<Invitation> {
-  return inTransaction(ctx, async (tx) => {
-    const { game, row } = await lockInvitation(tx, userId, id);
+  return withLockedInvitation(ctx, userId, id, async (tx, game, row) => {
     if (game.organizerId !== userId) {
       throw new Refusal("forbidden", "Only the organizer removes an invitee. Decline instead.");
     }

@@ -9,7 +9,7 @@ import { and, eq, getTableColumns, or, sql } from "drizzle-orm";
 import { toSnakeCase } from "drizzle-orm/casing";
 import { type Context, currentDate } from "../context";
 import { theRow } from "../db/rows";
-import { lockGames } from "../games/access";
+import { inGameTransaction, lockGames } from "../games/access";
 import { type GameRow, games } from "../games/schema";
 import { type InvitationRow, invitations } from "./schema";
 
@@ -52,10 +52,22 @@ export async function visibleInvitation(ctx: Context, userId: UserId, id: Invita
 }
 
 /** Reads the invitation again once its game is locked, since it may have moved meanwhile. */
-export async function lockInvitation(tx: Context, userId: UserId, id: InvitationId) {
-  const { gameId } = await visibleInvitation(tx, userId, id);
-  const game = theRow(await lockGames(tx, eq(games.id, gameId)));
-  return { game, row: await visibleInvitation(tx, userId, id) };
+export async function withLockedInvitation<T>(
+  ctx: Context,
+  userId: UserId,
+  id: InvitationId,
+  work: (tx: Context, game: GameRow, row: InvitationRow) => Promise<T>,
+): Promise<T> {
+  const { gameId, inviteeId } = await visibleInvitation(ctx, userId, id);
+  return inGameTransaction(
+    ctx,
+    gameId,
+    inviteeId === userId ? "others" : "organizer",
+    async (tx) => {
+      const game = theRow(await lockGames(tx, eq(games.id, gameId)));
+      return work(tx, game, await visibleInvitation(tx, userId, id));
+    },
+  );
 }
 
 /** Writes any number of invitations in one statement. Their game must be locked. */
