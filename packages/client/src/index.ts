@@ -5,6 +5,7 @@ export * from "./chat";
 export * from "./client";
 export { isRefusal, isTemporary, NoConnection } from "./common/failures";
 export type { ShownMarker } from "./live/markers";
+export type { OwnPlace } from "./live/own-place";
 export * from "./entitlements";
 export * from "./games";
 export * from "./invitations";

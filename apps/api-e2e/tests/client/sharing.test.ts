@@ -189,3 +189,37 @@ test("a GPS left on with nobody signed in is turned off at its next fix", async 
   await bo.walkTo(0);
   expect(bo.device.location.gpsOn).toBe(false);
 });
+
+test("the phone knows whether the team has been told of a pause", async () => {
+  const { bo } = await field.game();
+  const { live } = bo.account;
+  await bo.walkTo(0);
+  bo.device.network.set(false);
+  await live.setSharing(false);
+  const arrived = live.pauseArrives();
+  server.clock.advance(MINUTE);
+  expect(await arrived).toBe(false);
+  bo.device.network.set(true);
+  await eventually(async () => expect(await live.pauseArrives()).toBe(true));
+});
+
+test("sharing stays off in a game, after playing another and a restart", async () => {
+  const { gameId, bo } = await field.game();
+  await bo.account.live.setSharing(false);
+  await bo.account.live.join((await makeLiveGame(bo.user, [])).id);
+  expect(bo.device.location.gpsOn).toBe(true);
+  await bo.launch();
+  await bo.account.live.join(gameId);
+  expect(bo.device.location.gpsOn).toBe(false);
+});
+
+test.each([
+  ["is killed for it", (phone) => phone.launch()],
+  ["wakes with no fix", (phone) => phone.device.location.deliver()],
+])("with location revoked, the team sees a pause when the app %s", async (_, notice) => {
+  const { ana, bo } = await field.game();
+  await bo.walkTo(0);
+  bo.device.location.allowed = { ...bo.device.location.allowed, foreground: "denied" };
+  await notice(bo);
+  await paused(ana, bo);
+});

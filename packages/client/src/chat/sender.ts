@@ -1,4 +1,4 @@
-import { type ChatMessage, chatSendSchema, invalidInput, Refusal } from "@rtgo/shared";
+import { type ChatMessage, chatSendSchema, invalidInput, Refusal, toIso } from "@rtgo/shared";
 import { z } from "zod";
 import { createStore } from "zustand/vanilla";
 import type { AccountScope } from "../account/scope";
@@ -36,8 +36,9 @@ export function createSender(
   const { api, connection, device, outbox } = scope;
   const refused = scope.keptStore("chat/refused", z.array(outgoingSchema), []);
 
-  async function deliver({ clientId, payload }: OutgoingMessage) {
-    const { message } = await connection.deliver("chat:send", toWire(clientId, payload));
+  async function deliver({ clientId, payload, queuedAt }: OutgoingMessage) {
+    const sent = { ...toWire(clientId, payload), writtenAt: toIso(queuedAt) };
+    const { message } = await connection.deliver("chat:send", sent);
     onSent(message);
   }
 

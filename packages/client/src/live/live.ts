@@ -1,8 +1,10 @@
-import { autoEndOf, type GameId, type LiveSnapshot, Refusal } from "@rtgo/shared";
+import { autoEndOf, type GameId, gameIdSchema, type LiveSnapshot, Refusal } from "@rtgo/shared";
+import { z } from "zod";
 import type { AccountScope } from "../account/scope";
 import { createHooks } from "../common/hooks";
 import { createFeed } from "./feed";
 import { createMarkers } from "./markers";
+import { createOwnPlace } from "./own-place";
 import { createSharing } from "./sharing";
 import {
   IDLE,
@@ -17,6 +19,8 @@ import { createTeam } from "./team";
 
 export type Live = ReturnType<typeof createLive>;
 
+const MAX_REMEMBERED_GAMES = 20;
+
 const playedIn = (state: LiveState) => (state.phase === "live" ? state.gameId : null);
 const sharedWith = (state: LiveState) =>
   state.phase === "live" && state.wantsSharing ? state.gameId : null;
@@ -27,6 +31,7 @@ export function createLive(scope: AccountScope) {
   const { clock, connection, device, report, userId } = scope;
   const store = scope.keptStore("live/game", liveStateSchema, IDLE);
   const state = store.getState;
+  const sharingOffIn = scope.keptStore("live/sharingOffIn", z.array(gameIdSchema), []);
   const joined = createHooks<[GameId]>(report);
   const team = createTeam(scope);
   const markers = createMarkers(scope, () => playedIn(state()));
@@ -34,6 +39,12 @@ export function createLive(scope: AccountScope) {
     target: () => sharedWith(state()),
     onOwnPosition: (position) => team.move([position]),
     onRefused: (gameId, refusal) => heed(gameId, refusal) || report(refusal),
+    onOtherPhone(gameId) {
+      if (gameId !== sharedWith(state())) return;
+      dispatch({ type: "sharingChosen", on: false });
+      // The player's pin goes back to where the team sees it.
+      void feed.sync();
+    },
   });
   const feed = createFeed(scope, {
     target: () => (isJoined(state()) ? state().gameId : null),
@@ -71,12 +82,13 @@ export function createLive(scope: AccountScope) {
   function stopSharingBy(event: LiveEvent) {
     const gameId = sharedWith(state());
     dispatch(event);
-    if (gameId && gameId !== sharedWith(state())) void sharing.pause(gameId);
+    if (gameId && gameId !== sharedWith(state())) sharing.pause(gameId);
   }
 
   function admit(gameId: GameId, snapshot: LiveSnapshot) {
     const { organizerId, liveStartedAt } = snapshot;
-    stopSharingBy({ type: "admitted", gameId, organizerId, liveStartedAt });
+    const wantsSharing = !sharingOffIn.getState().includes(gameId);
+    stopSharingBy({ type: "admitted", gameId, organizerId, liveStartedAt, wantsSharing });
     team.reset(snapshot);
     markers.reset(snapshot.markers);
     const own = sharing.ownPosition();
@@ -107,6 +119,17 @@ export function createLive(scope: AccountScope) {
   async function askPermission() {
     await device.location.askForeground();
     await sharing.update();
+  }
+
+  async function setSharing(on: boolean) {
+    const { gameId } = state();
+    const others = sharingOffIn.getState().filter((each) => each !== gameId);
+    const off = on || !gameId ? others : [gameId, ...others];
+    sharingOffIn.setState(off.slice(0, MAX_REMEMBERED_GAMES), true);
+    stopSharingBy({ type: "sharingChosen", on });
+    const own = team.positions.getState()[userId];
+    if (!on && own) team.move([{ ...own, sharing: false }]);
+    await (on ? askPermission() : Promise.all([applied, scope.records.stored()]));
   }
 
   async function leave() {
@@ -161,11 +184,12 @@ export function createLive(scope: AccountScope) {
     /** Marker changes that the server refused. Whoever shows them empties it. */
     undoneMarkers: markers.undone,
     sharing: sharing.store,
+    ownPlace: createOwnPlace(scope, () => sharing.store.getState().on),
     /** Runs each time the socket has entered the game's room. Events before it were missed. */
     onJoined: joined.add,
 
     /**
-     * Starts sharing, and leaves any other game. Throws a `Refusal` or `NoConnection`, except for
+     * Starts sharing, unless it was turned off there, and leaves any other game. Throws a `Refusal` or `NoConnection`, except for
      * the game that is already joined, which opens with no signal.
      */
     async join(gameId: GameId) {
@@ -179,11 +203,12 @@ export function createLive(scope: AccountScope) {
     },
     /** Stops sharing and forgets the game, or an `over` notice. The invitation stays as it is. */
     leave,
-    async setSharing(on: boolean) {
-      stopSharingBy({ type: "sharingChosen", on });
-      const own = team.positions.getState()[userId];
-      if (!on && own) team.move([{ ...own, sharing: false }]);
-      await (on ? askPermission() : Promise.all([applied, scope.records.stored()]));
+    setSharing,
+    pauseArrives: sharing.pauseArrives,
+    /** Shares from this phone, in place of another of the same account. */
+    takeOver() {
+      sharing.takeOver(playedIn(state()));
+      return setSharing(true);
     },
     addMarker: markers.add,
     removeMarker: markers.remove,

@@ -8,8 +8,10 @@ import {
   type LatLng,
   type LiveMarker,
   liveMarkerSchema,
+  type MarkerId,
   markerIdSchema,
   type UserId,
+  userIdSchema,
 } from "@rtgo/shared";
 import { z } from "zod";
 import { createStore } from "zustand/vanilla";
@@ -32,7 +34,9 @@ export interface ShownMarker extends MarkerDraft {
 const draftSchema = CLIENT_EVENTS["marker:add"].payload.omit({ clientId: true });
 
 const changeSchema = z.discriminatedUnion("action", [
-  draftSchema.extend({ action: z.literal("add"), key: z.string() }),
+  draftSchema.extend({ action: z.literal("add"), key: z.string(),
+ /** The user, unless this restores someone else's marker. */
+ creatorId: userIdSchema.optional() }),
   z.object({
     action: z.literal("remove"),
     gameId: gameIdSchema,
@@ -120,13 +124,21 @@ export function createMarkers(scope: AccountScope, liveGameId: () => GameId | nu
     for (const { payload } of queue.waiting.getState()) {
       if (payload.gameId !== liveGameId()) continue;
       if (payload.action === "remove") markers.delete(payload.key);
-      else if (!markers.has(payload.key)) put(payload.key, payload, userId, true);
+      else if (!markers.has(payload.key)) put(payload.key, payload, payload.creatorId ?? userId, true);
     }
     shown.setState([...markers.values()], true);
   }
   confirmed.subscribe(show);
   queue.waiting.subscribe(show);
   show();
+
+  async function add(draft: MarkerDraft & { restores?: MarkerId }, creatorId = userId) {
+    const parsed = draftSchema.safeParse({ ...draft, gameId: liveGameId() });
+    if (!parsed.success) throw invalidInput(parsed.error);
+    const clientId = scope.device.newId();
+    const key = keyOf({ creatorId, clientId });
+    await queue.add({ ...parsed.data, action: "add", key, creatorId }, clientId);
+  }
 
   return {
     shown,
@@ -137,19 +149,15 @@ export function createMarkers(scope: AccountScope, liveGameId: () => GameId | nu
         markers.filter((marker) => !removed.has(keyOf(marker))),
         true,
       ),
-    async add(draft: MarkerDraft) {
-      const parsed = draftSchema.safeParse({ ...draft, gameId: liveGameId() });
-      if (!parsed.success) throw invalidInput(parsed.error);
-      const clientId = scope.device.newId();
-      const key = keyOf({ creatorId: userId, clientId });
-      await queue.add({ ...parsed.data, action: "add", key }, clientId);
-    },
+    add: (draft: MarkerDraft) => add(draft),
+    /** Answers the way to undo it. */
     async remove(key: string) {
       const gameId = liveGameId();
       const marker = shown.getState().find((each) => each.key === key);
-      if (!gameId || !marker) return;
+      if (!gameId || !marker) return undefined;
       const markerId = confirmed.getState().find((each) => keyOf(each) === key)?.id ?? null;
       await queue.add({ action: "remove", gameId, key, name: marker.name, markerId });
+      return () => add({ ...marker, restores: markerId ?? undefined }, marker.creatorId);
     },
   };
 }

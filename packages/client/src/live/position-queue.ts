@@ -22,24 +22,28 @@ const FIXES_PER_BATCH = LIMITS.fixesPerBatch / 5;
 interface Listeners {
   onRefused(gameId: GameId, refusal: Refusal): void;
   /** Why the server dropped a fix, or null once it takes one again. */
-  onVerdict(error: ErrorBody | null): void;
+  onVerdict(gameId: GameId, error: ErrorBody | null): void;
 }
 
 /** A game's fixes and its "sharing off" share a lane, so that neither overtakes the other. */
 export function createPositionQueue({ outbox, connection }: AccountScope, listeners: Listeners) {
   const lane = ({ gameId }: { gameId: GameId }) => `positions/${gameId}`;
   let sentAhead: string | undefined;
+  let takingOver: GameId | null = null;
 
   async function sendBatch(items: Queued<QueuedFix>[]) {
     const [first] = items;
     if (!first) return;
     const { gameId } = first.payload;
+    const takeOver = takingOver === gameId || undefined;
     const { refused } = await connection.deliver("position:batch", {
       gameId,
       clientId: first.clientId,
+      takeOver,
       fixes: items.map(({ clientId, payload }) => ({ ...payload, clientId, gameId: undefined })),
     });
-    listeners.onVerdict(refused.at(-1)?.error ?? null);
+    if (takeOver && refused.length < items.length) takingOver = null;
+    listeners.onVerdict(gameId, refused.at(-1)?.error ?? null);
   }
 
   const fixes = outbox.registerBatched<QueuedFix>({
@@ -77,5 +81,8 @@ export function createPositionQueue({ outbox, connection }: AccountScope, listen
     isEmpty: () => fixes.newest() === undefined,
     keepOnly: (gameId: GameId | null) => fixes.discard(({ payload }) => payload.gameId !== gameId),
     pause: (gameId: GameId) => pauses.add({ gameId }),
+    pauses: pauses.waiting,
+    /** The next fix for this game displaces another phone of the account. */
+    takeOver: (gameId: GameId | null) => void (takingOver = gameId),
   };
 }

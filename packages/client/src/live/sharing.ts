@@ -1,9 +1,12 @@
 import {
   type ErrorBody,
   type GameId,
+  gameIdSchema,
   knownOrNull,
+  OTHER_PHONE,
   type Position,
   type Refusal,
+  SECOND,
   toIso,
 } from "@rtgo/shared";
 import { createStore } from "zustand/vanilla";
@@ -19,6 +22,8 @@ interface SharingState {
   permission: LocationPermission | null;
   /** Why the server dropped the last fix. */
   problem: ErrorBody | null;
+  /** Sharing has stopped, but the team has not been told yet. */
+  pauseWaiting: boolean;
 }
 
 interface SharingOptions {
@@ -26,24 +31,34 @@ interface SharingOptions {
   target(): GameId | null;
   onOwnPosition(position: Position): void;
   onRefused(gameId: GameId, refusal: Refusal): void;
+  /** Another phone of the account is the one that shares with this game. */
+  onOtherPhone(gameId: GameId): void;
 }
 
 const UNKNOWN_BATTERY: BatteryReading = { batteryPct: null, charging: false };
+
+const PAUSE_WAIT_MS = 2 * SECOND;
 
 const rounded = (value: number, decimals: number) => Number(value.toFixed(decimals));
 
 /** Keeps the GPS on exactly while there is a game to share with, and queues its fixes. */
 export function createSharing(scope: AccountScope, options: SharingOptions) {
   const { device, clock, report, userId } = scope;
-  const store = createStore<SharingState>(() => ({ on: false, permission: null, problem: null }));
+  const store = createStore<SharingState>(() => ({ on: false, permission: null, problem: null, pauseWaiting: false }));
+  // Kept, because the system kills an app whose permission is taken away.
+  const sentTo = scope.keptStore("live/sentTo", gameIdSchema.nullable(), null);
   const queue = createPositionQueue(scope, {
     onRefused: options.onRefused,
-    onVerdict(problem) {
+    onVerdict(inGame, problem) {
+      if (problem?.reason === OTHER_PHONE) return options.onOtherPhone(inGame);
       if (problem !== store.getState().problem) store.setState({ problem });
       // The phone's clock jumped while the app was in a pocket.
       if (problem?.reason === "in_the_future") void scope.setClock();
     },
   });
+  const showPauseWaiting = () => store.setState({ pauseWaiting: queue.pauses.getState().length > 0 });
+  queue.pauses.subscribe(showPauseWaiting);
+  showPauseWaiting();
   let battery = UNKNOWN_BATTERY;
   let gameId: GameId | null = null;
   let own: Position | null = null;
@@ -74,10 +89,19 @@ export function createSharing(scope: AccountScope, options: SharingOptions) {
     onFix: showOwn,
     send(fix, isRepeat) {
       if (isRepeat) showOwn(fix);
-      if (gameId && (!isRepeat || queue.isEmpty())) void queue.add(describe(fix, gameId));
+      if (!gameId || (isRepeat && !queue.isEmpty())) return;
+      sentTo.setState(gameId, true);
+      void queue.add(describe(fix, gameId));
     },
   });
   scope.onDispose(tracker.reset);
+
+  function pause(inGame: GameId) {
+    sentTo.setState(null, true);
+    queue.takeOver(null);
+    void queue.pause(inGame);
+    if (own?.gameId === inGame) options.onOwnPosition((own = { ...own, sharing: false }));
+  }
 
   /** Call it when the target or the permission may have changed. */
   async function update() {
@@ -96,15 +120,31 @@ export function createSharing(scope: AccountScope, options: SharingOptions) {
     store.setState({ on, permission });
     if (on) await device.location.start();
     else tracker.reset();
+    if (!on && gameId && sentTo.getState() === gameId) pause(gameId);
   }
 
   return {
     store,
-    pause: queue.pause,
+    pause,
+    takeOver: queue.takeOver,
+    /** Whether the team has been told of the pause, after a short wait for the server's answer. */
+    pauseArrives: () =>
+      new Promise<boolean>((resolve) => {
+        const answer = () => {
+          stopWatching();
+          cancelWait();
+          resolve(!store.getState().pauseWaiting);
+        };
+        const stopWatching = store.subscribe(({ pauseWaiting }) => pauseWaiting || answer());
+        const cancelWait = clock.after(PAUSE_WAIT_MS, answer);
+        if (!store.getState().pauseWaiting) answer();
+      }),
     ownPosition: () => own,
     update: () => update().catch(report),
     async take(fixes: DeviceFix[]) {
       if (!gameId) return device.location.stop();
+      // A wake-up with no fix may be the only sign that the permission is gone.
+      if (fixes.length === 0) await update();
       battery = await device.battery.read().catch(() => UNKNOWN_BATTERY);
       if (gameId) tracker.take(fixes);
     },

@@ -24,7 +24,7 @@ export const IDLE: LiveState = { phase: "idle", gameId: null };
 export type Interruption = "ended" | "removed" | "accessLost";
 
 export type LiveEvent =
-  | ({ type: "admitted" } & Omit<z.infer<typeof joinedSchema>, "wantsSharing">)
+  | ({ type: "admitted" } & z.infer<typeof joinedSchema>)
   | { type: Interruption; gameId: GameId }
   | { type: "sharingChosen"; on: boolean }
   | { type: "left" };
@@ -35,11 +35,11 @@ export const isJoined = (state: LiveState) => state.phase === "live" || state.ph
 export function nextState(state: LiveState, event: LiveEvent): LiveState {
   switch (event.type) {
     case "admitted": {
-      const { gameId, organizerId, liveStartedAt } = event;
+      const { gameId, organizerId, liveStartedAt, wantsSharing } = event;
       if (isJoined(state) && state.gameId === gameId) {
         return state.phase === "live" ? state : { ...state, phase: "live" };
       }
-      return { phase: "live", gameId, organizerId, liveStartedAt, wantsSharing: true };
+      return { phase: "live", gameId, organizerId, liveStartedAt, wantsSharing };
     }
     case "sharingChosen":
       return isJoined(state) ? { ...state, wantsSharing: event.on } : state;

@@ -30,8 +30,15 @@ interface TrackerOptions {
 /** Fixes never come exactly on time, and one that is a little early is as good. */
 const SLACK_MS = SECOND / 2;
 
-const isPlace = ({ lat, lng, takenAt }: DeviceFix) =>
+export const isPlace = ({ lat, lng, takenAt }: DeviceFix) =>
   Math.abs(lat) <= 90 && Math.abs(lng) <= 180 && !isNullIsland({ lat, lng }) && takenAt > 0;
+
+export const toSample = (raw: DeviceFix, clock: ServerClock): Sample => ({
+  lat: raw.lat,
+  lng: raw.lng,
+  accuracyM: knownOrNull(raw.accuracyM) ?? IMPRECISE_ABOVE_M,
+  recordedAt: Math.min(clock.fromPhoneTime(raw.takenAt), clock.now()),
+});
 
 /** Thins the GPS's fixes down to the ones worth a radio message. */
 export function createTracker({ clock, onFix, send }: TrackerOptions) {
@@ -61,11 +68,10 @@ export function createTracker({ clock, onFix, send }: TrackerOptions) {
   }
 
   function follow(raw: DeviceFix) {
-    const recordedAt = Math.min(clock.fromPhoneTime(raw.takenAt), clock.now());
+    const sample = toSample(raw, clock);
+    const { recordedAt } = sample;
     const isOld = raw.takenAt === lastTakenAt || recordedAt < (track.believed?.recordedAt ?? 0);
     if (!isPlace(raw) || isOld) return;
-    const accuracyM = knownOrNull(raw.accuracyM) ?? IMPRECISE_ABOVE_M;
-    const sample = { lat: raw.lat, lng: raw.lng, accuracyM, recordedAt };
     const motion = { speedMps: speedOf(raw, sample), headingDeg: raw.headingDeg };
     const { believed, doubted } = track;
     const { fix, ...next } = followTrack(track, { ...sample, ...motion });

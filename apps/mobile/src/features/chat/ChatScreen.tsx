@@ -7,10 +7,10 @@ import { StyleSheet } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { useAccount } from "../../client-context";
 import { type ScreenProps, useHeader } from "../../navigation";
-import { space } from "../../theme";
-import { Banner, ListRow, Screen, Sheet } from "../../ui";
+import { ListRow, Screen, Sheet, useConfirm, useUnsavedGuard } from "../../ui";
 import { GatedScreen } from "../entitlements";
 import { PersonSheet } from "../friends";
+import { ClosedBanner } from "./ClosedBanner";
 import { Composer } from "./Composer";
 import { MessageList } from "./MessageList";
 import { PlayerPicker } from "./PlayerPicker";
@@ -37,6 +37,9 @@ function Conversation({ route, navigation }: ScreenProps<"Chat">) {
   const player = useVoicePlayer();
   const [picking, setPicking] = useState(false);
   const [sender, setSender] = useState<Person | null>(null);
+  const [recording, setRecording] = useState(false);
+  const confirm = useConfirm();
+  useUnsavedGuard(recording);
   const playing = phase === "live";
   const name = nameOf(thread);
 
@@ -47,10 +50,24 @@ function Conversation({ route, navigation }: ScreenProps<"Chat">) {
     return playing ? undefined : connection.onConnected(catchUp);
   }, [chat, connection, gameId, playing]);
 
-  function open(chosen: ThreadId) {
-    player.stop();
+  const { stop: stopPlaying } = player;
+  useEffect(() => {
+    if (recording) stopPlaying();
+  }, [recording, stopPlaying]);
+
+  const confirmDiscard = () =>
+    confirm({
+      title: t("chat.record.discardTitle"),
+      confirmLabel: t("chat.record.discard"),
+      cancelLabel: t("chat.record.keep"),
+      destructive: true,
+    });
+
+  async function open(chosen: ThreadId) {
+    stopPlaying();
     setPicking(false);
     setSender(null);
+    if (recording && chosen !== thread && !(await confirmDiscard())) return;
     navigation.setParams({ withUserId: chosen === "public" ? undefined : chosen });
   }
 
@@ -78,18 +95,10 @@ function Conversation({ route, navigation }: ScreenProps<"Chat">) {
             gameId={gameId}
             thread={thread}
             placeholder={withUserId ? t("chat.toPlayer", { name }) : t("chat.toEveryone")}
-            onRecording={player.stop}
+            onRecording={setRecording}
           />
         ) : (
-          <Banner
-            tone="neutral"
-            message={t(phase === "over" ? "chat.over" : "chat.notJoined")}
-            action={{
-              label: t("chat.openGame"),
-              onPress: () => navigation.popTo("GameDetail", { gameId }),
-            }}
-            style={styles.closed}
-          />
+          <ClosedBanner gameId={gameId} />
         )}
       </KeyboardAvoidingView>
       <Sheet flush open={picking} title={t("chat.newPrivate")} onClose={() => setPicking(false)}>
@@ -108,4 +117,4 @@ function Conversation({ route, navigation }: ScreenProps<"Chat">) {
   );
 }
 
-const styles = StyleSheet.create({ fill: { flex: 1 }, closed: { margin: space.md } });
+const styles = StyleSheet.create({ fill: { flex: 1 } });

@@ -17,7 +17,7 @@ interface ComposerProps {
   gameId: GameId;
   thread: ThreadId;
   placeholder: string;
-  onRecording(): void;
+  onRecording(recording: boolean): void;
 }
 
 export function Composer({ gameId, thread, placeholder, onRecording }: ComposerProps) {
@@ -34,7 +34,8 @@ export function Composer({ gameId, thread, placeholder, onRecording }: ComposerP
   const excess = Array.from(text).length - LIMITS.messageCharacters;
 
   useEffect(() => {
-    if (recording) onRecording();
+    onRecording(recording);
+    return () => onRecording(false);
   }, [recording, onRecording]);
 
   function edit(typed: string) {

@@ -28,6 +28,7 @@ export const chat = {
   tooLong_one: "{{count}} character too long",
   tooLong_other: "{{count}} characters too long",
   over: "This game is over. Its chat is read-only.",
+  removed: "You’re no longer in this game.",
   notJoined: "You can write here while you are in the live game.",
   openGame: "Open game",
   record: {
@@ -40,6 +41,9 @@ export const chat = {
     releaseToCancel: "Let go to cancel",
     send: "Send voice message",
     cancel: "Cancel recording",
+    discardTitle: "Discard this recording?",
+    discard: "Discard",
+    keep: "Keep recording",
     tooShort: "That was too short. Hold the button while you speak.",
     denied: "Allow the microphone to send voice messages.",
     settings: "Settings",

@@ -11,7 +11,9 @@ const SAME_BREATH_MS = 5 * MINUTE;
 export const isOutgoing = (row: Row): row is OutgoingMessage => "payload" in row;
 
 export const timeOf = (row: Row): number =>
-  isOutgoing(row) ? row.queuedAt : Date.parse(row.sentAt);
+  isOutgoing(row) ? row.queuedAt : Date.parse(row.writtenAt ?? row.sentAt);
+
+const cameLate = (row: Row) => !isOutgoing(row) && Date.parse(row.sentAt) - timeOf(row) >= MINUTE;
 
 export const senderOf = (row: Row, me: Person): Person => (isOutgoing(row) ? me : row.sender);
 
@@ -37,6 +39,8 @@ export function headingOf(
   me: Person,
 ): "day" | "sender" | "none" {
   if (!before || !isSameDay(timeOf(row), timeOf(before))) return "day";
+  // Under the heading of the row before, a message that waited would pass for a fresh one.
+  if (cameLate(row) || cameLate(before)) return "sender";
   const sameSender = senderOf(row, me).id === senderOf(before, me).id;
   return sameSender && Math.abs(timeOf(row) - timeOf(before)) < SAME_BREATH_MS ? "none" : "sender";
 }

@@ -16,8 +16,8 @@ export function usePlayers(gameId: GameId) {
 
   function nameOf(thread: ThreadId): string {
     if (thread === "public") return t("chat.public");
-    const person =
-      team[thread] ?? threads[thread]?.find(({ senderId }) => senderId === thread)?.sender;
+    const named = threads[thread]?.flatMap(({ sender, recipient }) => [sender, recipient]);
+    const person = team[thread] ?? named?.find((each) => each?.id === thread);
     return person?.displayName ?? t("chat.unknownPlayer");
   }
 

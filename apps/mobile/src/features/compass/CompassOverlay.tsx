@@ -1,20 +1,25 @@
-import type { DeviceFix } from "@rtgo/client";
+import type { OwnPlace } from "@rtgo/client";
 import { arrowDeg, clockHour, compassPoint, guideTo, type LatLng } from "@rtgo/shared";
 import Locate from "lucide-react-native/icons/locate";
 import LocateOff from "lucide-react-native/icons/locate-off";
 import MapPinCheck from "lucide-react-native/icons/map-pin-check";
 import { useTranslation } from "react-i18next";
-import { useClient } from "../../client-context";
 import { formatDistance } from "../../format";
 import { useTheme } from "../../theme";
 import { CompassPanel } from "./CompassPanel";
 import { Dial, DialFace } from "./Dial";
 import { Readout } from "./Readout";
 import { useHeading } from "./use-heading";
-import { useOwnFix } from "./use-own-fix";
+
+export interface CompassTarget extends LatLng {
+  name: string;
+  /** Why the target may not be there. */
+  warning?: string;
+}
 
 interface CompassOverlayProps {
-  target: LatLng & { name: string };
+  own: OwnPlace;
+  target: CompassTarget;
   onClose(): void;
 }
 
@@ -22,8 +27,8 @@ interface CompassOverlayProps {
 export function CompassOverlay(props: CompassOverlayProps) {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const { fix, denied, old } = useOwnFix(useClient().device.location);
-  if (fix && !denied) return <Guide {...props} fix={fix} old={old} />;
+  const { fix, denied } = props.own;
+  if (fix) return <Guide {...props} fix={fix} />;
 
   const Icon = denied ? LocateOff : Locate;
   const dial = (
@@ -40,8 +45,8 @@ export function CompassOverlay(props: CompassOverlayProps) {
   );
 }
 
-function Guide(props: CompassOverlayProps & { fix: DeviceFix; old: boolean }) {
-  const { target, onClose, fix, old } = props;
+function Guide(props: CompassOverlayProps & { fix: NonNullable<OwnPlace["fix"]> }) {
+  const { target, onClose, fix, own } = props;
   const { t } = useTranslation();
   const { colors } = useTheme();
   const heading = useHeading(fix);
@@ -92,7 +97,12 @@ function Guide(props: CompassOverlayProps & { fix: DeviceFix; old: boolean }) {
           </Readout>
         </>
       )}
-      {old && (
+      {target.warning ? (
+        <Readout variant="secondary" bold color="warningText">
+          {target.warning}
+        </Readout>
+      ) : null}
+      {own.old && (
         <Readout variant="secondary" color="warningText">
           {t("compass.oldFix")}
         </Readout>

@@ -1,1 +1,1 @@
-export { CompassOverlay } from "./CompassOverlay";
+export { CompassOverlay, type CompassTarget } from "./CompassOverlay";

@@ -16,6 +16,7 @@ import { useUnreadCount } from "../chat";
 import { useGate } from "../entitlements";
 import type { OpenSheet } from "./LiveSheet";
 import { useEndGame } from "./use-end-game";
+import { useStopSharing } from "./use-stop-sharing";
 
 interface LiveBarProps {
   gameId: GameId;
@@ -41,12 +42,13 @@ export const LiveBar = memo(function LiveBar({
   const { live, userId, report } = useAccount();
   const sharing = useStore(live.sharing, ({ on }) => on);
   const unread = useUnreadCount(gameId);
+  const stopSharing = useStopSharing();
   const endGame = useEndGame(gameId);
 
   async function toggleSharing() {
-    await live.setSharing(!sharing);
-    if (sharing) toast({ message: t("live.sharing.stopped") });
-    else if (!live.sharing.getState().on) toast({ message: t("live.location.viewOnlyMessage") });
+    if (sharing) return stopSharing();
+    await live.setSharing(true);
+    if (!live.sharing.getState().on) toast({ message: t("live.location.viewOnlyMessage") });
   }
 
   const end = { icon: CircleStop, label: t("live.end.action"), onPress: endGame };

@@ -1,4 +1,4 @@
-import { type LatLng, playerStatus } from "@rtgo/shared";
+import { type LatLng, SECOND } from "@rtgo/shared";
 import LocateFixed from "lucide-react-native/icons/locate-fixed";
 import MapPinPlus from "lucide-react-native/icons/map-pin-plus";
 import Scan from "lucide-react-native/icons/scan";
@@ -15,25 +15,31 @@ interface LiveButtonsProps {
   onAddMarker(at: LatLng): void;
 }
 
+const SLOW_FIX_MS = SECOND;
+
 export const LiveButtons = memo(function LiveButtons({ view, onAddMarker }: LiveButtonsProps) {
   const { t } = useTranslation();
   const toast = useToast();
-  const { live, userId, clock } = useAccount();
+  const { live, userId, clock, report } = useAccount();
   const followingMe = useStore(view.store, ({ followId }) => followId === userId);
-  const ownPosition = () => live.positions.getState()[userId];
+
+  /** Acts on the phone's place, or says why there is none. */
+  async function withOwnPlace(act: (at: LatLng) => void) {
+    const stopWaiting = clock.after(SLOW_FIX_MS, () => toast({ message: t("compass.locating") }));
+    const fix = await live.ownPlace.locate().finally(stopWaiting);
+    const { denied } = live.ownPlace.store.getState();
+    if (fix) act({ lat: fix.lat, lng: fix.lng });
+    else toast({ message: t(denied ? "live.location.needed" : "live.location.unknown") });
+  }
 
   function toggleFollowing() {
-    if (!ownPosition()) toast({ message: t("live.location.unknown") });
-    else if (followingMe) view.release();
-    else view.follow(userId);
+    if (followingMe) view.release();
+    else if (live.sharing.getState().on && live.positions.getState()[userId]) view.follow(userId);
+    else withOwnPlace((center) => view.move({ center })).catch(report);
   }
 
   // For those who can't long-press: in mittens, or with a screen reader.
-  function markHere() {
-    const own = ownPosition();
-    const at = own && playerStatus(own, clock.now()).presence === "current" ? own : view.center();
-    if (at) onAddMarker({ lat: at.lat, lng: at.lng });
-  }
+  const markHere = () => withOwnPlace(onAddMarker).catch(report);
 
   return (
     <MapButtons

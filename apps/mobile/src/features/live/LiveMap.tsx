@@ -1,7 +1,6 @@
 import { useIsFocused } from "@react-navigation/native";
 import type { GameId, LatLng, UserId } from "@rtgo/shared";
 import { useCallback, useState } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useStore } from "zustand";
 import { SceneMap } from "../../map";
@@ -13,15 +12,17 @@ import { LiveBar } from "./LiveBar";
 import { LiveButtons } from "./LiveButtons";
 import { LiveSheet, type OpenSheet, type Target } from "./LiveSheet";
 import { LocationBanner } from "./LocationBanner";
+import { OtherPhoneBanner } from "./OtherPhoneBanner";
 import { isPlaced } from "./team";
 import { useBackgroundAsk } from "./use-background-ask";
+import { useCompassAim } from "./use-compass-aim";
 import { useLiveCamera } from "./use-live-camera";
 import { useGameGround } from "./use-game-ground";
 import { SPOT_PIN_ID, useLiveScene } from "./use-live-scene";
+import { useOwnPlace } from "./use-own-place";
 import { useTeam } from "./use-team";
 
 export function LiveMap({ gameId, organizerId }: { gameId: GameId; organizerId: UserId }) {
-  const { t } = useTranslation();
   const gate = useGate();
   useScreenAwake(useIsFocused());
   useBackgroundAsk();
@@ -37,17 +38,15 @@ export function LiveMap({ gameId, organizerId }: { gameId: GameId; organizerId: 
   const spot = sheet?.kind === "newMarker" ? sheet.at : targetSpot;
   const { scene, places } = useLiveScene(placed, features, spot);
 
-  const pins = [...(scene.players ?? []), ...scene.places];
-  const targetPin =
-    target && "pinId" in target ? pins.find(({ id }) => id === target.pinId) : undefined;
-  const aim = targetPin?.at ?? targetSpot;
-
   // The screen renders on every frame of positions. With these kept, its buttons don't.
   const closeCompass = useCallback(() => setTarget(undefined), []);
   const chooseSpot = useCallback((at: LatLng) => {
     vibrate("tap");
     setSheet({ kind: "newMarker", at });
   }, []);
+
+  const aim = useCompassAim(target, { placed, places, now }, closeCompass);
+  const own = useOwnPlace(Boolean(sheet ?? aim));
 
   function pointCompass(at: Target) {
     setSheet(undefined);
@@ -57,11 +56,13 @@ export function LiveMap({ gameId, organizerId }: { gameId: GameId; organizerId: 
   return (
     <>
       <LocationBanner />
+      <OtherPhoneBanner me={team.find(({ isMe }) => isMe)} />
       {/* Above the map, where no toast covers it. */}
       {aim && (
         <View style={styles.compass}>
           <CompassOverlay
-            target={{ ...aim, name: targetPin?.label ?? t("live.spot") }}
+            own={own}
+            target={aim}
             onClose={closeCompass}
           />
         </View>
@@ -89,6 +90,7 @@ export function LiveMap({ gameId, organizerId }: { gameId: GameId; organizerId: 
       {sheet && (
         <LiveSheet
           {...{ sheet, gameId, organizerId, team, places, now, view }}
+          from={own.fix ?? undefined}
           onOpen={setSheet}
           onPointCompass={pointCompass}
         />

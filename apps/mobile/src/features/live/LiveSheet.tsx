@@ -28,6 +28,7 @@ interface LiveSheetProps {
   team: Teammate[];
   places: Place[];
   now: number;
+  from: LatLng | undefined;
   view: LiveCamera;
   onOpen(sheet: OpenSheet | undefined): void;
   onPointCompass(target: Target): void;
@@ -43,7 +44,7 @@ export function LiveSheet(props: LiveSheetProps) {
     [onOpen],
   );
   const common = {
-    from: team.find(({ isMe }) => isMe)?.position,
+    from: props.from,
     onClose: () => onOpen(undefined),
   };
 

@@ -5,7 +5,8 @@ import { use, useCallback, useSyncExternalStore } from "react";
 import { useTranslation } from "react-i18next";
 import { useStore } from "zustand";
 import { useAccount } from "../../client-context";
-import { Strip, useToast } from "../../ui";
+import { Strip } from "../../ui";
+import { useStopSharing } from "./use-stop-sharing";
 
 // A strip sits outside every navigator, where the usual route hooks don't work.
 function useIsOnLiveMap(): boolean {
@@ -20,7 +21,7 @@ function useIsOnLiveMap(): boolean {
 export function LiveStrip() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const toast = useToast();
+  const stopSharing = useStopSharing();
   const { live, report } = useAccount();
   const state = useStore(live.store);
   const sharing = useStore(live.sharing, ({ on }) => on);
@@ -40,15 +41,11 @@ export function LiveStrip() {
 
   const look = { fill: "success", icon: Radio, message: t("live.sharing.strip") } as const;
   if (onLiveMap) return <Strip {...look} />;
-  function stop() {
-    live.setSharing(false).catch(report);
-    toast({ message: t("live.sharing.stopped") });
-  }
   return (
     <Strip
       {...look}
       onPress={() => navigation.navigate("LiveMap", { gameId: state.gameId }, { pop: true })}
-      action={{ label: t("live.sharing.stop"), onPress: stop }}
+      action={{ label: t("live.sharing.stop"), onPress: () => stopSharing().catch(report) }}
     />
   );
 }

@@ -4,7 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { useAccount } from "../../client-context";
 import { PinSymbolView } from "../../map";
 import { space } from "../../theme";
-import { Button, Sheet, Text } from "../../ui";
+import { Button, Sheet, Text, useToast } from "../../ui";
 import type { Place } from "./places";
 import { awayText, joinFacts, type LiveSheetBase, PointCompassButton } from "./sheet-parts";
 import type { Teammate } from "./team";
@@ -21,12 +21,23 @@ export function PlaceDetailSheet(props: PlaceDetailSheetProps) {
   const { pin, name, category, marker } = place;
   const { t } = useTranslation();
   const { live, userId, report } = useAccount();
+  const toast = useToast();
   const creator = team.find(({ id }) => id === marker?.creatorId);
   const placedBy =
     creator &&
     (creator.isMe
       ? t("live.marker.placedByYou")
       : t("live.marker.placedBy", { name: creator.player.displayName }));
+
+  async function remove(key: string) {
+    onClose();
+    const undo = await live.removeMarker(key);
+    if (!undo) return;
+    toast({
+      message: t("live.marker.removed", { name }),
+      action: { label: t("live.marker.undo"), onPress: () => undo().catch(report) },
+    });
+  }
 
   return (
     <Sheet open title={name} onClose={onClose}>
@@ -46,10 +57,7 @@ export function PlaceDetailSheet(props: PlaceDetailSheetProps) {
         <Button
           label={t("live.marker.remove")}
           variant="plainDanger"
-          onPress={() => {
-            onClose();
-            live.removeMarker(marker.key).catch(report);
-          }}
+          onPress={() => remove(marker.key).catch(report)}
         />
       )}
     </Sheet>

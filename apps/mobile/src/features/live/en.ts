@@ -19,6 +19,14 @@ export const live = {
     strip: "Sharing your location",
     stop: "Stop",
     stopped: "Sharing is off. Your team sees you as paused.",
+    stoppedUnsent: "Sharing is off. Until you have signal, your team sees your last position.",
+    otherPhone: "Your other phone is sharing your location, so this one isn’t.",
+    takeOver: "Share from this phone",
+  },
+  aim: {
+    old: "{{state}}. Position from {{age}}.",
+    imprecise: "Their position is only good to ±{{distance}}.",
+    gone: "The compass closed: its target is no longer on the map.",
   },
   end: {
     action: "End game",
@@ -40,7 +48,8 @@ export const live = {
     refused: "Your last position wasn’t accepted. Your team sees the one before.",
     openSettings: "Open settings",
     browserSettings: "Allow location for this site in your browser’s settings, then reload.",
-    unknown: "Your position isn’t known yet.",
+    unknown: "Your position isn’t known yet. Long-press the map to choose a spot.",
+    needed: "Allow location to use your position, or long-press the map to choose a spot.",
   },
   background: {
     title: "Keep sharing with the screen off?",
@@ -80,6 +89,8 @@ export const live = {
     newTitle: "New marker",
     place: "Place marker",
     remove: "Remove marker",
+    removed: "“{{name}}” removed",
+    undo: "Undo",
     placedBy: "Placed by {{name}}",
     placedByYou: "Placed by you",
     undone: {

@@ -69,7 +69,6 @@ export function createLiveCamera(first: Sighting) {
     showAll: (others: LatLng[]) =>
       move(cameraFitting([...positionsOf(last), ...last.ground, ...others])),
     release,
-    center: () => viewport?.center,
     onViewport: (settled: Viewport) => void (viewport = settled),
 
     observe(sighting: Sighting) {
