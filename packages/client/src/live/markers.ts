@@ -34,9 +34,12 @@ export interface ShownMarker extends MarkerDraft {
 const draftSchema = CLIENT_EVENTS["marker:add"].payload.omit({ clientId: true });
 
 const changeSchema = z.discriminatedUnion("action", [
-  draftSchema.extend({ action: z.literal("add"), key: z.string(),
- /** The user, unless this restores someone else's marker. */
- creatorId: userIdSchema.optional() }),
+  draftSchema.extend({
+    action: z.literal("add"),
+    key: z.string(),
+    /** The user, unless this restores someone else's marker. */
+    creatorId: userIdSchema.optional(),
+  }),
   z.object({
     action: z.literal("remove"),
     gameId: gameIdSchema,
@@ -124,7 +127,8 @@ export function createMarkers(scope: AccountScope, liveGameId: () => GameId | nu
     for (const { payload } of queue.waiting.getState()) {
       if (payload.gameId !== liveGameId()) continue;
       if (payload.action === "remove") markers.delete(payload.key);
-      else if (!markers.has(payload.key)) put(payload.key, payload, payload.creatorId ?? userId, true);
+      else if (!markers.has(payload.key))
+        put(payload.key, payload, payload.creatorId ?? userId, true);
     }
     shown.setState([...markers.values()], true);
   }

@@ -44,7 +44,12 @@ const rounded = (value: number, decimals: number) => Number(value.toFixed(decima
 /** Keeps the GPS on exactly while there is a game to share with, and queues its fixes. */
 export function createSharing(scope: AccountScope, options: SharingOptions) {
   const { device, clock, report, userId } = scope;
-  const store = createStore<SharingState>(() => ({ on: false, permission: null, problem: null, pauseWaiting: false }));
+  const store = createStore<SharingState>(() => ({
+    on: false,
+    permission: null,
+    problem: null,
+    pauseWaiting: false,
+  }));
   // Kept, because the system kills an app whose permission is taken away.
   const sentTo = scope.keptStore("live/sentTo", gameIdSchema.nullable(), null);
   const queue = createPositionQueue(scope, {
@@ -56,7 +61,8 @@ export function createSharing(scope: AccountScope, options: SharingOptions) {
       if (problem?.reason === "in_the_future") void scope.setClock();
     },
   });
-  const showPauseWaiting = () => store.setState({ pauseWaiting: queue.pauses.getState().length > 0 });
+  const showPauseWaiting = () =>
+    store.setState({ pauseWaiting: queue.pauses.getState().length > 0 });
   queue.pauses.subscribe(showPauseWaiting);
   showPauseWaiting();
   let battery = UNKNOWN_BATTERY;

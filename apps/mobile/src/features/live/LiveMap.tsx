@@ -60,11 +60,7 @@ export function LiveMap({ gameId, organizerId }: { gameId: GameId; organizerId: 
       {/* Above the map, where no toast covers it. */}
       {aim && (
         <View style={styles.compass}>
-          <CompassOverlay
-            own={own}
-            target={aim}
-            onClose={closeCompass}
-          />
+          <CompassOverlay own={own} target={aim} onClose={closeCompass} />
         </View>
       )}
       <SceneMap
