@@ -1,4 +1,5 @@
 import { expect, test } from "bun:test";
+import { MINUTE, toIso } from "@rtgo/shared";
 import { entitle, eventually, serverForTests, setStatus } from "@rtgo/testing";
 import { chatGames } from "./chat-support";
 
@@ -38,6 +39,18 @@ test("text and voice made with no signal survive a killed app, and go out in ord
   expect(stored.flatMap(({ text }) => text ?? [])).toEqual(["One", "Two"]);
   expect(stored.filter(({ kind }) => kind === "voice")).toMatchObject([{ durationS: 3 }]);
   expect(files.size).toBe(0);
+});
+
+test("a text that waited for a signal says when it was written", async () => {
+  const { bo, phone, outgoing, storedFor, write } = await startGame();
+  phone.device.network.set(false);
+  server.clock.advance(MINUTE);
+  await write("At the bridge");
+  const [{ queuedAt }] = outgoing();
+  server.clock.advance(2 * MINUTE);
+  phone.device.network.set(true);
+  await eventually(() => expect(outgoing()).toEqual([]));
+  expect(await storedFor(bo)).toMatchObject([{ writtenAt: toIso(queuedAt) }]);
 });
 
 test("a voice upload is retried 3 times, holds up no text, and then waits for a tap", async () => {

@@ -63,6 +63,19 @@ test("a marker removed while its ack is lost is removed for everyone", async () 
   await Promise.all([shows(ana, []), shows(bo, [])]);
 });
 
+test("a removal that is undone leaves one marker, still its creator's, also with no signal", async () => {
+  const { ana, bo } = await field.game();
+  await place(bo, "Bridge");
+  await shows(ana, ["Bridge"]);
+  ana.device.network.set(false);
+  const undo = await ana.account.live.removeMarker(ana.markers()[0].key);
+  await undo();
+  expect(ana.markers()).toMatchObject([{ name: "Bridge", creatorId: bo.user.id, waiting: true }]);
+  ana.device.network.set(true);
+  await eventually(() => expect(ana.markers()).toMatchObject([{ waiting: false }]));
+  await eventually(() => expect(bo.markers()).toEqual(ana.markers()));
+});
+
 test("a refused removal is undone with its reason, and the next change still goes", async () => {
   const { ana, bo } = await field.game();
   await place(ana, "Base");

@@ -1,7 +1,7 @@
 import { LOST_AFTER_MS, OTHER_PHONE, Refusal } from "@rtgo/shared";
 import { and, eq, exists, gte, ne, not, sql } from "drizzle-orm";
 import { sessions } from "../auth/schema";
-import { type Context, currentDate } from "../context";
+import { type Context, currentDate, inTransaction } from "../context";
 import { seats } from "./schema";
 
 /** A phone keeps the player's seat until it stops sharing, is lost or signs out. */
@@ -25,16 +25,17 @@ export interface SendingPhone {
 }
 
 /** Makes this the phone that shares, and answers whether it could. */
-export async function claimSeat(ctx: Context, seatId: number, phone: SendingPhone) {
-  const isFree = not(heldByAnother(ctx, phone.sessionId));
-  const claimed = await ctx.db
-    .update(seats)
-    .set({ sharedBy: phone.sessionId, heardAt: currentDate(ctx) })
-    .where(and(eq(seats.id, seatId), phone.takeOver ? undefined : isFree))
-    .returning({ gameId: seats.gameId, userId: seats.userId });
-  for (const seat of claimed) ctx.publish("sharingPhoneChanged", seat);
-  return claimed.length > 0;
-}
+export const claimSeat = (ctx: Context, seatId: number, phone: SendingPhone) =>
+  inTransaction(ctx, async (tx) => {
+    const isFree = not(heldByAnother(tx, phone.sessionId));
+    const claimed = await tx.db
+      .update(seats)
+      .set({ sharedBy: phone.sessionId, heardAt: currentDate(tx) })
+      .where(and(eq(seats.id, seatId), phone.takeOver ? undefined : isFree))
+      .returning({ gameId: seats.gameId, userId: seats.userId });
+    for (const seat of claimed) tx.publish("sharingPhoneChanged", seat);
+    return claimed.length > 0;
+  });
 
 export const otherPhoneRefusal = () =>
   new Refusal("invalid_input", "takeOver: Another phone is sharing this player's position", {

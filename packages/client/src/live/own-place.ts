@@ -1,4 +1,4 @@
-import { followTrack, SECOND, type Track } from "@rtgo/shared";
+import { followTrack, type Sample, SECOND, type Track } from "@rtgo/shared";
 import { createStore } from "zustand/vanilla";
 import type { AccountScope } from "../account/scope";
 import type { DeviceFix } from "../ports";
@@ -8,7 +8,7 @@ const ASK_EVERY_MS = 3 * SECOND;
 const OLD_AFTER_MS = 45 * SECOND;
 
 export interface OwnPlace {
-  fix: TrackedFix | null;
+  fix: Sample | null;
   denied: boolean;
   /** The GPS has given nothing for a while. */
   old: boolean;
@@ -31,7 +31,7 @@ export function createOwnPlace(scope: AccountScope, isSharing: () => boolean) {
     // A receiver that has lost the sky hands back its last fix for ever.
     if (!raw || !isPlace(raw) || raw.takenAt === takenAt) return;
     ({ takenAt } = raw);
-    track = followTrack(track, { ...toSample(raw, clock), speedMps: raw.speedMps });
+    track = followTrack(track, toSample(raw, clock));
     if (track.doubted) return;
     heardAt = clock.elapsed();
     store.setState({ fix: track.believed, denied: false, old: false });
