@@ -1,5 +1,6 @@
 export { common } from "./common";
 export { errors } from "./errors";
+export { reasons } from "./reasons";
 export { native } from "../native/en";
 export { map } from "../map/en";
 export { battlefields } from "../features/battlefields/en";

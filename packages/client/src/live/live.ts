@@ -121,11 +121,14 @@ export function createLive(scope: AccountScope) {
     await sharing.update();
   }
 
+  function rememberSharing(gameId: GameId, on: boolean) {
+    const others = sharingOffIn.getState().filter((each) => each !== gameId);
+    sharingOffIn.setState((on ? others : [gameId, ...others]).slice(0, MAX_REMEMBERED_GAMES), true);
+  }
+
   async function setSharing(on: boolean) {
     const { gameId } = state();
-    const others = sharingOffIn.getState().filter((each) => each !== gameId);
-    const off = on || !gameId ? others : [gameId, ...others];
-    sharingOffIn.setState(off.slice(0, MAX_REMEMBERED_GAMES), true);
+    if (gameId) rememberSharing(gameId, on);
     stopSharingBy({ type: "sharingChosen", on });
     const own = team.positions.getState()[userId];
     if (!on && own) team.move([{ ...own, sharing: false }]);
@@ -191,9 +194,13 @@ export function createLive(scope: AccountScope) {
     /**
      * Starts sharing, unless it was turned off there, and leaves any other game. Throws a `Refusal` or `NoConnection`, except for
      * the game that is already joined, which opens with no signal.
+     * `mayShare` is asked before sharing starts, and a no joins with it off.
      */
-    async join(gameId: GameId) {
+    async join(gameId: GameId, mayShare?: () => Promise<boolean>) {
       const choice = ++latestChoice;
+      const isBack = isJoined(state()) && state().gameId === gameId;
+      const startsSharing = !isBack && !sharingOffIn.getState().includes(gameId);
+      if (startsSharing && mayShare && !(await mayShare())) rememberSharing(gameId, false);
       if (playedIn(state()) !== gameId) await feed.enter(gameId, () => choice === latestChoice);
       await applied;
       // The map opens behind the system's question.
@@ -204,6 +211,8 @@ export function createLive(scope: AccountScope) {
     /** Stops sharing and forgets the game, or an `over` notice. The invitation stays as it is. */
     leave,
     setSharing,
+    /** Leaves the choice to share as it is. */
+    askPermission,
     pauseArrives: sharing.pauseArrives,
     /** Shares from this phone, in place of another of the same account. */
     takeOver() {

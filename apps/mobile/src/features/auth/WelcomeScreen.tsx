@@ -1,4 +1,4 @@
-import { NoConnection } from "@rtgo/client";
+import { isRefusal, NoConnection } from "@rtgo/client";
 import Mail from "lucide-react-native/icons/mail";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -57,9 +57,11 @@ export function WelcomeScreen({ navigation }: ScreenProps<"Welcome">) {
       {signIn.error && (
         <Banner
           tone="danger"
-          message={t(
-            signIn.error instanceof NoConnection ? "errors.offline" : "auth.facebookFailed",
-          )}
+          message={
+            signIn.error instanceof NoConnection || isRefusal(signIn.error, "forbidden")
+              ? errorText(signIn.error)
+              : t("auth.facebookFailed")
+          }
         />
       )}
       {isStandIn && (

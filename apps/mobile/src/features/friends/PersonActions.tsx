@@ -4,8 +4,9 @@ import Flag from "lucide-react-native/icons/flag";
 import UserMinus from "lucide-react-native/icons/user-minus";
 import { useTranslation } from "react-i18next";
 import { useAccount } from "../../client-context";
-import { ListRow, useConfirm, useToast } from "../../ui";
+import { ListRow, useConfirm } from "../../ui";
 import { standingOf, type FriendshipRef } from "./standing";
+import { useBlock } from "./use-block";
 import { useFriendChange } from "./use-friend-change";
 
 interface PersonActionsProps {
@@ -19,7 +20,6 @@ export function PersonActions({ person, friendship, onReport, onDone }: PersonAc
   const { t } = useTranslation();
   const { userId } = useAccount();
   const confirm = useConfirm();
-  const toast = useToast();
   const name = person.displayName;
   const standing = friendship && standingOf(friendship, userId);
 
@@ -27,11 +27,7 @@ export function PersonActions({ person, friendship, onReport, onDone }: PersonAc
     if (friendship) await api.removeFriend({ params: { id: friendship.id } });
     onDone();
   });
-  const block = useFriendChange(async (api) => {
-    await api.blockUser({ body: { userId: person.id } });
-    toast({ message: t("friends.person.blocked", { name }) });
-    onDone();
-  });
+  const block = useBlock(person, onDone);
   const isSure = (action: "unfriend" | "block") =>
     confirm({
       title: t(`friends.person.${action}Title`, { name }),

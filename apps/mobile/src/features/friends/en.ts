@@ -11,7 +11,6 @@ export const friends = {
   pending: "Pending",
   friend: "Friend",
   actionOn: "{{action}} {{name}}",
-  full: "Your list is full: 2,000 friends and sent requests.",
   status: {
     locked: "See friends’ live status",
     lockedDetail: "Position, speed and battery in games that you share",
@@ -46,8 +45,22 @@ export const friends = {
     block: "Block",
     blockTitle: "Block {{name}}?",
     blockMessage:
-      "You won’t find each other or get each other’s requests, invitations or private messages, and you leave each other’s games. In someone else’s game you still share the map and the public chat. They aren’t told.",
+      "You won’t find each other or get each other’s requests, invitations or private messages, and you leave each other’s games. In someone else’s game they still see your position and the public chat. They aren’t told.",
     blocked: "{{name}} is blocked",
+  },
+  sharedGames: {
+    title: "{{name}} can still see your position",
+    message_one: "You are both in this game:\n\n{{list}}",
+    message_other: "You are both in these games:\n\n{{list}}",
+    leave_one: "Leave this game",
+    leave_other: "Leave these {{count}} games",
+    stay: "Stay",
+  },
+  sharingConsent: {
+    title: "Share with someone you blocked?",
+    message: "Everyone in this game will see your position, {{names}} included.",
+    share: "Share my position",
+    dontShare: "Don’t share",
   },
   report: {
     open: "Report",

@@ -1,1 +1,2 @@
 export { PersonSheet } from "./PersonSheet";
+export { useSharingConsent } from "./use-sharing-consent";

@@ -1,19 +1,16 @@
-import { type Api, isRefusal } from "@rtgo/client";
+import type { Api } from "@rtgo/client";
 import { useMutation } from "@tanstack/react-query";
-import { useTranslation } from "react-i18next";
 import { useAccount } from "../../client-context";
 import { useErrorText, useToast } from "../../ui";
 
 /** One write to a friendship or block. It is pending until the lists on screen show its result. */
 export function useFriendChange(write: (api: Api) => Promise<unknown>) {
-  const { t } = useTranslation();
   const { api, queries } = useAccount();
   const toast = useToast();
   const errorText = useErrorText();
   return useMutation({
     mutationFn: () => write(api),
-    onError: (error) =>
-      toast({ message: isRefusal(error, "limit_reached") ? t("friends.full") : errorText(error) }),
+    onError: (error) => toast({ message: errorText(error) }),
     // A refusal usually means that the other side acted first, so it refreshes too.
     onSettled: () => queries.invalidateTopic("friends"),
   });

@@ -14,6 +14,7 @@ import { MapBar } from "../../map";
 import { useToast } from "../../ui";
 import { useUnreadCount } from "../chat";
 import { useGate } from "../entitlements";
+import { useSharingConsent } from "../friends";
 import type { OpenSheet } from "./LiveSheet";
 import { useEndGame } from "./use-end-game";
 import { useStopSharing } from "./use-stop-sharing";
@@ -42,11 +43,13 @@ export const LiveBar = memo(function LiveBar({
   const { live, userId, report } = useAccount();
   const sharing = useStore(live.sharing, ({ on }) => on);
   const unread = useUnreadCount(gameId);
+  const consent = useSharingConsent(gameId);
   const stopSharing = useStopSharing();
   const endGame = useEndGame(gameId);
 
   async function toggleSharing() {
     if (sharing) return stopSharing();
+    if (!(await consent.beforeResuming())) return;
     await live.setSharing(true);
     if (!live.sharing.getState().on) toast({ message: t("live.location.viewOnlyMessage") });
   }

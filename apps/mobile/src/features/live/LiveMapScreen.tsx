@@ -10,6 +10,7 @@ import { useAccount } from "../../client-context";
 import { type ScreenProps, useHeader } from "../../navigation";
 import { EmptyState, ErrorState, LoadingState, Screen, useErrorText } from "../../ui";
 import { GatedScreen } from "../entitlements";
+import { useSharingConsent } from "../friends";
 import { LiveMap } from "./LiveMap";
 
 export function LiveMapScreen({ route }: ScreenProps<"LiveMap">) {
@@ -33,7 +34,12 @@ function Joining({ gameId }: { gameId: GameId }) {
   const errorText = useErrorText();
   const { live, report } = useAccount();
   const state = useStore(live.store, (now) => (now.gameId === gameId ? now : undefined));
-  const { mutate: join, error, isSuccess } = useMutation({ mutationFn: live.join });
+  const consent = useSharingConsent(gameId);
+  const {
+    mutate: join,
+    error,
+    isSuccess,
+  } = useMutation({ mutationFn: (id: GameId) => live.join(id, consent.beforeJoining) });
   useEffect(() => join(gameId), [join, gameId]);
 
   // Once the ending has been seen here, no strip needs to tell it again.

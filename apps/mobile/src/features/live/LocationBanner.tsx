@@ -24,7 +24,7 @@ export function LocationBanner() {
   if (permission.foreground !== "granted") {
     const ask = {
       label: t("live.location.allow"),
-      onPress: () => live.setSharing(true).catch(report),
+      onPress: () => live.askPermission().catch(report),
     };
     return (
       <Banner

@@ -1,4 +1,4 @@
-import { confirmsUsername } from "@rtgo/shared";
+import { confirmsUsername, REPORT_KEPT_DAYS } from "@rtgo/shared";
 import { useMutation } from "@tanstack/react-query";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -36,6 +36,7 @@ export function DeleteAccountScreen() {
       }
     >
       <Text>{t("users.deletion.what")}</Text>
+      <Text>{t("users.deletion.reports", { days: REPORT_KEPT_DAYS })}</Text>
       <Banner tone="warning" message={t("users.deletion.subscription")} />
       <Field
         label={t("users.deletion.label", { username })}

@@ -44,7 +44,9 @@ export const users = {
   signOutMessage: "This phone stops sharing your position.",
   deletion: {
     title: "Delete account",
-    what: "This removes your profile, friendships, battlefields, positions and messages for good. Games that you organize are cancelled, or ended if they are live.",
+    what: "This removes your profile, friendships, battlefields, positions and messages for good. Games that you organize are cancelled, or ended if they are live. Their players keep the title and the date, but not the battlefield or your notes.",
+    reports:
+      "Reports that you sent, or that others sent about you, are kept for {{days}} days. One about you keeps your username.",
     subscription:
       "Deleting your account doesn’t cancel your subscription. Cancel it in the store first.",
     label: "Type {{username}} to confirm",

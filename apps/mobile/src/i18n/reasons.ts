@@ -1,0 +1,10 @@
+/** For a refusal whose `reason` says more than its code. `most` is the limit of that name. */
+export const reasons = {
+  account_suspended: "This account is suspended. Contact the people who run this service.",
+  friends: "Your list is full: {{most}} friends and sent requests.",
+  battlefieldsPerUser: "You can keep {{most}} battlefields. Delete one first.",
+  verticesPerUser:
+    "Your battlefields can hold {{most}} points in all. Simplify or delete one first.",
+  gamesPerDay: "You can create {{most}} games a day. Try again tomorrow.",
+  uploadBytesPerDay: "You can send 200 MB of photos and recordings a day. Try again tomorrow.",
+} as const;
