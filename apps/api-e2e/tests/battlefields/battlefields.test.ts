@@ -50,6 +50,26 @@ describeOnBothDatabases("battlefields", (server) => {
     expect([emptied.name, emptied.features]).toEqual(["Ridge", []]);
   });
 
+  test("a save that is sent twice makes one battlefield", async () => {
+    const owner = await makeUser(server);
+    const create = () => owner.call("createBattlefield", { body: body({ clientId: "once" }) });
+    const [first, second] = await Promise.all([create(), create()]);
+    expect(second).toEqual(first);
+    expect((await owner.call("listBattlefields")).items).toHaveLength(1);
+  });
+
+  test("of two saves drawn on one version, one is taken and may be repeated", async () => {
+    const owner = await makeUser(server);
+    const { id, version } = await owner.call("createBattlefield", { body: body() });
+    const save = (features) =>
+      owner.send("updateBattlefield", { params: { id }, body: { features, version } });
+    const answers = await Promise.all([save([FEATURES[0]]), save([FEATURES[1]])]);
+    const [taken, refused] = answers.sort((a, b) => a.status - b.status);
+    expect(await refused.json()).toMatchObject({ error: { code: "stale_battlefield" } });
+    const { features } = await taken.json();
+    expect(await (await save(features)).json()).toMatchObject({ features, version: version + 1 });
+  });
+
   test("the list pages through the caller's own, last changed first, ties included", async () => {
     const [owner, other] = await Promise.all([makeUser(server), makeUser(server)]);
     await other.call("createBattlefield", { body: body() });

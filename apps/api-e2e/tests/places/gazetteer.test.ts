@@ -19,6 +19,15 @@ test.each([
   ["Москва", "Moscow, Russia"],
   ["東京", "Tokyo, Japan"],
   ["Vienne", "Vienne, Auvergne-Rhône-Alpes, France"],
+  ["77300 Fontainebleau", "Fontainebleau, Île-de-France, France"],
+  ["Fontainebleau 77300", "Fontainebleau, Île-de-France, France"],
+  ["Fontainbleau", "Fontainebleau, Île-de-France, France"],
+  ["Marsielle", "Marseille, Provence-Alpes-Côte d'Azur, France"],
+  ["St. Wendel", "Sankt Wendel, Saarland, Germany"],
+  ["Sankt Wendel, Deutschland", "Sankt Wendel, Saarland, Germany"],
+  ["Ft Worth", "Fort Worth, Texas, United States"],
+  ["Cambridge UK", "Cambridge, England, United Kingdom"],
+  ["Cambridge, USA", "Cambridge, Massachusetts, United States"],
 ])("%p finds %p first", async (typed, label) => {
   expect((await search(typed))[0]?.label).toBe(label);
 });
@@ -31,5 +40,6 @@ test("a place comes with where it is", async () => {
 });
 
 test("text that names no town finds nothing", async () => {
-  for (const typed of ["%", ".*", "zzzzqq", "lyon zzzz"]) expect(await search(typed)).toEqual([]);
+  for (const typed of ["%", ".*", "zzzzqq", "lyon zzzz", "77300"])
+    expect(await search(typed)).toEqual([]);
 });

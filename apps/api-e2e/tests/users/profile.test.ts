@@ -24,6 +24,7 @@ describeOnBothDatabases("a profile", (server) => {
       ["username", "a".repeat(21)],
       ["username", "élodie"],
       ["displayName", "  "],
+      ["displayName", "\u3164"],
       ["homeLng", 4.85],
       ["avatarUrl", "https://example.org/me.jpg"],
       ["avatarUrl", "/media/unknown.jpg"],
@@ -32,6 +33,18 @@ describeOnBothDatabases("a profile", (server) => {
       expect(await ana.refusal("updateMe", { body })).toMatchObject({ status: 400, field });
     }
     expect(await ana.call("updateMe", { body: {} })).toEqual(before);
+  });
+
+  test("a display name that was never chosen follows the username", async () => {
+    const ana = await makeUser(server, "Ana");
+    const nameAfter = async (body) => (await ana.call("updateMe", { body })).displayName;
+    expect(await nameAfter({ username: "falcon_1" })).toBe("Ana");
+    await nameAfter({ displayName: "falcon_1" });
+    expect(await nameAfter({ username: "falcon_2" })).toBe("falcon_2");
+    expect(await nameAfter({ displayName: "Bo\nRidge\u202E" })).toBe("Bo Ridge");
+    const query = { mode: "username", prefix: "@falcon" } as const;
+    const { items } = await (await makeUser(server)).call("searchUsers", { query });
+    expect(items.map(({ username }) => username)).toEqual(["falcon_2"]);
   });
 
   test("a home area is rounded before it is stored, and goes with its label", async () => {

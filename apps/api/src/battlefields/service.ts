@@ -1,9 +1,10 @@
 import {
   type Battlefield,
+  type BattlefieldChange,
   type BattlefieldId,
   battlefieldIdSchema,
-  type BattlefieldInput,
   instantSchema,
+  type NewBattlefield,
   type PageQuery,
   Refusal,
   type UserId,
@@ -52,26 +53,43 @@ export async function getBattlefield(ctx: Context, ownerId: UserId, id: Battlefi
   return found(await ctx.db.select().from(battlefields).where(ownedBy(ownerId, id)));
 }
 
-export async function createBattlefield(ctx: Context, ownerId: UserId, input: BattlefieldInput) {
+export async function createBattlefield(ctx: Context, ownerId: UserId, input: NewBattlefield) {
   const values = { ...input, ownerId, updatedAt: currentDate(ctx) };
   const rows = await withinQuotas(ctx, ownerId, BATTLEFIELD_QUOTAS, (tx) =>
-    tx.db.insert(battlefields).values(values).returning(),
+    tx.db
+      .insert(battlefields)
+      .values(values)
+      .onConflictDoUpdate({
+        target: [battlefields.ownerId, battlefields.clientId],
+        set: { clientId: sql`excluded.client_id` },
+      })
+      .returning(),
   );
   return withIsoTime(theRow(rows));
 }
 
-export async function updateBattlefield(
+export function updateBattlefield(
   ctx: Context,
   ownerId: UserId,
   id: BattlefieldId,
-  changes: Partial<BattlefieldInput>,
+  { version: drawnOn, ...changes }: BattlefieldChange,
 ) {
-  const values = { ...changes, updatedAt: currentDate(ctx) };
-  return found(
-    await withinQuotas(ctx, ownerId, BATTLEFIELD_QUOTAS, (tx) =>
-      tx.db.update(battlefields).set(values).where(ownedBy(ownerId, id)).returning(),
-    ),
-  );
+  // The owner is locked meanwhile, so two saves take turns.
+  return withinQuotas(ctx, ownerId, BATTLEFIELD_QUOTAS, async (tx) => {
+    const stored = await getBattlefield(tx, ownerId, id);
+    // A save that is sent again brings the stored features, and so is no conflict.
+    const redrawn = changes.features && !Bun.deepEquals(changes.features, stored.features);
+    if (redrawn && drawnOn !== undefined && drawnOn !== stored.version) {
+      throw new Refusal("stale_battlefield", "The features were changed since that version", {
+        field: "version",
+      });
+    }
+    const version = stored.version + (redrawn ? 1 : 0);
+    const values = { ...changes, version, updatedAt: currentDate(tx) };
+    return found(
+      await tx.db.update(battlefields).set(values).where(ownedBy(ownerId, id)).returning(),
+    );
+  });
 }
 
 export function deleteBattlefield(ctx: Context, ownerId: UserId, id: BattlefieldId) {

@@ -1,10 +1,10 @@
 import {
+  exactText,
   type FriendListQuery,
   type Friendship,
   friendshipIdSchema,
   type Page,
   type Person,
-  typedText,
   type UserId,
 } from "@rtgo/shared";
 import { and, eq, ne, sql } from "drizzle-orm";
@@ -25,7 +25,7 @@ export const toFriendship = (row: FriendshipRow, person: Person): Friendship => 
 
 const settled = sql<boolean>`(${friendships.state} = 'accepted')`;
 const sortName = sql<string>`rtrim(left(lower(${users.displayName}), 40))`;
-const cursorSchema = z.tuple([z.boolean(), typedText(0, 60), friendshipIdSchema]);
+const cursorSchema = z.tuple([z.boolean(), exactText(60), friendshipIdSchema]);
 
 export async function listFriends(
   ctx: Context,

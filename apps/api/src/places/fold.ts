@@ -10,6 +10,14 @@ const PLAIN: Record<string, string> = {
   ı: "i",
 };
 
+/** Words that begin many names, and are mostly typed short. */
+const SPELLED_OUT: Record<string, string> = {
+  st: "saint",
+  ste: "sainte",
+  ft: "fort",
+  mt: "mount",
+};
+
 /** A name as someone in a hurry types it: lower case, no accents, one space between words. */
 export const fold = (name: string): string =>
   name
@@ -19,4 +27,5 @@ export const fold = (name: string): string =>
     .replace(/[ßæœøłđðþı]/g, (letter) => PLAIN[letter] ?? letter)
     .replace(/[^\p{L}\p{N}]+/gu, " ")
     .trim()
-    .replace(/\bst(e?) /g, "saint$1 ");
+    .replace(/\b(?:sankt|sint(?= ))/g, "saint")
+    .replace(/\b\w{2,3}(?= )/g, (word) => SPELLED_OUT[word] ?? word);

@@ -2,6 +2,7 @@ import { type GeoBounds, LIMITS, type Place } from "@rtgo/shared";
 import { fold } from "./fold";
 import type { PackedTexts } from "./packed-texts";
 import { loadTownTable, type NamedTown, type TownTable } from "./town-table";
+import { correctionsOf } from "./typos";
 
 /** How many times larger a town counts when the query is its whole name, or the start of it. */
 const WEIGHT = { whole: 300, start: 30, other: 1 };
@@ -9,6 +10,8 @@ const WEIGHT = { whole: 300, start: 30, other: 1 };
 const OTHER_NAME_WEIGHT = 0.01;
 /** Two Latin letters begin some name of nearly every town, where two Chinese ones are a name. */
 const LEAST_BYTES_FOR_OTHER_NAMES = 4;
+
+const MAX_CORRECTED_WORDS = 3;
 
 export interface Gazetteer {
   search(query: string): Promise<Place[]>;
@@ -22,11 +25,10 @@ function weightOf(name: string, typed: string): number {
 }
 
 /** The first word must be in the town's name. The others may be in its region or country too. */
-function search(table: TownTable, query: string): Place[] {
-  const typed = ` ${fold(query)}`;
+function scoreTowns(table: TownTable, words: string[], scores: Map<number, number>) {
+  const typed = ` ${words.join(" ")}`;
   const [first, ...others] = typed.match(/ \S+/g) ?? [];
-  if (!first) return [];
-  const scores = new Map<number, number>();
+  if (!first) return;
 
   const scoreBy = (names: PackedTexts, factor: number) => {
     for (const town of names.holding(first)) {
@@ -42,6 +44,22 @@ function search(table: TownTable, query: string): Place[] {
   scoreBy(table.foldedNames, 1);
   if (Buffer.byteLength(typed) >= LEAST_BYTES_FOR_OTHER_NAMES) {
     scoreBy(table.foldedOtherNames, OTHER_NAME_WEIGHT);
+  }
+}
+
+/** The query as typed, then without its postcode, then with a slip corrected. */
+function search(table: TownTable, query: string): Place[] {
+  const scores = new Map<number, number>();
+  const typed = fold(query).split(" ");
+  const words = typed.filter((word) => !/\d/.test(word));
+  scoreTowns(table, typed, scores);
+  if (scores.size === 0 && words.length < typed.length) scoreTowns(table, words, scores);
+  if (scores.size === 0) {
+    for (const [index, word] of words.slice(0, MAX_CORRECTED_WORDS).entries()) {
+      for (const correction of correctionsOf(word, table.foldedNames)) {
+        scoreTowns(table, words.with(index, correction), scores);
+      }
+    }
   }
 
   const best = [...scores].sort(([, a], [, b]) => b - a).slice(0, LIMITS.pageItems);

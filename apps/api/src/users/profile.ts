@@ -6,8 +6,10 @@ import {
   type User,
   type UserId,
 } from "@rtgo/shared";
-import { DrizzleQueryError, eq } from "drizzle-orm";
+import { and, DrizzleQueryError, eq, ne, sql } from "drizzle-orm";
 import { askToRefresh, type Context, inTransaction } from "../context";
+import { friendshipsOf, otherThan } from "../friends/relations";
+import { friendships } from "../friends/schema";
 import { media } from "../media/schema";
 import { requireOwnUpload } from "../media/upload";
 import { lockUser } from "./lock";
@@ -35,6 +37,26 @@ function homeColumns({ homeLat, homeLng }: ProfileChange) {
   return { homeLat: roundHomeDegrees(homeLat), homeLng: roundHomeDegrees(homeLng) };
 }
 
+/** A display name that was only the username follows it. */
+function nameColumns({ username, displayName }: ProfileChange) {
+  if (!username || displayName) return {};
+  return {
+    displayName: sql<string>`case when ${users.displayName} in ('', ${users.username})
+      then ${username} else ${users.displayName} end`,
+  };
+}
+
+/** Their open apps show the name and the picture in lists of friends and in games. */
+async function refreshFriends(tx: Context, userId: UserId) {
+  const friends = await tx.db
+    .select({ id: otherThan(userId) })
+    .from(friendships)
+    .where(and(friendshipsOf(userId), ne(friendships.state, "declined")));
+  const friendIds = friends.map(({ id }) => id);
+  askToRefresh(tx, friendIds, "friends");
+  askToRefresh(tx, [userId, ...friendIds], "games");
+}
+
 /** Checks the new picture, and deletes the one that it replaces. */
 async function replaceAvatar(tx: Context, userId: UserId, avatarUrl: string | null) {
   const avatarKey = avatarUrl && mediaKeyOf(avatarUrl);
@@ -59,12 +81,15 @@ export function updateProfile(ctx: Context, userId: UserId, change: ProfileChang
     const avatar = avatarUrl === undefined ? {} : await replaceAvatar(tx, userId, avatarUrl);
     const [row] = await tx.db
       .update(users)
-      .set({ ...fields, ...avatar, ...homeColumns(change) })
+      .set({ ...fields, ...avatar, ...nameColumns(change), ...homeColumns(change) })
       .where(eq(users.id, userId))
       .returning()
       .catch(explainClash);
     tx.publish("profileChanged", { userId });
     askToRefresh(tx, [userId], "profile");
+    if (change.username || change.displayName || avatarUrl !== undefined) {
+      await refreshFriends(tx, userId);
+    }
     return toUser(row);
   });
 }

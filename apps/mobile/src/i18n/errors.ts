@@ -22,6 +22,8 @@ export const errors = {
   wrong_code: "That code is wrong or has expired. Check it, or ask for a new one.",
   username_taken: "That username is taken.",
 
+  stale_battlefield: "This battlefield was changed on another phone.",
+
   game_not_live: "This game isn’t live.",
   game_live: "That can’t be done while the game is live.",
   game_over: "This game is over.",

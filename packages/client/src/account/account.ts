@@ -1,3 +1,4 @@
+import { createBattlefields } from "../battlefields/battlefields";
 import { createChat } from "../chat/chat";
 import { createGate } from "../entitlements/gate";
 import { createInvitations } from "../invitations/invitations";
@@ -28,6 +29,7 @@ export function composeAccount(scope: AccountScope, options: ClientOptions) {
     invitations: createInvitations(scope, live),
     notices: createNotices(scope, options.notifier ?? createLocalNotifier(scope)),
     chat,
+    battlefields: createBattlefields(scope),
     maps: createMaps(scope, options.tileStore),
   };
 }

@@ -6,7 +6,7 @@ import {
   lngSchema,
   pageOf,
   pageQuerySchema,
-  typedText,
+  typedLine,
 } from "../common/fields";
 import { battlefieldIdSchema, clientIdSchema, userIdSchema } from "../common/ids";
 import { LIMITS } from "../common/limits";
@@ -17,15 +17,16 @@ export type FeatureKind = (typeof FEATURE_KINDS)[number];
 
 export const LEAST_VERTICES: Record<FeatureKind, number> = { point: 1, path: 2, area: 3 };
 
-export const battlefieldNameSchema = typedText(1, 60);
+export const battlefieldNameSchema = typedLine(1, 60);
 /** For a battlefield's features and for live markers. */
-export const placeNameSchema = typedText(1, 40);
+export const placeNameSchema = typedLine(1, 40);
 
+/** A feature as it is read. Its name may be from before today's rules for names. */
 export const battlefieldFeatureSchema = z
   .object({
     id: clientIdSchema,
     kind: z.enum(FEATURE_KINDS),
-    name: placeNameSchema,
+    name: z.string(),
     category: categorySchema,
     color: z.string().regex(/^#[\dA-Fa-f]{6}$/, "Use a colour like #dc2626"),
     coords: z.array(z.tuple([lngSchema, latSchema])),
@@ -45,6 +46,8 @@ export const battlefieldSchema = z
     centerLat: z.number(),
     centerLng: z.number(),
     features: z.array(battlefieldFeatureSchema),
+    /** Counts the changes of `features`. A copy that a phone stored without it is the first. */
+    version: z.number().default(1),
     updatedAt: z.string(),
   })
   .meta({ id: "Battlefield" });
@@ -73,7 +76,7 @@ const battlefieldInputSchema = z.object({
   features: z.preprocess(
     checkLimits,
     z
-      .array(battlefieldFeatureSchema)
+      .array(battlefieldFeatureSchema.safeExtend({ name: placeNameSchema }))
       .refine(
         (features) => new Set(features.map(({ id }) => id)).size === features.length,
         "Give each feature an id of its own",
@@ -81,6 +84,20 @@ const battlefieldInputSchema = z.object({
   ),
 });
 export type BattlefieldInput = z.infer<typeof battlefieldInputSchema>;
+
+const newBattlefieldSchema = battlefieldInputSchema.extend({
+  /** A second call with the same one answers with the battlefield that the first made. */
+  clientId: clientIdSchema.optional(),
+});
+export type NewBattlefield = z.infer<typeof newBattlefieldSchema>;
+
+const battlefieldChangeSchema = battlefieldInputSchema
+  .extend({
+    /** The version that `features` was drawn on. They are refused if it is no longer the newest. */
+    version: z.int().min(1),
+  })
+  .partial();
+export type BattlefieldChange = z.infer<typeof battlefieldChangeSchema>;
 
 const params = z.object({ id: battlefieldIdSchema });
 
@@ -98,7 +115,7 @@ export const battlefieldEndpoints = {
     path: "/battlefields",
     summary: "Create a battlefield",
     access: "free",
-    body: battlefieldInputSchema,
+    body: newBattlefieldSchema,
     response: battlefieldSchema,
   },
   getBattlefield: {
@@ -116,7 +133,7 @@ export const battlefieldEndpoints = {
       "Rename or move a battlefield, or replace its features. A live game keeps its own copy.",
     access: "free",
     params,
-    body: battlefieldInputSchema.partial(),
+    body: battlefieldChangeSchema,
     response: battlefieldSchema,
   },
   deleteBattlefield: {

@@ -18,6 +18,7 @@ export const ERROR_STATUS = {
   game_over: 409,
   invitation_removed: 409,
   stale_answer: 409,
+  stale_battlefield: 409,
   not_friends: 409,
   already_asked_again: 409,
   undo_expired: 409,

@@ -4,11 +4,30 @@ import { LIMITS } from "./limits";
 // PostgreSQL can store neither NUL nor half of a surrogate pair.
 const UNSTORABLE = /[\0\uD800-\uDFFF]/u;
 
+const INVISIBLE = /^[\s\p{Default_Ignorable_Code_Point}\u2800]*$/u;
+/** These reorder whatever follows them, also past the end of the text. */
+const DIRECTION_OVERRIDES = /[\u202A-\u202E\u2066-\u2069]/g;
+const SPACES_AND_CONTROLS = /(?:(?!\0)[ \p{Cc}\u2028\u2029])+/gu;
+
+/** Invisible characters stay among visible ones, since they join emoji and shape Persian. */
+const tidyText = (text: string) => (INVISIBLE.test(text) ? "" : text.trim());
+
+const tidyLine = (text: string) =>
+  tidyText(text.replace(DIRECTION_OVERRIDES, "").replace(SPACES_AND_CONTROLS, " "));
+
 /** Text that a person typed: trimmed, and counted in characters, so that an emoji is one. */
-export function typedText(min: number, max: number) {
+export const typedText = (min: number, max: number) => typed(tidyText, min, max);
+
+/** The same for a name or a title, which is one line and is set inside sentences. */
+export const typedLine = (min: number, max: number) => typed(tidyLine, min, max);
+
+/** Text that comes back exactly as it was sent. */
+export const exactText = (max: number) => typed((text) => text, 0, max);
+
+function typed(tidy: (text: string) => string, min: number, max: number) {
   return z
     .string()
-    .trim()
+    .overwrite(tidy)
     .refine((text) => text.length >= min, min > 1 ? `Use at least ${min} characters` : "Required")
     .refine(
       (text) => text.length <= max || (text.length <= 2 * max && [...text].length <= max),

@@ -1,6 +1,6 @@
 import { z } from "zod";
 import type { EndpointTable } from "../common/endpoint";
-import { latSchema, lngSchema, pageOf, pageQuerySchema, typedText } from "../common/fields";
+import { latSchema, lngSchema, pageOf, pageQuerySchema, typedLine } from "../common/fields";
 import { personSchema } from "../users/contract";
 import { friendshipSchema } from "./contract";
 
@@ -18,7 +18,7 @@ export const userSearchSchema = pageQuerySchema
   .extend({
     /** `nearMe` looks around the caller's home area, never around a live position. */
     mode: z.enum(["username", "place", "nearMe"]),
-    prefix: typedText(1, 60).optional(),
+    prefix: typedLine(1, 60).optional(),
     lat: numberInQuery(latSchema).optional(),
     lng: numberInQuery(lngSchema).optional(),
     radiusKm: z.coerce

@@ -1,7 +1,7 @@
 import { z } from "zod";
 import { battlefieldSchema } from "../battlefields/contract";
 import type { EndpointTable } from "../common/endpoint";
-import { instantSchema, pageOf, pageQuerySchema, typedText } from "../common/fields";
+import { instantSchema, pageOf, pageQuerySchema, typedLine, typedText } from "../common/fields";
 import { battlefieldIdSchema, clientIdSchema, gameIdSchema, userIdSchema } from "../common/ids";
 import { invitationSchema } from "../invitations/contract";
 import { personSchema } from "../users/contract";
@@ -83,7 +83,7 @@ export const TITLE_LENGTH = 60;
 export const NOTES_LENGTH = 500;
 
 export const gameInputSchema = z.object({
-  title: typedText(1, TITLE_LENGTH),
+  title: typedLine(1, TITLE_LENGTH),
   activityType: z.enum(ACTIVITY_TYPES),
   startAt: instantSchema,
   endAt: instantSchema.nullish(),

@@ -2,7 +2,7 @@ import { z } from "zod";
 import { type ChatMessage, chatSendSchema } from "../chat/contract";
 import type { Access } from "../common/endpoint";
 import type { ErrorBody } from "../common/errors";
-import { categorySchema, instantSchema, latSchema, lngSchema, typedText } from "../common/fields";
+import { categorySchema, instantSchema, latSchema, lngSchema, typedLine } from "../common/fields";
 import {
   clientIdSchema,
   type GameId,
@@ -40,7 +40,7 @@ export const CLIENT_EVENTS = {
   "marker:add": {
     access: "gated:live",
     payload: write.extend({
-      name: typedText(1, 40),
+      name: typedLine(1, 40),
       category: categorySchema,
       lat: latSchema,
       lng: lngSchema,

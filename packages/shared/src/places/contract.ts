@@ -1,6 +1,6 @@
 import { z } from "zod";
 import type { EndpointTable } from "../common/endpoint";
-import { pageOf, typedText } from "../common/fields";
+import { pageOf, typedLine } from "../common/fields";
 
 export const placeSchema = z
   .object({ label: z.string(), lat: z.number(), lng: z.number() })
@@ -14,7 +14,7 @@ export const placeEndpoints = {
     summary: "The towns that best match a name, from GeoNames (CC BY 4.0)",
     access: "free",
     rate: "search",
-    query: z.object({ q: typedText(1, 200) }),
+    query: z.object({ q: typedLine(1, 200) }),
     response: pageOf(placeSchema),
   },
 } as const satisfies EndpointTable;

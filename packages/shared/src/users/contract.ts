@@ -1,6 +1,6 @@
 import { z } from "zod";
 import type { EndpointTable } from "../common/endpoint";
-import { latSchema, lngSchema, typedText } from "../common/fields";
+import { latSchema, lngSchema, typedLine } from "../common/fields";
 import { userIdSchema } from "../common/ids";
 
 /** All that one user may learn of another. */
@@ -34,7 +34,7 @@ export const usernameSchema = z
   .trim()
   .regex(/^\w{3,20}$/, "Use 3 to 20 letters, digits or underscores");
 
-export const displayNameSchema = typedText(1, 60);
+export const displayNameSchema = typedLine(1, 60);
 
 /** To about a kilometre, so that a home area is never a front door. */
 export const roundHomeDegrees = (degrees: number): number => Math.round(degrees * 100) / 100;
@@ -51,7 +51,7 @@ export const profileChangeSchema = z
     discoverable: z.boolean(),
     homeLat: latSchema.nullable(),
     homeLng: lngSchema.nullable(),
-    homePlaceLabel: typedText(1, 200).nullable(),
+    homePlaceLabel: typedLine(1, 200).nullable(),
   })
   .partial()
   .refine(({ homeLat, homeLng }) => typeof homeLat === typeof homeLng, {
@@ -89,4 +89,4 @@ export const userEndpoints = {
 } as const satisfies EndpointTable;
 
 /** How an operator's call names a user. */
-export const usernameParams = z.object({ username: typedText(1, 40) });
+export const usernameParams = z.object({ username: typedLine(1, 40) });
