@@ -1,5 +1,6 @@
 import { type ChatMessage, type GameId, LIMITS } from "@rtgo/shared";
 import { eq, gt } from "drizzle-orm";
+import pLimit from "p-limit";
 import type { Context } from "../context";
 import { liveCounters } from "../live/schema";
 import { readMessages } from "./read";
@@ -36,21 +37,15 @@ export function createChatOrder(
     if (missed.length === limit) await readOn();
   }
 
-  const ready = begin();
-  let line = ready;
-
-  function inLine(step: () => void | Promise<void>) {
-    const done = line.then(step);
-    line = done.catch(() => {});
-    return done;
-  }
+  const oneAtATime = pLimit(1);
+  const ready = oneAtATime(begin);
 
   return {
     /** Messages committed before this settles are history, and are not delivered. */
     ready,
-    catchUp: () => inLine(readOn),
+    catchUp: () => oneAtATime(readOn),
     offer: (message: ChatMessage) =>
-      inLine(async () => {
+      oneAtATime(async () => {
         if (message.seq === lastSeq + 1) pass(message);
         else if (message.seq > lastSeq) await readOn();
       }),

@@ -7,6 +7,7 @@ import {
   invalidInput,
   Refusal,
 } from "@rtgo/shared";
+import pLimit, { type LimitFunction } from "p-limit";
 import type { z } from "zod";
 import type { Caller } from "../auth/tokens";
 import type { Context } from "../context";
@@ -77,7 +78,7 @@ export function createDispatcher(
   passes: Passes,
   handlers: EventHandlers,
 ): Dispatcher {
-  const lastInLine = new WeakMap<PlayerSocket, Promise<unknown>>();
+  const queues = new WeakMap<PlayerSocket, LimitFunction>();
   let underWay = 0;
   let trusted = true;
   let drained: PromiseWithResolvers<void> | undefined;
@@ -90,18 +91,6 @@ export function createDispatcher(
     return handler(origin, payload, await obtain(origin.userId, payload.gameId));
   }
 
-  function inLine<T>(socket: PlayerSocket, work: () => Promise<T>): Promise<T> {
-    const done = (lastInLine.get(socket) ?? Promise.resolve()).then(work);
-    lastInLine.set(
-      socket,
-      done.then(
-        () => {},
-        () => {},
-      ),
-    );
-    return done;
-  }
-
   async function answer(origin: Origin, event: unknown, sent: unknown) {
     if (drained) throw unavailable();
     await ctx.limiter.spend(isEventName(event) ? ALLOWANCE[event] : "write", origin.userId);
@@ -111,7 +100,8 @@ export function createDispatcher(
     const { data, error } = CLIENT_EVENTS[event].payload.safeParse(sent);
     if (error) throw invalidInput(error);
     if (!origin.socket || !keepsOrder(event)) return handle(origin, event, data);
-    return inLine(origin.socket, () => handle(origin, event, data));
+    const oneAtATime = queues.getOrInsertComputed(origin.socket, () => pLimit(1));
+    return oneAtATime(() => handle(origin, event, data));
   }
 
   const dispatch: Dispatch = async (origin, event, payload) => {
