@@ -1,5 +1,5 @@
 import { type Clock, Refusal, SECOND } from "@rtgo/shared";
-import { and, eq, lte, sql } from "drizzle-orm";
+import { and, eq, gt, lte, or, sql } from "drizzle-orm";
 import type { Config } from "../config";
 import type { Db } from "../db/open";
 import { theRow } from "../db/rows";
@@ -30,13 +30,17 @@ export interface RateLimiter {
   forgetEnded(): Promise<void>;
 }
 
+/** A window that ends after this was opened by a clock that has gone back since. */
+const latestEnd = (now: number, windowMs: number) => now + 2 * windowMs;
+
 export function createRateLimiter(config: Config, db: Db, clock: Clock): RateLimiter {
   const windows = new Map<string, Window>();
 
   function countHere(key: string, uses: number, windowMs: number): Counted {
     const now = clock.now();
     const known = windows.get(key);
-    const window = known && known.endsAt > now ? known : { used: 0, endsAt: now + windowMs };
+    const isOpen = known && known.endsAt > now && known.endsAt <= latestEnd(now, windowMs);
+    const window = isOpen ? known : { used: 0, endsAt: now + windowMs };
     windows.set(key, window);
     window.used += uses;
     return { ...window, refund: async () => void (window.used -= uses) };
@@ -44,7 +48,8 @@ export function createRateLimiter(config: Config, db: Db, clock: Clock): RateLim
 
   async function countShared(key: string, uses: number, windowMs: number): Promise<Counted> {
     const now = clock.now();
-    const ended = lte(rateWindows.endsAt, new Date(now));
+    const { endsAt } = rateWindows;
+    const ended = or(lte(endsAt, new Date(now)), gt(endsAt, new Date(latestEnd(now, windowMs))));
     const rows = await db
       .insert(rateWindows)
       .values({
@@ -56,7 +61,7 @@ export function createRateLimiter(config: Config, db: Db, clock: Clock): RateLim
         target: rateWindows.key,
         set: {
           used: sql`excluded.used + case when ${ended} then 0 else ${rateWindows.used} end`,
-          endsAt: sql`case when ${ended} then excluded.ends_at else ${rateWindows.endsAt} end`,
+          endsAt: sql`case when ${ended} then excluded.ends_at else ${endsAt} end`,
         },
       })
       .returning();
