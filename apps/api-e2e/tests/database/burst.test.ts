@@ -2,6 +2,7 @@ import { expect, test } from "bun:test";
 import { LIMITS } from "@rtgo/shared";
 import {
   accepted,
+  connectPlayer,
   describeWithPostgres,
   eventually,
   makeTeam,
@@ -74,5 +75,25 @@ describeWithPostgres("a burst in one game", (postgres) => {
         gameId,
       ),
     ).toHaveLength(499);
+  });
+
+  test("messages and markers wait on one connection each while another game plays on", async () => {
+    await using parts = new AsyncDisposableStack();
+    const { server, other, lock, unlock, waiting } = await start(parts);
+    const { ana, gameId } = await makeTeam(server);
+    accepted(await ana.say("First"));
+    // A socket's events wait for each other, so a burst takes many sockets.
+    const phones = await Promise.all(
+      Array.from({ length: 24 }, () => connectPlayer(server, ana, gameId)),
+    );
+
+    await lock(`live_counters where game_id = '${gameId}'`);
+    const acks = phones.map((phone, index) => (index % 2 ? phone.say("Go") : phone.mark("Here")));
+    await eventually(async () => expect((await waiting()).length).toBeGreaterThan(1));
+    await expectToPlayOn(other);
+    expect(await waiting()).toHaveLength(2);
+
+    await unlock();
+    for (const ack of acks) accepted(await ack);
   });
 });

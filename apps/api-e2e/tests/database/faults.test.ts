@@ -116,6 +116,19 @@ describeWithPostgres("a server whose database is in trouble", (postgres) => {
     expect((await invitationOf(bo, planned.id)).state).toBe("accepted");
   });
 
+  test("the team sees a sharing off whose commit was never confirmed", async () => {
+    const { database, server } = await start();
+    const { ana, bo } = await makeTeam(server);
+    accepted(await bo.move());
+    await ana.sees({ sharing: true });
+
+    void database.once("cutReply", /^commit/, { after: /delete from "positions"/ });
+    const turnOff = () => bo.sendEvent("sharing:off", { clientId: "off" });
+    expect(await turnOff()).toMatchObject({ error: { code: "unavailable" } });
+    accepted(await turnOff());
+    await ana.sees({ sharing: false });
+  });
+
   test("a connection that goes silent under a fix is logged, and the map moves again", async () => {
     const { database, server, logged } = await start(SHORT_TIMEOUT);
     const { ana, bo } = await makeTeam(server);
@@ -183,7 +196,7 @@ describeWithPostgres("a server whose database is in trouble", (postgres) => {
     await silenced;
     database.takeDown("silence");
 
-    expect(await server.stop()).toBeOneOf([0, 1]);
+    expect(await server.stop()).toBe(0);
     expect(await lost).toMatchObject({ error: { code: "unavailable" } });
   });
 });

@@ -7,10 +7,10 @@ import {
 } from "@rtgo/shared";
 import { and, eq, sql } from "drizzle-orm";
 import type { z } from "zod";
-import { type Context, currentDate, inTransaction } from "../context";
+import { type Context, currentDate } from "../context";
 import { theRow } from "../db/rows";
 import { isBlockedBetween } from "../friends/relations";
-import { raiseCount } from "../live/counters";
+import { inCounterTransaction, raiseCount } from "../live/counters";
 import type { Pass } from "../live/passes";
 import { readPlayer } from "../live/roster";
 import { requireOwnUpload } from "../media/upload";
@@ -67,7 +67,7 @@ export async function sendMessage(ctx: Context, pass: Pass, sent: Sent): Promise
   const [known] = await findStored(ctx);
   if (known) return known;
   if (recipientId) await checkRecipient(ctx, gameId, senderId, recipientId);
-  return inTransaction(ctx, async (tx) => {
+  return inCounterTransaction(ctx, gameId, "messages", async (tx) => {
     if (audioKey) await requireOwnUpload(tx, senderId, audioKey, "voice");
     await insertMessage(tx, pass, sent);
     const message = theRow(await findStored(tx));

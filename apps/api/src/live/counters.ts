@@ -1,5 +1,7 @@
 import type { GameId } from "@rtgo/shared";
 import { sql } from "drizzle-orm";
+import { type Context, inTransaction } from "../context";
+import { queueForLock } from "../db/lock-queue";
 import type { Db } from "../db/open";
 import { liveCounters } from "./schema";
 
@@ -15,3 +17,12 @@ export const raiseCount = (db: Db, gameId: GameId, counter: Counter) =>
       set: { [counter]: sql`${liveCounters[counter]} + 1` },
     })
     .returning({ count: liveCounters[counter] });
+
+/** A transaction that will raise this count, and holds no connection until its turn. */
+export const inCounterTransaction = <T>(
+  ctx: Context,
+  gameId: GameId,
+  counter: Counter,
+  work: (tx: Context) => Promise<T>,
+): Promise<T> =>
+  queueForLock(ctx.db, `counter/${gameId}/${counter}`, () => inTransaction(ctx, work));

@@ -9,7 +9,7 @@ import {
 import { and, eq, gte, isNull, or, type SQL } from "drizzle-orm";
 import { type Context, currentDate, inTransaction } from "../context";
 import { theRow } from "../db/rows";
-import { raiseCount } from "./counters";
+import { inCounterTransaction, raiseCount } from "./counters";
 import type { Pass } from "./passes";
 import { markers } from "./schema";
 
@@ -60,7 +60,7 @@ export async function addMarker(ctx: Context, pass: Pass, sent: Placed & { resto
 }
 
 const insertMarker = (ctx: Context, gameId: GameId, creatorId: UserId, placed: Placed) =>
-  inTransaction(ctx, async (tx) => {
+  inCounterTransaction(ctx, gameId, "markers", async (tx) => {
     const { clientId, name, category, lat, lng } = placed;
     const everPlaced = theRow(await raiseCount(tx.db, gameId, "markers")).count;
     const sentBefore = and(eq(markers.creatorId, creatorId), eq(markers.clientId, clientId));

@@ -8,8 +8,8 @@ import {
   type Track,
   type UserId,
 } from "@rtgo/shared";
-import { DrizzleQueryError } from "drizzle-orm";
 import type { Context } from "../context";
+import { sqlStateOf } from "../db/errors";
 import { faultOf } from "./fix-checks";
 import { createGroupCommit } from "./group-commit";
 import type { Pass } from "./passes";
@@ -57,9 +57,7 @@ function nextBeat(gameId: GameId, now: number, phones: number): number {
 }
 
 /** Bad data, a broken constraint or a deadlock, and not a lost connection. */
-const blamesAnItem = (error: unknown) =>
-  error instanceof DrizzleQueryError &&
-  /^(22|23|40)/.test((error.cause as { code?: string } | undefined)?.code ?? "");
+const blamesAnItem = (error: unknown) => /^(22|23|40)/.test(sqlStateOf(error) ?? "");
 
 function toReading(fix: Fix, recordedAt: number): Reading {
   const { lat, lng, accuracyM, speedMps = null, headingDeg = null, charging, sharing } = fix;

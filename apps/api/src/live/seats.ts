@@ -1,9 +1,9 @@
 import type { GameId, UserId } from "@rtgo/shared";
 import { and, eq, sql } from "drizzle-orm";
 import type { SeatChange } from "../bus";
-import { type Context, currentDate, inTransaction } from "../context";
+import { type Context, currentDate } from "../context";
 import { theRow } from "../db/rows";
-import { raiseCount } from "./counters";
+import { inCounterTransaction, raiseCount } from "./counters";
 import { readPlayer } from "./roster";
 import { seats } from "./schema";
 
@@ -38,7 +38,7 @@ export async function takeSeat(
   const [taken] = await ctx.db.select(columns).from(seats).where(seatOf(gameId, userId));
   if (taken) return taken;
 
-  return inTransaction(ctx, async (tx) => {
+  return inCounterTransaction(ctx, gameId, "seats", async (tx) => {
     const next = tx.db.$with("next").as(raiseCount(tx.db, gameId, "seats"));
     const given = await tx.db
       .with(next)
