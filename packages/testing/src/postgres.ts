@@ -1,3 +1,4 @@
+import { realpathSync } from "node:fs";
 import { chmod } from "node:fs/promises";
 import { dirname, join } from "node:path";
 import { $, Glob } from "bun";
@@ -9,7 +10,7 @@ function findPrograms(): string | null {
   const initdb =
     Bun.which("initdb") ??
     [...new Glob("/usr/lib/postgresql/*/bin/initdb").scanSync()].sort().at(-1);
-  return initdb ? dirname(initdb) : null;
+  return initdb ? dirname(realpathSync(initdb)) : null;
 }
 
 export const POSTGRES_PROGRAMS = findPrograms();
@@ -17,6 +18,8 @@ export const POSTGRES_PROGRAMS = findPrograms();
 export interface TestPostgres {
   /** Makes an empty database, and returns its address. */
   createDatabase(): Promise<string>;
+  /** Backs a database up as the manual says. `restore` replaces it with the backup. */
+  backUp(databaseUrl: string): Promise<{ restore(): Promise<void> }>;
   /** The folder that holds `postmaster.pid`. */
   dataDir: string;
   /** Stops at once, as a crash does. `resume` starts it again. */
@@ -46,6 +49,12 @@ export async function startPostgres({ durable = false } = {}): Promise<TestPostg
   const crash = () => run("pg_ctl", "stop", "-w", "-m", "immediate");
   const urlOf = (name: string) => `postgres://postgres@127.0.0.1:${port}/${name}`;
 
+  async function administer(statement: string) {
+    const admin = new Client(urlOf("postgres"));
+    await admin.connect();
+    await admin.query(statement).finally(() => admin.end());
+  }
+
   await run("initdb", "-U", "postgres", "-A", "trust", "-E", "UTF8", "--locale=C", "--no-sync");
   await resume();
 
@@ -54,11 +63,21 @@ export async function startPostgres({ durable = false } = {}): Promise<TestPostg
     crash,
     resume,
     stop: () => crash().finally(() => removeFolder(folder)),
+    async backUp(url) {
+      const file = join(folder, `${crypto.randomUUID()}.dump`);
+      await $`${join(programs, "pg_dump")} --format=custom --file=${file} ${url}`.quiet();
+      return {
+        async restore() {
+          const name = new URL(url).pathname.slice(1);
+          await administer(`drop database ${name} with (force)`);
+          await administer(`create database ${name}`);
+          await $`${join(programs, "pg_restore")} --no-owner --dbname=${url} ${file}`.quiet();
+        },
+      };
+    },
     async createDatabase() {
       const name = `test_${crypto.randomUUID().slice(0, 8)}`;
-      const admin = new Client(urlOf("postgres"));
-      await admin.connect();
-      await admin.query(`create database ${name}`).finally(() => admin.end());
+      await administer(`create database ${name}`);
       return urlOf(name);
     },
   };

@@ -45,10 +45,19 @@ export function createChat(scope: AccountScope, live: Live, recordings?: Recordi
     }
   }
 
+  function lowerReadMarks(gameId: GameId, seq: number) {
+    for (const [key, readSeq] of Object.entries(readMarks.getState())) {
+      if (key.startsWith(gameId) && readSeq > seq) readMarks.setState({ [key]: seq });
+    }
+  }
+
   function history(gameId: GameId): History {
     const known = histories.get(gameId);
     if (known) return known;
-    const opened = createHistory(scope, gameId, cache.read(gameId), eraseDownloads);
+    const opened = createHistory(scope, gameId, cache.read(gameId), {
+      onErased: eraseDownloads,
+      onRewound: (seq) => lowerReadMarks(gameId, seq),
+    });
     histories.set(gameId, opened);
     opened.store.subscribe(({ threads }, before) => {
       if (threads === before.threads) return;

@@ -31,12 +31,27 @@ const EMPTY: HistoryState = { threads: {}, loaded: false, whole: [], error: null
 export const hasOlder = ({ whole }: HistoryState, thread: ThreadId): boolean =>
   !whole.includes(thread) && (thread === "public" || !whole.includes("private"));
 
+interface Hooks {
+  onErased(): void;
+  /** The server's database was restored, and numbers above `seq` now belong to other messages. */
+  onRewound(seq: number): void;
+}
+
+/** The highest number up to which what was held still stands, if a restore took back the rest. */
+function rewoundTo(held: ChatMessage[], newest: ChatMessage[]): number | undefined {
+  const idOf = new Map(newest.map(({ seq, id }) => [seq, id]));
+  const lastSeq = newest[0]?.seq ?? 0;
+  const gone = held.filter(({ seq, id }) => seq > lastSeq || (idOf.get(seq) ?? id) !== id);
+  if (gone.length === 0) return undefined;
+  return gone.reduce((lowest, { seq }) => Math.min(lowest, seq - 1), lastSeq);
+}
+
 /** One game's messages. Each thread is held from some message up to the newest, with no gap. */
 export function createHistory(
   scope: AccountScope,
   gameId: GameId,
   cached: ChatMessage[],
-  onErased: () => void,
+  { onErased, onRewound }: Hooks,
 ): History {
   const { api, userId } = scope;
   const store = createStore<HistoryState>(() => ({
@@ -60,9 +75,11 @@ export function createHistory(
   const take = (messages: readonly ChatMessage[]) =>
     store.setState(({ threads }) => ({ threads: withMessages(threads, messages, userId) }));
 
-  /** Replaces what is held, which may be far behind or hold a deleted account's messages. */
+  const allHeld = () => allMessages(store.getState().threads);
+
+  /** Replaces what is held, which may be far behind or hold messages that no longer exist. */
   async function fetchNewest() {
-    const held = Object.values(store.getState().threads).map((thread) => thread?.[0]?.seq ?? 0);
+    const held = allHeld();
     const newest = await fetchPage({});
     // A busy channel must not bury an unread private message.
     const buried = newest.nextCursor
@@ -71,10 +88,13 @@ export function createHistory(
     fetchedSeq = newest.items[0]?.seq ?? 0;
     if (newest.erasures !== erasures) onErased();
     ({ erasures } = newest);
-    const replacedSeq = Math.max(fetchedSeq, ...held);
-    const pushed = allMessages(store.getState().threads).filter(({ seq }) => seq > replacedSeq);
+    const fetched = [...newest.items, ...buried.items];
+    const intactSeq = rewoundTo(held, fetched);
+    if (intactSeq !== undefined) onRewound(intactSeq);
+    const replaced = new Set(held.map(({ id }) => id));
+    const pushed = allHeld().filter(({ id, seq }) => seq > fetchedSeq && !replaced.has(id));
     store.setState({
-      threads: withMessages({}, [...pushed, ...newest.items, ...buried.items], userId),
+      threads: withMessages({}, [...pushed, ...fetched], userId),
       loaded: true,
       whole: [
         ...(newest.nextCursor ? [] : (["public"] as const)),
@@ -83,14 +103,23 @@ export function createHistory(
     });
   }
 
+  /** Starts at the last message fetched, to see that it and those pushed since still exist. */
   async function fetchMissed() {
+    const unconfirmed = new Set(allHeld().flatMap(({ id, seq }) => (seq >= fetchedSeq ? id : [])));
+    let afterSeq = Math.max(0, fetchedSeq - 1);
+    const missed: ChatMessage[] = [];
     for (let more = true; more;) {
-      const page = await fetchPage({ afterSeq: fetchedSeq, limit: LIMITS.mostPageItems });
+      const page = await fetchPage({ afterSeq, limit: LIMITS.mostPageItems });
       if (page.erasures !== erasures) return fetchNewest();
-      take(page.items);
-      fetchedSeq = page.items.at(-1)?.seq ?? fetchedSeq;
+      for (const { id } of page.items) unconfirmed.delete(id);
+      missed.push(...page.items);
+      afterSeq = page.items.at(-1)?.seq ?? afterSeq;
       more = page.nextCursor !== undefined;
+      if (unconfirmed.size > 0) continue;
+      take(missed.splice(0));
+      fetchedSeq = Math.max(fetchedSeq, afterSeq);
     }
+    if (unconfirmed.size > 0) await fetchNewest();
   }
 
   async function fetchWhatIsDue() {

@@ -12,7 +12,7 @@ const address = fc.constantFrom(
 );
 const conversation = fc
   .array(address, { maxLength: 40 })
-  .map((all) => all.map((each, index) => ({ ...each, seq: index + 1 })));
+  .map((all) => all.map((each, index) => ({ ...each, id: `${index}`, seq: index + 1 })));
 
 test("pages and pushes give the same threads in any order, and with any repeats", () => {
   const deliveries = conversation.chain((messages) =>

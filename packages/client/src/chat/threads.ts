@@ -22,16 +22,16 @@ export function withMessages(
   arrived: readonly ChatMessage[],
   me: UserId,
 ): Threads {
-  const byThread = new Map<ThreadId, Map<number, ChatMessage>>();
+  const byThread = new Map<ThreadId, Map<string, ChatMessage>>();
   for (const message of arrived) {
     const thread = threadOf(message, me);
-    byThread.set(thread, (byThread.get(thread) ?? new Map()).set(message.seq, message));
+    byThread.set(thread, (byThread.get(thread) ?? new Map()).set(message.id, message));
   }
 
   const merged = { ...threads };
   for (const [thread, fresh] of byThread) {
     const held = threads[thread] ?? [];
-    for (const { seq } of held) fresh.delete(seq);
+    for (const { id } of held) fresh.delete(id);
     if (fresh.size > 0) merged[thread] = [...fresh.values(), ...held].sort(newestFirst);
   }
   return merged;

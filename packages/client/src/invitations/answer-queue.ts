@@ -2,6 +2,7 @@ import { errorSchema, gameIdSchema, invitationSchema, toIso } from "@rtgo/shared
 import { z } from "zod";
 import type { AccountScope } from "../account/scope";
 import type { Queued } from "../outbox/kinds";
+import { dropRewoundReplies } from "./rewinds";
 import { queuedStepSchema, type Step } from "./standing";
 
 const MOST_KEPT = 50;
@@ -24,6 +25,7 @@ export function createAnswerQueue(scope: AccountScope) {
   });
   // A fetch that was already under way can bring back an older copy than these.
   const acknowledged = keptStore("invitations/acknowledged", z.array(invitationSchema), []);
+  scope.onDispose(dropRewoundReplies(scope.queryClient, acknowledged));
   const refused = keptStore("invitations/refused", z.array(refusedAnswerSchema), []);
 
   function post({ payload: step, clientId, queuedAt }: Queued<Step>) {

@@ -68,6 +68,8 @@ export function createMarkers(scope: AccountScope, liveGameId: () => GameId | nu
   const shown = createStore<readonly ShownMarker[]>(() => []);
   // A late ack or a reordered event must not bring a removed marker back.
   const removed = new Set<string>();
+  // A restore of the server's database may, and the next snapshot then has it.
+  connection.onConnected(() => removed.clear());
 
   function forget(key: string) {
     removed.add(key);
