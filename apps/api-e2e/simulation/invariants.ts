@@ -1,5 +1,6 @@
 import { deepStrictEqual, ok } from "node:assert";
 import { type ChatMessage, type Fix, type GameDetail, type Position, Refusal } from "@rtgo/shared";
+import { eventually } from "@rtgo/testing";
 import type { Actor } from "./actor";
 import type { World } from "./world";
 
@@ -11,7 +12,7 @@ function same(what: string, actual: unknown, expected: unknown) {
 }
 
 const rowsOf = async ({ server }: World, query: string) =>
-  ((await server.ctx.db.execute(query)) as { rows: Record<string, never>[] }).rows;
+  ((await eventually(() => server.ctx.db.execute(query))) as { rows: Record<string, never>[] }).rows;
 
 async function agreesOnInvitations({ games, plannedId, chosen }: World, actor: Actor) {
   const { invitations } = actor.phone.account;
@@ -141,8 +142,14 @@ export async function checkStorage(world: World) {
   }
 }
 
-export function checkConduct({ secrets, actors }: World) {
+export function checkConduct({ secrets, actors, logged, databaseFaults }: World) {
   deepStrictEqual(secrets.leaks, []);
+  // Of a database in trouble the server may log, but of no statement that it refused.
+  const isExcused = ({ msg, err }: World["logged"][number]) =>
+    databaseFaults.struck() > 0 &&
+    (/^database |^the relay /.test(msg) ||
+      (err?.type === "QueryError" && !/^(2[23]|4[02])/.test(err.code ?? "")));
+  same("the server's log", logged.filter((line) => !isExcused(line)), []);
   for (const { name, phone, link } of actors) {
     same(`${name}'s crash reports`, phone.errors.map(String), []);
     same(

@@ -196,14 +196,27 @@ const SERVER_MOVES: Record<string, Move> = {
     },
   },
   "outlives the tokens": { weight: 1.5, play: ({ server }) => server.advance(16 * MINUTE) },
-  "sees the server restart": { weight: 0.5, play: ({ server }) => server.restart() },
+  "sees the server restart": { weight: 0.5, 
+    async play({ server, databaseFaults }) {
+      // A server does not start without its database.
+      await server.restart(databaseFaults.stop);
+      databaseFaults.start();
+    },
+  },
   "sees the game end": {
     weight: 0.3,
     play: ({ organizer, liveId }) => organizer.call("endGame", { params: { id: liveId } }),
   },
 };
 
-const DECK = Object.entries({ ...USER_MOVES, ...PHONE_FAULTS, ...SERVER_MOVES }).flatMap((entry) =>
+const DATABASE_FAULTS: Record<string, Move> = {
+  "sees the database cut off": { weight: 0.7, play: (world) => world.databaseFaults.cutAll() },
+  "sees the database go down": { weight: 0.7, play: (world) => world.databaseFaults.takeDown() },
+  "sees the database fall silent": { weight: 0.1, play: (world) => world.databaseFaults.silenceAll() },
+};
+
+const MOVES = { ...USER_MOVES, ...PHONE_FAULTS, ...SERVER_MOVES, ...DATABASE_FAULTS };
+const DECK = Object.entries(MOVES).flatMap((entry) =>
   Array.from({ length: entry[1].weight * 10 }, () => entry),
 );
 

@@ -1,7 +1,8 @@
 import { SECOND } from "@rtgo/shared";
-import { eventually, type TestServer } from "@rtgo/testing";
+import { eventually } from "@rtgo/testing";
 import { checkAgreement, checkConduct, checkStorage } from "./invariants";
 import { playMove } from "./moves";
+import type { Stage } from "./stage";
 import { createWorld, type World } from "./world";
 
 const MOVES = 80;
@@ -9,6 +10,7 @@ const MOVES = 80;
 /** Ends the faults, and does nothing else that would make a phone fetch again. */
 async function settle(world: World) {
   world.faulty = false;
+  await world.databaseFaults.stop();
   for (const actor of world.actors) {
     actor.device.network.set(true);
     actor.device.foreground.set(true);
@@ -23,11 +25,14 @@ async function settle(world: World) {
 }
 
 /** The seed fixes the moves and each link's luck. How they interleave is left to real time. */
-export async function runSeed(server: TestServer, seed: number) {
-  const world = await createWorld(server, seed);
+export async function runSeed(stage: Stage, seed: number) {
+  const { server, database, logged } = stage;
+  logged.length = 0;
+  const world = await createWorld(stage, seed);
   try {
     await settle(world);
     world.faulty = true;
+    world.databaseFaults.start();
     for (let move = 0; move < MOVES; move++) {
       await playMove(world);
       // Round trips to the server, so that the script keeps its pace on a slow machine.
@@ -46,5 +51,11 @@ export async function runSeed(server: TestServer, seed: number) {
   } finally {
     await Promise.all(world.actors.map((actor) => actor.kill()));
     for (const { link } of world.actors) link.stop();
+    await world.databaseFaults.stop();
+    if (world.databaseFaults.struck() > 0) {
+      // Leaves no silent connection to the next seed.
+      database?.cutAll();
+      await eventually(() => world.organizer.call("health"));
+    }
   }
 }

@@ -5,11 +5,12 @@ import {
   makeLiveGame,
   makeUser,
   planGame,
-  type TestServer,
 } from "@rtgo/testing";
 import { type Actor, startActor } from "./actor";
+import { createDatabaseFaults } from "./database-faults";
 import { createDice, type Dice } from "./dice";
 import { createSecrets } from "./secrets";
+import type { Stage } from "./stage";
 
 export type World = Awaited<ReturnType<typeof createWorld>>;
 
@@ -29,10 +30,12 @@ function badLuck(dice: Dice, faultPercent: number): Fate {
 }
 
 /** Ana runs a live game and plans another. Bo has a second phone, which only answers invitations. */
-export async function createWorld(server: TestServer, seed: number) {
+export async function createWorld({ server, database, logged }: Stage, seed: number) {
   const dice = createDice(`${seed}`);
   const users = await Promise.all(["Ana", "Bo", "Cy", "Di"].map((name) => makeUser(server, name)));
   const [ana, bo, cy, di] = users;
+  const databaseFaults = createDatabaseFaults(database, createDice(`${seed}/database`));
+  users.forEach(databaseFaults.retryCallsOf);
   const live = await makeLiveGame(ana, [bo, cy], { invited: [di] });
   const planned = await planGame(ana, { invited: [bo, cy, di] });
   const games = [live.id, planned.id];
@@ -62,6 +65,8 @@ export async function createWorld(server: TestServer, seed: number) {
     liveId: live.id,
     plannedId: planned.id,
     secrets,
+    databaseFaults,
+    logged,
     faulty: false,
     story: [] as string[],
     said: [] as { by: Actor; text: string }[],

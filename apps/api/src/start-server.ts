@@ -29,6 +29,7 @@ export interface Supplied {
   facebookAddresses?: FacebookAddresses;
   verifier?: PurchaseVerifier;
   log?: Context["log"];
+  passwords?: Context["passwords"];
 }
 
 export interface RunningServer {
@@ -60,7 +61,7 @@ export async function startServer(config: Config, supplied: Supplied = {}): Prom
     tokens: await createTokens(await signingSecret(config, db), clock),
     gazetteer: createGazetteer(),
     mapFile,
-    passwords: createPasswords(),
+    passwords: supplied.passwords ?? createPasswords(),
     pictures: createPictures(),
     mailer: createMailer(config, log),
     facebook: createFacebook(config, clock, supplied.facebookAddresses),
