@@ -12,7 +12,8 @@ function same(what: string, actual: unknown, expected: unknown) {
 }
 
 const rowsOf = async ({ server }: World, query: string) =>
-  ((await eventually(() => server.ctx.db.execute(query))) as { rows: Record<string, never>[] }).rows;
+  ((await eventually(() => server.ctx.db.execute(query))) as { rows: Record<string, never>[] })
+    .rows;
 
 async function agreesOnInvitations({ games, plannedId, chosen }: World, actor: Actor) {
   const { invitations } = actor.phone.account;
@@ -149,7 +150,11 @@ export function checkConduct({ secrets, actors, logged, databaseFaults }: World)
     databaseFaults.struck() > 0 &&
     (/^database |^the relay /.test(msg) ||
       (err?.type === "QueryError" && !/^(2[23]|4[02])/.test(err.code ?? "")));
-  same("the server's log", logged.filter((line) => !isExcused(line)), []);
+  same(
+    "the server's log",
+    logged.filter((line) => !isExcused(line)),
+    [],
+  );
   for (const { name, phone, link } of actors) {
     same(`${name}'s crash reports`, phone.errors.map(String), []);
     same(

@@ -196,7 +196,8 @@ const SERVER_MOVES: Record<string, Move> = {
     },
   },
   "outlives the tokens": { weight: 1.5, play: ({ server }) => server.advance(16 * MINUTE) },
-  "sees the server restart": { weight: 0.5, 
+  "sees the server restart": {
+    weight: 0.5,
     async play({ server, databaseFaults }) {
       // A server does not start without its database.
       await server.restart(databaseFaults.stop);
@@ -212,7 +213,10 @@ const SERVER_MOVES: Record<string, Move> = {
 const DATABASE_FAULTS: Record<string, Move> = {
   "sees the database cut off": { weight: 0.7, play: (world) => world.databaseFaults.cutAll() },
   "sees the database go down": { weight: 0.7, play: (world) => world.databaseFaults.takeDown() },
-  "sees the database fall silent": { weight: 0.1, play: (world) => world.databaseFaults.silenceAll() },
+  "sees the database fall silent": {
+    weight: 0.1,
+    play: (world) => world.databaseFaults.silenceAll(),
+  },
 };
 
 const MOVES = { ...USER_MOVES, ...PHONE_FAULTS, ...SERVER_MOVES, ...DATABASE_FAULTS };

@@ -1,11 +1,5 @@
 import type { InvitationState, UserId } from "@rtgo/shared";
-import {
-  entitle,
-  type Fate,
-  makeLiveGame,
-  makeUser,
-  planGame,
-} from "@rtgo/testing";
+import { entitle, type Fate, makeLiveGame, makeUser, planGame } from "@rtgo/testing";
 import { type Actor, startActor } from "./actor";
 import { createDatabaseFaults } from "./database-faults";
 import { createDice, type Dice } from "./dice";

@@ -1,8 +1,10 @@
 export type * from "./ports";
 export type { Account } from "./account/account";
+export type { BattlefieldDraft } from "./battlefields/draft";
 export { createQueryClient } from "./cache/query-client";
 export * from "./chat";
 export * from "./client";
+export { changesBetween } from "./common/changes";
 export { isRefusal, isTemporary, NoConnection } from "./common/failures";
 export type { ShownMarker } from "./live/markers";
 export type { OwnPlace } from "./live/own-place";
@@ -14,6 +16,7 @@ export type { Notifier } from "./notices/notifier";
 export type { ClientOptions } from "./options";
 export type { Api, ApiInput } from "./rest/api";
 export type { DownloadedFile } from "./rest/http";
+export * from "./session/awaited-code";
 export * from "./simulated/device";
 export { createWalker, DEMO_SITE, type Walker } from "./simulated/walker";
 export { createManualClock } from "./simulated/manual-clock";

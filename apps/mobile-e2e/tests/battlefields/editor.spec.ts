@@ -2,6 +2,8 @@ import { join } from "node:path";
 import { expect, LYON, type Phone, test } from "../../support";
 import { ROOT } from "../../support/paths";
 
+const ARABIC_PIN = "\u200E\u2068<b>قاعدة</b> 🚩\u2069, Base";
+
 const tapMap = (phone: Phone, x: number, y: number) =>
   phone.page.getByTestId("map").click({ position: { x, y } });
 
@@ -76,16 +78,16 @@ test("Acceptance check 4: battlefield with features", async ({ world, phone }) =
   await expect(anas.text("Give it a name of 1 to 60 characters.")).toBeVisible();
   await anas.field("Battlefield name").fill("Old quarry");
   await anas.button("Save").click();
-  await expect(anas.button(/^Old quarry.*3 features/)).toBeVisible();
+  await expect(anas.button(/^Old quarry.*3 features · changed/)).toBeVisible();
   await anas.screenshot("battlefields-list");
 
   await anas.page.reload();
   await anas.tab("Battlefields").click();
   await anas.button(/^Old quarry/).click();
-  await expect(anas.button("<b>قاعدة</b> 🚩, Base")).toHaveText("<b>قاعدة</b> 🚩");
+  await expect(anas.button(ARABIC_PIN)).toHaveText("<b>قاعدة</b> 🚩");
   await anas.screenshot("battlefield-saved");
   for (const [pin, color] of [
-    ["<b>قاعدة</b> 🚩, Base", "Green"],
+    [ARABIC_PIN, "Green"],
     ["Creek trail, Route", "Blue"],
     ["Minefield, Hazard", "Red"],
   ]) {
@@ -115,14 +117,17 @@ test("unsaved work survives a wrong tap on Back and a save with no signal", asyn
   await anas.button("Delete").click();
   await expect(anas.button("Flag, Objective")).toBeHidden();
   await anas.button("Back").click();
-  await anas.button("Keep editing").click();
+  await anas.page.reload();
+  await anas.button(/^Ridge.*only on this phone/).click();
+  await expect(anas.button("Discard my changes")).toBeVisible();
+  await anas.screenshot("battlefield-draft");
 
   await anas.setOffline(true);
   await anas.button("Save").click();
-  await expect(anas.text(/No connection/)).toBeVisible();
+  await expect(anas.button(/^Ridge.*Waiting to send/)).toBeVisible();
+  await anas.screenshot("battlefield-waiting");
   await anas.setOffline(false);
-  await anas.button("Save").click();
-  await expect(anas.button(/^Ridge.*No features/)).toBeVisible();
+  await expect(anas.button(/^Ridge.*No features · changed/)).toBeVisible();
   expect(await stored()).toMatchObject({ name: "Ridge", features: [] });
 });
 

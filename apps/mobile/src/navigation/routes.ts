@@ -29,7 +29,7 @@ export type Routes = {
   InviteFriends: { gameId: GameId };
   Notices: undefined;
 
-  BattlefieldEditor: { battlefieldId?: BattlefieldId } | undefined;
+  BattlefieldEditor: { battlefieldId?: BattlefieldId; draftKey?: string } | undefined;
   LiveMap: { gameId: GameId };
 
   Paywall: { to?: string } | undefined;

@@ -2,6 +2,7 @@ import type { Battlefield, BattlefieldId } from "@rtgo/shared";
 import { z } from "zod";
 import { createStore } from "zustand/vanilla";
 import type { AccountScope } from "../account/scope";
+import { isRefusal } from "../common/failures";
 import {
   type BattlefieldDraft,
   changesTo,
@@ -134,8 +135,12 @@ export function createBattlefields({ api, outbox, queries, queryClient, records 
       }));
     },
 
-    async remove(key: string, id: BattlefieldId) {
-      await api.deleteBattlefield({ params: { id } });
+    async remove(key: string, id?: BattlefieldId) {
+      try {
+        if (id) await api.deleteBattlefield({ params: { id } });
+      } catch (error) {
+        if (!isRefusal(error, "not_found")) throw error;
+      }
       discard(key);
       void queries.invalidate("listBattlefields");
       void queries.invalidateTopic("games");

@@ -6,8 +6,8 @@ import {
   battlefieldSchema,
   errorSchema,
 } from "@rtgo/shared";
-import { hashKey } from "@tanstack/react-query";
 import { z } from "zod";
+import { isSame } from "../common/changes";
 
 export const layoutSchema = battlefieldSchema.pick({
   name: true,
@@ -37,15 +37,13 @@ export function newDraft(key: string, saved: Battlefield | undefined): Battlefie
   return { key, name, centerLat, centerLng, features, base, unfinished: null, refusal: null };
 }
 
-const same = (a: unknown, b: unknown) => a === b || hashKey([a]) === hashKey([b]);
-
 export const sameLayout = (a: Layout, b: Layout) =>
-  a.name === b.name && same(a.features, b.features);
+  a.name === b.name && isSame(a.features, b.features);
 
-/** Only what was changed is sent, so that an edit made meanwhile on another phone is kept. */
+/** The centre goes with the features, and they name the version that they were drawn on. */
 export const changesTo = (base: Battlefield, { name, ...drawn }: Layout): BattlefieldChange => ({
   ...(name !== base.name && { name }),
-  ...(!same(drawn.features, base.features) && { ...drawn, version: base.version }),
+  ...(!isSame(drawn.features, base.features) && { ...drawn, version: base.version }),
 });
 
 const byId = (features: BattlefieldFeature[]) => new Map(features.map((one) => [one.id, one]));
@@ -53,7 +51,7 @@ const byId = (features: BattlefieldFeature[]) => new Map(features.map((one) => [
 /** Makes the changes from `base` to `mine` on `theirs`. A change outweighs a deletion. */
 export function mergeLayouts(base: Layout, mine: Layout, theirs: Layout) {
   const [before, kept] = [byId(base.features), byId(mine.features)];
-  const changed = (feature: BattlefieldFeature) => !same(feature, before.get(feature.id));
+  const changed = (feature: BattlefieldFeature) => !isSame(feature, before.get(feature.id));
   const features = byId([
     ...theirs.features.filter((feature) => kept.has(feature.id) || changed(feature)),
     ...mine.features.filter(changed),

@@ -34,7 +34,8 @@ export const usernameSchema = z
   .trim()
   .regex(/^\w{3,20}$/, "Use 3 to 20 letters, digits or underscores");
 
-export const displayNameSchema = typedLine(1, 60);
+export const DISPLAY_NAME_LENGTH = 60;
+export const displayNameSchema = typedLine(1, DISPLAY_NAME_LENGTH);
 
 /** To about a kilometre, so that a home area is never a front door. */
 export const roundHomeDegrees = (degrees: number): number => Math.round(degrees * 100) / 100;

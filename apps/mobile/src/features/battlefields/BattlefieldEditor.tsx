@@ -1,4 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
+import type { BattlefieldDraft } from "@rtgo/client";
 import {
   type Battlefield,
   type BattlefieldFeature,
@@ -11,96 +12,98 @@ import Trash from "lucide-react-native/icons/trash";
 import { useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import { useAccount, useOffline } from "../../client-context";
 import { useHeader } from "../../navigation";
 import { space } from "../../theme";
-import {
-  Banner,
-  Button,
-  Field,
-  IconButton,
-  Screen,
-  useErrorText,
-  useToast,
-  useUnsavedGuard,
-} from "../../ui";
+import { Banner, Button, Field, IconButton, Screen, useErrorText, useToast } from "../../ui";
 import { featurePoints } from "./battlefield-scene";
+import { DraftBanner } from "./DraftBanner";
 import { DrawingBoard } from "./DrawingBoard";
-import { useBattlefieldWrites } from "./use-battlefield-writes";
+import { useDeletion } from "./use-deletion";
 import { useDrawing } from "./use-drawing";
 
 const NO_FEATURES: BattlefieldFeature[] = [];
 
-export function BattlefieldEditor({ saved }: { saved?: Battlefield }) {
+interface BattlefieldEditorProps {
+  draftKey: string;
+  /** Until something is changed there is none, and the editor follows `saved` as it is refreshed. */
+  draft?: BattlefieldDraft;
+  saved?: Battlefield;
+}
+
+export function BattlefieldEditor({ draftKey, draft, saved }: BattlefieldEditorProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { battlefields } = useAccount();
   const errorText = useErrorText();
   const toast = useToast();
-  // Until something is changed here, the editor follows the saved copy as it is refreshed.
-  const [typedName, setName] = useState<string>();
-  const [drawnFeatures, setFeatures] = useState<BattlefieldFeature[]>();
-  const name = typedName ?? saved?.name ?? "";
-  const features = drawnFeatures ?? saved?.features ?? NO_FEATURES;
-  const drawing = useDrawing(features);
-  const lookingAt = useRef<LatLng>({ lat: saved?.centerLat ?? 0, lng: saved?.centerLng ?? 0 });
-  const [triedToSave, setTriedToSave] = useState(false);
+  const offline = useOffline();
+  const shown = draft ?? saved;
+  const stored = draft ? draft.base : saved;
+  const { name = "", features = NO_FEATURES } = shown ?? {};
+  const edit = (change: (current: BattlefieldDraft) => Partial<BattlefieldDraft>) =>
+    battlefields.edit(draftKey, saved, change);
 
-  const midDrawing = Boolean(drawing.draft?.coords.length);
-  const allowLeaving = useUnsavedGuard(
-    name !== (saved?.name ?? "") || Boolean(drawnFeatures) || midDrawing,
+  const drawing = useDrawing(features, draft?.unfinished ?? null, (unfinished) =>
+    edit(() => ({ unfinished })),
   );
-  const writes = useBattlefieldWrites(saved, () => {
-    allowLeaving();
-    navigation.goBack();
-  });
+  const lookingAt = useRef<LatLng>({ lat: shown?.centerLat ?? 0, lng: shown?.centerLng ?? 0 });
+  const [triedToSave, setTriedToSave] = useState(false);
+  const [wasReopened] = useState(draft !== undefined);
+  const deletion = useDeletion(draftKey, () => navigation.goBack());
   const parsedName = battlefieldNameSchema.safeParse(name);
 
   function save() {
-    if (midDrawing) return toast({ message: t("battlefields.finishFirst") });
+    if (draft?.unfinished) return toast({ message: t("battlefields.finishFirst") });
     setTriedToSave(true);
     if (!parsedName.success) return;
     const bounds = boundsOf(featurePoints(features));
-    const center = bounds ? boundsCenter(bounds) : lookingAt.current;
-    writes.save({ name: parsedName.data, centerLat: center.lat, centerLng: center.lng, features });
+    const { lat, lng } = bounds ? boundsCenter(bounds) : lookingAt.current;
+    void battlefields.save(draftKey, { name: parsedName.data, centerLat: lat, centerLng: lng });
+    if (draft && offline) toast({ message: t("battlefields.savedOnPhone") });
+    navigation.goBack();
   }
 
   useHeader(
-    t(saved ? "battlefields.editTitle" : "battlefields.newTitle"),
+    t(stored ? "battlefields.editTitle" : "battlefields.newTitle"),
     <>
-      {saved && (
+      {(stored || wasReopened) && (
         <IconButton
           icon={Trash}
           label={t("battlefields.deletion.action")}
           color="errorText"
-          onPress={() => writes.askToDelete(saved)}
+          onPress={() => deletion.ask(name || t("battlefields.unnamed"), stored?.id)}
         />
       )}
       <Button
         label={t("common.save")}
         size="small"
-        busy={writes.busy}
+        busy={deletion.busy}
         onPress={save}
         style={styles.save}
       />
     </>,
   );
 
+  const drawn = draft?.unfinished ? [...features, draft.unfinished] : features;
   return (
     <Screen scroll={false}>
       <View style={styles.form}>
         <Field
           label={t("battlefields.name")}
           value={name}
-          onChangeText={setName}
+          onChangeText={(typed) => edit(() => ({ name: typed }))}
           returnKeyType="done"
           error={triedToSave && !parsedName.success ? t("battlefields.nameError") : undefined}
         />
-        {writes.error && <Banner tone="danger" message={errorText(writes.error)} />}
+        {deletion.error && <Banner tone="danger" message={errorText(deletion.error)} />}
+        {draft && wasReopened && <DraftBanner draft={draft} onSave={save} />}
       </View>
       <DrawingBoard
-        saved={saved}
+        opensOn={shown && (stored || drawn.length > 0) ? { ...shown, features: drawn } : undefined}
         features={features}
         drawing={drawing}
-        onChange={(change) => setFeatures((current) => change(current ?? features))}
+        onChange={(change) => edit((current) => ({ features: change(current.features) }))}
         onLookAt={(center) => (lookingAt.current = center)}
       />
     </Screen>

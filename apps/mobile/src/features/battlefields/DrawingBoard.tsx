@@ -1,4 +1,4 @@
-import type { Battlefield, BattlefieldFeature, LatLng } from "@rtgo/shared";
+import type { BattlefieldFeature, LatLng } from "@rtgo/shared";
 import LocateFixed from "lucide-react-native/icons/locate-fixed";
 import Scan from "lucide-react-native/icons/scan";
 import Search from "lucide-react-native/icons/search";
@@ -8,7 +8,7 @@ import { Keyboard } from "react-native";
 import { cameraFitting, MapButtons, metresPerPoint, SceneMap } from "../../map";
 import { useToast } from "../../ui";
 import { PlaceSheet } from "../places";
-import { featurePinId, featurePoints } from "./battlefield-scene";
+import { type BattlefieldLayout, featurePinId, featurePoints } from "./battlefield-scene";
 import { FeatureListSheet } from "./FeatureListSheet";
 import { FeatureSheet } from "./FeatureSheet";
 import { Toolbar } from "./Toolbar";
@@ -20,7 +20,7 @@ import { useEditorScene } from "./use-editor-scene";
 const FAR_METRES_PER_POINT = 500;
 
 interface DrawingBoardProps {
-  saved: Battlefield | undefined;
+  opensOn: BattlefieldLayout | undefined;
   features: BattlefieldFeature[];
   drawing: Drawing;
   onChange(change: (features: BattlefieldFeature[]) => BattlefieldFeature[]): void;
@@ -28,10 +28,16 @@ interface DrawingBoardProps {
 }
 
 /** The editor's map, with its tools and the sheets that they open. */
-export function DrawingBoard({ saved, features, drawing, onChange, onLookAt }: DrawingBoardProps) {
+export function DrawingBoard({
+  opensOn,
+  features,
+  drawing,
+  onChange,
+  onLookAt,
+}: DrawingBoardProps) {
   const { t } = useTranslation();
   const toast = useToast();
-  const { camera, setCamera, goTo, goToMyLocation } = useEditorCamera(saved);
+  const { camera, setCamera, goTo, goToMyLocation } = useEditorCamera(opensOn);
   const scene = useEditorScene(features, drawing.draft);
   const [editing, setEditing] = useState<BattlefieldFeature>();
   const [sheet, setSheet] = useState<"features" | "places">();
@@ -48,7 +54,7 @@ export function DrawingBoard({ saved, features, drawing, onChange, onLookAt }: D
     onChange((all) =>
       isNew ? [...all, feature] : all.map((one) => (one.id === feature.id ? feature : one)),
     );
-    drawing.stop();
+    drawing.clear();
     setEditing(undefined);
   }
 

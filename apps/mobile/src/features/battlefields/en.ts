@@ -12,7 +12,17 @@ export const battlefields = {
   editTitle: "Edit battlefield",
   name: "Battlefield name",
   nameError: "Give it a name of 1 to 60 characters.",
-  saved: "Battlefield saved",
+  unnamed: "Unnamed battlefield",
+  savedOnPhone: "Saved on this phone. It is sent when you have signal.",
+  draft: {
+    unsaved: "Draft, only on this phone",
+    refused: "Not saved. Open it to keep your work.",
+    deleted: "This battlefield was deleted on another phone.",
+    saveAsNew: "Save as a new one",
+    merge: "Combine with my changes",
+    discard: "Discard my changes",
+  },
+  unfinished: { title: "Discard what you are drawing?", keep: "Keep drawing" },
   deletion: {
     action: "Delete battlefield",
     title: "Delete “{{name}}”?",

@@ -9,7 +9,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useAccount } from "../../client-context";
 import { CATEGORY_STYLE, type Coord } from "../../map";
-import { useToast } from "../../ui";
+import { useConfirm, useToast } from "../../ui";
 
 const FIRST_CATEGORY = { point: "objective", path: "route", area: "zone" } as const;
 
@@ -17,11 +17,24 @@ const FIRST_CATEGORY = { point: "objective", path: "route", area: "zone" } as co
 const rounded = (degrees: number) => Math.round(degrees * 1e6) / 1e6;
 
 /** The feature being drawn. It has no name yet, and perhaps too few vertices. */
-export function useDrawing(features: BattlefieldFeature[]) {
+export function useDrawing(
+  features: BattlefieldFeature[],
+  unfinished: BattlefieldFeature | null,
+  onChange: (unfinished: BattlefieldFeature | null) => void,
+) {
   const { t } = useTranslation();
   const toast = useToast();
   const { device } = useAccount();
-  const [draft, setDraft] = useState<BattlefieldFeature | null>(null);
+  const confirm = useConfirm();
+  // A tool that was only chosen is no work to keep.
+  const [empty, setEmpty] = useState<BattlefieldFeature | null>(null);
+  const draft = unfinished ?? empty;
+
+  function setDraft(next: BattlefieldFeature | null) {
+    const isBegun = Boolean(next?.coords.length);
+    setEmpty(isBegun ? null : next);
+    onChange(isBegun ? next : null);
+  }
 
   function propose(next: BattlefieldFeature): BattlefieldFeature | null {
     const limit = exceededBattlefieldLimit([...features, next]);
@@ -46,7 +59,19 @@ export function useDrawing(features: BattlefieldFeature[]) {
       });
     },
     undoVertex: () => setDraft(draft && { ...draft, coords: draft.coords.slice(0, -1) }),
-    stop: () => setDraft(null),
+    clear: () => setDraft(null),
+    /** Asks first if that would lose a line. */
+    async stop() {
+      const confirmed =
+        (draft?.coords.length ?? 0) < 2 ||
+        (await confirm({
+          title: t("battlefields.unfinished.title"),
+          confirmLabel: t("common.unsaved.discard"),
+          cancelLabel: t("battlefields.unfinished.keep"),
+          destructive: true,
+        }));
+      if (confirmed) setDraft(null);
+    },
   };
 }
 

@@ -1,20 +1,20 @@
-import type { Battlefield, LatLng } from "@rtgo/shared";
+import type { LatLng } from "@rtgo/shared";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useAccount } from "../../client-context";
 import { cameraAround, cameraFitting } from "../../map";
 import { useToast } from "../../ui";
-import { battlefieldExtent } from "./battlefield-scene";
+import { battlefieldExtent, type BattlefieldLayout } from "./battlefield-scene";
 
 const FIELD_RADIUS_M = 300;
 
 /** Opens on the battlefield, or for a new one on the home area, or else on the world. */
-export function useEditorCamera(saved: Battlefield | undefined) {
+export function useEditorCamera(layout: BattlefieldLayout | undefined) {
   const { t } = useTranslation();
   const toast = useToast();
   const { user, device } = useAccount();
   const [camera, setCamera] = useState(() => {
-    if (saved) return cameraFitting(battlefieldExtent(saved));
+    if (layout) return cameraFitting(battlefieldExtent(layout));
     const { homeLat: lat, homeLng: lng } = user.getState();
     return lat == null || lng == null
       ? cameraFitting([])

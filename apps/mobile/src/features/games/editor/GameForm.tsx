@@ -1,4 +1,5 @@
 import { zodResolver } from "@hookform/resolvers/zod";
+import { changesBetween } from "@rtgo/client";
 import { changedParts, type GameDetail, NOTES_LENGTH, TITLE_LENGTH } from "@rtgo/shared";
 import { useMutation } from "@tanstack/react-query";
 import { useState } from "react";
@@ -10,7 +11,7 @@ import { phoneTimeZone } from "../game-time";
 import { useKeepGame } from "../use-game";
 import { ActivityField } from "./ActivityField";
 import { BattlefieldField } from "./BattlefieldField";
-import { changesBetween, type Draft, draftOf, draftSchema } from "./draft";
+import { type Draft, draftOf, draftSchema } from "./draft";
 import { ScheduleFields } from "./ScheduleFields";
 
 interface GameFormProps {
@@ -80,7 +81,7 @@ export function GameForm({ game, onSaved }: GameFormProps) {
         label={t("games.form.title")}
         placeholder={t("games.form.titlePlaceholder")}
         rule={
-          title.trim()
+          [...title].length > TITLE_LENGTH
             ? t("games.form.tooLong", { count: TITLE_LENGTH })
             : t("games.form.titleRequired")
         }

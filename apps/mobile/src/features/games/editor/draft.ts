@@ -33,9 +33,3 @@ export const draftOf = (game: Game | undefined, now: number): Draft => ({
   battlefieldId: game?.battlefieldId ?? null,
   notes: game?.notes ?? "",
 });
-
-/** Only what was changed is sent, so that an edit made meanwhile on another phone is kept. */
-export const changesBetween = (before: Draft, after: Draft): Partial<Draft> =>
-  Object.fromEntries(
-    Object.entries(after).filter(([name, value]) => value !== before[name as keyof Draft]),
-  );

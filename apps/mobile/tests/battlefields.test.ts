@@ -1,0 +1,83 @@
+import { destination } from "@rtgo/shared";
+import { LYON, eventually, expect, phone, world, type Phone } from "./support";
+
+const path = "/home/battlefields";
+const point = (name) => ({
+  id: name,
+  kind: "point",
+  name,
+  category: "hazard",
+  color: "#dc2626",
+  coords: [[LYON.lng, LYON.lat]],
+});
+const tapMap = (on: Phone, northM: number) =>
+  on.testId("map-ground").fire("press", destination(LYON, 0, northM));
+
+async function finishAs(on: Phone, name: string) {
+  await on.field("Name").fill(name);
+  await on.button("Done").click();
+}
+
+async function openQuarry() {
+  const ana = await world.player("Ana");
+  const body = { name: "Quarry", centerLat: LYON.lat, centerLng: LYON.lng, features: [] };
+  const params = { id: (await ana.call("createBattlefield", { body })).id };
+  const anas = await phone(ana, { path });
+  await anas.button(/^Quarry/).click();
+  await anas.button("Point").click();
+  await tapMap(anas, 0);
+  await finishAs(anas, "Well");
+  return { ana, anas, params };
+}
+
+const expectStored = (player, names: string[]) =>
+  eventually(async () => {
+    const { items } = await player.call("listBattlefields");
+    expect(items).toHaveLength(1);
+    const { features } = await player.call("getBattlefield", { params: { id: items[0].id } });
+    expect(features.map(({ name }) => name)).toEqual(names);
+  });
+
+test("a path drawn with no signal outlives Cancel and a closed app, and is sent later", async () => {
+  const ana = await world.player("Ana");
+  const anas = await phone(ana, { path });
+  await anas.button("Create battlefield").click();
+  anas.setOffline(true);
+  await anas.button("Path").click();
+  for (const northM of [0, 50]) await tapMap(anas, northM);
+  await anas.button("Cancel").click();
+  await anas.confirm("Keep drawing");
+
+  await anas.restart();
+  await anas.button(/^Unnamed battlefield.*only on this phone/).click();
+  await anas.button("Finish").click();
+  await finishAs(anas, "Creek");
+  await anas.field("Battlefield name").fill("Quarry");
+  await anas.button("Save").click();
+  await expect(anas.button(/^Quarry.*Waiting to send/)).toBeVisible();
+
+  anas.setOffline(false);
+  await expect(anas.button(/^Quarry.*1 feature · changed/)).toBeVisible();
+  await expectStored(ana, ["Creek"]);
+});
+
+test("a save over another phone's is refused, and the two are combined", async () => {
+  const { ana, anas, params } = await openQuarry();
+  await ana.call("updateBattlefield", { params, body: { features: [point("Cliff edge")] } });
+  await anas.button("Save").click();
+  await expect(anas.tab("Battlefields").label("1 waiting")).toBeVisible();
+  await anas.button(/^Quarry.*Not saved/).click();
+  await anas.button("Combine with my changes").click();
+  await expect(anas.button("Discard my changes")).toBeVisible();
+  await anas.button("Save").click();
+  await expectStored(ana, ["Cliff edge", "Well"]);
+});
+
+test("work on a battlefield that another phone deleted is saved as a new one", async () => {
+  const { ana, anas, params } = await openQuarry();
+  await ana.call("deleteBattlefield", { params });
+  await anas.button("Save").click();
+  await anas.button(/^Quarry.*Not saved/).click();
+  await anas.button("Save as a new one").click();
+  await expectStored(ana, ["Well"]);
+});
