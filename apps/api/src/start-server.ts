@@ -71,7 +71,7 @@ export async function startServer(config: Config, supplied: Supplied = {}): Prom
 
   const sockets = createSockets();
   const { io } = sockets;
-  admitUsers(ctx, bus, io);
+  parts.defer(admitUsers(ctx, bus, io));
   informUsers(bus, io);
   const live = startLive(ctx, bus, sockets);
   const databaseUrl = config.DATABASE_URL;

@@ -1,6 +1,7 @@
 import { SECOND } from "@rtgo/shared";
 import type { OpenAPIHono } from "@hono/zod-openapi";
 import { type Config, StartupError } from "../config";
+import { createRunningWork } from "../running-work";
 import type { Sockets } from "../sockets/server";
 import type { HttpEnv } from "./mount";
 
@@ -8,7 +9,9 @@ const DRAIN_MS = 10 * SECOND;
 /** An upload over a weak link can stall for a long time, and then go on. */
 const IDLE_TIMEOUT_S = 120;
 
-function serve({ HOST, PORT }: Config, app: OpenAPIHono<HttpEnv>, sockets: Sockets) {
+type Answer = (request: Request, env: HttpEnv["Bindings"]) => Promise<Response>;
+
+function serve({ HOST, PORT }: Config, answer: Answer, sockets: Sockets) {
   try {
     return Bun.serve({
       hostname: HOST,
@@ -19,7 +22,7 @@ function serve({ HOST, PORT }: Config, app: OpenAPIHono<HttpEnv>, sockets: Socke
       websocket: sockets.websocket,
       fetch: (request, server) =>
         sockets.answer(request, server) ??
-        app.fetch(request, { peerAddress: server.requestIP(request)?.address }),
+        answer(request, { peerAddress: server.requestIP(request)?.address }),
     });
   } catch (error) {
     const { code, message } = error as NodeJS.ErrnoException;
@@ -33,17 +36,21 @@ function serve({ HOST, PORT }: Config, app: OpenAPIHono<HttpEnv>, sockets: Socke
 
 /** Serves REST and the sockets on one port. */
 export function listen(config: Config, app: OpenAPIHono<HttpEnv>, sockets: Sockets) {
-  const server = serve(config, app, sockets);
+  // Bun stops waiting for a call once its caller has hung up.
+  const calls = createRunningWork();
+  const answer: Answer = (request, env) => calls.track(Promise.resolve(app.fetch(request, env)));
+  const server = serve(config, answer, sockets);
   const host = config.HOST === "0.0.0.0" || config.HOST === "::" ? "localhost" : config.HOST;
 
   return {
     url: `http://${host.includes(":") ? `[${host}]` : host}:${server.port}`,
     /** Takes no new connection, and lets the calls under way finish. */
     async drain() {
-      const deadline = setTimeout(() => void server.stop(true), DRAIN_MS);
+      const overdue = Promise.withResolvers<void>();
+      const deadline = setTimeout(() => overdue.resolve(server.stop(true)), DRAIN_MS);
       const stopped = server.stop();
       sockets.close();
-      await stopped;
+      await Promise.race([stopped.then(calls.settled), overdue.promise]);
       clearTimeout(deadline);
     },
   };

@@ -39,7 +39,7 @@ export function startLive(ctx: Context, bus: Bus, { io, rooms }: Sockets): Live 
     async stop() {
       await Promise.all([dispatcher.drain(), intake.flush()]);
       await passes.stop();
-      await stops.settled();
+      await stops.close();
     },
   };
 }

@@ -1,26 +1,33 @@
-import { type GameId, Refusal, type UserId } from "@rtgo/shared";
+import { type GameId, Refusal, SECOND, type UserId } from "@rtgo/shared";
 import { and, eq, sql } from "drizzle-orm";
 import type { Context } from "../context";
+import { isDatabaseUnavailable } from "../db/errors";
 import { requireEntitlement } from "../entitlements/access";
 import { games } from "../games/schema";
+import { createRunningWork } from "../running-work";
 import type { PositionIntake } from "./positions";
 import { seats } from "./schema";
 import { changeSeat } from "./sharing";
 
 export type SharingStops = ReturnType<typeof createSharingStops>;
 
+const RETRY_MS = SECOND;
+
 export const isLapse = (error: unknown) =>
   error instanceof Refusal && error.code === "entitlement_required";
 
 /** Stops that a player did not ask for. They keep the trail, and run in the background. */
 export function createSharingStops(ctx: Context, intake: PositionIntake) {
-  const running = new Set<Promise<unknown>>();
+  const running = createRunningWork();
+  let closed = false;
 
-  function inBackground(work: Promise<void>) {
-    const done = work
-      .catch((err) => ctx.log.error({ err }, "could not stop a player's sharing"))
-      .finally(() => running.delete(done));
-    running.add(done);
+  /** Nothing else would make the stop, so it is tried until the database is back. */
+  function inBackground(work: () => Promise<void>) {
+    if (closed) return;
+    running.track(work()).catch((err) => {
+      if (isDatabaseUnavailable(err)) ctx.clock.after(RETRY_MS, () => inBackground(work));
+      else ctx.log.error({ err }, "could not stop a player's sharing");
+    });
   }
 
   async function stop(gameId: GameId, userId: UserId, how: "pause" | "hide") {
@@ -49,11 +56,14 @@ export function createSharingStops(ctx: Context, intake: PositionIntake) {
 
   return {
     /** Teammates see "paused", and no reason. */
-    pause: (gameId: GameId, userId: UserId) => inBackground(stop(gameId, userId, "pause")),
+    pause: (gameId: GameId, userId: UserId) => inBackground(() => stop(gameId, userId, "pause")),
     /** For a player who left, so that their old place does not come back with them. */
-    hide: (gameId: GameId, userId: UserId) => inBackground(stop(gameId, userId, "hide")),
+    hide: (gameId: GameId, userId: UserId) => inBackground(() => stop(gameId, userId, "hide")),
     /** For a player whose pass no server holds, as after a restart. */
-    pauseIfLapsed: (userId: UserId) => inBackground(pauseIfLapsed(userId)),
-    settled: () => Promise.all(running),
+    pauseIfLapsed: (userId: UserId) => inBackground(() => pauseIfLapsed(userId)),
+    close() {
+      closed = true;
+      return running.settled();
+    },
   };
 }

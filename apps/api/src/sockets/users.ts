@@ -5,16 +5,22 @@ import { sessions } from "../auth/schema";
 import type { Bus } from "../bus";
 import type { Context } from "../context";
 import { toRefusal } from "../http/refusals";
+import { createRunningWork } from "../running-work";
 import type { PlayerSocket, SocketServer } from "./types";
 
 export const userRoom = (userId: UserId) => `user:${userId}`;
 
 const REFRESH_TOPICS: RefreshTopic[] = ["games", "friends", "entitlement"];
 
-/** Lets in signed-in users alone, and cuts their sockets when their session ends. */
+/**
+ * Lets in signed-in users alone, and cuts their sockets when their session ends. What it answers
+ * waits for the handshakes under way.
+ */
 export function admitUsers(ctx: Context, bus: Bus, io: SocketServer) {
   /** Ids of sessions and accounts, for a handshake that read its session just before it ended. */
   const justEnded = new Set<string>();
+
+  const handshakes = createRunningWork();
 
   async function identify(socket: PlayerSocket) {
     const { token } = socket.handshake.auth;
@@ -37,7 +43,7 @@ export function admitUsers(ctx: Context, bus: Bus, io: SocketServer) {
   }
 
   io.use((socket, next) => {
-    identify(socket).then(
+    handshakes.track(identify(socket)).then(
       () => next(),
       (error) => {
         const { message, body } = toRefusal(error, ctx.log);
@@ -69,6 +75,7 @@ export function admitUsers(ctx: Context, bus: Bus, io: SocketServer) {
       for (const socket of sockets) socket.conn.close();
     }
   });
+  return handshakes.settled;
 }
 
 /** Sends users the events that are free, whichever game they follow. */
