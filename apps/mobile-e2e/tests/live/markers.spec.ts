@@ -3,6 +3,7 @@ import { expect, longPress, LYON, test } from "../../support";
 import { liveGame, mapPath, pinOf, sendAs } from "./live-map";
 
 const NAME = "<b>قاعدة</b> 🚩";
+const PIN = `\u200E\u2068${NAME}\u2069, Hazard`;
 
 test("a marker reaches the team as typed, and only its creator or the organizer can remove it", async ({
   world,
@@ -23,7 +24,7 @@ test("a marker reaches the team as typed, and only its creator or the organizer 
   await bos.page.getByRole("radio", { name: "Hazard" }).click();
   await bos.screenshot("live-new-marker");
   await bos.button("Place marker").click();
-  await expect(anas.button(`${NAME}, Hazard`)).toHaveText(NAME);
+  await expect(anas.button(PIN)).toHaveText(NAME);
 
   await bos.button("Command post, Base").click();
   await expect(bos.text(/70 m away · Placed by Ana/)).toBeVisible();
@@ -35,10 +36,10 @@ test("a marker reaches the team as typed, and only its creator or the organizer 
   const compass = bos.page.getByRole("region", { name: "Compass" });
   await expect(compass).toContainText(NAME);
 
-  await anas.button(`${NAME}, Hazard`).click();
+  await anas.button(PIN).click();
   await anas.screenshot("live-marker");
   await anas.button("Remove marker").click();
-  await expect(bos.button(`${NAME}, Hazard`)).toBeHidden();
+  await expect(bos.button(PIN)).toBeHidden();
   await expect(compass).toBeHidden();
 });
 
