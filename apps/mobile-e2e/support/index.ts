@@ -6,6 +6,7 @@ import { startServer, type Server } from "./server";
 export { longPress, pinsChangedBy } from "./map";
 export { LYON, type Phone } from "./phone";
 export type { Player, World };
+export { doubleTap } from "./taps";
 export { expect };
 
 interface Fixtures {

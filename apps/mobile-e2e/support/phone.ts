@@ -4,6 +4,7 @@ import { LYON, type Player } from "@rtgo/testing/scenes";
 import { PHONE, takeScreenshots } from "./screenshots";
 import { storedSession } from "./session";
 import { fitSignal } from "./signal";
+import { pauseBetweenTaps } from "./taps";
 
 export { LYON };
 
@@ -71,6 +72,7 @@ export async function openPhone(
     };
   });
 
+  await pauseBetweenTaps(page);
   const setOffline = await fitSignal(page, url);
 
   let position = at === "denied" ? LYON : at;

@@ -22,6 +22,7 @@ test("the main job: invite, accept, subscribe, and see a teammate walk 100 m", a
   await bos.button("Accept").click();
   await expect(anas.text("1 going")).toBeVisible();
   await anas.button("Start live").click();
+  await anas.confirm("Start live");
   await expect(pinOf(anas, ana)).toBeVisible();
 
   await bos.button("Join live").first().click();

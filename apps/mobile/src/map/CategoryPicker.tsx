@@ -1,8 +1,8 @@
 import { CATEGORIES, type Category } from "@rtgo/shared";
 import { useTranslation } from "react-i18next";
-import { Pressable, View } from "react-native";
+import { View } from "react-native";
 import { makeStyles, radius, space, target, useLargeText } from "../theme";
-import { Text } from "../ui";
+import { Pressable, Text } from "../ui";
 import { CATEGORY_STYLE } from "./category-style";
 import { PinSymbolView } from "./PinSymbolView";
 

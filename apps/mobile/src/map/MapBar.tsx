@@ -1,11 +1,11 @@
 import type { LucideIcon } from "lucide-react-native";
-import { Pressable, type PressableProps, View } from "react-native";
+import { View } from "react-native";
 import { makeStyles, radius, space, target, useTheme } from "../theme";
-import { Badge, Text } from "../ui";
+import { Badge, Pressable, type PressableProps, Text } from "../ui";
 
 interface MapBarButton extends Pick<
   PressableProps,
-  "disabled" | "role" | "aria-checked" | "aria-label"
+  "disabled" | "repeatable" | "role" | "aria-checked" | "aria-label"
 > {
   icon: LucideIcon;
   label: string;

@@ -9,7 +9,7 @@ import type { Action } from "../ui/action";
 import type { Camera } from "./scene";
 
 interface MapButtonsProps {
-  actions: (Action & { icon: LucideIcon; active?: boolean })[];
+  actions: (Action & { icon: LucideIcon; active?: boolean; repeatable?: boolean })[];
   onCamera(camera: Camera): void;
 }
 
@@ -17,10 +17,11 @@ interface MapButtonsProps {
 export function MapButtons({ actions, onCamera }: MapButtonsProps) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const zoom = (zoomBy: number) => ({ repeatable: true, onPress: () => onCamera({ zoomBy }) });
   const buttons: MapButtonsProps["actions"] = [
     ...actions,
-    { icon: Plus, label: t("map.zoomIn"), onPress: () => onCamera({ zoomBy: 1 }) },
-    { icon: Minus, label: t("map.zoomOut"), onPress: () => onCamera({ zoomBy: -1 }) },
+    { icon: Plus, label: t("map.zoomIn"), ...zoom(1) },
+    { icon: Minus, label: t("map.zoomOut"), ...zoom(-1) },
   ];
   return (
     <View style={styles.column}>

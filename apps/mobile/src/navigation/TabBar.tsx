@@ -4,8 +4,9 @@ import CircleUser from "lucide-react-native/icons/circle-user";
 import MapIcon from "lucide-react-native/icons/map";
 import Users from "lucide-react-native/icons/users";
 import { useTranslation } from "react-i18next";
-import { Pressable, Text, View } from "react-native";
+import { Text, View } from "react-native";
 import { makeStyles, radius, space, target, useTheme } from "../theme";
+import { Pressable } from "../ui";
 import type { Tab } from "./feature";
 import type { TabRoutes } from "./routes";
 

@@ -3,6 +3,7 @@ import { KeyboardProvider } from "react-native-keyboard-controller";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 import { ServicesContext } from "../client-context";
 import { ThemeProvider } from "../theme";
+import { DoubleTapProvider } from "../ui/DoubleTapProvider";
 import { CrashBoundary } from "./CrashBoundary";
 import type { Services } from "./services";
 import { Session } from "./Session";
@@ -15,7 +16,9 @@ export function App({ services }: { services: Services }) {
           <KeyboardProvider>
             <ThemeProvider>
               <CrashBoundary>
-                <Session />
+                <DoubleTapProvider>
+                  <Session />
+                </DoubleTapProvider>
               </CrashBoundary>
             </ThemeProvider>
           </KeyboardProvider>

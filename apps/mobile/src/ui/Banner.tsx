@@ -3,9 +3,10 @@ import CircleAlert from "lucide-react-native/icons/circle-alert";
 import CircleCheck from "lucide-react-native/icons/circle-check";
 import Info from "lucide-react-native/icons/info";
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";
-import { Pressable, StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
+import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
 import { radius, space, target, toneColors, useTheme, type Tone } from "../theme";
 import type { Action } from "./action";
+import { Pressable } from "./Pressable";
 import { Text } from "./Text";
 
 const icons = {

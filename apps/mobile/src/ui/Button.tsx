@@ -1,7 +1,8 @@
 import type { LucideIcon } from "lucide-react-native";
-import { ActivityIndicator, Pressable, StyleSheet, type PressableProps } from "react-native";
+import { ActivityIndicator, StyleSheet } from "react-native";
 import type { StyleProp, ViewStyle } from "react-native";
 import { radius, space, target, useTheme, type Colors } from "../theme";
+import { Pressable, type PressableProps } from "./Pressable";
 import { Text } from "./Text";
 
 const looks = {
@@ -26,7 +27,7 @@ interface ButtonProps extends Omit<PressableProps, "style" | "children"> {
   variant?: keyof typeof looks;
   size?: keyof typeof heights;
   icon?: LucideIcon;
-  /** Shows a spinner and ignores presses, so that a double tap acts once. */
+  /** Shows a spinner and ignores presses. */
   busy?: boolean;
   style?: StyleProp<ViewStyle>;
 }

@@ -14,6 +14,7 @@ export function ChoiceRow(props: ListRowProps & { checked: boolean; multiple?: b
     <ListRow
       {...row}
       role={multiple ? "checkbox" : "radio"}
+      repeatable={multiple}
       aria-checked={checked}
       selected={checked}
       trailing={checked ? <On color={colors.accentText} /> : <Off color={colors.outline} />}

@@ -1,8 +1,9 @@
 import { createContext, use, useCallback, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { Keyboard, Pressable, ScrollView, StyleSheet, View } from "react-native";
+import { Keyboard, ScrollView, StyleSheet, View } from "react-native";
 import { makeStyles, radius, space } from "../theme";
 import { Button } from "./Button";
+import { Pressable } from "./Pressable";
 import { Text } from "./Text";
 import { useDismiss } from "./use-dismiss";
 

@@ -1,10 +1,11 @@
 import DateTimePicker, { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { Keyboard, Platform, Pressable } from "react-native";
+import { Keyboard, Platform } from "react-native";
 import { formatDayTime } from "../format";
 import { Button } from "./Button";
 import { useFieldStyles } from "./FieldFrame";
+import { Pressable } from "./Pressable";
 import { Sheet } from "./Sheet";
 import { Text } from "./Text";
 

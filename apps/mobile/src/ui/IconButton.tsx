@@ -1,7 +1,8 @@
 import type { LucideIcon } from "lucide-react-native";
-import { Pressable, StyleSheet, type PressableProps } from "react-native";
+import { StyleSheet } from "react-native";
 import type { StyleProp, ViewStyle } from "react-native";
 import { radius, target, useTheme, type Colors } from "../theme";
+import { Pressable, type PressableProps } from "./Pressable";
 
 interface IconButtonProps extends Omit<PressableProps, "style" | "children"> {
   icon: LucideIcon;

@@ -1,8 +1,9 @@
 import type { LucideIcon } from "lucide-react-native";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import type { ReactNode } from "react";
-import { Pressable, View, type PressableProps } from "react-native";
+import { View } from "react-native";
 import { makeStyles, space, target, useTheme } from "../theme";
+import { Pressable, type PressableProps } from "./Pressable";
 import { Text } from "./Text";
 
 export interface ListRowProps extends Omit<PressableProps, "style" | "children"> {

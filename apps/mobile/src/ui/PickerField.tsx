@@ -1,7 +1,8 @@
 import ChevronDown from "lucide-react-native/icons/chevron-down";
-import { Keyboard, Pressable } from "react-native";
+import { Keyboard } from "react-native";
 import { useTheme } from "../theme";
 import { FieldFrame, useFieldStyles, type FieldTexts } from "./FieldFrame";
+import { Pressable } from "./Pressable";
 import { Text } from "./Text";
 
 interface PickerFieldProps extends FieldTexts {

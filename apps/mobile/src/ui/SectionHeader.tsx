@@ -1,8 +1,9 @@
 import ChevronDown from "lucide-react-native/icons/chevron-down";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import type { ReactNode } from "react";
-import { Pressable, View } from "react-native";
+import { View } from "react-native";
 import { makeStyles, space, target, useTheme } from "../theme";
+import { Pressable } from "./Pressable";
 import { Text } from "./Text";
 
 interface SectionHeaderProps {

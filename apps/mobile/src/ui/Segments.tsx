@@ -1,5 +1,6 @@
-import { Pressable, View } from "react-native";
+import { View } from "react-native";
 import { makeStyles, radius, space, target, useLargeText } from "../theme";
+import { Pressable } from "./Pressable";
 import { Text } from "./Text";
 
 interface SegmentsProps<T> {

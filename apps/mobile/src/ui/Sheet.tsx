@@ -2,6 +2,7 @@ import BottomSheet, {
   BottomSheetBackdrop,
   BottomSheetFlatList,
   BottomSheetScrollView,
+  useBottomSheet,
 } from "@gorhom/bottom-sheet";
 import type { BottomSheetBackdropProps, BottomSheetBackgroundProps } from "@gorhom/bottom-sheet";
 import { Portal } from "@gorhom/portal";
@@ -12,6 +13,7 @@ import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { makeStyles, radius, space, target } from "../theme";
 import { IconButton } from "./IconButton";
+import { Pressable } from "./Pressable";
 import { Text } from "./Text";
 import { useToastsClearOf } from "./toast-place";
 import { useDismiss } from "./use-dismiss";
@@ -117,17 +119,29 @@ function Frame({ onClose, title, children }: Titled & { children: ReactNode }) {
   );
 }
 
-const Backdrop = (props: BottomSheetBackdropProps) => (
-  <BottomSheetBackdrop
-    {...props}
-    accessible={false}
-    accessibilityRole={null}
-    accessibilityLabel={null}
-    opacity={0.4}
-    appearsOnIndex={0}
-    disappearsOnIndex={-1}
-  />
-);
+// The library's own tap would close the sheet on the second half of the double tap that opened it.
+function Backdrop(props: BottomSheetBackdropProps) {
+  const { close } = useBottomSheet();
+  return (
+    <BottomSheetBackdrop
+      {...props}
+      accessible={false}
+      accessibilityRole={null}
+      accessibilityLabel={null}
+      opacity={0.4}
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+      pressBehavior="none"
+    >
+      <Pressable
+        aria-hidden
+        tabIndex={-1}
+        onPress={() => close()}
+        style={StyleSheet.absoluteFill}
+      />
+    </BottomSheetBackdrop>
+  );
+}
 
 // The library's own background and handle read out untranslated labels.
 function Background({ style }: BottomSheetBackgroundProps) {

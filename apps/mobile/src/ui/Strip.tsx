@@ -1,7 +1,8 @@
 import type { LucideIcon } from "lucide-react-native";
-import { Pressable, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { space, target, textScale, useTheme } from "../theme";
 import type { Action } from "./action";
+import { Pressable } from "./Pressable";
 import { Text } from "./Text";
 
 interface StripProps {

@@ -2,10 +2,11 @@ import { SECOND } from "@rtgo/shared";
 import X from "lucide-react-native/icons/x";
 import { createContext, use, useEffect, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { AccessibilityInfo, Pressable, View } from "react-native";
+import { AccessibilityInfo, View } from "react-native";
 import { makeStyles, radius, space, target, textScale, useLargeText } from "../theme";
 import type { Action } from "./action";
 import { IconButton } from "./IconButton";
+import { Pressable } from "./Pressable";
 import { Text } from "./Text";
 import { ObstaclesContext, useToastPlace } from "./toast-place";
 

@@ -36,7 +36,12 @@ export function CodeScreen({ route: { params: signUp } }: ScreenProps<"Code">) {
       }
     >
       <Text>{t("auth.code.sent", { email: signUp.email })}</Text>
-      <CodeField control={control} name="code" onSubmitEditing={() => submit()} />
+      <CodeField
+        control={control}
+        name="code"
+        busy={confirm.isPending}
+        onSubmitEditing={() => submit()}
+      />
       <SignInFailure error={confirm.error} />
       <ResendButton send={() => client.api.register({ body: signUp })} />
     </Screen>

@@ -60,6 +60,7 @@ export function EmailScreen({ navigation, route }: ScreenProps<"Email">) {
         control={control}
         name="password"
         isNew={isNew}
+        busy={send.isPending}
         onSubmitEditing={() => submit()}
       />
       {isNew && (

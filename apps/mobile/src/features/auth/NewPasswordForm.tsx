@@ -44,6 +44,7 @@ export function NewPasswordForm({
         label={t("auth.newPassword")}
         hint={`${t("auth.passwordHint")} ${t("auth.reset.signsOut")}`}
         isNew
+        busy={reset.isPending}
         onSubmitEditing={() => submit()}
       />
       <SignInFailure error={reset.error} />

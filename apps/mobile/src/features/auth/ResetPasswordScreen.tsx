@@ -35,7 +35,12 @@ export function ResetPasswordScreen({ route }: ScreenProps<"ResetPassword">) {
       }
     >
       <Text>{t("auth.reset.intro")}</Text>
-      <EmailField control={control} name="email" onSubmitEditing={() => submit()} />
+      <EmailField
+        control={control}
+        name="email"
+        busy={request.isPending}
+        onSubmitEditing={() => submit()}
+      />
       <SignInFailure error={request.error} />
     </Screen>
   );

@@ -1,8 +1,9 @@
 import Check from "lucide-react-native/icons/check";
 import { useTranslation } from "react-i18next";
-import { Pressable, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { inkOn, PIN_COLORS } from "../../map";
 import { radius, target } from "../../theme";
+import { Pressable } from "../../ui";
 
 const COLOR_NAMES = Object.keys(PIN_COLORS) as (keyof typeof PIN_COLORS)[];
 

@@ -46,6 +46,7 @@ export function Toolbar({ drawing, far, onFinish, onListFeatures }: ToolbarProps
               icon: Undo,
               label: t("common.undo"),
               disabled: draft.coords.length === 0,
+              repeatable: true,
               onPress: drawing.undoVertex,
             },
             {

@@ -3,10 +3,10 @@ import CircleAlert from "lucide-react-native/icons/circle-alert";
 import Clock from "lucide-react-native/icons/clock";
 import Trash from "lucide-react-native/icons/trash-2";
 import { useTranslation } from "react-i18next";
-import { Pressable, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { useAccount } from "../../client-context";
 import { space, target, useTheme } from "../../theme";
-import { IconButton, Text, useConfirm, useErrorText } from "../../ui";
+import { IconButton, Pressable, Text, useConfirm, useErrorText } from "../../ui";
 
 /** Under a message that the server does not have: that it waits, or why it failed. */
 export function Delivery({ message }: { message: OutgoingMessage }) {

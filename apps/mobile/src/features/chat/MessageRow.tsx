@@ -1,10 +1,10 @@
 import type { Person } from "@rtgo/shared";
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
-import { Pressable, View } from "react-native";
+import { View } from "react-native";
 import { formatDay, formatTime } from "../../format";
 import { makeStyles, space, target } from "../../theme";
-import { Avatar, Text } from "../../ui";
+import { Avatar, Pressable, Text } from "../../ui";
 import { Delivery } from "./Delivery";
 import { contentOf, type headingOf, isOutgoing, keyOf, type Row, senderOf, timeOf } from "./rows";
 import type { VoicePlayer } from "./use-voice-player";

@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { type GestureResponderEvent, View } from "react-native";
 import { vibrate } from "../../native";
 import { target } from "../../theme";
-import { IconButton } from "../../ui";
+import { IconButton, useDoubleTaps } from "../../ui";
 import type { VoiceTake } from "./voice-take";
 
 /** What the finger on the button is doing. With `none`, a take runs hands-free. */
@@ -22,6 +22,7 @@ const CANCEL_SLIDE = 80;
 /** Hold and let go to send. A tap records hands-free, which is also a screen reader's way. */
 export function RecordButton({ take, grip, onGrip }: RecordButtonProps) {
   const { t } = useTranslation();
+  const doubleTaps = useDoubleTaps();
   const touch = useRef({ x: 0, downStamp: 0, upAt: -Infinity });
   const slidAway = ({ nativeEvent }: GestureResponderEvent) =>
     touch.current.x - nativeEvent.pageX > CANCEL_SLIDE;
@@ -61,7 +62,7 @@ export function RecordButton({ take, grip, onGrip }: RecordButtonProps) {
 
   return (
     <View
-      onStartShouldSetResponderCapture={() => true}
+      onStartShouldSetResponderCapture={() => doubleTaps.acceptsTouch()}
       onResponderTerminationRequest={() => false}
       onResponderGrant={press}
       onResponderMove={(event) => onGrip(slidAway(event) ? "cancelling" : "holding")}

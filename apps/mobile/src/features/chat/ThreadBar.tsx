@@ -4,11 +4,11 @@ import Lock from "lucide-react-native/icons/lock";
 import Plus from "lucide-react-native/icons/plus";
 import Users from "lucide-react-native/icons/users";
 import { useTranslation } from "react-i18next";
-import { Pressable, ScrollView, View } from "react-native";
+import { ScrollView, View } from "react-native";
 import { useStore } from "zustand";
 import { useAccount } from "../../client-context";
 import { makeStyles, radius, space, target, textScale, useTheme } from "../../theme";
-import { Badge, IconButton, Text } from "../../ui";
+import { Badge, IconButton, Pressable, Text } from "../../ui";
 import { useUnread } from "./use-unread";
 
 interface ThreadBarProps {

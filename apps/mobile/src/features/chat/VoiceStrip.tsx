@@ -2,13 +2,13 @@ import Pause from "lucide-react-native/icons/pause";
 import Play from "lucide-react-native/icons/play";
 import VolumeOff from "lucide-react-native/icons/volume-off";
 import { useTranslation } from "react-i18next";
-import { ActivityIndicator, Pressable, View } from "react-native";
+import { ActivityIndicator, View } from "react-native";
 import { useStore } from "zustand";
 import { useAccount } from "../../client-context";
 import { formatSeconds } from "../../format";
 import { canPlayAudio, voiceFiles } from "../../native";
 import { makeStyles, radius, space, target, useTheme } from "../../theme";
-import { Text, useErrorText } from "../../ui";
+import { Pressable, Text, useErrorText } from "../../ui";
 import type { VoiceContent } from "./rows";
 import type { VoicePlayer } from "./use-voice-player";
 

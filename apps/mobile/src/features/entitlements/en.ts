@@ -114,9 +114,6 @@ export const entitlements = {
 
   resume: {
     ended: "This game has ended in the meantime.",
-    startTitle: "Start the game now?",
-    startMessage: "Everyone who hasn’t declined is notified.",
-    start: "Start live",
   },
 
   lost: {

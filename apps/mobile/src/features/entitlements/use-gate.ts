@@ -3,7 +3,7 @@ import { isRefusal, NoConnection } from "@rtgo/client";
 import { use, useCallback } from "react";
 import { useTranslation } from "react-i18next";
 import { useAccount } from "../../client-context";
-import { useConfirm, useErrorText, useToast } from "../../ui";
+import { useErrorText, useToast } from "../../ui";
 import type { Intent } from "./intent";
 
 /** Opens the Paywall and settles when it closes: false at once if it was open already. */
@@ -25,23 +25,15 @@ function usePaywallVisit() {
   );
 }
 
-/** Buying takes a while, so this asks whether what the user set out to do still stands. */
+/** Buying takes a while, so this checks that what the user set out to do still stands. */
 function useStillWanted() {
   const { t } = useTranslation();
   const { api } = useAccount();
-  const confirm = useConfirm();
   const toast = useToast();
   return useCallback(
     async ({ to, gameId }: Intent) => {
-      if (to === "start") {
-        return confirm({
-          title: t("entitlements.resume.startTitle"),
-          message: t("entitlements.resume.startMessage"),
-          confirmLabel: t("entitlements.resume.start"),
-        });
-      }
-      // Chat can be read after a game, so an ended game stops only the rest.
-      if (!gameId || to === "chat") return true;
+      // Start live asks by itself, and chat can be read after a game.
+      if (!gameId || to === "start" || to === "chat") return true;
       const hasEnded = await api.getLiveSnapshot({ params: { id: gameId } }).then(
         () => false,
         (error) => isRefusal(error, "game_over"),
@@ -49,7 +41,7 @@ function useStillWanted() {
       if (hasEnded) toast({ message: t("entitlements.resume.ended") });
       return !hasEnded;
     },
-    [api, confirm, t, toast],
+    [api, t, toast],
   );
 }
 

@@ -43,6 +43,12 @@ export const games = {
     more_other: "{{names}} and {{count}} others are going",
   },
   start: "Start live",
+  startQuestion: {
+    title: "Start the game now?",
+    due: "Everyone who hasn’t declined is notified.",
+    early:
+      "This is early: it is planned for {{when}}, {{soon}}. Everyone who hasn’t declined is notified, and a live game can only be ended.",
+  },
   join: "Join live",
   end: "End game",
   readChat: "Read the chat",

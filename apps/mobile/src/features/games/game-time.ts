@@ -1,5 +1,6 @@
 import type { Game } from "@rtgo/shared";
 import { isSameDay } from "date-fns/isSameDay";
+import { startOfDay } from "date-fns/startOfDay";
 import { formatDay, formatDayTime, formatTime } from "../../format";
 
 type Timed = Pick<Game, "startAt" | "endAt">;
@@ -9,6 +10,10 @@ export function phoneTimeZone(): string | undefined {
   const { timeZone } = new Intl.DateTimeFormat().resolvedOptions();
   return /^(?!Etc\/Unknown)[A-Za-z]+\//.test(timeZone) ? timeZone : undefined;
 }
+
+/** Whether the game is still to start, on a later day of the phone's calendar. */
+export const isBeforeItsDay = ({ state, startAt }: Pick<Game, "state" | "startAt">, now: number) =>
+  state === "planned" && now < startOfDay(startAt).getTime();
 
 /** "Sun 10 Jan, 09:00 – 12:30", in the phone's zone. */
 export function formatSpan({ startAt, endAt }: Timed): string {

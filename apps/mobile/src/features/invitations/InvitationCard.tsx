@@ -2,10 +2,11 @@ import { useNavigation } from "@react-navigation/native";
 import type { AgendaEntry } from "@rtgo/client";
 import { type Invitation, meaningOf } from "@rtgo/shared";
 import { useTranslation } from "react-i18next";
-import { Pressable, View } from "react-native";
+import { View } from "react-native";
 import { makeStyles, space } from "../../theme";
 import { GameFacts } from "../games/GameFacts";
 import { GameHeading } from "../games/GameHeading";
+import { Pressable } from "../../ui";
 import { AnswerPanel } from "./AnswerPanel";
 import { useMarkSeen } from "./use-mark-seen";
 

@@ -1,4 +1,3 @@
-import { useNavigation } from "@react-navigation/native";
 import { groupRoster } from "@rtgo/client";
 import { REMINDER_PAUSE_MS, ROSTER_GROUPS } from "@rtgo/shared";
 import { useMutation } from "@tanstack/react-query";
@@ -9,8 +8,10 @@ import { useAccount } from "../../client-context";
 import { formatDayTime } from "../../format";
 import { space } from "../../theme";
 import { Button, ButtonRow, Chip, ChipRow, Text, useErrorText, useToast } from "../../ui";
+import { isBeforeItsDay } from "../games/game-time";
 import type { KnownGame } from "../games/use-game";
 import { CalendarButton } from "./CalendarButton";
+import { InviteButton } from "./InviteButton";
 
 const TONES = {
   going: "success",
@@ -22,7 +23,6 @@ const TONES = {
 /** The organizer's count of answers, and the ways to get more of them. */
 export function InviteActions({ game, now }: { game: KnownGame; now: number }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const { api, queries } = useAccount();
   const toast = useToast();
   const errorText = useErrorText();
@@ -68,12 +68,10 @@ export function InviteActions({ game, now }: { game: KnownGame; now: number }) {
         </ChipRow>
       )}
       <ButtonRow>
-        <Button
-          label={t("invitations.invite.title")}
-          variant="secondary"
-          size="small"
-          onPress={() => navigation.navigate("InviteFriends", { gameId: game.id })}
-        />
+        {/* Until the game's day it is the screen's main button. */}
+        {!isBeforeItsDay(game, now) && (
+          <InviteButton gameId={game.id} variant="secondary" size="small" />
+        )}
         {game.state === "planned" && <CalendarButton game={game} />}
       </ButtonRow>
       {groups.unanswered.length > 0 && reminder}

@@ -3,9 +3,9 @@ import type { PlanId } from "@rtgo/shared";
 import Circle from "lucide-react-native/icons/circle";
 import CircleCheck from "lucide-react-native/icons/circle-check";
 import { useTranslation } from "react-i18next";
-import { Pressable, View } from "react-native";
+import { View } from "react-native";
 import { makeStyles, radius, space, useLargeText, useTheme } from "../../../theme";
-import { Text } from "../../../ui";
+import { Pressable, Text } from "../../../ui";
 
 interface PlanPickerProps {
   offers: PlanOffer[];

@@ -26,7 +26,7 @@ export function GamePage({ entry, rosterFailed }: GamePageProps) {
 
   function footer() {
     if (phase === "ended" || phase === "cancelled") return null;
-    if (!invitation) return <OrganizerFooter game={game} />;
+    if (!invitation) return <OrganizerFooter game={game} now={now} />;
     return phase === "live" && isPlayer(invitation) && <JoinButton game={game} />;
   }
 

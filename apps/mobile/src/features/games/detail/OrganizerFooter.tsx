@@ -1,34 +1,17 @@
-import { useNavigation } from "@react-navigation/native";
 import type { Game } from "@rtgo/shared";
-import { useMutation } from "@tanstack/react-query";
-import Lock from "lucide-react-native/icons/lock";
-import Play from "lucide-react-native/icons/play";
 import { useTranslation } from "react-i18next";
-import { useAccount } from "../../../client-context";
 import { Button, ButtonRow } from "../../../ui";
-import { useGate, useLocked } from "../../entitlements";
+import { InviteButton } from "../../invitations/InviteButton";
 import { useEndGame } from "../../live";
+import { isBeforeItsDay } from "../game-time";
 import { JoinButton } from "../JoinButton";
-import { useKeepGame } from "../use-game";
+import { StartButton } from "./StartButton";
 
-export function OrganizerFooter({ game }: { game: Game }) {
-  const { id: gameId, state } = game;
+export function OrganizerFooter({ game, now }: { game: Game; now: number }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const { api } = useAccount();
-  const keep = useKeepGame();
-  const gate = useGate();
-  const locked = useLocked();
-  const endGame = useEndGame(gameId);
-  const start = useMutation({
-    mutationFn: () => api.startGame({ params: { id: gameId } }),
-    onSuccess(started) {
-      keep(started);
-      navigation.navigate("LiveMap", { gameId });
-    },
-  });
+  const endGame = useEndGame(game.id);
 
-  if (state === "live") {
+  if (game.state === "live") {
     return (
       <ButtonRow>
         <JoinButton game={game} />
@@ -36,13 +19,11 @@ export function OrganizerFooter({ game }: { game: Game }) {
       </ButtonRow>
     );
   }
+  if (!isBeforeItsDay(game, now)) return <StartButton game={game} variant="primary" />;
   return (
-    <Button
-      label={t("games.start")}
-      icon={locked ? Lock : Play}
-      accessibilityHint={locked ? t("entitlements.locked") : undefined}
-      busy={start.isPending}
-      onPress={() => gate({ to: "start", gameId }, start.mutateAsync)}
-    />
+    <ButtonRow>
+      <InviteButton gameId={game.id} />
+      <StartButton game={game} variant="secondary" />
+    </ButtonRow>
   );
 }
