@@ -21,7 +21,8 @@ export interface DeviceFix {
 }
 
 export interface LocationPermission {
-  foreground: "granted" | "denied" | "unasked";
+  /** `off` while the whole phone's Location switch is off. */
+  foreground: "granted" | "denied" | "unasked" | "off";
   background: boolean;
   /** False when the user allowed only an approximate location. */
   precise: boolean;
@@ -57,6 +58,11 @@ export interface DeviceSignal {
   onChange(listener: (value: boolean) => void): () => void;
 }
 
+export interface NetworkSignal extends DeviceSignal {
+  /** The system may miss the network's return, so the client goes on trying while it says "none". */
+  mayBeStale?: boolean;
+}
+
 /** What the client needs from the phone, or from a test or simulator standing in for one. */
 export interface Device {
   storage: KeyValueStore;
@@ -64,7 +70,7 @@ export interface Device {
   location: LocationSource;
   battery: BatterySource;
   /** Whether the system reports a network. The server may still be out of reach. */
-  network: DeviceSignal;
+  network: NetworkSignal;
   foreground: DeviceSignal;
   newId(): string;
 }

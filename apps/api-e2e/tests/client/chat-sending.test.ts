@@ -74,6 +74,19 @@ test("a voice upload is retried 3 times, holds up no text, and then waits for a 
   expect((await storedFor(bo)).map(({ kind }) => kind)).toEqual(["text", "voice"]);
 });
 
+test("voice waits for as long as a phone has no network, although it goes on trying", async () => {
+  const { link, phone, outgoing, speak } = await startGame();
+  phone.device.network.mayBeStale = true;
+  phone.device.network.set(false);
+  link.decide = () => "cut";
+  await speak();
+  await hurry(phone, () => expect(uploads(link).length).toBeGreaterThan(5));
+  expect(outgoing()[0].failure).toBeUndefined();
+
+  link.decide = () => "pass";
+  await hurry(phone, () => expect(outgoing()).toEqual([]));
+});
+
 test("audio that is uploaded is not uploaded again when its message has to be resent", async () => {
   const { bo, link, phone, outgoing, speak, storedFor } = await startGame();
   void link.once("cut", { name: "chat:send", isAnswer: false });

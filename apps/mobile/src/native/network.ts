@@ -1,7 +1,8 @@
 import NetInfo from "@react-native-community/netinfo";
-import type { DeviceSignal } from "@rtgo/client";
+import type { Device } from "@rtgo/client";
+import { foreground } from "./foreground";
 
-export function createNetworkSignal(): DeviceSignal {
+export function createNetworkSignal(): Device["network"] {
   // The reachability probe calls Google, and says "no" on a network with only the club's server.
   NetInfo.configure({ reachabilityShouldRun: () => false });
 
@@ -13,8 +14,11 @@ export function createNetworkSignal(): DeviceSignal {
     connected = next;
     for (const listener of listeners) listener(next);
   });
+  foreground.onChange((inFront) => inFront && void NetInfo.refresh());
 
   return {
+    // iOS sends no events in the background, and a refresh only reads the last one that it sent.
+    mayBeStale: true,
     current: () => connected,
     onChange(listener) {
       listeners.add(listener);

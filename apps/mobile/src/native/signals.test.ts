@@ -33,6 +33,13 @@ test("only a lost connection counts as offline, not an unknown one or one with n
   expect(listener.mock.calls).toEqual([[false], [true]]);
 });
 
+test("the network's state is only a hint, and is read again on return to the screen", () => {
+  AppState.currentState = "background";
+  expect(createNetworkSignal().mayBeStale).toBe(true);
+  AppState.addEventListener.mock.calls[0][1]("active");
+  expect(NetInfo.refresh).toHaveBeenCalledTimes(1);
+});
+
 test("a permission prompt over the app is not the background", () => {
   const listener = jest.fn();
   AppState.currentState = "active";

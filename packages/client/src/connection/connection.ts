@@ -15,6 +15,7 @@ import { NoConnection, toRefusal } from "../common/failures";
 import { createHooks } from "../common/hooks";
 import type { Device } from "../ports";
 import type { Api, Credentials } from "../rest/api";
+import { isWorthTrying } from "./network";
 
 /** `connecting` is only the first try. After a failure it is `offline` until one succeeds. */
 export type ConnectionStatus = "connecting" | "online" | "offline";
@@ -80,7 +81,7 @@ export function createConnection(options: ConnectionOptions): Connection {
   function connect() {
     if (phase !== "waiting") return;
     cancelTimer();
-    if (!device.network.current()) return store.setState({ status: "offline" });
+    if (!isWorthTrying(device.network)) return store.setState({ status: "offline" });
     phase = "trying";
     attempts += 1;
     token = credentials.accessToken();

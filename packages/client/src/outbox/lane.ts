@@ -26,6 +26,8 @@ export interface Lane {
 interface LaneOptions {
   clock: Clock;
   canSend(): boolean;
+  /** A try made while the system reports no network is not held against the item. */
+  hasNetwork(): boolean;
   senderOf(entry: Entry): Sender | undefined;
   report(error: unknown): void;
 }
@@ -33,7 +35,7 @@ interface LaneOptions {
 /** An item that breaks the server this often would otherwise hold up its lane for ever. */
 const MOST_SERVER_ERRORS = 8;
 
-export function createLane({ clock, canSend, senderOf, report }: LaneOptions): Lane {
+export function createLane({ clock, canSend, hasNetwork, senderOf, report }: LaneOptions): Lane {
   const entries = new Set<Entry>();
   let running: Promise<void> | null = null;
   let cancelRetry: (() => void) | null = null;
@@ -66,7 +68,7 @@ export function createLane({ clock, canSend, senderOf, report }: LaneOptions): L
       return new Refusal("internal", "The item could not be sent");
     }
     if (isRefusal(error, "internal") && ++failed.serverErrors >= MOST_SERVER_ERRORS) return error;
-    if (++failed.countedTries >= (sender.mostTries ?? Infinity)) {
+    if (hasNetwork() && ++failed.countedTries >= (sender.mostTries ?? Infinity)) {
       return new Refusal("unavailable", "The item could not be sent");
     }
     return undefined;

@@ -1,5 +1,6 @@
 import type { Clock, Refusal } from "@rtgo/shared";
 import { createStore } from "zustand/vanilla";
+import { isWorthTrying } from "../connection/network";
 import type { Device } from "../ports";
 import type { Records } from "../storage/records";
 import { type Entry, oldestChunkOf, openChunks } from "./chunks";
@@ -32,12 +33,13 @@ export function createOutbox({ records, device, clock, report }: OutboxOptions):
   const laneOf = new Map<Entry, Lane>();
   let closed = false;
 
-  const canSend = () => !closed && device.network.current();
+  const canSend = () => !closed && isWorthTrying(device.network);
+  const hasNetwork = () => device.network.current();
 
   function enter(entry: Entry, name: string) {
     const lane =
       lanes.get(name) ??
-      createLane({ clock, canSend, report, senderOf: ({ kind }) => senders.get(kind) });
+      createLane({ clock, canSend, hasNetwork, report, senderOf: ({ kind }) => senders.get(kind) });
     lanes.set(name, lane);
     laneOf.set(entry, lane);
     lane.entries.add(entry);

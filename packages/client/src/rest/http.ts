@@ -1,7 +1,8 @@
 import { type CallParts, type Endpoint, type ErrorBody, fillPath, Refusal } from "@rtgo/shared";
 import axios, { type AxiosResponse } from "axios";
 import { NoConnection, toRefusal } from "../common/failures";
-import type { DeviceSignal } from "../ports";
+import { isWorthTrying } from "../connection/network";
+import type { NetworkSignal } from "../ports";
 
 export interface DownloadedFile {
   bytes: Uint8Array<ArrayBuffer>;
@@ -12,7 +13,7 @@ export type Http = (endpoint: Endpoint, parts: CallParts, token?: string) => Pro
 
 interface HttpOptions {
   baseUrl: string;
-  network: DeviceSignal;
+  network: NetworkSignal;
   timeoutMs: number;
 }
 
@@ -52,7 +53,7 @@ export function createHttp({ baseUrl, network, timeoutMs }: HttpOptions): Http {
   });
 
   return async (endpoint, { params, query, body, file }, token) => {
-    if (!network.current()) throw new NoConnection();
+    if (!isWorthTrying(network)) throw new NoConnection();
     const isDownload = endpoint.response === "file";
     const response = await transport
       .request({

@@ -1,5 +1,6 @@
 import { z } from "zod";
 import { retrying } from "../common/retrying";
+import { isWorthTrying } from "../connection/network";
 import type { ClientOptions } from "../options";
 import type { Api } from "../rest/api";
 import { decodeRecord, encodeRecord } from "../storage/records";
@@ -39,7 +40,7 @@ export function createFarewells(
     }
   }
 
-  const mayRetry = () => network.current() && !stopped;
+  const mayRetry = () => isWorthTrying(network) && !stopped;
   const { run: send, cancel: cancelRetry } = retrying(tellServer, { clock, report, mayRetry });
   const stopListening = network.onChange((hasNetwork) => hasNetwork && void send());
 
