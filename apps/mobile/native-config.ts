@@ -70,8 +70,11 @@ export const nativeConfig = {
   ios: { googleServicesFile: firebase.ios },
   android: {
     googleServicesFile: firebase.android,
-    // The task's job outlives a restart, and Android crashes on its first fix without this.
-    permissions: ["android.permission.RECEIVE_BOOT_COMPLETED"],
+    permissions: [
+      // The task's job outlives a restart, and Android crashes on its first fix without this.
+      "android.permission.RECEIVE_BOOT_COMPLETED",
+      "android.permission.POST_NOTIFICATIONS",
+    ],
     // Libraries ask for these for step counting and advertising, which the app does not do.
     blockedPermissions: [
       "android.permission.ACTIVITY_RECOGNITION",

@@ -7,6 +7,7 @@ import { useVoiceRecorder } from "./recorder";
 jest.mock("expo-audio", () => ({
   ...jest.requireActual("expo-audio/src/RecordingConstants"),
   createAudioPlayer: jest.fn(),
+  getRecordingPermissionsAsync: jest.fn(),
   requestRecordingPermissionsAsync: jest.fn(),
   setAudioModeAsync: jest.fn(),
   useAudioRecorder: jest.fn(),
@@ -22,7 +23,11 @@ function renderRecorder({ granted }) {
     stop: jest.fn(),
   };
   Audio.useAudioRecorder.mockReturnValue(native);
-  Audio.requestRecordingPermissionsAsync.mockResolvedValue({ granted });
+  Audio.getRecordingPermissionsAsync.mockResolvedValue({ granted: false });
+  Audio.requestRecordingPermissionsAsync.mockImplementation(async () => {
+    Audio.getRecordingPermissionsAsync.mockResolvedValue({ granted });
+    return { granted };
+  });
   return { native, recorder: renderHook(useVoiceRecorder).result.current };
 }
 
@@ -61,6 +66,15 @@ test("an iPhone leaves recording mode afterwards, also when stopping fails", asy
     [{ allowsRecording: true, playsInSilentMode: true }],
     [{ allowsRecording: false, playsInSilentMode: true }],
   ]);
+});
+
+test("the microphone is asked for once, since each request pauses the app on Android", async () => {
+  const { native, recorder } = renderRecorder({ granted: true });
+  await recorder.start();
+  await recorder.stop();
+  await recorder.start();
+  expect(native.record).toHaveBeenCalledTimes(2);
+  expect(Audio.requestRecordingPermissionsAsync).toHaveBeenCalledTimes(1);
 });
 
 test("nothing is recorded without the microphone permission", async () => {

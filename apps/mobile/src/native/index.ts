@@ -11,6 +11,6 @@ export type { LocalFile } from "./local-file";
 export { pickPhoto } from "./photo-picker";
 export { canPlayAudio, playAudio } from "./player";
 export { useVoiceRecorder } from "./recorder";
-export { openAppSettings } from "./settings";
+export { openAppSettings, openLocationSettings } from "./settings";
 export { tileStore } from "./tile-store";
 export { voiceFiles } from "./voice-files";

@@ -4,12 +4,14 @@ import * as Location from "expo-location";
 const FOREGROUND = { granted: "granted", denied: "denied", undetermined: "unasked" } as const;
 
 export async function readLocationPermission(): Promise<LocationPermission> {
-  const [foreground, background] = await Promise.all([
+  const [foreground, background, isSwitchedOn] = await Promise.all([
     Location.getForegroundPermissionsAsync(),
     Location.getBackgroundPermissionsAsync(),
+    Location.hasServicesEnabledAsync(),
   ]);
+  const answer = FOREGROUND[foreground.status];
   return {
-    foreground: FOREGROUND[foreground.status],
+    foreground: isSwitchedOn || answer === "unasked" ? answer : "off",
     background: foreground.granted && background.granted,
     precise: foreground.ios?.accuracy !== "reduced" && foreground.android?.accuracy !== "coarse",
   };

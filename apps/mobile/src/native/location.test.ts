@@ -1,6 +1,6 @@
 import * as Location from "expo-location";
 import * as TaskManager from "expo-task-manager";
-import { AppState } from "react-native";
+import { AppState, PermissionsAndroid, Platform } from "react-native";
 import { createLocationSource } from "./location";
 
 jest.mock("expo-task-manager", () => ({ defineTask: jest.fn() }));
@@ -12,6 +12,7 @@ jest.mock("expo-location", () => ({
   getBackgroundPermissionsAsync: jest.fn(),
   requestForegroundPermissionsAsync: jest.fn(),
   requestBackgroundPermissionsAsync: jest.fn(),
+  hasServicesEnabledAsync: jest.fn(),
   getCurrentPositionAsync: jest.fn(),
   watchPositionAsync: jest.fn(),
   startLocationUpdatesAsync: jest.fn(),
@@ -55,6 +56,7 @@ beforeEach(() => {
   jest.useFakeTimers();
   AppState.currentState = "active";
   gps = { task: false, watch: false };
+  Location.hasServicesEnabledAsync.mockResolvedValue(true);
   Location.hasStartedLocationUpdatesAsync.mockImplementation(async () => gps.task);
   Location.startLocationUpdatesAsync.mockImplementation(async () => void (gps.task = true));
   Location.stopLocationUpdatesAsync.mockImplementation(async () => {
@@ -70,6 +72,8 @@ beforeEach(() => {
   const [, task] = TaskManager.defineTask.mock.calls[0];
   wakeUp = (...locations) => task({ data: { locations }, error: null });
 });
+
+afterEach(() => jest.clearAllTimers());
 
 test("the task hands over a batch, with an iPhone's -1 as unknown", async () => {
   const listener = jest.fn();
@@ -190,4 +194,96 @@ test("asking for one fix gives null when location is off or no satellite answers
   const underARoof = location.current();
   await jest.advanceTimersByTimeAsync(10_000);
   expect(await underARoof).toBeNull();
+});
+
+describe("on Android", () => {
+  let dialogs;
+  let replaced;
+
+  /** Every system dialog pauses the app, and its answer resumes it. */
+  async function showDialog(name) {
+    dialogs.push(name);
+    if (dialogs.length > 5) return;
+    for (const state of ["background", "active"]) {
+      AppState.currentState = state;
+      for (const [, listener] of AppState.addEventListener.mock.calls) listener(state);
+    }
+  }
+
+  function setSwitch(isOn) {
+    Location.hasServicesEnabledAsync.mockResolvedValue(isOn);
+    return jest.advanceTimersByTimeAsync(5000);
+  }
+
+  beforeEach(() => {
+    dialogs = [];
+    replaced = [
+      jest.replaceProperty(Platform, "OS", "android").restore,
+      jest.spyOn(Platform, "Version", "get").mockReturnValue(33).mockRestore,
+    ];
+    PermissionsAndroid.request = (name) => showDialog(name).then(() => "denied");
+    // As LocationModule.kt does when the network provider is off, and the user refuses.
+    const unlessRefused = (start) => async (options) => {
+      if (options.mayShowUserSettingsDialog === false) return start();
+      await showDialog("turn on location");
+      throw new Error("Location request failed due to unsatisfied device settings");
+    };
+    const watch = Location.watchPositionAsync.getMockImplementation();
+    Location.watchPositionAsync.mockImplementation(unlessRefused(watch));
+    Location.getCurrentPositionAsync.mockImplementation(unlessRefused(() => androidFix));
+    // LocationTaskConsumer.kt only logs that there is no provider, and never asks for fixes.
+    Location.startLocationUpdatesAsync.mockImplementation(async () => {
+      gps.task = (await Location.hasServicesEnabledAsync()) || "dead";
+    });
+  });
+
+  afterEach(() => replaced.forEach((restore) => restore()));
+
+  test.each([
+    ["granted", { task: true, watch: false }],
+    ["denied", { task: false, watch: true }],
+  ])("with background %s, the GPS waits for Location to be on", async (background, running) => {
+    allow(status("granted"), status(background));
+    const seen = [];
+    location.onFixes(async () => seen.push((await location.permission()).foreground));
+    await setSwitch(false);
+    await location.start();
+    await jest.advanceTimersByTimeAsync(60_000);
+    expect(await location.permission()).toMatchObject({ foreground: "off" });
+    expect([gps, dialogs, seen]).toEqual([{ task: false, watch: false }, [], []]);
+
+    await setSwitch(true);
+    expect(gps).toEqual(running);
+    await setSwitch(false);
+    expect(seen).toEqual(["granted", "off"]);
+  });
+
+  test("the switch is watched only while the GPS is wanted", async () => {
+    await location.start();
+    await location.stop();
+    await jest.advanceTimersByTimeAsync(0);
+    expect(jest.getTimerCount()).toBe(0);
+  });
+
+  test("no fix or watch opens the dialog for location settings", async () => {
+    allow(status("granted"), status("denied"));
+    await location.askForeground();
+    await location.start();
+    expect(await location.current()).toMatchObject({ lat: 45.77 });
+    expect(dialogs).toEqual([]);
+    expect(Location.requestForegroundPermissionsAsync).not.toHaveBeenCalled();
+  });
+
+  test("the notification is asked for once, and sharing goes on when it is refused", async () => {
+    await location.start();
+    await jest.advanceTimersByTimeAsync(60_000);
+    expect(dialogs).toEqual(["android.permission.POST_NOTIFICATIONS"]);
+    expect(gps.task).toBe(true);
+  });
+
+  test("Android 12 is not asked for it", async () => {
+    jest.spyOn(Platform, "Version", "get").mockReturnValue(32);
+    await location.start();
+    expect(dialogs).toEqual([]);
+  });
 });

@@ -1,4 +1,4 @@
-import type { LocationSource } from "@rtgo/client";
+import type { LocationPermission, LocationSource } from "@rtgo/client";
 import { SECOND } from "@rtgo/shared";
 import * as Location from "expo-location";
 import * as TaskManager from "expo-task-manager";
@@ -7,14 +7,23 @@ import { toDeviceFix } from "./device-fix";
 import { createFixListeners } from "./fix-listeners";
 import { foreground } from "./foreground";
 import { readLocationPermission } from "./location-permission";
+import { isAllowed } from "./permission";
+import { askToShowNotification } from "./sharing-notification";
 
 const TASK = "share-position";
 /** How long a woken app may take to load its session before its GPS counts as forgotten. */
 const LISTENER_WAIT_MS = 20 * SECOND;
 const FIRST_FIX_WAIT_MS = 10 * SECOND;
+const SWITCH_CHECK_MS = 5 * SECOND;
+
+const PRECISE: Location.LocationOptions = {
+  accuracy: Location.Accuracy.High,
+  // Refusing Android's "turn on location" dialog resumes the app, which would ask again.
+  mayShowUserSettingsDialog: false,
+};
 
 const TRACKING: Location.LocationOptions = {
-  accuracy: Location.Accuracy.High,
+  ...PRECISE,
   // Half the sending interval, so that jitter never stretches 5 s into 10 s.
   timeInterval: 2.5 * SECOND,
   // Android's default of 50 m would let a still player go stale.
@@ -40,11 +49,16 @@ async function stopTask() {
   }
 }
 
+const isAllowedInUse = () =>
+  isAllowed(Location.getForegroundPermissionsAsync, Location.requestForegroundPermissionsAsync);
+
 /** With the background permission fixes come from the task, and without it from a plain watch. */
 export function createLocationSource(): LocationSource {
   const listeners = createFixListeners();
   let wanted = false;
   let watch: Location.LocationSubscription | undefined;
+  let switchCheck: ReturnType<typeof setInterval> | undefined;
+  let notificationAsked = false;
   let lastChange = Promise.resolve();
 
   function stopWatch() {
@@ -52,9 +66,25 @@ export function createLocationSource(): LocationSource {
     watch = undefined;
   }
 
+  // No event tells of the Location switch, and Android's quick settings flip it without leaving the app.
+  function watchSwitch(before: LocationPermission) {
+    async function check() {
+      if ((await readLocationPermission()).foreground === before.foreground) return;
+      await setWanted(wanted);
+      await listeners.deliver([]);
+    }
+    switchCheck = setInterval(() => check().catch(() => {}), SWITCH_CHECK_MS);
+  }
+
   async function matchGpsToWish() {
     const permission = wanted ? await readLocationPermission() : undefined;
-    if (permission?.foreground !== "granted") {
+    clearInterval(switchCheck);
+    if (permission) watchSwitch(permission);
+
+    if (permission?.foreground === "off") {
+      // A task started now would never get a fix. One that runs is kept: it can't be restarted in a pocket.
+      stopWatch();
+    } else if (permission?.foreground !== "granted") {
       stopWatch();
       await stopTask();
     } else if (!permission.background) {
@@ -66,6 +96,9 @@ export function createLocationSource(): LocationSource {
       // Android refuses this from the background, where a task that woke the app runs already.
       await startTask();
       stopWatch();
+      // Once a run, since the answer resumes the app. That also posts the notification again.
+      if (!notificationAsked) askToShowNotification().catch(() => {});
+      notificationAsked = true;
     }
   }
 
@@ -93,11 +126,11 @@ export function createLocationSource(): LocationSource {
   return {
     permission: readLocationPermission,
     async askForeground() {
-      await Location.requestForegroundPermissionsAsync();
+      await isAllowedInUse();
       return readLocationPermission();
     },
     async askBackground() {
-      if ((await Location.requestForegroundPermissionsAsync()).granted) {
+      if (await isAllowedInUse()) {
         await Location.requestBackgroundPermissionsAsync();
       }
       if (wanted) await setWanted(true);
@@ -107,7 +140,7 @@ export function createLocationSource(): LocationSource {
       new Promise((resolve) => {
         // Under a roof the request never settles, and it has no timeout of its own.
         const timer = setTimeout(() => resolve(null), FIRST_FIX_WAIT_MS);
-        Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.High })
+        Location.getCurrentPositionAsync(PRECISE)
           .then(toDeviceFix, () => null)
           .then(resolve)
           .finally(() => clearTimeout(timer));

@@ -55,6 +55,7 @@ describe("a build with no keys", () => {
         "FOREGROUND_SERVICE",
         "FOREGROUND_SERVICE_LOCATION",
         "RECEIVE_BOOT_COMPLETED",
+        "POST_NOTIFICATIONS",
       ]),
     );
   });

@@ -1,4 +1,5 @@
 import {
+  getRecordingPermissionsAsync,
   type RecordingOptions,
   RecordingPresets,
   requestRecordingPermissionsAsync,
@@ -8,6 +9,7 @@ import {
 import { File } from "expo-file-system";
 import { useMemo } from "react";
 import { VOICE_BITS_PER_SECOND, type VoiceRecorder } from "./audio-types";
+import { isAllowed } from "./permission";
 
 // AAC in MP4 on both phones. The low-quality preset gives AMR on Android, which iOS can't play.
 const SPEECH: RecordingOptions = {
@@ -26,7 +28,8 @@ export function useVoiceRecorder(): VoiceRecorder {
   return useMemo(
     () => ({
       async start() {
-        if (!(await requestRecordingPermissionsAsync()).granted) return false;
+        if (!(await isAllowed(getRecordingPermissionsAsync, requestRecordingPermissionsAsync)))
+          return false;
         await allowRecording(true);
         // Given its options again, it writes a new file and not over the last one.
         await recorder.prepareToRecordAsync(SPEECH);

@@ -30,7 +30,7 @@ export function BackgroundLocationSection() {
     });
     if (!agreed) return;
     const inUse = await location.askForeground();
-    const { background } = inUse.foreground === "granted" ? await location.askBackground() : inUse;
+    const { background } = inUse.foreground === "denied" ? inUse : await location.askBackground();
     await refetch();
     if (background) return;
     const action = { label: t("users.location.openSettings"), onPress: openAppSettings };
