@@ -46,8 +46,7 @@ export const games = {
   startQuestion: {
     title: "Start the game now?",
     due: "Everyone who hasn’t declined is notified.",
-    early:
-      "This is early: it is planned for {{when}}, {{soon}}. Everyone who hasn’t declined is notified, and a live game can only be ended.",
+    early: "It isn’t due until {{when}}, {{soon}}. Starting can’t be undone.",
   },
   join: "Join live",
   end: "End game",
