@@ -1,5 +1,5 @@
 // The slash names the package, and not the module that Node has built in.
-import { toASCII, toUnicode } from "punycode/";
+import { toASCII, toUnicode } from "punycode/punycode.js";
 import { z } from "zod";
 import type { EndpointTable } from "../common/endpoint";
 import { userSchema } from "../users/contract";
