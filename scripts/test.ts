@@ -1,10 +1,10 @@
 // Runs every check and every test, and closes with what failed and one line that sums it all.
-import { mkdtempSync, rmSync } from "node:fs";
-import { tmpdir } from "node:os";
+import { mkdtempSync, readFileSync, rmSync, writeFileSync } from "node:fs";
+import { availableParallelism, tmpdir } from "node:os";
 import { join } from "node:path";
 import { SECOND } from "@rtgo/shared";
 import { findChromium } from "../apps/mobile-e2e/support/chromium";
-import { exportBundle } from "./lib/bundle";
+import { buildWeb, exportBundle } from "./lib/bundle";
 import { failure, type Tally } from "./lib/reports";
 import { run } from "./lib/run";
 import { browserTests, bunTests, jestTests, runSuite } from "./lib/suites";
@@ -17,27 +17,44 @@ for (const signal of ["SIGINT", "SIGTERM", "SIGHUP"]) process.on(signal, () => p
 const check = async (succeeded: Promise<boolean>): Promise<Tally> =>
   (await succeeded) ? { passed: 0, failed: [], skipped: [] } : failure("See its output above.");
 
-async function inChromium(): Promise<Tally> {
+type Step = () => Promise<Tally>;
+
+/** Starts the work at once. Its step waits for it, and shows its output. */
+function inBackground(name: string, work: (log: string) => Promise<Tally>): Step {
+  const log = join(reports, `${name}.log`);
+  writeFileSync(log, "");
+  const done = work(log);
+  return () => done.finally(() => console.log(readFileSync(log, "utf8")));
+}
+
+const webLog = join(reports, "web.log");
+const webBuilt = buildWeb(webLog);
+
+async function inChromium(log?: string): Promise<Tally> {
+  if (!(await webBuilt)) {
+    console.log(readFileSync(webLog, "utf8"));
+    return failure("The web app could not be built.");
+  }
   if (!findChromium() && !(await run(["playwright", "install", "--only-shell", "chromium"]))) {
     return failure("No Chromium could be found or installed. Install it, or set CHROMIUM_PATH.");
   }
-  return runSuite(browserTests, join(reports, "playwright.xml"));
+  return runSuite(browserTests, join(reports, "playwright.xml"), log);
 }
 
-/** Starts at once, in the time that the tests spend waiting. The step shows how it went. */
-function phoneBundle(platform: "ios" | "android") {
-  const log = join(reports, `${platform}.log`);
-  const exported = check(exportBundle(platform, log));
-  return () => exported.finally(async () => console.log(await Bun.file(log).text()));
-}
+/** Made in the time that the tests spend waiting. */
+const phoneBundle = (platform: "ios" | "android") =>
+  inBackground(platform, (log) => check(exportBundle(platform, { log, lowPriority: true })));
 
-const steps: Record<string, () => Promise<Tally>> = {
+// Each runner keeps two cores busy.
+const hasCoresForTwoRunners = availableParallelism() >= 4;
+
+const steps: Record<string, Step> = {
   Format: () => check(run(["oxfmt", "--check"])),
   Lint: () => check(run(["bun", "run", "lint"])),
   Types: () => check(run(["bun", "run", "typecheck"])),
   "Server and packages": () => runSuite(bunTests, join(reports, "bun.xml")),
-  "Phone modules": () => runSuite(jestTests, join(reports, "jest.json")),
-  Browser: inChromium,
+  "Phone modules and screens": () => runSuite(jestTests, join(reports, "jest.json")),
+  Browser: hasCoresForTwoRunners ? inBackground("browser", inChromium) : inChromium,
   ...(process.argv.includes("--phone-bundles") && {
     "iOS bundle": phoneBundle("ios"),
     "Android bundle": phoneBundle("android"),

@@ -1,5 +1,5 @@
 import { join } from "node:path";
-import { MOBILE, ROOT, run } from "./run";
+import { MOBILE, ROOT, run, type RunOptions } from "./run";
 
 export const WEB_DIR = join(MOBILE, "dist/web");
 const STAMP = join(MOBILE, "dist/web.sha256");
@@ -13,7 +13,7 @@ const SOURCES = [
 
 export function exportBundle(
   platform: "web" | "ios" | "android",
-  backgroundLog?: string,
+  how?: RunOptions,
 ): Promise<boolean> {
   // Hermes's compiler has no build for Linux on Arm.
   const noCompiler = process.platform === "linux" && process.arch === "arm64";
@@ -22,7 +22,7 @@ export function exportBundle(
   // As Gradle compiles. Without it the bytecode keeps its debug tables, and is larger than it ships.
   if (platform !== "web") options.push("--source-maps");
   const env = { EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1" };
-  return run(["expo", "export", ...options], { cwd: MOBILE, env, backgroundLog });
+  return run(["expo", "export", ...options], { cwd: MOBILE, env, ...how });
 }
 
 async function hashSources(): Promise<string> {
@@ -35,7 +35,7 @@ async function hashSources(): Promise<string> {
 }
 
 /** Builds the web app, unless the last build was made from the same sources. */
-export async function buildWeb(): Promise<boolean> {
+export async function buildWeb(log?: string): Promise<boolean> {
   const sources = await hashSources();
   const stamp = Bun.file(STAMP);
   const built = (await stamp.exists()) && (await Bun.file(join(WEB_DIR, "index.html")).exists());
@@ -44,7 +44,7 @@ export async function buildWeb(): Promise<boolean> {
   console.log("Building the web app. The first build takes a minute or two.");
   // An interrupted build must not pass for a finished one.
   await Bun.write(STAMP, "");
-  if (!(await exportBundle("web"))) return false;
+  if (!(await exportBundle("web", { log }))) return false;
   await Bun.write(STAMP, sources);
   return true;
 }

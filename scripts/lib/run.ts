@@ -5,23 +5,26 @@ import { delimiter, join } from "node:path";
 export const ROOT = join(import.meta.dir, "../..");
 export const MOBILE = join(ROOT, "apps/mobile");
 
-interface RunOptions {
+export interface RunOptions {
   cwd?: string;
   env?: Record<string, string>;
-  /** Runs it on CPU time that nothing else wants, and writes its output to this file. */
-  backgroundLog?: string;
+  /** A file to take its output, when it runs beside something else. */
+  log?: string;
+  /** Runs it on CPU time that nothing else wants. */
+  lowPriority?: boolean;
 }
 
 /** Runs one of the workspace's tools with its output shown, and says whether it succeeded. */
-export async function run(command: string[], { cwd = ROOT, env, backgroundLog }: RunOptions = {}) {
+export async function run(command: string[], options: RunOptions = {}) {
+  const { cwd = ROOT, env, log, lowPriority } = options;
   const PATH = join(ROOT, "node_modules/.bin") + delimiter + process.env.PATH;
-  const output = backgroundLog ? openSync(backgroundLog, "w") : "inherit";
+  const output = log ? openSync(log, "a") : "inherit";
   const child = Bun.spawn(command, {
     cwd,
     env: { ...process.env, PATH, ...env },
     stdio: ["ignore", output, output],
   });
-  if (backgroundLog) setPriority(child.pid, constants.priority.PRIORITY_LOW);
+  if (lowPriority) setPriority(child.pid, constants.priority.PRIORITY_LOW);
   const stopChild = () => child.kill();
   process.on("exit", stopChild);
   const code = await child.exited;

@@ -4,7 +4,7 @@ import { MOBILE, ROOT, run } from "./run";
 
 /** A test runner: how to make it write a report to a file, and how to read that. */
 interface Suite {
-  run(report: string): Promise<boolean>;
+  run(report: string, log?: string): Promise<boolean>;
   read(report: string): Tally;
 }
 
@@ -27,22 +27,24 @@ export const bunTests: Suite = {
 };
 
 export const jestTests: Suite = {
-  run: (report) => run(["jest", "--json", `--outputFile=${report}`], { cwd: MOBILE }),
+  run: (report) =>
+    run(["jest", "--maxWorkers=2", "--json", `--outputFile=${report}`], { cwd: MOBILE }),
   read: readJestReport,
 };
 
 export const browserTests: Suite = {
-  run: (report) =>
+  run: (report, log) =>
     run(["playwright", "test", "--reporter=list,junit"], {
       cwd: join(ROOT, "apps/mobile-e2e"),
       env: { PLAYWRIGHT_JUNIT_OUTPUT_FILE: report },
+      log,
     }),
   read: readJunitReport,
 };
 
 /** A runner that crashes, or fails outside any test, counts as one failure. */
-export async function runSuite(suite: Suite, reportPath: string): Promise<Tally> {
-  const succeeded = await suite.run(reportPath);
+export async function runSuite(suite: Suite, reportPath: string, log?: string): Promise<Tally> {
+  const succeeded = await suite.run(reportPath, log);
   const report = Bun.file(reportPath);
   if (!(await report.exists())) return failure("The runner left no report.");
   const tally = suite.read(await report.text());
