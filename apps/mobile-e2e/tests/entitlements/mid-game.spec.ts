@@ -38,39 +38,3 @@ test("expiry mid-game stops one phone and shows a pause on the other, until resu
   await bos.button(/^Chat/).click();
   await expect(bos.field("Message")).toHaveValue("Half a thought");
 });
-
-test("an organizer whose access the test store expires still ends the game", async ({
-  world,
-  phone,
-}) => {
-  const { ana, game } = await liveGameWithGuest(world);
-  const p = await phone(ana, { path: `/game/${game.id}/live` });
-  await expect(p.text("Sharing your location")).toBeVisible();
-  await p.page.goto("/test-store");
-  await p.button("Expire access in 10 seconds").click();
-  await expect(p.text("Sharing stopped: access expired")).toBeVisible({ timeout: 30_000 });
-
-  await p.page.goto(`/game/${game.id}`);
-  await p.button("End game").click();
-  await p.confirm("End game");
-  await expect(p.text("Sharing stopped: access expired")).toHaveCount(0);
-  expect((await ana.call("getGame", { params: { id: game.id } })).state).toBe("ended");
-});
-
-test("with no signal, a joined game opens from a cold start, and locks when signal returns", async ({
-  world,
-  phone,
-}) => {
-  const { ana, game } = await liveGameWithGuest(world);
-  const p = await phone(ana, { path: `/game/${game.id}/live` });
-  await expect(p.text("Sharing your location")).toBeVisible();
-  await p.setOffline(true);
-  await ana.setEntitlement(false);
-  await p.page.reload();
-  await expect(map(p)).toBeVisible();
-  await p.setOffline(false);
-  await expect(p.text("Sharing stopped: access expired")).toBeVisible();
-  await p.button("Leave the live map").click();
-  await expect(p.button("Join live")).toBeVisible();
-  await expect(p.text("Sharing stopped: access expired")).toHaveCount(0);
-});

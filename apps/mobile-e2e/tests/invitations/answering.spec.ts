@@ -1,6 +1,6 @@
 import { readFile } from "node:fs/promises";
 import { expect, test } from "../../support";
-import { cardOf, expectStored, pathOf, readNotices, rowOf, toastOf } from "../games/support";
+import { cardOf, expectStored, pathOf, rowOf, toastOf } from "../games/support";
 
 test("an answer is one tap, a double tap is one answer, and Undo takes it back", async ({
   world,
@@ -23,66 +23,6 @@ test("an answer is one tap, a double tap is one answer, and Undo takes it back",
   await b.button("Undo").click();
   await expect(b.button("Accept")).toBeVisible();
   await expect(rowOf(a, bo)).toContainText("Seen");
-});
-
-test("a decline carries a reason, and can be changed from the folded section", async ({
-  world,
-  phone,
-}) => {
-  const [ana, bo] = [await world.player("Ana"), await world.player("Bo")];
-  const game = await world.game(ana, { invited: [bo] });
-  await readNotices(bo);
-  const [a, b] = [await phone(ana, { path: pathOf(game) }), await phone(bo)];
-
-  await b.button("Decline").click();
-  await b.button("Add a reason").click();
-  await b.field("Reason").fill("Knee injury");
-  await b.screenshot("decline-reason");
-  await b.button("Send").click();
-  await expect(rowOf(a, bo)).toContainText("Declined: “Knee injury”");
-
-  await b.tab("Battlefields").click();
-  await b.tab("Games").click();
-  await expect(cardOf(b, game)).toBeHidden();
-  await b.button("Declined · 1").click();
-  await cardOf(b, game).click();
-  await b.screenshot("detail-declined");
-  await b.button("Accept").click();
-  await expect(rowOf(a, bo)).toContainText("Accepted");
-});
-
-test("an accept with no signal survives a killed app, and is undone when it meets a removal", async ({
-  world,
-  phone,
-}) => {
-  const [ana, bo] = [await world.player("Ana"), await world.player("Bo")];
-  const game = await world.game(ana, { invited: [bo] });
-  await readNotices(bo);
-  const [a, b] = [await phone(ana, { path: pathOf(game) }), await phone(bo)];
-  await expect(b.button("Accept")).toBeVisible();
-
-  await b.setOffline(true);
-  await b.button("Accept").click();
-  await expect(b.text("Waiting to send")).toBeVisible();
-  await b.screenshot("card-waiting");
-  await b.page.reload();
-  await expect(cardOf(b, game)).toContainText("Waiting to send");
-  await cardOf(b, game).click();
-  await expect(b.text("You’re going")).toBeVisible();
-  await b.screenshot("detail-offline");
-  await b.button("Back").click();
-
-  await rowOf(a, bo).click();
-  await a.button("Remove from game").click();
-  await a.button("Remove").click();
-  await expect(rowOf(a, bo)).toBeHidden();
-
-  await b.setOffline(false);
-  await expect(b.page.getByRole("alert").filter({ hasText: "was undone" })).toContainText(
-    "The organizer withdrew this invitation.",
-  );
-  await expect(cardOf(b, game)).toBeHidden();
-  await b.screenshot("answer-refused");
 });
 
 test("a new start asks those who accepted, shows old and new, and spares those who declined", async ({
@@ -120,29 +60,4 @@ test("a new start asks those who accepted, shows old and new, and spares those w
     (await player.call("listNotices")).items.map(({ kind }) => kind);
   expect(await kindsSentTo(bo)).toContain("game_changed");
   expect(await kindsSentTo(cy)).not.toContain("game_changed");
-});
-
-test("Accept and join keeps the acceptance when the Paywall is closed, and joins with access", async ({
-  world,
-  phone,
-}) => {
-  const [ana, bo] = [await world.player("Ana"), await world.player("Bo")];
-  const cy = await world.player("Cy", { subscribed: true });
-  const game = await world.game(ana, { invited: [bo, cy], live: true });
-  const [b, c] = [await phone(bo), await phone(cy)];
-
-  await b.button("Accept and join").click();
-  await expect(b.button(/^Restore/)).toBeVisible();
-  await b.page.goBack();
-  await expect(b.button("Join live")).toBeVisible();
-  await expectStored(bo, game, { state: "accepted" });
-  await expect(b.text("Sharing your location")).toBeHidden();
-
-  await c.button("Accept and join").click();
-  await expect(c.text("Sharing your location")).toBeVisible();
-  await c.page.goto(pathOf(game));
-  await c.button("Leave game").click();
-  await c.confirm("Leave game");
-  await expect(c.text("Sharing your location")).toBeHidden();
-  await expectStored(cy, game, { state: "declined" });
 });

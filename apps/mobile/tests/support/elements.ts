@@ -1,8 +1,9 @@
+import { StyleSheet } from "react-native";
 import type { ReactTestInstance as Element } from "react-test-renderer";
 
 export type { Element };
 
-export const isHost = (element: Element) => typeof element.type === "string";
+const isHost = (element: Element) => typeof element.type === "string";
 
 const isAriaHidden = ({ props }: Element) =>
   props["aria-hidden"] || props.accessibilityElementsHidden;
@@ -12,14 +13,24 @@ const isCoveredScreen = (element: Element) =>
   String(element.type).startsWith("RNSScreen") &&
   (isAriaHidden(element) || element.props.activityState === 0);
 
-const isInside = (element: Element | null, test: (ancestor: Element) => boolean): boolean =>
-  element !== null && ((isHost(element) && test(element)) || isInside(element.parent, test));
+/** The native views in `scope`, itself included, that pass the test and are not on a covered screen. */
+export function findShown(scope: Element | string, test: (element: Element) => boolean): Element[] {
+  if (typeof scope === "string" || (isHost(scope) && isCoveredScreen(scope))) return [];
+  const inside = scope.children.flatMap((child) => findShown(child, test));
+  return isHost(scope) && test(scope) ? [scope, ...inside] : inside;
+}
 
-export const isSeen = (element: Element) => !isInside(element, isCoveredScreen);
+/** Whether a screen reader reaches it. */
+export const isHeard = (element: Element | null): boolean =>
+  element === null || (!(isHost(element) && isAriaHidden(element)) && isHeard(element.parent));
 
-export const isHeard = (element: Element) => isSeen(element) && !isInside(element, isAriaHidden);
+export const takesTouches = (element: Element | null): boolean =>
+  element === null ||
+  (StyleSheet.flatten(isHost(element) && element.props.style)?.pointerEvents !== "none" &&
+    takesTouches(element.parent));
 
-export const roleOf = ({ props }: Element) => props.role ?? props.accessibilityRole;
+export const roleOf = ({ props, type }: Element) =>
+  props.role ?? props.accessibilityRole ?? (`${type}` === "ActivityIndicator" && "progressbar");
 
 export const labelOf = ({ props }: Element) => props["aria-label"] ?? props.accessibilityLabel;
 

@@ -6,7 +6,7 @@ import { openPhone, type Phone, type PhoneOptions } from "./phone";
 
 export * from "@rtgo/testing/scenes";
 export { expect } from "./expect";
-export { intercept, lose } from "./intercept";
+export { intercept, lose, loseNextAnswer } from "./intercept";
 export { eventually, type Phone };
 
 const url = process.env.TEST_SERVER_URL;
@@ -26,6 +26,9 @@ export const cardOf = (on: Phone, game: { id: string }) => on.testId(`game-${gam
 export const rowOf = (on: Phone, player: Player) => on.testId(`participant-${player.id}`);
 export const toastOf = (on: Phone) => on.testId("toast");
 
+export const expectPath = (on: Phone, path: string) =>
+  eventually(() => expect(on.path()).toBe(path));
+
 export const expectStored = (player: Player, game: { id: string }, invitation: object) =>
   eventually(async () => {
     const { items } = await player.call("listInvitations");
@@ -34,6 +37,8 @@ export const expectStored = (player: Player, game: { id: string }, invitation: o
 
 // The server's answers come when they come, outside any `act`.
 globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+// React takes a stack trace for every element, and jest makes each a hundred frames long.
+Error.stackTraceLimit = 10;
 startI18n();
 
 console.error = (...parts) => {

@@ -27,4 +27,11 @@ export function intercept(name: EndpointName, handler?: Handler) {
 /** For `intercept`: the call is lost. */
 export const lose = () => Promise.reject(new TypeError("Network request failed"));
 
+/** The next call reaches the server, and its answer is lost. */
+export const loseNextAnswer = (name: EndpointName) =>
+  intercept(name, (send) => {
+    intercept(name);
+    return send().then(lose);
+  });
+
 afterEach(() => handlers.clear());

@@ -3,20 +3,24 @@ import {
   contains,
   type Element,
   equals,
+  findShown,
   isHeard,
-  isHost,
-  isSeen,
   labelOf,
   nameOf,
   type Pattern,
   roleOf,
   stateOf,
+  takesTouches,
   textOf,
 } from "./elements";
 
 /** Repeats `check` until it stops throwing, and returns its result. */
 export const eventually = <T>(check: () => T | Promise<T>) =>
   waitFor(check, { timeout: 15_000, interval: 25, onTimeout: (error) => error });
+
+/** A tap on a card lands on its first button. */
+const pressedIn = (element: Element) =>
+  roleOf(element) ? element : (findShown(element, (it) => roleOf(it) === "button")[0] ?? element);
 
 /** Finds elements anew each time that it is used, and waits for them, as Playwright's does. */
 export class Locator {
@@ -32,8 +36,7 @@ export class Locator {
   }
 
   private within(step: string, test: (element: Element) => boolean) {
-    const matches = (element: Element) => isHost(element) && test(element) && isSeen(element);
-    return this.derive(step, (scopes) => scopes.flatMap((scope) => scope.findAll(matches)));
+    return this.derive(step, (scopes) => scopes.flatMap((scope) => findShown(scope, test)));
   }
 
   /** A string is a part of the name. */
@@ -62,7 +65,7 @@ export class Locator {
   /** The innermost texts that hold it. */
   text(text: Pattern) {
     const holds = (it: Element) => `${it.type}` === "Text" && contains(textOf(it), text);
-    return this.within(`text(${text})`, (it) => holds(it) && it.findAll(holds).length === 1);
+    return this.within(`text(${text})`, (it) => holds(it) && findShown(it, holds).length === 1);
   }
 
   having = (text: Pattern) =>
@@ -77,18 +80,21 @@ export class Locator {
     throw new Error(`${this.description} matches ${found.length}, on:\n${this.screenText()}`);
   }
 
+  /** Its text now, with no waiting. */
+  textContent = () => textOf(this.one());
+
   /** Waits for the only match to be enabled, and gives it the event. */
   async fire(event: string, ...values: unknown[]) {
     const enabled = () => {
       const element = this.one();
-      if (stateOf(element, "disabled")) throw new Error(`${this.description} is disabled`);
-      return element;
+      if (!stateOf(element, "disabled") && takesTouches(element)) return element;
+      throw new Error(`${this.description} is disabled`);
     };
     // It may be replaced between the wait and the event.
     let element;
     do element = await eventually(enabled);
     while (!this.all().includes(element));
-    fireEvent(element, event, ...values);
+    fireEvent(event === "press" ? pressedIn(element) : element, event, ...values);
   }
 
   click = () => this.fire("press");

@@ -1,11 +1,13 @@
+import { getPathFromState } from "@react-navigation/native";
 import { type ClientOptions, createClient, createSimulatedDevice } from "@rtgo/client";
 import type { LatLng } from "@rtgo/shared";
 import { createTestClock, LYON, type Player } from "@rtgo/testing/scenes";
 import { render } from "@testing-library/react-native/pure";
 import { setLinkingURL } from "expo-linking";
 import { withSimulatedWalk } from "../../src/features/demo/simulated-walk";
+import { linking } from "../../src/navigation/registry";
 import { App } from "../../src/root/App";
-import { isHost, isSeen, textOf } from "./elements";
+import { findShown, textOf } from "./elements";
 import { Locator } from "./locator";
 
 export interface PhoneOptions extends Partial<ClientOptions> {
@@ -65,7 +67,7 @@ export async function openPhone(
   }
 
   const screenText = () =>
-    app.view.UNSAFE_root.findAll((it) => isHost(it) && `${it.type}` === "Text" && isSeen(it))
+    findShown(app.view.UNSAFE_root, (it) => `${it.type}` === "Text")
       .map(textOf)
       .join(" | ");
   const screen = new Locator("phone", () => [app.view.UNSAFE_root], screenText);
@@ -75,6 +77,13 @@ export async function openPhone(
     /** The phone's own. `advance` runs the client's timers. */
     clock,
     client: () => app.client,
+    /** The link of the screen on top. */
+    path() {
+      const { navigation } = app.view.UNSAFE_root.find(
+        (it) => it.props.route?.name === "Home" && it.props.navigation,
+      ).props;
+      return getPathFromState(navigation.getState(), linking.config);
+    },
     moveTo,
     setOffline: (offline: boolean) => device.network.set(!offline),
     /** Kills the app, and opens it again by this link or the first one. */
