@@ -1,4 +1,4 @@
-import { createLog, parseConfig, type Supplied } from "@rtgo/api";
+import { createLog, parseConfig } from "@rtgo/api";
 import { startFaultyDatabase, startTestServer, type TestPostgres } from "@rtgo/testing";
 
 export type Stage = Awaited<ReturnType<typeof startStage>>;
@@ -9,12 +9,6 @@ interface LogLine {
   err?: { type?: string; code?: string; query?: string; message?: string };
 }
 
-/** Argon2 would take a good part of each seed's time. */
-const plainPasswords: Supplied["passwords"] = {
-  hash: async (password) => password,
-  matches: async (password, known) => password === known,
-};
-
 /** The server that all seeds share. On PostgreSQL, its link to the database can fail too. */
 export async function startStage(postgres?: TestPostgres) {
   const database = postgres && (await startFaultyDatabase(await postgres.createDatabase()));
@@ -23,6 +17,6 @@ export async function startStage(postgres?: TestPostgres) {
     write: (line) => void logged.push(JSON.parse(line)),
   });
   const env = { DATABASE_URL: database?.url, DATABASE_TIMEOUT_MS: "1500" };
-  const server = await startTestServer({ env, log, passwords: plainPasswords });
+  const server = await startTestServer({ env, log });
   return { server, database, logged, stop: () => server.stop().finally(database?.stop) };
 }

@@ -1,3 +1,4 @@
+export { createPasswords } from "./auth/passwords";
 export { createTokens } from "./auth/tokens";
 export { type Environment, parseConfig, StartupError } from "./config";
 export { createLog } from "./log";

@@ -1,7 +1,7 @@
 import pLimit from "p-limit";
 
 /** OWASP's Argon2id setting: 19 MiB for each hash being worked out. */
-const COST = { algorithm: "argon2id", memoryCost: 19_456, timeCost: 2 } as const;
+const COST = { memoryCost: 19_456, timeCost: 2 };
 const HASHES_AT_ONCE = 4;
 
 export interface Passwords {
@@ -14,9 +14,10 @@ export interface Passwords {
 const normal = (password: string) => password.normalize("NFKC");
 
 /** Callers take turns, so that a whole venue signing in needs no more memory than four people. */
-export function createPasswords(): Passwords {
+export function createPasswords(cost = COST): Passwords {
   const inTurn = pLimit(HASHES_AT_ONCE);
-  const hash = (password: string) => inTurn(() => Bun.password.hash(normal(password), COST));
+  const hash = (password: string) =>
+    inTurn(() => Bun.password.hash(normal(password), { algorithm: "argon2id", ...cost }));
   return {
     hash,
     matches: (password, known) =>
