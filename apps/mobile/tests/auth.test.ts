@@ -101,3 +101,24 @@ test("Facebook's stand-in leads to profile setup with the name filled in", async
   await fresh.button("Continue with Facebook").click();
   await expect(fresh.field("Display name")).toHaveValue("Demo Player");
 });
+
+test("an account is deleted only once its username is typed", async () => {
+  const [ana, ben] = [await world.player("Ana"), await world.player("Ben")];
+  await world.befriend(ana, ben);
+  const bens = await phone(ben, { path: "/home/friends" });
+  await expect(bens.text(`@${ana.username}`)).toBeVisible();
+  const anas = await phone(ana, { path: "/home/account" });
+  await anas.button("Delete account").click();
+  await expect(anas.text("doesn’t cancel your subscription")).toBeVisible();
+  await anas.field(`Type ${ana.username} to confirm`).fill("ana");
+  await expect(anas.button("Delete my account")).toBeDisabled();
+
+  await anas.field(`Type ${ana.username} to confirm`).fill(ana.username);
+  await anas.button("Delete my account").click();
+  await expect(anas.button("E-mail")).toBeVisible();
+  await expect(anas.text("Your session has ended.")).toHaveCount(0);
+  await expect(bens.text("No friends yet")).toBeVisible();
+  expect([...anas.device.storage.entries, ...anas.device.secrets.entries].join()).not.toContain(
+    ana.id,
+  );
+});

@@ -1,4 +1,13 @@
-import { expect, phone, world, type Phone, eventually, intercept, LYON } from "./support";
+import {
+  liveGameWithGuest,
+  expect,
+  phone,
+  world,
+  type Phone,
+  eventually,
+  intercept,
+  LYON,
+} from "./support";
 
 const heading = (p: Phone, name: string) => p.role("heading", name);
 const map = (p: Phone) => p.testId("map");
@@ -23,13 +32,6 @@ async function setTestStore(p: Phone, { status = "", outcome = "" }) {
   await p.button("Back").click();
 }
 
-/** Bo has accepted Ana's live game, and has never subscribed. */
-async function liveGameWithGuest() {
-  const [ana, bo] = [await world.player("Ana Reyes"), await world.player("Bo Lindqvist")];
-  const game = await world.game(ana, { accepted: [bo], live: true });
-  return { ana, bo, game };
-}
-
 const JOIN = "Subscribe to join the live game";
 const stateOf = async (player, { id }) => (await player.call("getGame", { params: { id } })).state;
 
@@ -51,7 +53,7 @@ test("after a purchase, Start live asks once more and then opens the map", async
 });
 
 test("Join live goes on to the map after a purchase", async () => {
-  const { bo } = await liveGameWithGuest();
+  const { bo } = await liveGameWithGuest(world);
   const p = await phone(bo);
   await p.button("Join live").click();
   await expectPaywall(p, JOIN);
@@ -72,7 +74,7 @@ test("Accept and join keeps the answer, and goes on after a purchase", async () 
 });
 
 test("a game that ends while the Paywall is open is said to have ended", async () => {
-  const { ana, bo, game } = await liveGameWithGuest();
+  const { ana, bo, game } = await liveGameWithGuest(world);
   const p = await phone(bo, { path: `/game/${game.id}` });
   await p.button("Join live").click();
   await expectPaywall(p, JOIN);
@@ -83,7 +85,7 @@ test("a game that ends while the Paywall is open is said to have ended", async (
 });
 
 test("a link to the live map leads through the Paywall, and on to the compass", async () => {
-  const { bo, game } = await liveGameWithGuest();
+  const { bo, game } = await liveGameWithGuest(world);
   const p = await phone(bo, { path: `/game/${game.id}/live` });
   await expectPaywall(p, JOIN);
   await p.button("Close").click();
@@ -98,7 +100,7 @@ test("a link to the live map leads through the Paywall, and on to the compass", 
 });
 
 test("a link to chat leads through the Paywall to the messages", async () => {
-  const { ana, bo, game } = await liveGameWithGuest();
+  const { ana, bo, game } = await liveGameWithGuest(world);
   const message = { channel: "public", kind: "text", text: "Meet at the quarry" };
   const payload = { ...message, gameId: game.id, clientId: "first" };
   await ana.call("deliverEvent", { body: { event: "chat:send", payload } });
@@ -110,14 +112,14 @@ test("a link to chat leads through the Paywall to the messages", async () => {
 });
 
 test("a link to somebody else's game shows no Paywall", async () => {
-  const { game } = await liveGameWithGuest();
+  const { game } = await liveGameWithGuest(world);
   const p = await phone(await world.player("Cy Okafor"), { path: `/game/${game.id}/live` });
   await expect(p.text("This no longer exists, or isn’t shared with you.")).toBeVisible();
   await expect(heading(p, JOIN)).toHaveCount(0);
 });
 
 test("the notice of a start leads through the Paywall to the map", async () => {
-  const { bo } = await liveGameWithGuest();
+  const { bo } = await liveGameWithGuest(world);
   const p = await phone(bo, { path: "/inbox" });
   await p
     .button(/is live now/)
@@ -130,7 +132,7 @@ test("the notice of a start leads through the Paywall to the map", async () => {
 });
 
 test("friends' status is locked, and shows after a purchase", async () => {
-  const { ana, bo, game } = await liveGameWithGuest();
+  const { ana, bo, game } = await liveGameWithGuest(world);
   const fix = {
     lat: 45.75,
     lng: 4.85,
@@ -174,7 +176,7 @@ test("accepting offers the trial, and a game past the end of access warns", asyn
 });
 
 test("an organizer whose access the test store expires still ends the game", async () => {
-  const { ana, game } = await liveGameWithGuest();
+  const { ana, game } = await liveGameWithGuest(world);
   const p = await phone(ana, { path: `/game/${game.id}/live` });
   await expect(p.text("Sharing your location")).toBeVisible();
   await p.restart("/test-store");
@@ -189,7 +191,7 @@ test("an organizer whose access the test store expires still ends the game", asy
 });
 
 test("with no signal, a joined game opens from a cold start, and locks when signal returns", async () => {
-  const { ana, game } = await liveGameWithGuest();
+  const { ana, game } = await liveGameWithGuest(world);
   const p = await phone(ana, { path: `/game/${game.id}/live` });
   await expect(p.text("Sharing your location")).toBeVisible();
   p.setOffline(true);

@@ -2,6 +2,7 @@
 export * from "./befriend";
 export * from "./entitle";
 export * from "./games";
+export * from "./live-scenes";
 export * from "./test-clock";
 export * from "./test-user";
 export * from "./world";

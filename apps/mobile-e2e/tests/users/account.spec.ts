@@ -35,23 +35,3 @@ test("a profile gets a photo, a name and a home area", async ({ world, phone }) 
     homeLng: 4.39,
   });
 });
-
-test("an account is deleted only once its username is typed", async ({ world, phone }) => {
-  const [ana, ben] = [await world.player("Ana"), await world.player("Ben")];
-  await world.befriend(ana, ben);
-  const bens = await phone(ben, { path: "/home/friends" });
-  await expect(bens.text(`@${ana.username}`)).toBeVisible();
-  const anas = await phone(ana, { path: "/home/account" });
-  await anas.button("Delete account").click();
-  await expect(anas.text("doesn’t cancel your subscription")).toBeVisible();
-  await anas.field(`Type ${ana.username} to confirm`).fill("ana");
-  await expect(anas.button("Delete my account")).toBeDisabled();
-  await anas.screenshot("delete-account");
-
-  await anas.field(`Type ${ana.username} to confirm`).fill(ana.username);
-  await anas.button("Delete my account").click();
-  await expect(anas.button("E-mail")).toBeVisible();
-  await expect(anas.text("Your session has ended.")).toHaveCount(0);
-  await expect(bens.text("No friends yet")).toBeVisible();
-  expect(await anas.page.evaluate(() => JSON.stringify(localStorage))).not.toContain(ana.id);
-});

@@ -7,7 +7,7 @@ const handlers = new Map<EndpointName, Handler>();
 
 function isCallTo(name: EndpointName, { method, url }: Request) {
   const endpoint = ENDPOINTS[name];
-  const path = new RegExp(`^${endpoint.path.replace(/:\w+/g, "[^/]+")}$`);
+  const path = new RegExp(`^${endpoint.path.replace(/{\w+}/g, "[^/]+")}$`);
   return endpoint.method === method.toLowerCase() && path.test(new URL(url).pathname);
 }
 

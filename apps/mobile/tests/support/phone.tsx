@@ -2,13 +2,13 @@ import { getPathFromState } from "@react-navigation/native";
 import { type ClientOptions, createClient, createSimulatedDevice } from "@rtgo/client";
 import type { LatLng } from "@rtgo/shared";
 import { createTestClock, LYON, type Player } from "@rtgo/testing/scenes";
-import { render } from "@testing-library/react-native/pure";
 import { setLinkingURL } from "expo-linking";
 import { withSimulatedWalk } from "../../src/features/demo/simulated-walk";
 import { linking } from "../../src/navigation/registry";
 import { App } from "../../src/root/App";
 import { findShown, textOf } from "./elements";
 import { Locator } from "./locator";
+import { mount } from "./mount";
 
 export interface PhoneOptions extends Partial<ClientOptions> {
   /** The link that opens the app. */
@@ -56,7 +56,7 @@ export async function openPhone(
     }
     setLinkingURL(`rtgo:/${link}`);
     const crashReporter = { report, setUser() {} };
-    return { client, view: render(<App services={{ client, crashReporter, walk }} />) };
+    return { client, view: mount(<App services={{ client, crashReporter, walk }} />) };
   }
 
   let app = await launch(path, player);
@@ -67,10 +67,10 @@ export async function openPhone(
   }
 
   const screenText = () =>
-    findShown(app.view.UNSAFE_root, (it) => `${it.type}` === "Text")
+    findShown(app.view.root, (it) => `${it.type}` === "Text")
       .map(textOf)
       .join(" | ");
-  const screen = new Locator("phone", () => [app.view.UNSAFE_root], screenText);
+  const screen = new Locator("phone", () => [app.view.root], screenText);
 
   return Object.assign(screen, {
     device,
@@ -79,7 +79,7 @@ export async function openPhone(
     client: () => app.client,
     /** The link of the screen on top. */
     path() {
-      const { navigation } = app.view.UNSAFE_root.find(
+      const { navigation } = app.view.root.find(
         (it) => it.props.route?.name === "Home" && it.props.navigation,
       ).props;
       return getPathFromState(navigation.getState(), linking.config);
