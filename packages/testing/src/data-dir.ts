@@ -1,5 +1,5 @@
 import { existsSync } from "node:fs";
-import { cp, mkdtemp, readdir, rename, rm } from "node:fs/promises";
+import { cp, mkdir, mkdtemp, readdir, rename, rm } from "node:fs/promises";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
 import { MIGRATIONS_FOLDER, parseConfig, startServer } from "@rtgo/api";
@@ -7,6 +7,20 @@ import { createTestClock } from "./test-clock";
 
 export const makeTempFolder = () => mkdtemp(join(tmpdir(), "rtgo-"));
 export const removeFolder = (folder: string) => rm(folder, { recursive: true, force: true });
+
+/** A folder that is filled once, and kept from run to run. */
+export async function cachedFolder(name: string, fill: (folder: string) => Promise<unknown>) {
+  const cache = join(import.meta.dir, "../node_modules/.cache");
+  const folder = join(cache, name);
+  if (existsSync(folder)) return folder;
+
+  await mkdir(cache, { recursive: true });
+  const draft = `${folder}-${crypto.randomUUID()}`;
+  await fill(draft);
+  // Another test process may have finished the same folder first.
+  await rename(draft, folder).catch(() => removeFolder(draft));
+  return folder;
+}
 
 /** A fresh PGlite takes seconds, so one migrated folder is kept for each set of migrations. */
 async function migratedTemplate(): Promise<string> {
@@ -16,18 +30,14 @@ async function migratedTemplate(): Promise<string> {
   const texts = await Promise.all(
     files.sort().map((name) => Bun.file(join(MIGRATIONS_FOLDER, name)).text()),
   );
-  const template = join(
-    MIGRATIONS_FOLDER,
-    "../node_modules/.cache",
-    `database-${Bun.hash(texts.join())}`,
-  );
-  if (existsSync(template)) return template;
+  return cachedFolder(`pglite-${Bun.hash(texts.join())}`, migrate);
+}
 
-  const draft = `${template}-${crypto.randomUUID()}`;
+async function migrate(DATA_DIR: string) {
   const config = parseConfig({
     APP_MODE: "local",
     PORT: "0",
-    DATA_DIR: draft,
+    DATA_DIR,
     AUTH_SECRET: crypto.randomUUID(),
   });
   // Timers that never fire keep the jobs from marking themselves as run.
@@ -35,9 +45,6 @@ async function migratedTemplate(): Promise<string> {
     clock: { ...createTestClock(), after: () => () => {} },
   });
   await server.stop();
-  // Another test process may have finished the same template first.
-  await rename(draft, template).catch(() => removeFolder(draft));
-  return template;
 }
 
 /** A folder with an empty, migrated database. */

@@ -3,7 +3,7 @@ import { chmod } from "node:fs/promises";
 import { dirname, join } from "node:path";
 import { $, Glob } from "bun";
 import { Client } from "pg";
-import { makeTempFolder, removeFolder } from "./data-dir";
+import { cachedFolder, makeTempFolder, removeFolder } from "./data-dir";
 import { freePort } from "./free-port";
 
 function findPrograms(): string | null {
@@ -14,6 +14,10 @@ function findPrograms(): string | null {
 }
 
 export const POSTGRES_PROGRAMS = findPrograms();
+
+const INITDB_OPTIONS = ["-U", "postgres", "-A", "trust", "-E", "UTF8", "--locale=C", "--no-sync"];
+
+const copyWithOwner = (from: string, to: string) => $`/bin/cp -pR ${from} ${to}`;
 
 export interface TestPostgres {
   /** Makes an empty database, and returns its address. */
@@ -55,7 +59,14 @@ export async function startPostgres({ durable = false } = {}): Promise<TestPostg
     await admin.query(statement).finally(() => admin.end());
   }
 
-  await run("initdb", "-U", "postgres", "-A", "trust", "-E", "UTF8", "--locale=C", "--no-sync");
+  // Copying an empty cluster takes a fraction of the time of making one.
+  const version = await $`${join(programs, "initdb")} --version`.text();
+  const empty = await cachedFolder(`postgres-${Bun.hash(version)}`, async (draft) => {
+    await run("initdb", ...INITDB_OPTIONS);
+    await copyWithOwner(dataDir, draft);
+    await removeFolder(dataDir);
+  });
+  await copyWithOwner(empty, dataDir);
   await resume();
 
   return {
