@@ -34,7 +34,10 @@ export interface LocationSource {
   askBackground(): Promise<LocationPermission>;
   /** One fix, or null when none can be had. */
   current(): Promise<DeviceFix | null>;
-  /** Turns the GPS on, in the background too where allowed. It outlives a killed app. */
+  /**
+   * Turns the GPS on, in the background too where allowed. It outlives a killed app. While Location
+   * is `off` it waits, and a delivery with no fix tells of each change.
+   */
   start(): Promise<void>;
   /** Turns the GPS off, also when an earlier run of the app turned it on. */
   stop(): Promise<void>;

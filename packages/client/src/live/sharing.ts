@@ -124,8 +124,8 @@ export function createSharing(scope: AccountScope, options: SharingOptions) {
     const permission = await device.location.permission();
     const on = gameId !== null && permission.foreground === "granted";
     store.setState({ on, permission });
-    if (on) await device.location.start();
-    else tracker.reset();
+    if (!on) tracker.reset();
+    if (on || (gameId && permission.foreground === "off")) await device.location.start();
     if (!on && gameId && sentTo.getState() === gameId) pause(gameId);
   }
 

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { useStore } from "zustand";
 import { useAccount } from "../../client-context";
-import { openAppSettings } from "../../native";
+import { openAppSettings, openLocationSettings } from "../../native";
 import { Banner, useToast } from "../../ui";
 
 /** Says so when the team can't see the user, or not where the user really is. */
@@ -26,13 +26,15 @@ export function LocationBanner() {
       label: t("live.location.allow"),
       onPress: () => live.askPermission().catch(report),
     };
+    const switchOn = { ...settings, onPress: () => openLocationSettings().catch(report) };
+    const isOff = permission.foreground === "off";
     return (
       <Banner
         {...look}
         icon={LocateOff}
         title={t("live.location.viewOnly")}
-        message={t("live.location.viewOnlyMessage")}
-        action={permission.foreground === "denied" ? settings : ask}
+        message={t(isOff ? "live.location.switchedOff" : "live.location.viewOnlyMessage")}
+        action={{ unasked: ask, denied: settings, off: switchOn }[permission.foreground]}
       />
     );
   }

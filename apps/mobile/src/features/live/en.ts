@@ -43,6 +43,7 @@ export const live = {
   location: {
     viewOnly: "View only",
     viewOnlyMessage: "Location is off for this app, so your team can’t see you.",
+    switchedOff: "Location is off on this phone, so your team can’t see you.",
     allow: "Allow location",
     approximate: "Your location is approximate, so your team may look for you in the wrong place.",
     refused: "Your last position wasn’t accepted. Your team sees the one before.",
