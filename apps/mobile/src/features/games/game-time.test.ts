@@ -1,4 +1,4 @@
-import { formatSpan, inGameZone, phoneTimeZone } from "./game-time";
+import { formatSpan, inGameZone, isBeforeItsDay, phoneTimeZone } from "./game-time";
 
 const inParis = (startAt: string) => ({ startAt, timeZone: "Europe/Paris" });
 
@@ -60,3 +60,11 @@ test.each([
     options.mockRestore();
   },
 );
+
+test("a game's day begins at the phone's midnight, or when it goes live", () => {
+  const game = { state: "planned", startAt: new Date(2027, 0, 10, 9).toISOString() };
+  const midnight = new Date(2027, 0, 10).getTime();
+  expect(isBeforeItsDay(game, midnight - 1)).toBe(true);
+  expect(isBeforeItsDay(game, midnight)).toBe(false);
+  expect(isBeforeItsDay({ ...game, state: "live" }, midnight - 1)).toBe(false);
+});
