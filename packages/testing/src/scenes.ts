@@ -4,5 +4,6 @@ export * from "./entitle";
 export * from "./games";
 export * from "./live-scenes";
 export * from "./test-clock";
+export * from "./rest";
 export * from "./test-user";
 export * from "./world";
