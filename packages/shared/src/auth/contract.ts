@@ -1,5 +1,5 @@
 // The slash names the package, and not the module that Node has built in.
-import { toASCII, toUnicode } from "punycode/punycode.js";
+import punycode from "punycode/punycode.js";
 import { z } from "zod";
 import type { EndpointTable } from "../common/endpoint";
 import { userSchema } from "../users/contract";
@@ -20,13 +20,13 @@ const MAX_EMAIL_LENGTH = 254;
 /** An address has one form, in lower-case ASCII, however it was typed. */
 function toAsciiEmail(typed: string) {
   const email = typed.replace(PASTED_MARKS, "").normalize("NFKC").trim().toLowerCase();
-  return email.length > MAX_EMAIL_LENGTH ? email : email.replace(/[^@]+$/, toASCII);
+  return email.length > MAX_EMAIL_LENGTH ? email : email.replace(/[^@]+$/, punycode.toASCII);
 }
 
 /** The address as its owner writes it. */
 export function readableEmail(email: string): string {
   try {
-    return toUnicode(email);
+    return punycode.toUnicode(email);
   } catch {
     return email;
   }
