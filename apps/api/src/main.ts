@@ -1,4 +1,4 @@
-import { parseConfig, StartupError } from "./config";
+import { parseConfig, StartupError } from "./core/config";
 import { startServer } from "./start-server";
 
 /** Only committed work was acknowledged, so phones send again whatever an early exit cuts off. */

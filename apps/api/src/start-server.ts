@@ -1,27 +1,29 @@
 import { type Clock, systemClock } from "@rtgo/shared";
-import { createFacebook, type FacebookAddresses } from "./auth/facebook";
-import { createMailer } from "./auth/mailer";
-import { createPasswords } from "./auth/passwords";
-import { signingSecret } from "./auth/secret";
-import { createTokens } from "./auth/tokens";
-import { createBus } from "./bus";
-import { startRelay } from "./cluster/relay";
-import type { Config } from "./config";
-import type { Context } from "./context";
-import { openDatabase } from "./db/open";
-import { chooseStore, type PurchaseVerifier } from "./entitlements/verifier";
-import { createHttpApp } from "./http/app";
-import { listen } from "./http/listen";
-import { JOBS } from "./jobs/list";
-import { startScheduler } from "./jobs/scheduler";
-import { startLive } from "./live/start-live";
-import { createLog } from "./log";
-import { openMapFile } from "./map/map-file";
-import { createPictures } from "./media/picture";
-import { createGazetteer } from "./places/gazetteer";
-import { createRateLimiter } from "./rate-limit/limiter";
-import { createSockets } from "./sockets/server";
-import { admitUsers, informUsers } from "./sockets/users";
+import { createBus } from "./core/bus";
+import { startRelay } from "./core/cluster/relay";
+import type { Config } from "./core/config";
+import type { Context } from "./core/context";
+import { openDatabase } from "./core/db/open";
+import { createHttpApp } from "./core/http/app";
+import { listen } from "./core/http/listen";
+import { startScheduler } from "./core/jobs/scheduler";
+import { createLog } from "./core/log";
+import { createMailer } from "./core/mailer";
+import { createRateLimiter } from "./core/rate-limit/limiter";
+import { createSockets } from "./core/sockets/server";
+import { informUsers } from "./core/sockets/users";
+import { createTokens } from "./core/tokens";
+import { createFacebook, type FacebookAddresses } from "./features/auth/facebook";
+import { createPasswords } from "./features/auth/passwords";
+import { signingSecret } from "./features/auth/secret";
+import { admitUsers } from "./features/auth/sockets";
+import { chooseStore, type PurchaseVerifier } from "./features/entitlements/verifier";
+import { startLive } from "./features/live/start-live";
+import { openMapFile } from "./features/map/map-file";
+import { createPictures } from "./features/media/picture";
+import { createGazetteer } from "./features/places/gazetteer";
+import { JOBS } from "./jobs";
+import { GUARDS, ROUTES } from "./routes";
 
 /** Parts that a test or a deployment supplies in place of the defaults. */
 export interface Supplied {
@@ -77,7 +79,7 @@ export async function startServer(config: Config, supplied: Supplied = {}): Prom
   const databaseUrl = config.DATABASE_URL;
   if (databaseUrl) parts.defer(await startRelay({ databaseUrl, bus, clock, log }));
 
-  const { url, drain } = listen(config, createHttpApp(ctx), sockets);
+  const { url, drain } = listen(config, createHttpApp(ctx, ROUTES, GUARDS), sockets);
   parts.defer(drain);
   parts.defer(live.stop);
 

@@ -1,7 +1,8 @@
 import { expect, test } from "bun:test";
 import { CLIENT_EVENTS, type Endpoint, type EndpointName, ENDPOINTS } from "@rtgo/shared";
 import { makeUser, serverForTests, visitorOf } from "@rtgo/testing";
-import { createHttpApp } from "../../../api/src/http/app";
+import { createHttpApp } from "../../../api/src/core/http/app";
+import { GUARDS, ROUTES } from "../../../api/src/routes";
 import { FREE_EVENTS } from "./free-paths";
 import { GATED_CALLS, GATED_EVENTS } from "./gated-paths";
 import { EVENT_NAMES } from "./scene";
@@ -11,7 +12,9 @@ const endpoints = Object.entries(ENDPOINTS) as [EndpointName, Endpoint][];
 const isGated = ({ access }: { access: string }) => access.startsWith("gated:");
 
 test("the server has exactly the routes that are declared", () => {
-  const served = createHttpApp(server.ctx).routes.map(({ method, path }) => `${method} ${path}`);
+  const served = createHttpApp(server.ctx, ROUTES, GUARDS).routes.map(
+    ({ method, path }) => `${method} ${path}`,
+  );
   const declared = endpoints.map(
     ([, { method, path }]) => `${method.toUpperCase()} ${path.replace(/\{(\w+)\}/g, ":$1")}`,
   );

@@ -12,8 +12,8 @@ import {
   samplePicture,
 } from "@rtgo/testing";
 import { sql } from "drizzle-orm";
-import { openSession } from "../../../api/src/auth/sessions";
-import { ALLOWANCES } from "../../../api/src/rate-limit/allowances";
+import { ALLOWANCES } from "../../../api/src/core/rate-limit/allowances";
+import { openSession } from "../../../api/src/features/auth/sessions";
 
 const drawing = (vertices) => ({
   name: "Wood",

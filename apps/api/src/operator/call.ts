@@ -12,8 +12,8 @@ import {
   targetOf,
 } from "@rtgo/shared";
 import { z } from "zod";
-import { createTokens } from "../auth/tokens";
-import type { Environment } from "../config";
+import type { Environment } from "../core/config";
+import { createTokens } from "../core/tokens";
 import { CommandError } from "./errors";
 
 export type CallOperator = <Name extends EndpointName>(

@@ -5,7 +5,7 @@ export { chatFeature } from "./chat/feature";
 export { entitlementsFeature } from "./entitlements/feature";
 export { liveFeature } from "./live/feature";
 export { gamesFeature } from "./games/feature";
-export { invitationsFeature } from "./invitations/feature";
+export { invitationsFeature } from "./games/invitations/feature";
 export { noticesFeature } from "./notices/feature";
 export { authFeature } from "./auth/feature";
 export { usersFeature } from "./users/feature";

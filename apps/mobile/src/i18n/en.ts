@@ -11,7 +11,7 @@ export { legal } from "../features/entitlements/legal-en";
 export { demo } from "../features/demo/en";
 export { live } from "../features/live/en";
 export { games } from "../features/games/en";
-export { invitations } from "../features/invitations/en";
+export { invitations } from "../features/games/invitations/en";
 export { notices } from "../features/notices/en";
 export { auth } from "../features/auth/en";
 export { users } from "../features/users/en";

@@ -9,7 +9,7 @@ import { useAccount } from "../../client-context";
 import { type ScreenProps, useHeader } from "../../navigation";
 import { ListRow, Screen, Sheet, useConfirm, useUnsavedGuard } from "../../ui";
 import { GatedScreen } from "../entitlements";
-import { PersonSheet } from "../friends";
+import { PersonSheet } from "../people";
 import { ClosedBanner } from "./ClosedBanner";
 import { Composer } from "./Composer";
 import { MessageList } from "./MessageList";

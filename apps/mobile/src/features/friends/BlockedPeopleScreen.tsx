@@ -8,9 +8,9 @@ import { useAccount } from "../../client-context";
 import { useHeader } from "../../navigation";
 import { space } from "../../theme";
 import { Button, Divider, EmptyState, Loaded, Screen, Sheet, fetchMore, itemsOf } from "../../ui";
+import { ReportForm } from "../people/ReportForm";
 import { ChangeButton } from "./ChangeButton";
 import { PersonRow } from "./PersonRow";
-import { ReportForm } from "./ReportForm";
 
 export function BlockedPeopleScreen() {
   const { t } = useTranslation();

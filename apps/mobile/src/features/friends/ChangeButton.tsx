@@ -2,7 +2,7 @@ import type { Api } from "@rtgo/client";
 import type { Person } from "@rtgo/shared";
 import { useTranslation } from "react-i18next";
 import { Button } from "../../ui";
-import { useFriendChange } from "./use-friend-change";
+import { useFriendChange } from "../people/use-friend-change";
 
 interface ChangeButtonProps {
   label: string;

@@ -9,8 +9,8 @@ import { FlatList, Keyboard, StyleSheet } from "react-native";
 import { useAccount } from "../../client-context";
 import { useHeader, type ScreenProps } from "../../navigation";
 import { Divider, EmptyState, Loaded, Screen, fetchMore, itemsOf } from "../../ui";
+import { PersonSheet } from "../people/PersonSheet";
 import { FoundRow } from "./FoundRow";
-import { PersonSheet } from "./PersonSheet";
 import { SearchForm } from "./SearchForm";
 import { useSearchForm } from "./use-search-form";
 

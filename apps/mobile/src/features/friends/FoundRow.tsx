@@ -2,9 +2,9 @@ import type { FoundUser } from "@rtgo/shared";
 import { useTranslation } from "react-i18next";
 import { useAccount } from "../../client-context";
 import { Chip, ChipRow, Text } from "../../ui";
+import { standingOf } from "../people/relation";
 import { ChangeButton } from "./ChangeButton";
 import { PersonRow } from "./PersonRow";
-import { standingOf } from "./standing";
 
 export function FoundRow({ person, onPress }: { person: FoundUser; onPress(): void }) {
   const { t } = useTranslation();

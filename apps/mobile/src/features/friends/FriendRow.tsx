@@ -2,10 +2,10 @@ import type { Friendship, Position } from "@rtgo/shared";
 import { useTranslation } from "react-i18next";
 import { useAccount } from "../../client-context";
 import { ButtonRow, Chip, ChipRow } from "../../ui";
+import { standingOf } from "../people/relation";
 import { ChangeButton } from "./ChangeButton";
 import { FriendStatus } from "./FriendStatus";
 import { PersonRow } from "./PersonRow";
-import { standingOf } from "./standing";
 
 interface FriendRowProps {
   friendship: Friendship;

@@ -17,10 +17,10 @@ import {
   fetchMore,
   itemsOf,
 } from "../../ui";
+import { PersonSheet } from "../people/PersonSheet";
+import { STANDINGS, standingOf } from "../people/relation";
 import { FriendRow } from "./FriendRow";
-import { PersonSheet } from "./PersonSheet";
 import { LockedStatusRow, ShowOnMapRow } from "./StatusRows";
-import { STANDINGS, standingOf } from "./standing";
 import { useFriendStatuses } from "./use-friend-statuses";
 
 export function FriendsTab() {

@@ -1,7 +1,7 @@
 import { useInfiniteQuery } from "@tanstack/react-query";
 import { useAccount } from "../../client-context";
 import { Badge, itemsOf } from "../../ui";
-import { standingOf } from "./standing";
+import { standingOf } from "../people/relation";
 
 /** Requests come first in the list, so the tab's own query serves. */
 export function RequestsBadge() {

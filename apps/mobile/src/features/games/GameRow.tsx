@@ -5,9 +5,9 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { space } from "../../theme";
 import { Chip, ChipRow, ListRow } from "../../ui";
-import { WaitingChip } from "../invitations/WaitingChip";
 import { ACTIVITY_ICONS } from "./activity-icons";
 import { formatSpan } from "./game-time";
+import { WaitingChip } from "./invitations/WaitingChip";
 import { JoinButton } from "./JoinButton";
 import { PhaseChip } from "./PhaseChip";
 

@@ -17,10 +17,10 @@ import {
   itemsOf,
   useServerNow,
 } from "../../ui";
-import { InvitationCard } from "../invitations/InvitationCard";
-import { RefusedAnswers } from "../invitations/RefusedAnswers";
 import { useNoticesAction } from "../notices/use-notices-action";
 import { GameRow } from "./GameRow";
+import { InvitationCard } from "./invitations/InvitationCard";
+import { RefusedAnswers } from "./invitations/RefusedAnswers";
 import { gameList, useAgenda, useToEntry } from "./use-agenda";
 import { type SectionName, useSections } from "./use-sections";
 

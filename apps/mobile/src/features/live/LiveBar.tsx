@@ -14,7 +14,7 @@ import { MapBar } from "../../map";
 import { useToast } from "../../ui";
 import { useUnreadCount } from "../chat";
 import { useGate } from "../entitlements";
-import { useSharingConsent } from "../friends";
+import { useSharingConsent } from "../people";
 import type { OpenSheet } from "./LiveSheet";
 import { useEndGame } from "./use-end-game";
 import { useStopSharing } from "./use-stop-sharing";

@@ -10,7 +10,7 @@ import { useAccount } from "../../client-context";
 import { type ScreenProps, useHeader } from "../../navigation";
 import { EmptyState, ErrorState, LoadingState, Screen, useErrorText } from "../../ui";
 import { GatedScreen } from "../entitlements";
-import { useSharingConsent } from "../friends";
+import { useSharingConsent } from "../people";
 import { LiveMap } from "./LiveMap";
 
 export function LiveMapScreen({ route }: ScreenProps<"LiveMap">) {

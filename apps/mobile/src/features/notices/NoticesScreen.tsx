@@ -9,7 +9,7 @@ import { formatDayTime } from "../../format";
 import { useHeader } from "../../navigation";
 import { useTheme } from "../../theme";
 import { Avatar, Divider, EmptyState, ListRow, Loaded, Screen, Text, fetchMore } from "../../ui";
-import { describeChanges } from "../invitations/plan-changes";
+import { describeChanges } from "./plan-changes";
 import { useInbox } from "./use-inbox";
 import { useOpenNotice } from "./use-open-notice";
 import { wordNotice } from "./wording";

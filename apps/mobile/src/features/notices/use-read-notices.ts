@@ -1,7 +1,7 @@
 import type { GameId } from "@rtgo/shared";
 import { useEffect } from "react";
 import { useAccount } from "../../client-context";
-import { useAttending } from "../invitations/use-attending";
+import { useAttending } from "./use-attending";
 import { useInbox } from "./use-inbox";
 
 /** To look at a game is to read the notices about it. */

@@ -5,7 +5,7 @@ import { StyleSheet, View } from "react-native";
 import { useAccount } from "../../../client-context";
 import { space } from "../../../theme";
 import { Banner, LoadingState, Screen, useServerNow } from "../../../ui";
-import { Roster } from "../../invitations/Roster";
+import { Roster } from "../invitations/Roster";
 import { JoinButton } from "../JoinButton";
 import type { KnownGame } from "../use-game";
 import { Briefing } from "./Briefing";

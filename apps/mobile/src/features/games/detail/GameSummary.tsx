@@ -4,11 +4,11 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { space } from "../../../theme";
 import { AccessEndsWarning } from "../../entitlements";
-import { AnswerPanel } from "../../invitations/AnswerPanel";
-import { InviteActions } from "../../invitations/InviteActions";
-import { RefusedAnswers } from "../../invitations/RefusedAnswers";
 import { GameFacts } from "../GameFacts";
 import { GameHeading } from "../GameHeading";
+import { AnswerPanel } from "../invitations/AnswerPanel";
+import { InviteActions } from "../invitations/InviteActions";
+import { RefusedAnswers } from "../invitations/RefusedAnswers";
 import type { KnownGame } from "../use-game";
 import { Outcome } from "./Outcome";
 

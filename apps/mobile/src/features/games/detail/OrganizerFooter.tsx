@@ -1,9 +1,9 @@
 import type { Game } from "@rtgo/shared";
 import { useTranslation } from "react-i18next";
 import { Button, ButtonRow } from "../../../ui";
-import { InviteButton } from "../../invitations/InviteButton";
 import { useEndGame } from "../../live";
 import { isBeforeItsDay } from "../game-time";
+import { InviteButton } from "../invitations/InviteButton";
 import { JoinButton } from "../JoinButton";
 import { StartButton } from "./StartButton";
 

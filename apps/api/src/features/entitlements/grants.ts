@@ -1,0 +1,25 @@
+import type { UserId } from "@rtgo/shared";
+import { and, eq, gt } from "drizzle-orm";
+import { type Context, currentDate, inTransaction } from "../../core/context";
+import { announceChange } from "./announce";
+import { grants } from "./schema";
+
+export const grantUntil = (ctx: Context, userId: UserId, until: Date): Promise<void> =>
+  inTransaction(ctx, async (tx) => {
+    await tx.db
+      .insert(grants)
+      .values({ userId, until })
+      .onConflictDoUpdate({ target: grants.userId, set: { until } });
+    announceChange(tx, userId);
+  });
+
+/** The row stays, so that the app can say when access ended. */
+export const endGrant = (ctx: Context, userId: UserId): Promise<void> =>
+  inTransaction(ctx, async (tx) => {
+    const now = currentDate(tx);
+    await tx.db
+      .update(grants)
+      .set({ until: now })
+      .where(and(eq(grants.userId, userId), gt(grants.until, now)));
+    announceChange(tx, userId);
+  });

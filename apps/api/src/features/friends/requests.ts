@@ -1,0 +1,102 @@
+import { type Friendship, type FriendshipId, LIMITS, Refusal, type UserId } from "@rtgo/shared";
+import { and, eq, or } from "drizzle-orm";
+import { askToRefresh, type Context, currentDate } from "../../core/context";
+import { theRow } from "../../core/db/rows";
+import { loadPerson } from "../users/person";
+import { toFriendship } from "./list";
+import { announceAcceptance, announceRequest, retractNotices } from "./notices";
+import { changePair, noSuchUser } from "./pair";
+import { friendshipsOf, isBlockedBetween, otherThan } from "./relations";
+import { type FriendshipRow, friendships } from "./schema";
+
+type Answer = "accepted" | "declined";
+
+const noSuchRequest = () => new Refusal("not_found", "No such friend request");
+
+/** A request holds a place in its sender's list, so accepting it can't take the sender over. */
+async function requireRoom(ctx: Context, userId: UserId) {
+  const taken = await ctx.db.$count(
+    friendships,
+    or(
+      and(friendshipsOf(userId), eq(friendships.state, "accepted")),
+      and(eq(friendships.requesterId, userId), eq(friendships.state, "pending")),
+    ),
+  );
+  if (taken < LIMITS.friends) return;
+  throw new Refusal("limit_reached", `At most ${LIMITS.friends} friends and sent requests`, {
+    reason: "friends",
+  });
+}
+
+async function settle(tx: Context, request: FriendshipRow, state: Answer): Promise<FriendshipRow> {
+  if (state === "accepted") await requireRoom(tx, request.addresseeId);
+  const settled = await tx.db
+    .update(friendships)
+    .set({ state, respondedAt: currentDate(tx) })
+    .where(eq(friendships.id, request.id))
+    .returning();
+  await retractNotices(tx, request);
+  if (state === "accepted") await announceAcceptance(tx, request);
+  return theRow(settled);
+}
+
+async function open(tx: Context, requesterId: UserId, addresseeId: UserId) {
+  await requireRoom(tx, requesterId);
+  const opened = await tx.db
+    .insert(friendships)
+    .values({ requesterId, addresseeId, state: "pending", createdAt: currentDate(tx) })
+    .returning();
+  askToRefresh(tx, [addresseeId], "friends");
+  await announceRequest(tx, { requesterId, addresseeId });
+  return theRow(opened);
+}
+
+export async function requestFriend(
+  ctx: Context,
+  userId: UserId,
+  otherId: UserId,
+): Promise<Friendship> {
+  const row = await changePair(ctx, [userId, otherId], async (tx, known) => {
+    if (await isBlockedBetween(tx, userId, otherId)) throw noSuchUser();
+    if (known?.state === "pending" && known.addresseeId === userId) {
+      return settle(tx, known, "accepted");
+    }
+    if (known && known.state !== "declined") return known;
+    if (known) await tx.db.delete(friendships).where(eq(friendships.id, known.id));
+    return open(tx, userId, otherId);
+  });
+  return toFriendship(row, await loadPerson(ctx, otherId));
+}
+
+export async function otherUserOf(ctx: Context, userId: UserId, id: FriendshipId): Promise<UserId> {
+  const [found] = await ctx.db
+    .select({ otherId: otherThan(userId) })
+    .from(friendships)
+    .where(and(eq(friendships.id, id), friendshipsOf(userId)));
+  if (!found) throw noSuchRequest();
+  return found.otherId;
+}
+
+export async function answerRequest(
+  ctx: Context,
+  userId: UserId,
+  id: FriendshipId,
+  answer: Answer,
+): Promise<Friendship> {
+  const otherId = await otherUserOf(ctx, userId, id);
+  const row = await changePair(ctx, [userId, otherId], async (tx, request) => {
+    if (request?.id !== id) throw noSuchRequest();
+    if (request.addresseeId !== userId) {
+      throw new Refusal("forbidden", "Only the one who was asked can answer");
+    }
+    if (request.state === answer) return request;
+    if (request.state !== "pending") throw new Refusal("stale_answer", "Already answered");
+    return settle(tx, request, answer);
+  });
+  return toFriendship(row, await loadPerson(ctx, otherId));
+}
+
+export async function dropFriendship(tx: Context, friendship: FriendshipRow) {
+  await tx.db.delete(friendships).where(eq(friendships.id, friendship.id));
+  await retractNotices(tx, friendship);
+}

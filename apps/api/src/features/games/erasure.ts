@@ -1,0 +1,26 @@
+import type { UserId } from "@rtgo/shared";
+import { eq, inArray, sql } from "drizzle-orm";
+import { askToRefresh, type Context } from "../../core/context";
+import { invitations } from "./invitations/schema";
+import { gameBattlefields, games } from "./schema";
+
+/**
+ * Clears where an organizer's games took place, and their notes. Players keep the title and the
+ * time. The games must be locked and over.
+ */
+export async function eraseOrganizerDetails(tx: Context, organizerId: UserId): Promise<void> {
+  const organized = eq(games.organizerId, organizerId);
+  const gameIds = tx.db.select({ id: games.id }).from(games).where(organized);
+  await tx.db.delete(gameBattlefields).where(inArray(gameBattlefields.gameId, gameIds));
+  // The new revision makes a calendar replace its entry.
+  await tx.db
+    .update(games)
+    .set({ notes: null, revision: sql`${games.revision} + 1` })
+    .where(organized);
+  const invited = await tx.db
+    .update(invitations)
+    .set({ plans: [] })
+    .where(inArray(invitations.gameId, gameIds))
+    .returning({ id: invitations.inviteeId });
+  askToRefresh(tx, [...new Set(invited.map(({ id }) => id))], "games");
+}

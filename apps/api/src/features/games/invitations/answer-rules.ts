@@ -1,0 +1,113 @@
+import {
+  type AnswerInput,
+  type AnswerPhone,
+  type InvitationAction,
+  meaningOf,
+  obstacleTo,
+  Refusal,
+  UNDO_WINDOW_MS,
+  type UndoInput,
+} from "@rtgo/shared";
+import type { GameRow } from "../schema";
+import { outdatedPlan } from "./present";
+import { refusalFor, staleAnswer } from "./refusals";
+import type { InvitationRow } from "./schema";
+import { factsOf } from "./store";
+
+const MOST_PHONES = 10;
+
+export interface Situation {
+  game: GameRow;
+  row: InvitationRow;
+  friends: boolean;
+  now: Date;
+}
+
+/** Refuses what the table forbids. Repeating an answer is no move, and so is let through. */
+function check(action: InvitationAction, { game, row, friends }: Situation) {
+  const obstacle = obstacleTo(action, factsOf(game, row, friends));
+  if (obstacle && obstacle !== "no_such_move") throw refusalFor(obstacle, game);
+}
+
+const newAnswer = ({ row, now }: Situation) => ({
+  version: row.version + 1,
+  answerVersion: row.version + 1,
+  updatedAt: now,
+});
+
+const withPhone = (phones: AnswerPhone[], phone: AnswerPhone | undefined) =>
+  phone ? [...phones.filter(({ id }) => id !== phone.id), phone].slice(-MOST_PHONES) : phones;
+
+/** The invitation after an answer. Its version is the same when the answer was no news. */
+export function applyAnswer(situation: Situation, input: AnswerInput): InvitationRow {
+  const { row, now } = situation;
+  const { answer, version, phone, clientId } = input;
+  const repeats = meaningOf(row).answer === answer;
+  check(answer === "declined" ? "decline" : repeats ? "reconfirm" : "accept", situation);
+  if (version > row.version) {
+    throw new Refusal("invalid_input", "version: Not one that it has had", { field: "version" });
+  }
+
+  const earlier = row.answerPhones.find(({ id }) => id === phone?.id);
+  if (phone && earlier && phone.turn <= earlier.turn) return row;
+  if (version < row.answerVersion && !earlier && !repeats) throw staleAnswer();
+
+  const declineReason = (answer === "declined" && input.reason) || null;
+  const sawNewerPlan = row.plans.some(
+    (entry) => entry.version > row.answeredOnVersion && entry.version <= version,
+  );
+  const reconfirms = outdatedPlan(row) !== null && sawNewerPlan;
+  if (repeats && !reconfirms) {
+    const addsReason = declineReason !== null && declineReason !== row.declineReason;
+    return {
+      ...row,
+      ...(addsReason && { declineReason, updatedAt: now }),
+      answerPhones: withPhone(row.answerPhones, phone),
+    };
+  }
+  return {
+    ...row,
+    ...newAnswer(situation),
+    state: answer,
+    seen: true,
+    declineReason,
+    answeredAt: now,
+    answeredOnVersion: version,
+    answerPhones: withPhone([], phone),
+    undoPoint: {
+      clientId,
+      state: row.state,
+      declineReason: row.declineReason,
+      answeredAt: row.answeredAt?.getTime() ?? null,
+      answeredOnVersion: row.answeredOnVersion,
+    },
+  };
+}
+
+/** `arrived` is false when the undo has overtaken its answer, which then never applies. */
+export function applyUndo(situation: Situation, input: UndoInput, arrived: boolean): InvitationRow {
+  const { row, now } = situation;
+  if (!arrived) return row;
+  check("undo", situation);
+  if (meaningOf(row).awaitsAnswer) return row;
+  if (row.undoPoint?.clientId !== input.answerClientId) throw staleAnswer();
+  // A phone's clock may be ahead, but no undo was made after it arrived.
+  const madeAt = Math.min(input.madeAt ? Date.parse(input.madeAt) : Infinity, now.getTime());
+  if (madeAt - (row.answeredAt?.getTime() ?? 0) > UNDO_WINDOW_MS) {
+    throw new Refusal("undo_expired", "It is too late to undo. Change the answer instead.");
+  }
+
+  const { state, declineReason, answeredAt, answeredOnVersion } = row.undoPoint;
+  return {
+    ...row,
+    ...newAnswer(situation),
+    // With no answer standing, there is none that another phone could overwrite.
+    ...(meaningOf({ state }).awaitsAnswer && { answerVersion: 0 }),
+    state,
+    declineReason,
+    answeredAt: answeredAt === null ? null : new Date(answeredAt),
+    answeredOnVersion,
+    answerPhones: withPhone([], input.phone),
+    undoPoint: null,
+  };
+}

@@ -1,0 +1,30 @@
+import { and, desc, eq, lte } from "drizzle-orm";
+import type { Context } from "../../../core/context";
+import { answerReceipts } from "./schema";
+
+/** Far more than phones can have on their way. An older answer would be refused by its version. */
+const MAX_RECEIPTS = 100;
+
+export type Receipt = typeof answerReceipts.$inferInsert;
+
+export async function isFirstArrival(tx: Context, receipt: Receipt) {
+  const written = await tx.db
+    .insert(answerReceipts)
+    .values(receipt)
+    .onConflictDoNothing()
+    .returning();
+  if (written.length === 0) return false;
+
+  const ofInvitation = eq(answerReceipts.invitationId, receipt.invitationId);
+  const newestDropped = tx.db
+    .select({ seq: answerReceipts.seq })
+    .from(answerReceipts)
+    .where(ofInvitation)
+    .orderBy(desc(answerReceipts.seq))
+    .offset(MAX_RECEIPTS)
+    .limit(1);
+  await tx.db
+    .delete(answerReceipts)
+    .where(and(ofInvitation, lte(answerReceipts.seq, newestDropped)));
+  return true;
+}

@@ -1,0 +1,93 @@
+import {
+  type InvitationFacts,
+  type InvitationId,
+  isPlayer,
+  Refusal,
+  type UserId,
+} from "@rtgo/shared";
+import { and, eq, getTableColumns, or, sql } from "drizzle-orm";
+import { toSnakeCase } from "drizzle-orm/casing";
+import { type Context, currentDate } from "../../../core/context";
+import { theRow } from "../../../core/db/rows";
+import { inGameTransaction, lockGames } from "../access";
+import { type GameRow, games } from "../schema";
+import { type InvitationRow, invitations } from "./schema";
+
+export const NO_ANSWER = {
+  declineReason: null,
+  answeredAt: null,
+  answeredOnVersion: 0,
+  answerVersion: 0,
+  undoPoint: null,
+} satisfies Partial<InvitationRow>;
+
+export const factsOf = (game: GameRow, row: InvitationRow | undefined, friends: boolean) =>
+  ({
+    gameState: game.state,
+    state: row?.state ?? "none",
+    friends,
+    askedAgain: row?.askedAgain ?? false,
+    removedAfterDeclining: row?.removedAfterDeclining ?? false,
+  }) satisfies InvitationFacts;
+
+export const nextVersion = (ctx: Context, row: InvitationRow) => ({
+  version: row.version + 1,
+  updatedAt: currentDate(ctx),
+});
+
+/** An invitation is for its invitee and the organizer to see. */
+export async function visibleInvitation(ctx: Context, userId: UserId, id: InvitationId) {
+  const [found] = await ctx.db
+    .select({ row: invitations })
+    .from(invitations)
+    .innerJoin(games, eq(games.id, invitations.gameId))
+    .where(
+      and(
+        eq(invitations.id, id),
+        or(eq(invitations.inviteeId, userId), eq(games.organizerId, userId)),
+      ),
+    );
+  if (!found) throw new Refusal("not_found", "No such invitation");
+  return found.row;
+}
+
+/** Reads the invitation again once its game is locked, since it may have moved meanwhile. */
+export async function withLockedInvitation<T>(
+  ctx: Context,
+  userId: UserId,
+  id: InvitationId,
+  work: (tx: Context, game: GameRow, row: InvitationRow) => Promise<T>,
+): Promise<T> {
+  const { gameId, inviteeId } = await visibleInvitation(ctx, userId, id);
+  return inGameTransaction(
+    ctx,
+    gameId,
+    inviteeId === userId ? "others" : "organizer",
+    async (tx) => {
+      const game = theRow(await lockGames(tx, eq(games.id, gameId)));
+      return work(tx, game, await visibleInvitation(tx, userId, id));
+    },
+  );
+}
+
+/** Writes any number of invitations in one statement. Their game must be locked. */
+export async function saveInvitations(tx: Context, rows: (typeof invitations.$inferInsert)[]) {
+  if (rows.length === 0) return [];
+  const proposed = Object.keys(getTableColumns(invitations))
+    .filter((name) => !["id", "gameId", "inviteeId"].includes(name))
+    .map((name) => [name, sql`excluded.${sql.identifier(toSnakeCase(name))}`]);
+  return tx.db
+    .insert(invitations)
+    .values(rows)
+    .onConflictDoUpdate({ target: invitations.id, set: Object.fromEntries(proposed) })
+    .returning();
+}
+
+/** Saves one invitation, and tells the live game if the invitee has joined or left the team. */
+export async function saveMove(tx: Context, before: InvitationRow, after: InvitationRow) {
+  await saveInvitations(tx, [after]);
+  const member = isPlayer(after);
+  if (member !== isPlayer(before)) {
+    tx.publish("membershipChanged", { gameId: after.gameId, userId: after.inviteeId, member });
+  }
+}

@@ -1,0 +1,105 @@
+import {
+  changedParts,
+  endsAfterStart,
+  type GameId,
+  type GameInput,
+  Refusal,
+  REMINDER_LEAD_MS,
+  type UserId,
+} from "@rtgo/shared";
+import { and, eq, sql } from "drizzle-orm";
+import { askToRefresh, type Context, inTransaction } from "../../core/context";
+import { theRow } from "../../core/db/rows";
+import type { Charge } from "../../core/rate-limit/limiter";
+import { inGameTransaction, lockOwnGame, requireOpen } from "./access";
+import { planOf, requireOwnBattlefield } from "./battlefield";
+import { announceNewPlan } from "./invitations/new-plan";
+import { audienceOf } from "./invitees";
+import { type GameRow, games } from "./schema";
+
+function toSchedule(ctx: Context, startAt: string, endAt: string | null) {
+  if (!endsAfterStart({ startAt, endAt })) {
+    throw new Refusal("invalid_input", "endAt: Must be after the start", { field: "endAt" });
+  }
+  const remindAt = Date.parse(startAt) - REMINDER_LEAD_MS;
+  return {
+    startAt: new Date(startAt),
+    endAt: endAt === null ? null : new Date(endAt),
+    reminderDueAt: remindAt > ctx.clock.now() ? new Date(remindAt) : null,
+  };
+}
+
+export async function createGame(
+  ctx: Context,
+  organizerId: UserId,
+  { startAt, endAt = null, notes, timeZone = "UTC", ...rest }: GameInput & { clientId?: string },
+): Promise<GameId> {
+  const schedule = toSchedule(ctx, startAt, endAt);
+  const { clientId } = rest;
+  const isRepeat =
+    clientId &&
+    (await ctx.db.$count(
+      games,
+      and(eq(games.organizerId, organizerId), eq(games.clientId, clientId)),
+    ));
+
+  async function insert(tx: Context) {
+    if (rest.battlefieldId) await requireOwnBattlefield(tx, organizerId, rest.battlefieldId);
+    const rows = await tx.db
+      .insert(games)
+      .values({ ...rest, ...schedule, organizerId, timeZone, notes: notes || null })
+      .onConflictDoUpdate({
+        target: [games.organizerId, games.clientId],
+        set: { clientId: sql`excluded.client_id` },
+      })
+      .returning({ id: games.id });
+    const { id } = theRow(rows);
+    askToRefresh(tx, [organizerId], "games", id);
+    return id;
+  }
+  const charges: Charge[] = isRepeat ? [] : [{ name: "gamesPerDay", subject: organizerId }];
+  return ctx.limiter.spendOn(charges, () => inTransaction(ctx, insert));
+}
+
+export async function revise(tx: Context, game: GameRow, changes: Partial<GameRow>) {
+  const rows = await tx.db
+    .update(games)
+    .set({ ...changes, revision: game.revision + 1 })
+    .where(eq(games.id, game.id))
+    .returning();
+  const revised = theRow(rows);
+  const before = await planOf(tx, game);
+  const after = await planOf(tx, revised);
+  if (changedParts(before, after).length > 0) await announceNewPlan(tx, revised, before, after);
+  askToRefresh(tx, await audienceOf(tx, game), "games", game.id);
+}
+
+export function updateGame(
+  ctx: Context,
+  userId: UserId,
+  id: GameId,
+  { startAt, endAt, notes, ...rest }: Partial<GameInput>,
+): Promise<void> {
+  return inGameTransaction(ctx, id, "organizer", async (tx) => {
+    if (rest.battlefieldId) await requireOwnBattlefield(tx, userId, rest.battlefieldId);
+    const game = await lockOwnGame(tx, userId, id);
+    requireOpen(game);
+    const { battlefieldId = game.battlefieldId } = rest;
+    if (game.state === "live" && battlefieldId !== game.battlefieldId) {
+      throw new Refusal("game_live", "A live game keeps the battlefield that it started with");
+    }
+
+    const schedule = toSchedule(
+      tx,
+      startAt ?? game.startAt.toISOString(),
+      endAt === undefined ? (game.endAt?.toISOString() ?? null) : endAt,
+    );
+    const sameStart = schedule.startAt.getTime() === game.startAt.getTime();
+    await revise(tx, game, {
+      ...rest,
+      ...schedule,
+      reminderDueAt: sameStart ? game.reminderDueAt : schedule.reminderDueAt,
+      notes: notes === undefined ? game.notes : notes || null,
+    });
+  });
+}

@@ -1,0 +1,77 @@
+import { type GameId, type Player, shareRuns, type UserId } from "@rtgo/shared";
+import type { Context } from "../../../core/context";
+import type { Rooms } from "../../../core/sockets/server";
+import { createChatOrder } from "../../chat/order";
+import { readMarkersChangedSince } from "../markers";
+import { readSeatChanges } from "../positions/seats";
+import { readPlayer } from "../roster";
+import { createAudience } from "./followers";
+import { createFrames } from "./frames";
+import { readSnapshot } from "./snapshot";
+
+export type Feed = ReturnType<typeof createFeed>;
+
+/** Everything that this server sends about one live game. It exists while a socket follows it. */
+export function createFeed(ctx: Context, rooms: Rooms, gameId: GameId, listening: Promise<void>) {
+  const audience = createAudience(rooms, gameId);
+  const frames = createFrames(ctx.clock, gameId, (frame) => audience.send("position", frame));
+  const chat = createChatOrder(ctx, gameId, (message) => {
+    if (message.recipientId === null) audience.send("chat", message);
+    else audience.sendTo([message.senderId, message.recipientId], "chat", message);
+  });
+  /** The players that sockets were told of, with their seats. */
+  const team = new Map<UserId, number | null>();
+
+  function note({ id, seat }: Player): number | null {
+    // A read that began before the seat was given can end after it was announced.
+    const known = seat ?? team.get(id) ?? null;
+    team.set(id, known);
+    return known;
+  }
+
+  function showPlayer(player: Player) {
+    audience.send("player", { gameId, player: { ...player, seat: note(player) } });
+  }
+
+  function dropPlayer(userId: UserId) {
+    if (team.delete(userId)) audience.send("player:left", { gameId, userId });
+  }
+
+  const snapshot = shareRuns(async () => {
+    // What commits after this is heard, and what committed before is read.
+    await Promise.all([listening, chat.ready]);
+    const read = await readSnapshot(ctx, gameId);
+    read.players.forEach(note);
+    return read;
+  });
+
+  return {
+    audience,
+    frames,
+    chat,
+    snapshot,
+    showPlayer,
+    dropPlayer,
+    hasPlayer: (userId: UserId) => team.has(userId),
+
+    async rereadPlayer(userId: UserId) {
+      const player = await readPlayer(ctx, gameId, userId);
+      if (player) showPlayer(player);
+    },
+
+    /** Sends what another server may have done since then without this one hearing of it. */
+    async catchUp(since: number) {
+      const before = new Map(team);
+      const { players } = await snapshot();
+      for (const player of players) {
+        if (before.get(player.id) !== player.seat) showPlayer(player);
+        before.delete(player.id);
+      }
+      for (const userId of before.keys()) dropPlayer(userId);
+      frames.add(await readSeatChanges(ctx, gameId));
+      const changed = await readMarkersChangedSince(ctx, gameId, since);
+      for (const marker of changed) audience.send("marker", marker);
+      await chat.catchUp();
+    },
+  };
+}

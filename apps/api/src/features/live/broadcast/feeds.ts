@@ -1,0 +1,72 @@
+import type { GameId, LiveSnapshot, UserId } from "@rtgo/shared";
+import type { GameFollowing } from "../../../core/bus";
+import type { Context } from "../../../core/context";
+import type { Rooms } from "../../../core/sockets/server";
+import type { PlayerSocket } from "../../../core/sockets/types";
+import { createFeed, type Feed } from "./feed";
+
+export type Feeds = ReturnType<typeof createFeeds>;
+
+/** The feeds of the games that this server's sockets follow. */
+export function createFeeds(ctx: Context, rooms: Rooms, bus: GameFollowing) {
+  const feeds = new Map<GameId, Feed>();
+
+  function unfollow(socket: PlayerSocket, gameId: GameId) {
+    socket.data.gameIds.delete(gameId);
+    const feed = feeds.get(gameId);
+    feed?.audience.remove(socket);
+    if (!feed?.audience.isEmpty()) return;
+    feed.frames.stop();
+    feeds.delete(gameId);
+    bus.unfollow(gameId);
+  }
+
+  /** Takes a user's sockets off a game, or everyone's, and returns them. */
+  function evict(gameId: GameId, userId?: UserId): PlayerSocket[] {
+    const audience = feeds.get(gameId)?.audience;
+    const sockets = (userId ? audience?.socketsOf(userId) : audience?.all()) ?? [];
+    for (const socket of sockets) unfollow(socket, gameId);
+    return sockets;
+  }
+
+  /** Starts a socket's feed. `confirm` throws if access ended while the snapshot was read. */
+  async function follow(
+    socket: PlayerSocket,
+    gameId: GameId,
+    confirm: () => Promise<unknown>,
+  ): Promise<LiveSnapshot> {
+    const feed = feeds.get(gameId) ?? createFeed(ctx, rooms, gameId, bus.follow(gameId));
+    feeds.set(gameId, feed);
+    socket.data.gameIds.add(gameId);
+    feed.audience.add(socket);
+    feed.audience.hold(socket, "joining");
+    try {
+      const snapshot = await feed.snapshot();
+      await confirm();
+      if (socket.disconnected) unfollow(socket, gameId);
+      // After the ack, so that the snapshot overwrites nothing newer.
+      setImmediate(() => feed.audience.release(socket, "joining"));
+      return snapshot;
+    } catch (error) {
+      unfollow(socket, gameId);
+      throw error;
+    }
+  }
+
+  /** Runs work that a feed's sockets depend on. If it fails they reconnect, and start afresh. */
+  async function keepUp(feed: Feed, work: Promise<void>) {
+    await work.catch((err) => {
+      ctx.log.warn({ err }, "a game's feed failed");
+      for (const socket of feed.audience.all()) socket.conn.close();
+    });
+  }
+
+  return {
+    follow,
+    unfollow,
+    evict,
+    keepUp,
+    of: (gameId: GameId) => feeds.get(gameId),
+    all: () => [...feeds.values()],
+  };
+}

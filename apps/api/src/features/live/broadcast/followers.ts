@@ -1,0 +1,72 @@
+import type { GameId, ServerEventName, ServerPayloads, UserId } from "@rtgo/shared";
+import type { Rooms } from "../../../core/sockets/server";
+import type { PlayerSocket } from "../../../core/sockets/types";
+
+/** Why a socket is sent nothing for now: its snapshot is being read, or its pass is in doubt. */
+type Hold = "joining" | "doubt";
+
+interface Withheld {
+  holds: Set<Hold>;
+  events: [ServerEventName, unknown][];
+}
+
+const MOST_WITHHELD = 2000;
+
+/** This server's sockets that follow one game. A socket on hold gets its events late, or never. */
+export function createAudience(rooms: Rooms, gameId: GameId) {
+  const room = `game:${gameId}`;
+  const sockets = new Set<PlayerSocket>();
+  const onHold = new Map<PlayerSocket, Withheld>();
+
+  function withhold(socket: PlayerSocket, event: ServerEventName, payload: unknown) {
+    const { events } = onHold.get(socket) ?? {};
+    if (!events) socket.emit(event, payload);
+    // The phone reconnects, and takes a snapshot.
+    else if (events.push([event, payload]) > MOST_WITHHELD) socket.conn.close();
+  }
+
+  const socketsOf = (...userIds: UserId[]) =>
+    [...sockets].filter((socket) => userIds.includes(socket.data.userId));
+
+  return {
+    socketsOf,
+    all: () => [...sockets],
+    isEmpty: () => sockets.size === 0,
+
+    add: (socket: PlayerSocket) => void sockets.add(socket),
+
+    remove(socket: PlayerSocket) {
+      sockets.delete(socket);
+      onHold.delete(socket);
+      rooms.leave(socket, room);
+    },
+
+    hold(socket: PlayerSocket, hold: Hold) {
+      const withheld = onHold.get(socket) ?? { holds: new Set(), events: [] };
+      withheld.holds.add(hold);
+      onHold.set(socket, withheld);
+      rooms.leave(socket, room);
+    },
+
+    release(socket: PlayerSocket, hold: Hold) {
+      const withheld = onHold.get(socket);
+      if (!withheld?.holds.delete(hold) || withheld.holds.size > 0) return;
+      onHold.delete(socket);
+      rooms.join(socket, room);
+      for (const [event, payload] of withheld.events) socket.emit(event, payload);
+    },
+
+    send<Name extends ServerEventName>(event: Name, payload: ServerPayloads[Name]) {
+      rooms.send(room, event, payload);
+      for (const socket of onHold.keys()) withhold(socket, event, payload);
+    },
+
+    sendTo<Name extends ServerEventName>(
+      userIds: UserId[],
+      event: Name,
+      payload: ServerPayloads[Name],
+    ) {
+      for (const socket of socketsOf(...userIds)) withhold(socket, event, payload);
+    },
+  };
+}

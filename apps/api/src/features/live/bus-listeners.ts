@@ -1,0 +1,64 @@
+import type { Bus } from "../../core/bus";
+import type { SocketServer } from "../../core/sockets/types";
+import { userRoom } from "../../core/sockets/users";
+import type { Feeds } from "./broadcast/feeds";
+import type { Passes } from "./passes/passes";
+import type { SharingStops } from "./sharing/stop-sharing";
+
+/** Turns what happened, on any server, into what this server's players are sent or denied. */
+export function subscribeLive(
+  bus: Bus,
+  io: SocketServer,
+  passes: Passes,
+  feeds: Feeds,
+  stops: SharingStops,
+) {
+  bus.subscribe("seatsChanged", ({ gameId, changes }) => feeds.of(gameId)?.frames.add(changes));
+  bus.subscribe("playerSeated", ({ gameId, player }) => feeds.of(gameId)?.showPlayer(player));
+  bus.subscribe("markerChanged", (marker) =>
+    feeds.of(marker.gameId)?.audience.send("marker", marker),
+  );
+  bus.subscribe("messageSent", (message) => {
+    const feed = feeds.of(message.gameId);
+    return feed && feeds.keepUp(feed, feed.chat.offer(message));
+  });
+
+  bus.subscribe("entitlementChanged", ({ userId }) => {
+    passes.doubt({ userId });
+    stops.pauseIfLapsed(userId);
+  });
+
+  bus.subscribe("gameStateChanged", ({ gameId, state }) => {
+    if (state === "live") return;
+    feeds.evict(gameId);
+    passes.doubt({ gameId });
+  });
+
+  bus.subscribe("membershipChanged", ({ gameId, userId, member }) => {
+    const feed = feeds.of(gameId);
+    if (member) return feed && feeds.keepUp(feed, feed.rereadPlayer(userId));
+    feeds.evict(gameId, userId);
+    passes.doubt({ userId, gameId });
+    stops.hide(gameId, userId);
+    feed?.dropPlayer(userId);
+    // Also to a phone that is in a pocket, and sends without following the game.
+    io.to(userRoom(userId)).emit("player:left", { gameId, userId });
+    return undefined;
+  });
+
+  bus.subscribe("profileChanged", ({ userId }) => {
+    for (const feed of feeds.all()) {
+      if (feed.hasPlayer(userId)) void feeds.keepUp(feed, feed.rereadPlayer(userId));
+    }
+  });
+
+  bus.subscribe("accountDeleted", ({ userId }) => {
+    passes.doubt({ userId });
+    for (const feed of feeds.all()) feed.dropPlayer(userId);
+  });
+
+  bus.subscribe("eventsMissed", ({ since }) => {
+    passes.doubt({});
+    for (const feed of feeds.all()) void feeds.keepUp(feed, feed.catchUp(since));
+  });
+}

@@ -1,0 +1,145 @@
+import {
+  type Ack,
+  type AckResult,
+  CLIENT_EVENTS,
+  type ClientEventName,
+  type GameId,
+  invalidInput,
+  Refusal,
+} from "@rtgo/shared";
+import pLimit, { type LimitFunction } from "p-limit";
+import type { z } from "zod";
+import type { Context } from "../../core/context";
+import { toRefusal } from "../../core/http/refusals";
+import type { AllowanceName } from "../../core/rate-limit/allowances";
+import type { PlayerSocket } from "../../core/sockets/types";
+import type { Caller } from "../../core/tokens";
+import type { Pass, Passes } from "./passes/passes";
+
+declare module "../../core/context" {
+  interface Context {
+    /** Handles a client event, as a socket does. */
+    dispatch: Dispatch;
+  }
+}
+
+type Events = typeof CLIENT_EVENTS;
+
+/** There is no socket when the event came over REST. */
+interface Origin extends Caller {
+  socket?: PlayerSocket;
+}
+
+/** One handler for each event. A gated one runs only with a pass. */
+export type EventHandlers = {
+  [Name in ClientEventName]: (
+    origin: Origin,
+    payload: z.output<Events[Name]["payload"]>,
+    pass: Events[Name]["access"] extends "free" ? undefined : Pass,
+  ) => Promise<object extends AckResult<Name> ? void : AckResult<Name>>;
+};
+
+type AnyHandler = (origin: Origin, payload: unknown, pass?: Pass) => Promise<object | void>;
+
+/** Never throws: a refusal is an ack too. */
+export type Dispatch = (
+  origin: Origin,
+  event: unknown,
+  payload: unknown,
+) => Promise<Ack<"position">>;
+
+interface Dispatcher {
+  dispatch: Dispatch;
+  listenerFor(socket: PlayerSocket): (event: unknown, ...args: unknown[]) => void;
+  /** While this is false, a kept pass may be out of date, and so gated events are put off. */
+  trustPasses(trusted: boolean): void;
+  drain(): Promise<void>;
+}
+
+const ALLOWANCE: Record<ClientEventName, AllowanceName> = {
+  "game:join": "join",
+  "game:leave": "write",
+  "sharing:off": "write",
+  position: "position",
+  "position:batch": "positionBatch",
+  "marker:add": "write",
+  "marker:remove": "write",
+  "chat:send": "write",
+};
+
+const isEventName = (event: unknown): event is ClientEventName =>
+  typeof event === "string" && Object.hasOwn(CLIENT_EVENTS, event);
+
+/** Fixes carry their own order, and wait for a commit that nothing else should wait for. */
+const keepsOrder = (event: ClientEventName) => event !== "position" && event !== "position:batch";
+
+function clientIdOf(payload: unknown): string | undefined {
+  const clientId = (payload as { clientId?: unknown } | null | undefined)?.clientId;
+  return typeof clientId === "string" ? clientId.slice(0, 256) : undefined;
+}
+
+const unavailable = () => new Refusal("unavailable", "The server is not ready. Try again.");
+
+export function createDispatcher(
+  ctx: Context,
+  passes: Passes,
+  handlers: EventHandlers,
+): Dispatcher {
+  const queues = new WeakMap<PlayerSocket, LimitFunction>();
+  let underWay = 0;
+  let trusted = true;
+  let drained: PromiseWithResolvers<void> | undefined;
+
+  async function handle(origin: Origin, event: ClientEventName, payload: { gameId: GameId }) {
+    const handler = handlers[event] as AnyHandler;
+    if (CLIENT_EVENTS[event].access === "free") return handler(origin, payload);
+    if (!trusted) throw unavailable();
+    const obtain = event === "game:join" ? passes.obtainFresh : passes.obtain;
+    return handler(origin, payload, await obtain(origin.userId, payload.gameId));
+  }
+
+  async function answer(origin: Origin, event: unknown, sent: unknown) {
+    if (drained) throw unavailable();
+    await ctx.limiter.spend(isEventName(event) ? ALLOWANCE[event] : "write", origin.userId);
+    if (!isEventName(event)) {
+      throw new Refusal("invalid_input", "event: No such event", { field: "event" });
+    }
+    const { data, error } = CLIENT_EVENTS[event].payload.safeParse(sent);
+    if (error) throw invalidInput(error);
+    if (!origin.socket || !keepsOrder(event)) return handle(origin, event, data);
+    const oneAtATime = queues.getOrInsertComputed(origin.socket, () => pLimit(1));
+    return oneAtATime(() => handle(origin, event, data));
+  }
+
+  const dispatch: Dispatch = async (origin, event, payload) => {
+    const clientId = clientIdOf(payload);
+    underWay += 1;
+    try {
+      return { ok: true, clientId, ...(await answer(origin, event, payload)) };
+    } catch (error) {
+      return { ok: false, clientId, error: toRefusal(error, ctx.log).body };
+    } finally {
+      underWay -= 1;
+      if (underWay === 0 && drained) setImmediate(drained.resolve);
+    }
+  };
+
+  return {
+    dispatch,
+    trustPasses: (next) => void (trusted = next),
+    listenerFor(socket) {
+      const { userId, sessionId } = socket.data;
+      const origin = { userId, sessionId, socket };
+      return (event, ...args) => {
+        const last = args.at(-1);
+        const acked = dispatch(origin, event, args[0]);
+        if (typeof last === "function") void acked.then(last as (ack: unknown) => void);
+      };
+    },
+    drain() {
+      drained ??= Promise.withResolvers();
+      if (underWay === 0) drained.resolve();
+      return drained.promise;
+    },
+  };
+}

@@ -1,0 +1,124 @@
+import type { GameId, UserId } from "@rtgo/shared";
+import type { Context } from "../../../core/context";
+import { type Admission, admit } from "../../entitlements/guard";
+
+/** The guard's "yes" to one player in one game, kept so that a fix costs no query. */
+export interface Pass {
+  readonly userId: UserId;
+  readonly gameId: GameId;
+  admission: Admission;
+  /** For after a wait: throws what the guard refused with, if it has since. */
+  assertNotLost(): void;
+}
+
+export interface PassWatcher {
+  /** The guard is being asked again. Nothing may reach the player until it has answered. */
+  doubted(pass: Pass): void;
+  confirmed(pass: Pass): void;
+  lost(pass: Pass, error: unknown): void;
+  /** A "no" to someone who had no pass here. */
+  refused(who: Pick<Pass, "userId" | "gameId">, error: unknown): void;
+}
+
+export interface Passes {
+  obtain(userId: UserId, gameId: GameId): Promise<Pass>;
+  /** The same, but asks the guard even if a pass is kept. */
+  obtainFresh(userId: UserId, gameId: GameId): Promise<Pass>;
+  /** Asks the guard again about every pass that matches. */
+  doubt(which: { userId?: UserId; gameId?: GameId }): void;
+  stop(): Promise<void>;
+}
+
+interface Slot {
+  userId: UserId;
+  gameId: GameId;
+  pass?: Pass;
+  loss?: { error: unknown };
+  asking?: Promise<Pass>;
+  /** Something changed since the guard was asked, so its answer may already be wrong. */
+  outdated: boolean;
+  cancelExpiry?: () => void;
+}
+
+export function createPasses(ctx: Context, watcher: PassWatcher): Passes {
+  const slots = new Map<UserId, Map<GameId, Slot>>();
+  const allSlots = () => [...slots.values()].flatMap((ofUser) => [...ofUser.values()]);
+
+  function slotFor(userId: UserId, gameId: GameId): Slot {
+    let ofUser = slots.get(userId);
+    if (!ofUser) slots.set(userId, (ofUser = new Map()));
+    let slot = ofUser.get(gameId);
+    if (!slot) ofUser.set(gameId, (slot = { userId, gameId, outdated: false }));
+    return slot;
+  }
+
+  function grant(slot: Slot, admission: Admission): Pass {
+    const { userId, gameId } = slot;
+    const assertNotLost = () => {
+      if (slot.loss) throw slot.loss.error;
+    };
+    slot.pass ??= { userId, gameId, admission, assertNotLost };
+    slot.pass.admission = admission;
+    slot.asking = undefined;
+    slot.cancelExpiry = ctx.clock.after(admission.validUntil - ctx.clock.now(), () => doubt(slot));
+    watcher.confirmed(slot.pass);
+    return slot.pass;
+  }
+
+  function refuse(slot: Slot, error: unknown): never {
+    const ofUser = slots.get(slot.userId);
+    ofUser?.delete(slot.gameId);
+    if (ofUser?.size === 0) slots.delete(slot.userId);
+    slot.loss = { error };
+    if (slot.pass) watcher.lost(slot.pass, error);
+    else watcher.refused(slot, error);
+    throw error;
+  }
+
+  async function ask(slot: Slot): Promise<Pass> {
+    for (;;) {
+      slot.outdated = false;
+      const [answer] = await Promise.allSettled([admit(ctx, slot.userId, slot.gameId, "live")]);
+      if (slot.outdated) continue;
+      return answer.status === "fulfilled"
+        ? grant(slot, answer.value)
+        : refuse(slot, answer.reason);
+    }
+  }
+
+  function doubt(slot: Slot) {
+    slot.outdated = true;
+    if (slot.asking || !slot.pass) return;
+    slot.cancelExpiry?.();
+    watcher.doubted(slot.pass);
+    slot.asking = ask(slot);
+    // The watcher has been told.
+    slot.asking.catch(() => {});
+  }
+
+  async function obtain(userId: UserId, gameId: GameId) {
+    const slot = slotFor(userId, gameId);
+    if (slot.asking) return slot.asking;
+    if (!slot.pass) return (slot.asking = ask(slot));
+    // A busy server's timer can be late.
+    if (slot.pass.admission.validUntil <= ctx.clock.now()) doubt(slot);
+    return slot.asking ?? slot.pass;
+  }
+
+  return {
+    obtain,
+    obtainFresh(userId, gameId) {
+      doubt(slotFor(userId, gameId));
+      return obtain(userId, gameId);
+    },
+    doubt({ userId, gameId }) {
+      const candidates = userId ? [...(slots.get(userId)?.values() ?? [])] : allSlots();
+      for (const slot of candidates) if (!gameId || slot.gameId === gameId) doubt(slot);
+    },
+    async stop() {
+      await Promise.allSettled(allSlots().map(({ asking }) => asking));
+      for (const slot of allSlots()) slot.cancelExpiry?.();
+      slots.clear();
+    },
+  };
+}

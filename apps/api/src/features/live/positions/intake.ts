@@ -1,0 +1,157 @@
+import {
+  type Fix,
+  followTrack,
+  type GameId,
+  knownOrNull,
+  type Refusal,
+  SECOND,
+  type Track,
+  type UserId,
+} from "@rtgo/shared";
+import type { Context } from "../../../core/context";
+import { sqlStateOf } from "../../../core/db/errors";
+import type { Pass } from "../passes/passes";
+import type { Reading } from "../schema";
+import { eraseTrail } from "../sharing/sharing";
+import { claimSeat, otherPhoneRefusal, type SendingPhone } from "../sharing/sharing-phone";
+import { faultOf } from "./fix-checks";
+import { createGroupCommit } from "./group-commit";
+import { publishSeatChanges, type Seat, takeSeat } from "./seats";
+import { type CheckedFix, type Report, storeFixes } from "./store-fixes";
+
+/** A game's fixes are committed together once a beat, and go out as one frame. */
+const BEAT_MS = SECOND;
+/**
+ * Games are spread over the beat in phases, so that no moment is long enough to hold up a chat
+ * message. Each phase costs a commit, so there are no more than the crowd needs.
+ */
+const PHONES_A_PHASE = 1500;
+/** A phone that sends again this soon is emptying its queue, and waits for each answer. */
+const HURRIED_WITHIN_MS = 2 * SECOND;
+
+export interface PositionIntake {
+  /** Settles after the commit, with the refusal of each fix that failed a check. */
+  receive(pass: Pass, phone: SendingPhone, fixes: Fix[]): Promise<(Refusal | undefined)[]>;
+  /** Settles once what this player has sent so far is committed, or has failed. */
+  committed(userId: UserId): Promise<unknown>;
+  flush(): Promise<void>;
+}
+
+type TrackedSeat = Omit<Seat, "newest"> & { track: Track<Reading> };
+
+interface DatedFix {
+  fix: Fix;
+  recordedAt: number;
+}
+
+interface Sender {
+  admission: Pass["admission"];
+  seat: Promise<TrackedSeat>;
+  heardAt: number;
+}
+
+function nextBeat(gameId: GameId, now: number, phones: number): number {
+  const phases = Math.ceil(phones / PHONES_A_PHASE) || 1;
+  const offset = (parseInt(gameId.slice(0, 4), 16) % phases) * Math.floor(BEAT_MS / phases);
+  return Math.ceil((now - offset) / BEAT_MS) * BEAT_MS + offset;
+}
+
+/** Bad data, a broken constraint or a deadlock, and not a lost connection. */
+const blamesAnItem = (error: unknown) => /^(22|23|40)/.test(sqlStateOf(error) ?? "");
+
+function toReading(fix: Fix, recordedAt: number): Reading {
+  const { lat, lng, accuracyM, speedMps = null, headingDeg = null, charging, sharing } = fix;
+  const battery = knownOrNull(fix.batteryPct);
+  const batteryPct = battery === null ? null : Math.round(battery);
+  return { lat, lng, accuracyM, speedMps, headingDeg, batteryPct, charging, sharing, recordedAt };
+}
+
+/** Gives each fix its motion, and moves the track on. A backlog is followed by itself. */
+function follow(seat: TrackedSeat, dated: DatedFix[]): CheckedFix[] {
+  let backlog: Track<Reading> = {};
+  return dated
+    .toSorted((a, b) => a.recordedAt - b.recordedAt)
+    .map(({ fix: sent, recordedAt }) => {
+      const isPast = recordedAt < (seat.track.believed?.recordedAt ?? 0);
+      const { fix, ...track } = followTrack(
+        isPast ? backlog : seat.track,
+        toReading(sent, recordedAt),
+      );
+      if (isPast) backlog = track;
+      else seat.track = track;
+      return { ...fix, clientId: sent.clientId };
+    });
+}
+
+export function createPositionIntake(ctx: Context, countPhones: () => number): PositionIntake {
+  const senders = new WeakMap<Pass, Sender>();
+  const uncommitted = new Set<{ userId: UserId; commit: Promise<void> }>();
+  const commits = createGroupCommit<Report>({
+    clock: ctx.clock,
+    blamesAnItem,
+    commit: async (reports) => publishSeatChanges(ctx, await storeFixes(ctx.db, reports)),
+  });
+
+  /** The seat is read again whenever the pass was in doubt, as when another phone took over. */
+  function senderOf(pass: Pass, sessionId: string): Sender {
+    const { gameId, userId, admission } = pass;
+    let sender = senders.get(pass);
+    if (sender?.admission !== admission) {
+      const seat = takeSeat(ctx, gameId, userId, sessionId).then(({ newest, ...rest }) => ({
+        ...rest,
+        track: { believed: newest ?? undefined },
+      }));
+      senders.set(pass, (sender = { admission, seat, heardAt: ctx.clock.now() }));
+      seat.catch(() => senders.delete(pass));
+    }
+    return sender;
+  }
+
+  /** Answers a refusal if another of the player's phones is sharing. */
+  async function store(pass: Pass, phone: SendingPhone, dated: DatedFix[], heardAt: number) {
+    const sender = senderOf(pass, phone.sessionId);
+    const seat = await sender.seat;
+    const isNewPhone = seat.sharedBy !== phone.sessionId;
+    if (isNewPhone) {
+      if (!(await claimSeat(ctx, seat.id, phone))) return otherPhoneRefusal();
+      seat.track = {};
+    }
+    pass.assertNotLost();
+    const hurried = isNewPhone || dated.length > 1 || heardAt - sender.heardAt < HURRIED_WITHIN_MS;
+    sender.heardAt = heardAt;
+
+    const fixes = follow(seat, dated);
+    const report = { seatId: seat.id, heardAt, fixes, newest: seat.track.believed };
+    const dueAt = hurried ? heardAt : nextBeat(pass.gameId, heardAt, countPhones());
+    const commit = commits.add(report, fixes.length, dueAt);
+    const waiting = { userId: pass.userId, commit };
+    uncommitted.add(waiting);
+    try {
+      await commit;
+    } finally {
+      uncommitted.delete(waiting);
+    }
+    const paused = fixes.findLast(({ sharing }) => !sharing);
+    if (paused) await eraseTrail(ctx, pass.gameId, pass.userId, paused.recordedAt);
+    return undefined;
+  }
+
+  return {
+    flush: commits.flush,
+    committed: (userId) =>
+      Promise.allSettled(
+        [...uncommitted].flatMap((each) => (each.userId === userId ? each.commit : [])),
+      ),
+    async receive(pass, phone, fixes) {
+      const now = ctx.clock.now();
+      const liveStartedAt = pass.admission.liveStartedAt?.getTime() ?? now;
+      const dated = fixes.map((fix) => ({ fix, recordedAt: Date.parse(fix.recordedAt) }));
+      const faults = dated.map(({ fix, recordedAt }) =>
+        faultOf(fix, { recordedAt, now, liveStartedAt }),
+      );
+      const sound = dated.filter((_, index) => !faults[index]);
+      const refusal = sound.length > 0 ? await store(pass, phone, sound, now) : undefined;
+      return faults.map((fault) => fault ?? refusal);
+    },
+  };
+}

@@ -1,0 +1,82 @@
+import { CATEGORIES, type MarkerId, type SeatPosition } from "@rtgo/shared";
+import {
+  boolean,
+  doublePrecision,
+  index,
+  integer,
+  jsonb,
+  pgTable,
+  primaryKey,
+  smallint,
+  text,
+  unique,
+  uuid,
+} from "drizzle-orm/pg-core";
+import { instant } from "../../core/db/columns";
+import { gameColumn } from "../games/schema";
+import { userColumn } from "../users/schema";
+
+/** A fix that passed its checks, with its speed worked out. */
+export type Reading = Omit<SeatPosition, "seat" | "heardAt">;
+
+/** One player of one game, with what the map shows of them. */
+export const seats = pgTable(
+  "seats",
+  {
+    id: integer().primaryKey().generatedAlwaysAsIdentity(),
+    gameId: gameColumn(),
+    userId: userColumn(),
+    seat: integer().notNull(),
+    newest: jsonb().$type<Reading>(),
+    heardAt: instant().notNull(),
+    /** Fixes taken before this were erased by turning sharing off, and are not stored again. */
+    erasedBefore: instant(),
+    /** The `clientId` that last turned sharing off. */
+    pausedBy: text(),
+    /** The session of the phone that shares, so that a second phone does not move the pin too. */
+    sharedBy: uuid(),
+    /** Rises with each change, so that changes which overtake each other can be put in order. */
+    version: integer().notNull().default(0),
+  },
+  (seat) => [unique().on(seat.gameId, seat.userId), index().on(seat.userId)],
+);
+
+/** Every fix. It has one index and one foreign key, since each costs time on every insert. */
+export const positions = pgTable(
+  "positions",
+  {
+    seatId: integer()
+      .notNull()
+      .references(() => seats.id, { onDelete: "cascade" }),
+    clientId: text().notNull(),
+    recordedAt: instant().notNull(),
+    lat: doublePrecision().notNull(),
+    lng: doublePrecision().notNull(),
+    accuracyM: doublePrecision().notNull(),
+    speedMps: doublePrecision(),
+    headingDeg: doublePrecision(),
+    batteryPct: smallint(),
+    charging: boolean().notNull(),
+  },
+  ({ seatId, clientId }) => [primaryKey({ columns: [seatId, clientId] })],
+);
+
+export const markers = pgTable(
+  "markers",
+  {
+    id: uuid().primaryKey().defaultRandom().$type<MarkerId>(),
+    gameId: gameColumn(),
+    creatorId: userColumn(),
+    name: text().notNull(),
+    category: text({ enum: CATEGORIES }).notNull(),
+    lat: doublePrecision().notNull(),
+    lng: doublePrecision().notNull(),
+    createdAt: instant().notNull(),
+    deletedAt: instant(),
+    clientId: text().notNull(),
+  },
+  ({ gameId, creatorId, clientId }) => [
+    unique().on(gameId, creatorId, clientId),
+    index().on(creatorId),
+  ],
+);

@@ -1,0 +1,69 @@
+import { type GameId, Refusal, SECOND, type UserId } from "@rtgo/shared";
+import { and, eq, sql } from "drizzle-orm";
+import type { Context } from "../../../core/context";
+import { isDatabaseUnavailable } from "../../../core/db/errors";
+import { createRunningWork } from "../../../core/running-work";
+import { requireEntitlement } from "../../entitlements/access";
+import { games } from "../../games/schema";
+import type { PositionIntake } from "../positions/intake";
+import { seats } from "../schema";
+import { changeSeat } from "./sharing";
+
+export type SharingStops = ReturnType<typeof createSharingStops>;
+
+const RETRY_MS = SECOND;
+
+export const isLapse = (error: unknown) =>
+  error instanceof Refusal && error.code === "entitlement_required";
+
+/** Stops that a player did not ask for. They keep the trail, and run in the background. */
+export function createSharingStops(ctx: Context, intake: PositionIntake) {
+  const running = createRunningWork();
+  let closed = false;
+
+  /** Nothing else would make the stop, so it is tried until the database is back. */
+  function inBackground(work: () => Promise<void>) {
+    if (closed) return;
+    running.track(work()).catch((err) => {
+      if (isDatabaseUnavailable(err)) ctx.clock.after(RETRY_MS, () => inBackground(work));
+      else ctx.log.error({ err }, "could not stop a player's sharing");
+    });
+  }
+
+  async function stop(gameId: GameId, userId: UserId, how: "pause" | "hide") {
+    // A fix that was let in just before would otherwise undo the stop.
+    await intake.committed(userId);
+    await changeSeat(ctx, gameId, userId, ({ newest }) => {
+      if (newest && how === "hide") return { newest: null, sharedBy: null };
+      return newest?.sharing ? { newest: { ...newest, sharing: false } } : undefined;
+    });
+  }
+
+  async function pauseIfLapsed(userId: UserId) {
+    const sharing = await ctx.db
+      .select({ gameId: seats.gameId })
+      .from(seats)
+      .innerJoin(games, and(eq(games.id, seats.gameId), eq(games.state, "live")))
+      .where(and(eq(seats.userId, userId), sql`(${seats.newest}->'sharing')::boolean`));
+    if (sharing.length === 0) return;
+    try {
+      await requireEntitlement(ctx, userId);
+    } catch (error) {
+      if (!isLapse(error)) throw error;
+      for (const { gameId } of sharing) await stop(gameId, userId, "pause");
+    }
+  }
+
+  return {
+    /** Teammates see "paused", and no reason. */
+    pause: (gameId: GameId, userId: UserId) => inBackground(() => stop(gameId, userId, "pause")),
+    /** For a player who left, so that their old place does not come back with them. */
+    hide: (gameId: GameId, userId: UserId) => inBackground(() => stop(gameId, userId, "hide")),
+    /** For a player whose pass no server holds, as after a restart. */
+    pauseIfLapsed: (userId: UserId) => inBackground(() => pauseIfLapsed(userId)),
+    close() {
+      closed = true;
+      return running.settled();
+    },
+  };
+}

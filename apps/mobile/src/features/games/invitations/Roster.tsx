@@ -1,0 +1,105 @@
+import { type AgendaEntry, groupRoster } from "@rtgo/client";
+import {
+  meaningOf,
+  type Participant,
+  ROSTER_GROUPS,
+  type RosterGroup,
+  type User,
+  type UserId,
+} from "@rtgo/shared";
+import type { TFunction } from "i18next";
+import { type ReactElement, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { SectionList, StyleSheet } from "react-native";
+import { useMe } from "../../../client-context";
+import { space } from "../../../theme";
+import { Avatar, ListRow, SectionHeader } from "../../../ui";
+import type { KnownGame } from "../use-game";
+import { InviteeSheet } from "./InviteeSheet";
+
+interface RosterProps {
+  entry: AgendaEntry<KnownGame>;
+  /** Whether invitations can still change. */
+  open: boolean;
+  header: ReactElement;
+  footer: ReactElement;
+}
+
+function statusOf({ invitation }: Participant, group: RosterGroup, t: TFunction): string {
+  const reason = invitation?.declineReason ?? "";
+  switch (group) {
+    case "going":
+      return t("invitations.roster.accepted");
+    case "reconfirm":
+      return t("invitations.roster.beforeChange");
+    case "unanswered":
+      return t(`invitations.roster.${invitation?.seen ? "seen" : "notSeen"}`);
+    case "declined":
+      return t(`invitations.roster.${reason ? "declinedBecause" : "declined"}`, { reason });
+  }
+}
+
+/** An invitee's own row follows their answer at once, sent or not. */
+function participantsOf({ game, invitation }: RosterProps["entry"], me: User): Participant[] {
+  const others = game.participants?.filter(({ person }) => person.id !== me.id) ?? [];
+  if (!game.participants || !invitation || !meaningOf(invitation).holdsPlace) return others;
+  const person = { ...me, username: me.username ?? "" };
+  return [{ person, state: invitation.state, invitation: null }, ...others];
+}
+
+/** The players, grouped by answer. It is the page's one scrolling list, so 500 stay quick. */
+export function Roster({ entry, open, header, footer }: RosterProps) {
+  const { t } = useTranslation();
+  const me = useMe();
+  const [chosenId, setChosenId] = useState<UserId | null>(null);
+  const participants = participantsOf(entry, me);
+  const groups = groupRoster(participants);
+  const manages = open && !entry.invitation;
+  const chosen = manages ? participants.find(({ person }) => person.id === chosenId) : undefined;
+
+  return (
+    <>
+      <SectionList
+        contentContainerStyle={styles.content}
+        sections={ROSTER_GROUPS.map((key) => ({ key, data: groups[key] })).filter(
+          ({ data }) => data.length > 0,
+        )}
+        keyExtractor={({ person }) => person.id}
+        stickySectionHeadersEnabled={false}
+        ListHeaderComponent={header}
+        ListFooterComponent={footer}
+        renderSectionHeader={({ section: { key, data } }) => (
+          <SectionHeader
+            title={t(`invitations.roster.${key === "going" && !open ? "accepted" : key}`)}
+            count={data.length}
+          />
+        )}
+        renderItem={({ item, item: { person }, section }) => (
+          <ListRow
+            testID={`participant-${person.id}`}
+            leading={<Avatar person={person} />}
+            title={
+              person.id === me.id
+                ? t("invitations.roster.you", { name: person.displayName || person.username })
+                : person.displayName
+            }
+            subtitle={
+              !entry.invitation || person.id === me.id ? statusOf(item, section.key, t) : undefined
+            }
+            chevron={manages}
+            onPress={manages ? () => setChosenId(person.id) : undefined}
+          />
+        )}
+      />
+      {chosen?.invitation && (
+        <InviteeSheet
+          person={chosen.person}
+          invitation={chosen.invitation}
+          onClose={() => setChosenId(null)}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ content: { paddingBottom: space.lg } });
