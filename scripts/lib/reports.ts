@@ -23,10 +23,10 @@ interface JestReport {
   }[];
 }
 
-const LONGEST_LINE = 500;
+const MAX_LINE_LENGTH = 500;
 
 const oneLine = (text: string) =>
-  Bun.stripANSI(text).replace(/\s+/g, " ").trim().slice(0, LONGEST_LINE);
+  Bun.stripANSI(text).replace(/\s+/g, " ").trim().slice(0, MAX_LINE_LENGTH);
 
 function tally(outcomes: Outcome[]): Tally {
   const lines = (wanted: Outcome["status"]) =>

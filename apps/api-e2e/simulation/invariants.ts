@@ -122,10 +122,10 @@ export async function checkStorage(world: World) {
   const undone = world.players.flatMap(({ phone }) => phone.account.live.undoneMarkers.getState());
   for (const { name } of world.placed) {
     const stored = markers.filter((row) => row.name === name);
-    const standing = stored.filter((row) => !row.deleted_at).length;
+    const notRemoved = stored.filter((row) => !row.deleted_at).length;
     const wasUndone = undone.some((change) => change.name === name);
     ok(stored.length <= 1, `${name} is stored ${stored.length} times`);
-    if (!wasUndone) same(`${name} on the map`, standing, world.takenDown.has(name) ? 0 : 1);
+    if (!wasUndone) same(`${name} on the map`, notRemoved, world.takenDown.has(name) ? 0 : 1);
   }
 
   for (const player of world.players) {

@@ -16,7 +16,7 @@ import { createTokens } from "./core/tokens";
 import { createFacebook, type FacebookAddresses } from "./features/auth/facebook";
 import { createPasswords } from "./features/auth/passwords";
 import { signingSecret } from "./features/auth/secret";
-import { admitUsers } from "./features/auth/sockets";
+import { authenticateSockets } from "./features/auth/sockets";
 import { chooseStore, type PurchaseVerifier } from "./features/entitlements/verifier";
 import { startLive } from "./features/live/start-live";
 import { openMapFile } from "./features/map/map-file";
@@ -73,7 +73,7 @@ export async function startServer(config: Config, supplied: Supplied = {}): Prom
 
   const sockets = createSockets();
   const { io } = sockets;
-  parts.defer(admitUsers(ctx, bus, io));
+  parts.defer(authenticateSockets(ctx, bus, io));
   informUsers(bus, io);
   const live = startLive(ctx, bus, sockets);
   const databaseUrl = config.DATABASE_URL;

@@ -13,7 +13,7 @@ import { createStandInStore } from "./stand-in-store";
 
 const clock = createTestClock();
 const { verifier, sell } = createStandInStore(clock);
-const standing = (user: TestUser) => user.call("getEntitlement");
+const entitlementOf = (user: TestUser) => user.call("getEntitlement");
 
 describeOnBothDatabases(
   "purchases",
@@ -26,7 +26,7 @@ describeOnBothDatabases(
     }
 
     test("a new user has never subscribed", async () => {
-      expect(await standing(await makeUser(server))).toMatchObject({
+      expect(await entitlementOf(await makeUser(server))).toMatchObject({
         active: false,
         status: "never",
         plan: null,
@@ -51,7 +51,7 @@ describeOnBothDatabases(
       const user = await makeUser(server);
       const proof = JSON.stringify(sell().current());
       expect((await user.refusal("submitProof", { body: { proof } })).code).toBe("proof_rejected");
-      expect((await standing(user)).active).toBe(false);
+      expect((await entitlementOf(user)).active).toBe(false);
     });
 
     test("a proof sent while the store is down is refused for now, and works later", async () => {
@@ -86,7 +86,7 @@ describeOnBothDatabases(
         applied.push(await applyStoreUpdate(server.ctx, update));
       }
       expect(applied).toEqual([true, false, false]);
-      expect(await standing(user)).toMatchObject({ active: false, status: "refunded" });
+      expect(await entitlementOf(user)).toMatchObject({ active: false, status: "refunded" });
     });
 
     test("an update for a purchase that no account holds changes nothing", async () => {
@@ -100,7 +100,7 @@ describeOnBothDatabases(
       ] as const) {
         const { user, purchase } = await subscriber({ state });
         await applyStoreUpdate(server.ctx, purchase.change({ state: "expired" }));
-        expect(await standing(user)).toMatchObject({ trialUsed, status });
+        expect(await entitlementOf(user)).toMatchObject({ trialUsed, status });
       }
     });
 
@@ -108,44 +108,47 @@ describeOnBothDatabases(
       const { user, purchase: old } = await subscriber();
       await sell({ plan: "p12m" }).redeem(user);
       await applyStoreUpdate(server.ctx, old.change({ state: "refunded" }));
-      expect(await standing(user)).toMatchObject({ active: true, plan: "p12m" });
+      expect(await entitlementOf(user)).toMatchObject({ active: true, plan: "p12m" });
     });
 
     test("a renewal that the store has not announced is found at expiry", async () => {
       const { user, purchase } = await subscriber({ state: "trial" });
       const { expiresAt } = purchase.change({ state: "paid", expiresAt: clock.now() + 90 * DAY });
       await server.advance(DAY);
-      expect(await standing(user)).toMatchObject({ status: "paid", expiresAt: toIso(expiresAt) });
+      expect(await entitlementOf(user)).toMatchObject({
+        status: "paid",
+        expiresAt: toIso(expiresAt),
+      });
     });
 
     test("with the store down, a renewing subscription lasts one more hour", async () => {
       const { user, purchase } = await subscriber();
       purchase.setMood("down");
       await server.advance(DAY);
-      expect((await standing(user)).active).toBe(true);
+      expect((await entitlementOf(user)).active).toBe(true);
       await server.advance(HOUR - MINUTE);
-      expect((await standing(user)).active).toBe(true);
+      expect((await entitlementOf(user)).active).toBe(true);
       await server.advance(MINUTE);
-      expect(await standing(user)).toMatchObject({ active: false, status: "expired" });
+      expect(await entitlementOf(user)).toMatchObject({ active: false, status: "expired" });
     });
 
     test("a store that is down is asked once a minute, and believed when it is back", async () => {
       const { user, purchase } = await subscriber();
       purchase.setMood("down");
       await server.advance(DAY);
-      for (let call = 0; call < 3; call++) await standing(user);
+      for (let call = 0; call < 3; call++) await entitlementOf(user);
       expect(purchase.timesAsked()).toBe(2);
       purchase.setMood();
       purchase.change({ state: "on_hold" });
       await server.advance(MINUTE);
-      expect(await standing(user)).toMatchObject({ active: false, status: "on_hold" });
+      expect(await entitlementOf(user)).toMatchObject({ active: false, status: "on_hold" });
     });
 
     test("a store that never answers counts as down", async () => {
       const { user, purchase } = await subscriber();
       purchase.setMood("silent");
       await server.advance(DAY);
-      const answer = standing(user);
+      const answer = entitlementOf(user);
       await eventually(() => expect(purchase.timesAsked()).toBe(2));
       await server.advance(MINUTE);
       expect((await answer).active).toBe(true);
@@ -157,24 +160,24 @@ describeOnBothDatabases(
         const { user, purchase } = await subscriber({ state });
         purchase.setMood("down");
         await server.advance(DAY);
-        expect((await standing(user)).active).toBe(false);
+        expect((await entitlementOf(user)).active).toBe(false);
       },
     );
 
     test("once the store has said that nothing renewed, its going down gives no leeway", async () => {
       const { user, purchase } = await subscriber();
       await server.advance(DAY);
-      expect((await standing(user)).active).toBe(false);
+      expect((await entitlementOf(user)).active).toBe(false);
       purchase.setMood("down");
       await server.advance(2 * MINUTE);
-      expect((await standing(user)).active).toBe(false);
+      expect((await entitlementOf(user)).active).toBe(false);
     });
 
     test("the local toggle ends on time, with no renewal and no leeway", async () => {
       const user = await makeUser(server);
       await entitle(user, clock.now() + MINUTE);
       await server.advance(MINUTE);
-      expect(await standing(user)).toMatchObject({ active: false, status: "expired" });
+      expect(await entitlementOf(user)).toMatchObject({ active: false, status: "expired" });
     });
 
     test("one notice comes three days before a trial ends, and none for a paid period", async () => {

@@ -8,7 +8,7 @@ export const START = {
   askedAgain: false,
   removedAfterDeclining: false,
   reminded: false,
-  /** The standing answer: its id, the plan that it was given to, and what was there before. */
+  /** The current answer: its id, the plan that it was given to, and what was there before. */
   answer: null,
   answerVersion: 0,
   received: [],

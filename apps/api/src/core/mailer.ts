@@ -3,7 +3,7 @@ import { createTransport } from "nodemailer";
 import type { Logger } from "pino";
 import type { Config } from "./config";
 
-const PATIENCE_MS = 10 * SECOND;
+const TIMEOUT_MS = 10 * SECOND;
 const LOOPBACK_HOST = /^(localhost|127(\.\d+){3}|\[::1\])$/i;
 const TLS_ADVICE =
   "The mail server gave no TLS. Use smtps://, or end SMTP_URL with ?requireTLS=false to send in clear.";
@@ -27,9 +27,9 @@ export function createMailer(config: Config, log: Logger): Mailer {
   const transport = createTransport({
     url: config.SMTP_URL,
     requireTLS: needsTls(new URL(config.SMTP_URL)),
-    connectionTimeout: PATIENCE_MS,
-    greetingTimeout: PATIENCE_MS,
-    socketTimeout: PATIENCE_MS,
+    connectionTimeout: TIMEOUT_MS,
+    greetingTimeout: TIMEOUT_MS,
+    socketTimeout: TIMEOUT_MS,
   });
   return {
     async send(to, mail) {

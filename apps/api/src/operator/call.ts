@@ -21,7 +21,7 @@ export type CallOperator = <Name extends EndpointName>(
   input: CallInput<Endpoints[Name]>,
 ) => Promise<CallResult<Endpoints[Name]>>;
 
-const PATIENCE_MS = 15 * SECOND;
+const TIMEOUT_MS = 15 * SECOND;
 const refusalSchema = z.object({ error: errorSchema });
 
 /** Commands go through a running server, so that they take effect at once on all of them. */
@@ -36,7 +36,7 @@ export function connectAsOperator({ API_URL, AUTH_SECRET, PORT }: Environment): 
       method: endpoint.method.toUpperCase(),
       headers: { authorization: `Bearer ${token}`, "content-type": "application/json" },
       body: JSON.stringify(parts.body),
-      signal: AbortSignal.timeout(PATIENCE_MS),
+      signal: AbortSignal.timeout(TIMEOUT_MS),
     }).catch(() => {
       throw new CommandError(`No server answers at ${base}. Start it, or set PORT or API_URL.`);
     });

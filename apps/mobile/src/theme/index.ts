@@ -18,11 +18,11 @@ export function makeStyles<T extends StyleSheet.NamedStyles<T>>(build: (colors: 
   };
 }
 
-export function font(variant: TextVariant, mostScale: number = textScale.content): TextStyle {
+export function font(variant: TextVariant, maxScale: number = textScale.content): TextStyle {
   const { size, line, weight } = typeScale[variant];
   return {
-    fontSize: scalable(size, mostScale),
-    lineHeight: scalable(line, mostScale),
+    fontSize: scalable(size, maxScale),
+    lineHeight: scalable(line, maxScale),
     fontWeight: weight,
   };
 }

@@ -2,7 +2,7 @@ import { useTranslation } from "react-i18next";
 import { Text, View, type StyleProp, type ViewStyle } from "react-native";
 import { makeStyles, radius, space } from "../theme";
 
-const MOST_SHOWN = 99;
+const MAX_SHOWN = 99;
 
 /** A count of things that wait. */
 export function Badge({ count, style }: { count: number; style?: StyleProp<ViewStyle> }) {
@@ -12,7 +12,7 @@ export function Badge({ count, style }: { count: number; style?: StyleProp<ViewS
   return (
     <View role="img" aria-label={t("common.waitingCount", { count })} style={[styles.badge, style]}>
       <Text allowFontScaling={false} style={styles.count}>
-        {count > MOST_SHOWN ? `${MOST_SHOWN}+` : count}
+        {count > MAX_SHOWN ? `${MAX_SHOWN}+` : count}
       </Text>
     </View>
   );

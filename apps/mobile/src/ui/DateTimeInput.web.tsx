@@ -3,7 +3,7 @@ import { font, space, useTheme } from "../theme";
 import type { DateTimeInputProps } from "./DateTimeInput";
 
 /** The browser's field does not wrap, so any larger would hide the time on a small phone. */
-const MOST_SCALE = 1.15;
+const MAX_SCALE = 1.15;
 
 export function DateTimeInput({ label, value, onChange, onClear }: DateTimeInputProps) {
   const { colors, dark } = useTheme();
@@ -24,7 +24,7 @@ export function DateTimeInput({ label, value, onChange, onClear }: DateTimeInput
         color: value ? colors.text : colors.mutedText,
         colorScheme: dark ? "dark" : "light",
         fontFamily: "system-ui, sans-serif",
-        fontSize: font("body", MOST_SCALE).fontSize,
+        fontSize: font("body", MAX_SCALE).fontSize,
       }}
     />
   );

@@ -18,13 +18,13 @@ export function Text({
   ...rest
 }: TextProps) {
   const { colors } = useTheme();
-  const mostScale = maxFontSizeMultiplier ?? textScale.content;
+  const maxScale = maxFontSizeMultiplier ?? textScale.content;
   return (
     <NativeText
-      maxFontSizeMultiplier={mostScale}
+      maxFontSizeMultiplier={maxScale}
       {...rest}
       style={[
-        font(variant, mostScale),
+        font(variant, maxScale),
         { color: colors[color] },
         bold && { fontWeight: "600" },
         center && { textAlign: "center" },

@@ -7,7 +7,7 @@ import { space } from "../theme";
 type Obstacle = { height: number } | { sheet: true };
 
 /** Clears the tab bar and the live map's bar. */
-const LEAST_LIFT = 76;
+const MIN_LIFT = 76;
 
 export const ObstaclesContext = createContext<(change: (all: Obstacle[]) => Obstacle[]) => void>(
   () => {},
@@ -29,6 +29,6 @@ export function useToastPlace() {
   const heights = obstacles.flatMap((each) => ("height" in each ? [each.height] : []));
   const place: ViewStyle = obstacles.some((each) => "sheet" in each)
     ? { top: insets.top + space.xs }
-    : { bottom: insets.bottom + Math.max(LEAST_LIFT, ...heights) + space.md };
+    : { bottom: insets.bottom + Math.max(MIN_LIFT, ...heights) + space.md };
   return { place, changeObstacles };
 }

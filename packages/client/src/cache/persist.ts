@@ -7,7 +7,7 @@ import { isWithdrawn } from "./failed-reads";
 export const CACHE_PREFIX = "cache/";
 
 // Android's storage holds 6 MB in all and 2 MB an entry, and the outbox needs its share.
-const MOST_CHARACTERS = 1_500_000;
+const MAX_CHARACTERS = 1_500_000;
 
 const recordSchema = z.object({
   key: z.tuple([z.string(), z.enum(["one", "paged"]), z.unknown()]),
@@ -54,10 +54,10 @@ export function persistQueries(queryClient: QueryClient, records: Records): () =
     oldestFirst.delete(name);
     oldestFirst.add(name);
     void records.write(name, { key: queryKey, updatedAt: state.dataUpdatedAt, data: state.data });
-    if (records.sizeOf(name) > MOST_CHARACTERS) return forget(name);
+    if (records.sizeOf(name) > MAX_CHARACTERS) return forget(name);
     let total = [...oldestFirst].reduce((sum, each) => sum + records.sizeOf(each), 0);
     for (const oldest of oldestFirst) {
-      if (total <= MOST_CHARACTERS) break;
+      if (total <= MAX_CHARACTERS) break;
       total -= records.sizeOf(oldest);
       forget(oldest);
     }

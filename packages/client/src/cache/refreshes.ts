@@ -4,7 +4,7 @@ import {
   type Endpoint,
   type EndpointName,
   ENDPOINTS,
-  type RefreshTopic,
+  gameIdSchema,
   SECOND,
   type ServerPayloads,
 } from "@rtgo/shared";
@@ -13,19 +13,10 @@ import { createThrottle } from "../common/throttle";
 
 type Refresh = ServerPayloads["refresh"];
 
-/** The paths that each topic makes stale. */
-const TOPIC_PATHS: Record<RefreshTopic, RegExp> = {
-  games: /^\/(games|invitations)(?!.*\/(messages|live)$)/,
-  friends: /^\/(friends|blocks|notices|users$)/,
-  entitlement: /^\/(entitlement|friends)/,
-  erasure: /\/(messages|live)$/,
-  profile: /^\/users\/me/,
-};
-
 function concerns({ topic, gameId }: Refresh, [name, , input]: QueryKey) {
   const endpoint: Endpoint | undefined = ENDPOINTS[name as EndpointName];
-  if (!endpoint || !TOPIC_PATHS[topic].test(endpoint.path)) return false;
-  const isOneGame = gameId && endpoint.path.startsWith("/games/{id}");
+  if (!endpoint?.refreshOn?.includes(topic)) return false;
+  const isOneGame = gameId && endpoint.params?.shape.id === gameIdSchema;
   return !isOneGame || (input as CallParts | undefined)?.params?.id === gameId;
 }
 

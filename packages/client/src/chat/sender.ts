@@ -57,7 +57,7 @@ export function createSender(
   const voices = outbox.register<z.infer<typeof voiceSchema>>({
     name: "chat:voice",
     schema: voiceSchema,
-    mostTries: 1 + VOICE_RETRIES,
+    maxTries: 1 + VOICE_RETRIES,
     async send(item) {
       let { payload } = item;
       if (!payload.audioKey) {

@@ -5,7 +5,7 @@ import type { Checkout } from "./checkout";
 import type { Standing } from "./standing";
 
 const CHECK_EVERY_MS = 15 * MINUTE;
-const STORE_PATIENCE_MS = 5 * SECOND;
+const STORE_TIMEOUT_MS = 5 * SECOND;
 
 /** Checks on every occasion that needs no screen, and returns the check for those that do. */
 export function startChecks(
@@ -22,7 +22,7 @@ export function startChecks(
   /** A store that fails or stays silent is treated as one with nothing to say. */
   const askStore = () =>
     new Promise<Receipt | null>((resolve) => {
-      const cancel = clock.after(STORE_PATIENCE_MS, () => resolve(null));
+      const cancel = clock.after(STORE_TIMEOUT_MS, () => resolve(null));
       void billing
         .getEntitlement()
         .then(resolve, () => resolve(null))

@@ -3,9 +3,9 @@ import { z } from "zod";
 import type { AccountScope } from "../account/scope";
 import type { Queued } from "../outbox/kinds";
 import { dropRewoundReplies } from "./rewinds";
-import { queuedStepSchema, type Step } from "./standing";
+import { queuedStepSchema, type Step } from "./shown-invitation";
 
-const MOST_KEPT = 50;
+const MAX_KEPT = 50;
 
 const refusedAnswerSchema = z.object({
   gameId: gameIdSchema,
@@ -58,7 +58,7 @@ export function createAnswerQueue(scope: AccountScope) {
     async send(item) {
       const invitation = await post(item);
       const others = acknowledged.getState().filter(({ id }) => id !== invitation.id);
-      acknowledged.setState([...others, invitation].slice(-MOST_KEPT), true);
+      acknowledged.setState([...others, invitation].slice(-MAX_KEPT), true);
       dismissRefusal(invitation.gameId);
       // To answer is to read the notices about the game.
       void queries.invalidate("listNotices");
@@ -66,7 +66,7 @@ export function createAnswerQueue(scope: AccountScope) {
     },
     onRefused({ payload: { gameId, gameTitle, type } }, { body: error }) {
       const kept = [...withoutRefusalFor(gameId), { gameId, gameTitle, step: type, error }];
-      refused.setState(kept.slice(-MOST_KEPT), true);
+      refused.setState(kept.slice(-MAX_KEPT), true);
       void queries.invalidateTopic("games");
     },
   });

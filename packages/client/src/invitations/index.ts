@@ -1,2 +1,2 @@
 export type { RefusedAnswer } from "./answer-queue";
-export { showInvitation, type ShownInvitation } from "./standing";
+export { showInvitation, type ShownInvitation } from "./shown-invitation";

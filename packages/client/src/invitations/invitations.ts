@@ -11,7 +11,7 @@ import { createStore } from "zustand/vanilla";
 import type { AccountScope } from "../account/scope";
 import type { Live } from "../live/live";
 import { createAnswerQueue } from "./answer-queue";
-import { lastHeard, showInvitation, standingOf, type Step } from "./standing";
+import { lastHeard, showInvitation, shownAnswerOf, type Step } from "./shown-invitation";
 
 const UNDO_OFFERED_MS = MINUTE;
 
@@ -76,7 +76,7 @@ export function createInvitations(scope: AccountScope, live: Live) {
       const back: Step =
         unsent?.type === "answer"
           ? unsent
-          : { ...about, type: "undo", answerClientId: clientId, shows: standingOf(before) };
+          : { ...about, type: "undo", answerClientId: clientId, shows: shownAnswerOf(before) };
       offerUndo(gameId, repeats ? undefined : back);
 
       const shows = { state: answer, declineReason, needsReconfirm: false, acceptedPlan: null };
@@ -102,7 +102,7 @@ export function createInvitations(scope: AccountScope, live: Live) {
     },
 
     /** Whether the server counts the user as a player, whatever still waits on this phone. */
-    isAdmitted: (invitation: Invitation) =>
+    isConfirmedPlayer: (invitation: Invitation) =>
       isPlayer(lastHeard(invitation, acknowledged.getState())),
 
     /** Sends the game's answer now, for what can't go on without it. */

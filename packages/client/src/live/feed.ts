@@ -7,7 +7,7 @@ interface FeedOptions {
   onSnapshot(gameId: GameId, snapshot: LiveSnapshot): void;
   onSubscribed(gameId: GameId): void;
   /** Returns whether the failure meant that the player is out of the game. */
-  heed(gameId: GameId, error: unknown): boolean;
+  handleRefusal(gameId: GameId, error: unknown): boolean;
 }
 
 /** Keeps the socket in the game's room while the app is on screen, and out of it otherwise. */
@@ -49,7 +49,7 @@ export function createFeed(scope: AccountScope, options: FeedOptions) {
     const gameId = options.target();
     if (!gameId) return;
     await enter(gameId, () => options.target() === gameId).catch((error) => {
-      if (!options.heed(gameId, error)) throw error;
+      if (!options.handleRefusal(gameId, error)) throw error;
     });
   });
 

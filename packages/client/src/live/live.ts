@@ -38,7 +38,7 @@ export function createLive(scope: AccountScope) {
   const sharing = createSharing(scope, {
     target: () => sharedWith(state()),
     onOwnPosition: (position) => team.move([position]),
-    onRefused: (gameId, refusal) => heed(gameId, refusal) || report(refusal),
+    onRefused: (gameId, refusal) => handleRefusal(gameId, refusal) || report(refusal),
     onOtherPhone(gameId) {
       if (gameId !== sharedWith(state())) return;
       dispatch({ type: "sharingChosen", on: false });
@@ -48,9 +48,9 @@ export function createLive(scope: AccountScope) {
   });
   const feed = createFeed(scope, {
     target: () => (isJoined(state()) ? state().gameId : null),
-    onSnapshot: admit,
+    onSnapshot: enterGame,
     onSubscribed: (gameId) => void joined.run(gameId),
-    heed,
+    handleRefusal,
   });
   let applied = Promise.resolve();
   let cancelAutoEnd = () => {};
@@ -85,17 +85,17 @@ export function createLive(scope: AccountScope) {
     if (gameId && gameId !== sharedWith(state())) sharing.pause(gameId);
   }
 
-  function admit(gameId: GameId, snapshot: LiveSnapshot) {
+  function enterGame(gameId: GameId, snapshot: LiveSnapshot) {
     const { organizerId, liveStartedAt } = snapshot;
     const wantsSharing = !sharingOffIn.getState().includes(gameId);
-    stopSharingBy({ type: "admitted", gameId, organizerId, liveStartedAt, wantsSharing });
+    stopSharingBy({ type: "joined", gameId, organizerId, liveStartedAt, wantsSharing });
     team.reset(snapshot);
     markers.reset(snapshot.markers);
     const own = sharing.ownPosition();
     if (own) team.move([own]);
   }
 
-  function heed(gameId: GameId, error: unknown) {
+  function handleRefusal(gameId: GameId, error: unknown) {
     const type = error instanceof Refusal && interruptionOf(error);
     if (type) dispatch({ type, gameId });
     return Boolean(type);

@@ -32,7 +32,7 @@ export function createOwnPlace(scope: AccountScope, isSharing: () => boolean) {
     if (!raw || !isPlace(raw) || raw.takenAt === takenAt) return;
     ({ takenAt } = raw);
     track = followTrack(track, toSample(raw, clock));
-    if (track.doubted) return;
+    if (track.unconfirmed) return;
     heardAt = clock.elapsed();
     store.setState({ fix: track.believed, denied: false, old: false });
   }

@@ -15,7 +15,7 @@ const queuedFixSchema = fixSchema.omit({ clientId: true }).extend({ gameId: game
 export type QueuedFix = z.infer<typeof queuedFixSchema>;
 
 /** Fourteen hours on the move with no signal, in about half of what Android lets an app store. */
-const MOST_QUEUED_FIXES = 10_000;
+const MAX_QUEUED_FIXES = 10_000;
 /** Small enough to cross a weak link before the ack is given up on. */
 const FIXES_PER_BATCH = LIMITS.fixesPerBatch / 5;
 
@@ -51,7 +51,7 @@ export function createPositionQueue({ outbox, connection }: AccountScope, listen
     schema: queuedFixSchema,
     lane,
     batchSize: FIXES_PER_BATCH,
-    mostQueued: MOST_QUEUED_FIXES,
+    maxQueued: MAX_QUEUED_FIXES,
     async send(items) {
       // Teammates need the present before the past. The server stores the repeat once.
       const present = fixes.newest();

@@ -24,7 +24,7 @@ export const IDLE: LiveState = { phase: "idle", gameId: null };
 export type Interruption = "ended" | "removed" | "accessLost";
 
 export type LiveEvent =
-  | ({ type: "admitted" } & z.infer<typeof joinedSchema>)
+  | ({ type: "joined" } & z.infer<typeof joinedSchema>)
   | { type: Interruption; gameId: GameId }
   | { type: "sharingChosen"; on: boolean }
   | { type: "left" };
@@ -34,7 +34,7 @@ export const isJoined = (state: LiveState) => state.phase === "live" || state.ph
 /** The whole life of a live game on the phone. An event that doesn't apply changes nothing. */
 export function nextState(state: LiveState, event: LiveEvent): LiveState {
   switch (event.type) {
-    case "admitted": {
+    case "joined": {
       const { gameId, organizerId, liveStartedAt, wantsSharing } = event;
       if (isJoined(state) && state.gameId === gameId) {
         return state.phase === "live" ? state : { ...state, phase: "live" };

@@ -73,16 +73,16 @@ export function createTracker({ clock, onFix, send }: TrackerOptions) {
     const isOld = raw.takenAt === lastTakenAt || recordedAt < (track.believed?.recordedAt ?? 0);
     if (!isPlace(raw) || isOld) return;
     const motion = { speedMps: speedOf(raw, sample), headingDeg: raw.headingDeg };
-    const { believed, doubted } = track;
+    const { believed, unconfirmed } = track;
     const { fix, ...next } = followTrack(track, { ...sample, ...motion });
     track = next;
     lastTakenAt = raw.takenAt;
     gaveSpeed = (raw.speedMps ?? 0) > 0;
-    if (track.doubted) return;
+    if (track.unconfirmed) return;
     onFix(fix);
     // The server too believes a real jump only from two fixes.
-    if (believed && doubted && !isWithinReach(believed, fix)) {
-      send(doubted, false);
+    if (believed && unconfirmed && !isWithinReach(believed, fix)) {
+      send(unconfirmed, false);
       sent = null;
     }
     // Fixes come in batches, so they are thinned by their own times.

@@ -29,7 +29,7 @@ export interface ItemKind<Payload> extends KindBase<Payload> {
    * Gives up after this many failed tries in a row, with the refusal `unavailable`. Tries that the
    * server answers with `unavailable` don't count.
    */
-  mostTries?: number;
+  maxTries?: number;
   /** For what can't be undone: the item stays until the server takes it, whatever it answers. */
   retryForever?: boolean;
 }
@@ -38,7 +38,7 @@ export interface ItemKind<Payload> extends KindBase<Payload> {
 export interface BatchKind<Payload> extends KindBase<Payload> {
   batchSize: number;
   /** Past this many, the oldest make room. */
-  mostQueued: number;
+  maxQueued: number;
   send(items: Queued<Payload>[]): Promise<unknown>;
   onRefused(items: Queued<Payload>[], refusal: Refusal): void;
 }

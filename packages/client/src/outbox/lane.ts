@@ -6,7 +6,7 @@ import type { Entry } from "./chunks";
 /** What a lane needs to know of a kind. */
 export interface Sender {
   batchSize: number;
-  mostTries?: number;
+  maxTries?: number;
   retryForever?: boolean;
   send(entries: Entry[]): Promise<unknown>;
   /** Takes the entries out of the queue, as delivered or refused. */
@@ -33,7 +33,7 @@ interface LaneOptions {
 }
 
 /** An item that breaks the server this often would otherwise hold up its lane for ever. */
-const MOST_SERVER_ERRORS = 8;
+const MAX_SERVER_ERRORS = 8;
 
 export function createLane({ clock, canSend, hasNetwork, senderOf, report }: LaneOptions): Lane {
   const entries = new Set<Entry>();
@@ -67,8 +67,8 @@ export function createLane({ clock, canSend, hasNetwork, senderOf, report }: Lan
       report(error);
       return new Refusal("internal", "The item could not be sent");
     }
-    if (isRefusal(error, "internal") && ++failed.serverErrors >= MOST_SERVER_ERRORS) return error;
-    if (hasNetwork() && ++failed.countedTries >= (sender.mostTries ?? Infinity)) {
+    if (isRefusal(error, "internal") && ++failed.serverErrors >= MAX_SERVER_ERRORS) return error;
+    if (hasNetwork() && ++failed.countedTries >= (sender.maxTries ?? Infinity)) {
       return new Refusal("unavailable", "The item could not be sent");
     }
     return undefined;

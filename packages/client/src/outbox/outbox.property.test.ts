@@ -19,7 +19,7 @@ async function launch(device, send) {
   const kind = { schema, lane: ({ lane }) => lane, onRefused() {} };
   const queues = {
     single: outbox.register({ ...kind, name: "single", send: (item) => send([item]) }),
-    batch: outbox.registerBatched({ ...kind, name: "batch", batchSize: 3, mostQueued: 999, send }),
+    batch: outbox.registerBatched({ ...kind, name: "batch", batchSize: 3, maxQueued: 999, send }),
   };
   const kill = () => (outbox.close(), records.close());
   return { outbox, queues, clock, kill };

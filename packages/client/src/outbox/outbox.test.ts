@@ -61,7 +61,7 @@ test("a change of mind replaces an unsent item, and follows one that may have ar
 test("a kind with a limit on tries gives up after them", async () => {
   const { register, refused, wait } = await setUp();
   const send = failing(new NoConnection());
-  await register({ send, mostTries: 4 }).add("voice");
+  await register({ send, maxTries: 4 }).add("voice");
   for (let round = 0; round < 6; round++) await wait(MINUTE);
   expect(send).toHaveBeenCalledTimes(4);
   expect(refused).toEqual([["voice", "unavailable"]]);
@@ -91,7 +91,7 @@ test("an outage of any length refuses nothing", async () => {
 
 test("an outage uses up none of a kind's tries", async () => {
   const { register, wait } = await setUp();
-  const queue = register({ send: failing(new Refusal("unavailable", "Down")), mostTries: 4 });
+  const queue = register({ send: failing(new Refusal("unavailable", "Down")), maxTries: 4 });
   await queue.add("voice");
   for (let round = 0; round < 10; round++) await wait(MINUTE);
   expect(waitingIn(queue)).toEqual(["voice"]);
@@ -142,7 +142,7 @@ test("queueing writes one small record however long the queue is, and a full one
     name: "fix",
     schema: z.number(),
     batchSize: 100,
-    mostQueued: 1000,
+    maxQueued: 1000,
     send: async (items) => sent.push(...items.map(({ payload }) => payload)),
   });
   device.network.set(false);

@@ -55,12 +55,12 @@ export function createOutbox({ records, device, clock, report }: OutboxOptions):
     }
   }
 
-  function open<Payload>(kind: BatchKind<Payload> & { mostTries?: number }, onChange = () => {}) {
+  function open<Payload>(kind: BatchKind<Payload> & { maxTries?: number }, onChange = () => {}) {
     type Item = Entry & Queued<Payload>;
     const items = new Set<Item>();
     let newest: Item | undefined;
 
-    function admit(item: Item) {
+    function addToLane(item: Item) {
       items.add(item);
       newest = item;
       return enter(item, kind.lane?.(item.payload) ?? kind.name);
@@ -95,7 +95,7 @@ export function createOutbox({ records, device, clock, report }: OutboxOptions):
     const stored = chunks.all().filter((entry) => entry.kind === kind.name) as Item[];
     const damaged = stored.filter((item) => {
       const { success, data } = kind.schema.safeParse(item.payload);
-      if (success) admit(Object.assign(item, { payload: data }));
+      if (success) addToLane(Object.assign(item, { payload: data }));
       return !success;
     });
     chunks.remove(damaged);
@@ -103,10 +103,10 @@ export function createOutbox({ records, device, clock, report }: OutboxOptions):
 
     const queue: BatchQueue<Payload> = {
       async add(payload, clientId = device.newId()) {
-        if (items.size >= kind.mostQueued) remove(oldestChunkOf(items));
+        if (items.size >= kind.maxQueued) remove(oldestChunkOf(items));
         const queuedAt = clock.now();
         const item = chunks.append({ kind: kind.name, clientId, queuedAt, payload }) as Item;
-        const lane = admit(item);
+        const lane = addToLane(item);
         onChange();
         await records.stored();
         void lane.run();
@@ -125,7 +125,7 @@ export function createOutbox({ records, device, clock, report }: OutboxOptions):
       {
         ...kind,
         batchSize: 1,
-        mostQueued: Infinity,
+        maxQueued: Infinity,
         async send([item]: (Entry & Queued<Payload>)[]) {
           if (!item) return;
           if (kind.replaces && !item.tried) {

@@ -15,7 +15,7 @@ import { exceededBattlefieldLimit } from "./rules";
 export const FEATURE_KINDS = ["point", "path", "area"] as const;
 export type FeatureKind = (typeof FEATURE_KINDS)[number];
 
-export const LEAST_VERTICES: Record<FeatureKind, number> = { point: 1, path: 2, area: 3 };
+export const MIN_VERTICES: Record<FeatureKind, number> = { point: 1, path: 2, area: 3 };
 
 export const battlefieldNameSchema = typedLine(1, 60);
 /** For a battlefield's features and for live markers. */
@@ -33,7 +33,7 @@ export const battlefieldFeatureSchema = z
   })
   .refine(
     ({ kind, coords }) =>
-      kind === "point" ? coords.length === 1 : coords.length >= LEAST_VERTICES[kind],
+      kind === "point" ? coords.length === 1 : coords.length >= MIN_VERTICES[kind],
     { path: ["coords"], error: "A point has 1 coordinate, a path at least 2, an area at least 3" },
   );
 export type BattlefieldFeature = z.infer<typeof battlefieldFeatureSchema>;

@@ -84,5 +84,6 @@ export const chatEndpoints = {
       /** Rises when a deleted account takes its messages along. Drop what was fetched before. */
       erasures: z.number(),
     }),
+    refreshOn: ["erasure"],
   },
 } as const satisfies EndpointTable;

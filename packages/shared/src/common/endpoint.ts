@@ -24,6 +24,10 @@ export type RateTier =
   | "proof"
   | "tile";
 
+/** What a client keeps a copy of, and is told to fetch again. */
+export const REFRESH_TOPICS = ["games", "friends", "entitlement", "profile", "erasure"] as const;
+export type RefreshTopic = (typeof REFRESH_TOPICS)[number];
+
 /** One REST call. The server's routes, its OpenAPI document and the client all derive from it. */
 export interface Endpoint {
   method: "get" | "post" | "put" | "patch" | "delete";
@@ -42,6 +46,8 @@ export interface Endpoint {
   upload?: true;
   /** `file` for bytes. Without it the answer is 204. */
   response?: z.ZodType | "file";
+  /** The topics that make a kept answer stale. */
+  refreshOn?: readonly RefreshTopic[];
 }
 
 export type EndpointTable = Record<string, Endpoint>;

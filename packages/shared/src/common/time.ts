@@ -14,7 +14,7 @@ export interface Clock {
 }
 
 // Timers overflow past this, and would fire at once.
-const LONGEST_TIMER_MS = 2 ** 31 - 1;
+const MAX_TIMER_MS = 2 ** 31 - 1;
 
 export const systemClock: Clock = {
   now: () => Date.now(),
@@ -23,8 +23,8 @@ export const systemClock: Clock = {
     let timer: ReturnType<typeof setTimeout>;
     const wait = (remainingMs: number) => {
       timer =
-        remainingMs > LONGEST_TIMER_MS
-          ? setTimeout(wait, LONGEST_TIMER_MS, remainingMs - LONGEST_TIMER_MS)
+        remainingMs > MAX_TIMER_MS
+          ? setTimeout(wait, MAX_TIMER_MS, remainingMs - MAX_TIMER_MS)
           : setTimeout(task, Math.max(0, remainingMs));
     };
     wait(delayMs);

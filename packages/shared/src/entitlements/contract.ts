@@ -40,6 +40,7 @@ export const entitlementEndpoints = {
     summary: "The caller's access to live games, chat, the compass and status sharing",
     access: "free",
     response: entitlementSchema,
+    refreshOn: ["entitlement"],
   },
   getSaleTerms: {
     method: "get",
@@ -47,6 +48,7 @@ export const entitlementEndpoints = {
     summary: "Whether subscriptions are sold here, and where their terms are",
     access: "open",
     response: saleTermsSchema,
+    refreshOn: ["entitlement"],
   },
   submitProof: {
     method: "post",

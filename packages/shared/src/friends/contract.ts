@@ -33,6 +33,7 @@ export const friendEndpoints = {
     access: "free",
     query: friendListQuerySchema,
     response: pageOf(friendshipSchema),
+    refreshOn: ["friends", "entitlement"],
   },
   requestFriend: {
     method: "post",

@@ -13,15 +13,15 @@ export const REPORT_REASONS = [
 ] as const;
 export type ReportReason = (typeof REPORT_REASONS)[number];
 
-const LONGEST_SUSPENSION_NOTE = 300;
-export const LONGEST_REPORT = 1000;
+const MAX_SUSPENSION_NOTE_LENGTH = 300;
+export const MAX_REPORT_LENGTH = 1000;
 /** Also when either account is deleted meanwhile. */
 export const REPORT_KEPT_DAYS = 90;
 
 export const newReportSchema = z.object({
   userId: userIdSchema,
   reason: z.enum(REPORT_REASONS),
-  details: typedText(0, LONGEST_REPORT).default(""),
+  details: typedText(0, MAX_REPORT_LENGTH).default(""),
 });
 export type NewReport = z.infer<typeof newReportSchema>;
 
@@ -47,6 +47,7 @@ export const safetyEndpoints = {
     access: "free",
     query: pageQuerySchema,
     response: pageOf(personSchema),
+    refreshOn: ["friends"],
   },
   blockUser: {
     method: "post",
@@ -83,7 +84,7 @@ export const safetyEndpoints = {
     summary: "Sign a user out, take them out of live games, and refuse their sign-in with `note`",
     access: "operator",
     params: usernameParams,
-    body: z.object({ note: typedText(0, LONGEST_SUSPENSION_NOTE).optional() }),
+    body: z.object({ note: typedText(0, MAX_SUSPENSION_NOTE_LENGTH).optional() }),
   },
   unsuspendUser: {
     method: "delete",

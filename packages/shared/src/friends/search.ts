@@ -55,5 +55,6 @@ export const userSearchEndpoints = {
     rate: "search",
     query: userSearchSchema,
     response: pageOf(foundUserSchema),
+    refreshOn: ["friends"],
   },
 } as const satisfies EndpointTable;

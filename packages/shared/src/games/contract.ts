@@ -111,6 +111,7 @@ export const gameEndpoints = {
     access: "free",
     query: pageQuerySchema.extend({ view: gameViewSchema.default("own") }),
     response: pageOf(gameSchema),
+    refreshOn: ["games"],
   },
   createGame: {
     method: "post",
@@ -126,6 +127,7 @@ export const gameEndpoints = {
     path: "/games/{id}",
     summary: "A game, for its organizer and invitees",
     response: gameDetailSchema,
+    refreshOn: ["games"],
   },
   updateGame: {
     ...onGame,
@@ -171,6 +173,7 @@ export const gameEndpoints = {
     path: "/games/{id}/battlefield",
     summary: "The game's battlefield: the copy made at the start, once it has started",
     response: z.object({ battlefield: gameBattlefieldSchema.nullable() }),
+    refreshOn: ["games"],
   },
   getGameCalendar: {
     ...onGame,
@@ -185,5 +188,6 @@ export const gameEndpoints = {
     path: "/games/{id}/last-players",
     summary: "Who accepted the game that the organizer held before this one",
     response: z.object({ title: z.string().nullable(), userIds: z.array(userIdSchema) }),
+    refreshOn: ["games"],
   },
 } as const satisfies EndpointTable;

@@ -4,7 +4,7 @@ export const GAME_STATES = ["planned", "live", "ended", "cancelled"] as const;
 export type GameState = (typeof GAME_STATES)[number];
 
 /** A live game ends by itself this long after it was started. */
-export const LONGEST_LIVE_MS = 24 * HOUR;
+export const MAX_LIVE_MS = 24 * HOUR;
 /** How long a game with no end is taken to last. */
 const USUAL_LENGTH_MS = 3 * HOUR;
 /** A planned game counts as never started this long after its end, or its start if it has none. */
@@ -19,7 +19,7 @@ export const isOpen = (phase: GamePhase): phase is "planned" | "live" =>
 
 /** When a game ends by itself: never, if it has not gone live. */
 export const autoEndOf = (liveStartedAt: string | Date | null): number =>
-  liveStartedAt ? new Date(liveStartedAt).getTime() + LONGEST_LIVE_MS : Infinity;
+  liveStartedAt ? new Date(liveStartedAt).getTime() + MAX_LIVE_MS : Infinity;
 
 interface Timed {
   startAt: string;

@@ -84,6 +84,7 @@ export const invitationEndpoints = {
     access: "free",
     query: pageQuerySchema,
     response: pageOf(invitationSchema),
+    refreshOn: ["games"],
   },
   markInvitationsSeen: {
     method: "post",
@@ -99,6 +100,7 @@ export const invitationEndpoints = {
     access: "free",
     params,
     response: invitationSchema,
+    refreshOn: ["games"],
   },
   answerInvitation: {
     method: "post",

@@ -13,6 +13,7 @@ export const liveEndpoints = {
     access: "gated:account",
     query: pageQuerySchema,
     response: pageOf(positionSchema),
+    refreshOn: ["friends", "entitlement"],
   },
   getLiveSnapshot: {
     method: "get",
@@ -21,6 +22,7 @@ export const liveEndpoints = {
     access: "gated:live",
     params: gameParamsSchema,
     response: liveSnapshotSchema,
+    refreshOn: ["erasure"],
   },
   deliverEvent: {
     method: "post",

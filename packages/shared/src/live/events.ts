@@ -1,6 +1,6 @@
 import { z } from "zod";
 import { type ChatMessage, chatSendSchema } from "../chat/contract";
-import type { Access } from "../common/endpoint";
+import type { Access, RefreshTopic } from "../common/endpoint";
 import type { ErrorBody } from "../common/errors";
 import { categorySchema, instantSchema, latSchema, lngSchema, typedLine } from "../common/fields";
 import {
@@ -71,9 +71,6 @@ export type AckResult<Name extends ClientEventName> = Name extends keyof AckResu
 export type Ack<Name extends ClientEventName> =
   | ({ ok: true; clientId?: string } & AckResult<Name>)
   | { ok: false; clientId?: string; error: ErrorBody };
-
-/** What a client keeps a copy of, and is told to fetch again. */
-export type RefreshTopic = "games" | "friends" | "entitlement" | "profile" | "erasure";
 
 /** Every event that the server sends, with its payload. */
 export interface ServerPayloads {

@@ -5,7 +5,7 @@ const ALPHABET = Array.from({ length: 95 }, (_, index) => String.fromCharCode(32
 
 /** The first half of the alphabet ends a number, and the second half says that more follows. */
 const BASE = ALPHABET.length / 2;
-const MOST_DIGITS = 9;
+const MAX_DIGITS = 9;
 
 export const malformedFrame = (why: string) => new Error(`Malformed position frame: ${why}`);
 
@@ -27,7 +27,7 @@ export function createDigitReader(text: string) {
 
   function unsigned(): number {
     let value = 0;
-    for (let place = 0; place < MOST_DIGITS; place++) {
+    for (let place = 0; place < MAX_DIGITS; place++) {
       if (at >= text.length) throw malformedFrame("it ends in the middle of a position");
       const digit = ALPHABET.indexOf(text.charAt(at++));
       if (digit < 0) throw malformedFrame("it holds a character that is no digit");

@@ -29,12 +29,12 @@ const STEPS_PER_MPS = 10;
 const HEARD_STEP_MS = 100;
 const LAST_TIME_MS = Date.UTC(2200, 0, 2);
 /** Larger accuracies and speeds are sent as this. */
-const MOST_MEASURE = 1_000_000;
+const MAX_MEASURE = 1_000_000;
 
 export const gameTagOf = (gameId: GameId): string => gameId.slice(0, TAG_LENGTH);
 
 const toSteps = (value: number | null, stepsPerUnit = 1) =>
-  value === null ? 0 : Math.round(Math.min(value, MOST_MEASURE) * stepsPerUnit) + 1;
+  value === null ? 0 : Math.round(Math.min(value, MAX_MEASURE) * stepsPerUnit) + 1;
 const fromSteps = (steps: number, stepsPerUnit = 1) =>
   steps === 0 ? null : (steps - 1) / stepsPerUnit;
 
@@ -53,7 +53,7 @@ export function encodePositionFrame(gameId: GameId, positions: Iterable<SeatPosi
       writeSigned(lng - before.lng) +
       writeSigned(heard - before.heard) +
       writeSigned(heard * HEARD_STEP_MS - position.recordedAt) +
-      writeUnsigned(Math.round(Math.min(position.accuracyM, MOST_MEASURE))) +
+      writeUnsigned(Math.round(Math.min(position.accuracyM, MAX_MEASURE))) +
       writeUnsigned(toSteps(position.speedMps, STEPS_PER_MPS)) +
       writeUnsigned(toSteps(position.headingDeg)) +
       writeUnsigned(toSteps(position.batteryPct) * 4 + flags);

@@ -32,7 +32,7 @@ test("a jump under 2 km is believed, and gives no speed", () => {
 });
 
 test("a far fix is believed after time enough, or once a later fix agrees, but not by repeating", () => {
-  expect(followTrack({ believed: start }, after(3600, 38_000)).doubted).toBeUndefined();
+  expect(followTrack({ believed: start }, after(3600, 38_000)).unconfirmed).toBeUndefined();
   const track = followTrack({ believed: start }, after(5, 38_000));
   expect(followTrack(track, after(5, 38_000)).believed).toBe(start);
   expect(followTrack(track, after(10, 38_007)).believed.speedMps).toBeCloseTo(1.4, 1);

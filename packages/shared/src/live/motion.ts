@@ -16,7 +16,7 @@ export interface Sample extends LatLng {
 export interface Track<Fix extends Sample> {
   believed?: Fix;
   /** A jump that no second fix has agreed with yet. */
-  doubted?: Fix;
+  unconfirmed?: Fix;
 }
 
 const MOVING_ABOVE_MPS = 0.5;
@@ -69,14 +69,15 @@ export const isWithinReach = (from: Sample, to: Sample): boolean =>
 
 /**
  * Takes a phone's next fix, and answers it with its motion. It becomes the believed one, unless it
- * is a jump that nobody could have made, which is doubted until a later fix agrees with it.
+ * is a jump that nobody could have made, which is unconfirmed until a later fix agrees with it.
  */
 export function followTrack<Fix extends Sample & Partial<Motion>>(
-  { believed, doubted }: Track<Fix & Motion>,
+  { believed, unconfirmed }: Track<Fix & Motion>,
   sent: Fix,
 ): Track<Fix & Motion> & { fix: Fix & Motion } {
   const followsOn = !believed || isWithinReach(believed, sent);
-  const agrees = doubted && sent.recordedAt > doubted.recordedAt && isWithinReach(doubted, sent);
-  const fix = { ...sent, ...deriveMotion(followsOn ? believed : doubted, sent) };
-  return followsOn || agrees ? { fix, believed: fix } : { fix, believed, doubted: fix };
+  const agrees =
+    unconfirmed && sent.recordedAt > unconfirmed.recordedAt && isWithinReach(unconfirmed, sent);
+  const fix = { ...sent, ...deriveMotion(followsOn ? believed : unconfirmed, sent) };
+  return followsOn || agrees ? { fix, believed: fix } : { fix, believed, unconfirmed: fix };
 }

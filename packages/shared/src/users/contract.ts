@@ -71,6 +71,7 @@ export const userEndpoints = {
     summary: "The caller's profile",
     access: "free",
     response: userSchema,
+    refreshOn: ["profile"],
   },
   updateMe: {
     method: "patch",

@@ -6,7 +6,7 @@ import type { PlayerSocket, SocketServer } from "./types";
 
 const PATH = "/socket.io/";
 /** Room for the largest snapshot, and for minutes of the largest game. */
-const MOST_UNREAD_BYTES = 2 * 1024 * 1024;
+const MAX_UNREAD_BYTES = 2 * 1024 * 1024;
 /** Engine.IO's "message", then Socket.IO's "event". */
 const EVENT_PREFIX = "42";
 
@@ -54,7 +54,7 @@ export function createSockets() {
       engine.onWebSocketClose(...closing);
     },
     // A phone that stops reading is dropped, and takes a snapshot when it is back.
-    backpressureLimit: MOST_UNREAD_BYTES,
+    backpressureLimit: MAX_UNREAD_BYTES,
     closeOnBackpressureLimit: true,
   };
 

@@ -4,7 +4,7 @@ import type { SocketServer } from "./types";
 
 export const userRoom = (userId: UserId) => `user:${userId}`;
 
-const REFRESH_TOPICS: RefreshTopic[] = ["games", "friends", "entitlement"];
+const MISSED_TOPICS: RefreshTopic[] = ["games", "friends", "entitlement"];
 
 /** Sends users the events that are free, whichever game they follow. */
 export function informUsers(bus: Bus, io: SocketServer) {
@@ -18,6 +18,6 @@ export function informUsers(bus: Bus, io: SocketServer) {
     send(userIds, "game:state", change),
   );
   bus.subscribe("eventsMissed", () => {
-    for (const topic of REFRESH_TOPICS) io.emit("refresh", { topic });
+    for (const topic of MISSED_TOPICS) io.emit("refresh", { topic });
   });
 }

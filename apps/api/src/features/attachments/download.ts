@@ -3,7 +3,7 @@ import { eq } from "drizzle-orm";
 import type { Context } from "../../core/context";
 import { gameOfAudio } from "../chat/visibility";
 import { requireEntitlement } from "../entitlements/access";
-import { admit } from "../entitlements/guard";
+import { requireGameAccess } from "../entitlements/guard";
 import { media } from "../media/schema";
 import { users } from "../users/schema";
 
@@ -14,11 +14,11 @@ interface FileRef {
   ownerId: UserId;
 }
 
-async function admitListener(ctx: Context, userId: UserId, { key, ownerId }: FileRef) {
+async function requireListener(ctx: Context, userId: UserId, { key, ownerId }: FileRef) {
   if (ownerId === userId) return void (await requireEntitlement(ctx, userId));
   const gameId = await gameOfAudio(ctx, key, userId);
   if (!gameId) throw noSuchFile();
-  await admit(ctx, userId, gameId, "history").catch((error) => {
+  await requireGameAccess(ctx, userId, gameId, "history").catch((error) => {
     const outsider = error instanceof Refusal && ["forbidden", "not_found"].includes(error.code);
     throw outsider ? noSuchFile() : error;
   });
@@ -33,7 +33,7 @@ export async function loadFile(ctx: Context, userId: UserId, key: string) {
     .where(eq(media.key, key));
   if (!found) throw noSuchFile();
   const { file, avatarKey } = found;
-  if (file.kind === "voice") await admitListener(ctx, userId, file);
+  if (file.kind === "voice") await requireListener(ctx, userId, file);
   else if (file.ownerId !== userId && avatarKey !== key) throw noSuchFile();
   return file;
 }

@@ -7,7 +7,7 @@ import type { Mail } from "../../core/mailer";
 import { mailedCodes } from "./schema";
 
 export const CODE_LIFE_MINUTES = 15;
-const MOST_TRIES = 5;
+const MAX_TRIES = 5;
 
 type MailedCode = typeof mailedCodes.$inferSelect;
 type CodeRequest = Pick<typeof mailedCodes.$inferInsert, "email" | "purpose" | "passwordHash">;
@@ -26,7 +26,7 @@ export async function mailCode(ctx: Context, request: CodeRequest, mailOf: (code
     .values({
       ...request,
       codeHash: ctx.tokens.digest(request.email + code),
-      tries: MOST_TRIES,
+      tries: MAX_TRIES,
       expiresAt: new Date(ctx.clock.now() + CODE_LIFE_MINUTES * MINUTE),
     })
     .returning({ id: mailedCodes.id });
@@ -58,7 +58,7 @@ export async function checkCode(
         eq(mailedCodes.email, email),
         eq(mailedCodes.purpose, purpose),
         gt(mailedCodes.expiresAt, currentDate(ctx)),
-        lt(mailedCodes.tries, MOST_TRIES),
+        lt(mailedCodes.tries, MAX_TRIES),
       ),
     )
     .returning();

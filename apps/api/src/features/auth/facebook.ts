@@ -19,7 +19,7 @@ const FACEBOOK: FacebookAddresses = {
   keys: "https://limited.facebook.com/.well-known/oauth/openid/jwks/",
 };
 const ISSUERS = ["https://www.facebook.com", "https://facebook.com"];
-const PATIENCE_MS = 10 * SECOND;
+const TIMEOUT_MS = 10 * SECOND;
 
 export interface FacebookIdentity {
   /** The user's id within this Facebook app. Both kinds of token give the same one. */
@@ -64,7 +64,7 @@ export function createFacebook(config: Config, clock: Clock, addresses = FACEBOO
     };
   }
   if (!appSecret) throw new StartupError("FACEBOOK_APP_SECRET is required with FACEBOOK_APP_ID");
-  const keys = createRemoteJWKSet(new URL(addresses.keys), { timeoutDuration: PATIENCE_MS });
+  const keys = createRemoteJWKSet(new URL(addresses.keys), { timeoutDuration: TIMEOUT_MS });
 
   async function inspectAccessToken(token: string): Promise<FacebookIdentity> {
     const query = new URLSearchParams({
@@ -72,7 +72,7 @@ export function createFacebook(config: Config, clock: Clock, addresses = FACEBOO
       access_token: `${appId}|${appSecret}`,
     });
     const response = await fetch(`${addresses.graph}/debug_token?${query}`, {
-      signal: AbortSignal.timeout(PATIENCE_MS),
+      signal: AbortSignal.timeout(TIMEOUT_MS),
     }).catch(unreachable);
     if (response.status >= 500) unreachable();
     const data = inspectionSchema.safeParse(await response.json().catch(unreachable)).data?.data;

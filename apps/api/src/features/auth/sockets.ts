@@ -13,7 +13,7 @@ import { sessions } from "./schema";
  * Lets in signed-in users alone, and cuts their sockets when their session ends. What it answers
  * waits for the handshakes under way.
  */
-export function admitUsers(ctx: Context, bus: Bus, io: SocketServer) {
+export function authenticateSockets(ctx: Context, bus: Bus, io: SocketServer) {
   /** Ids of sessions and accounts, for a handshake that read its session just before it ended. */
   const justEnded = new Set<string>();
 

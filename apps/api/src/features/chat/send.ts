@@ -9,7 +9,7 @@ import { and, eq, sql } from "drizzle-orm";
 import type { z } from "zod";
 import { type Context, currentDate } from "../../core/context";
 import { theRow } from "../../core/db/rows";
-import type { Admission } from "../entitlements/guard";
+import type { GameAccess } from "../entitlements/guard";
 import { isBlockedBetween } from "../friends/relations";
 import { inCounterTransaction, raiseCount } from "../games/counters";
 import { playsIn } from "../games/membership";
@@ -19,15 +19,15 @@ import { messages } from "./schema";
 
 interface Sender {
   userId: UserId;
-  admission: Admission;
+  access: GameAccess;
 }
 
 type Sent = z.output<typeof chatSendSchema>;
 
 /** A phone's clock may be wrong, so its word is held to the time that the game has been live. */
-function writtenAtOf(ctx: Context, { admission }: Sender, { writtenAt }: Sent) {
+function writtenAtOf(ctx: Context, { access }: Sender, { writtenAt }: Sent) {
   if (!writtenAt) return null;
-  const earliest = admission.liveStartedAt?.getTime() ?? 0;
+  const earliest = access.liveStartedAt?.getTime() ?? 0;
   return new Date(Math.min(Math.max(Date.parse(writtenAt), earliest), ctx.clock.now()));
 }
 

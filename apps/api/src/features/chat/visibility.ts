@@ -7,7 +7,7 @@ import { messages } from "./schema";
 export const readableBy = (userId: UserId) =>
   or(isNull(messages.recipientId), eq(messages.recipientId, userId), eq(messages.senderId, userId));
 
-/** The game of a message that carries this audio to this user. The guard has yet to admit them. */
+/** The game of a message that carries this audio to this user. The guard has yet to check them. */
 export async function gameOfAudio(
   ctx: Context,
   audioKey: string,

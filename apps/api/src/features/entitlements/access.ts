@@ -15,7 +15,7 @@ import { grants, type PurchaseRow, purchases } from "./schema";
 const accessEnd = (row: PurchaseRow, now: number) =>
   STORE_STATES[row.state].access && honouredUntil(row) > now ? honouredUntil(row) : 0;
 
-async function readStanding(ctx: Context, userId: UserId) {
+async function readAccess(ctx: Context, userId: UserId) {
   const rows = await ctx.db
     .select({ purchase: purchases, grantedUntil: grants.until })
     .from(users)
@@ -33,23 +33,23 @@ async function readStanding(ctx: Context, userId: UserId) {
 }
 
 /** What the user has now. The store is asked before a purchase is taken to have run out. */
-async function currentStanding(ctx: Context, userId: UserId) {
-  const standing = await readStanding(ctx, userId);
-  const overdue = standing.held.filter((row) => mayHaveRenewed(row, standing.now));
-  if (overdue.length === 0) return standing;
+async function currentAccess(ctx: Context, userId: UserId) {
+  const access = await readAccess(ctx, userId);
+  const overdue = access.held.filter((row) => mayHaveRenewed(row, access.now));
+  if (overdue.length === 0) return access;
   await Promise.all(overdue.map((row) => askAboutRenewal(ctx, row)));
-  return readStanding(ctx, userId);
+  return readAccess(ctx, userId);
 }
 
 /** Refuses a user without access. Otherwise says when to ask again, in epoch milliseconds. */
 export async function requireEntitlement(ctx: Context, userId: UserId): Promise<number> {
-  const { until } = await currentStanding(ctx, userId);
+  const { until } = await currentAccess(ctx, userId);
   if (until === null) throw new Refusal("entitlement_required", "This needs a subscription");
   return until;
 }
 
 export async function describeEntitlement(ctx: Context, userId: UserId): Promise<Entitlement> {
-  const { now, held, main, grantedUntil, status, until } = await currentStanding(ctx, userId);
+  const { now, held, main, grantedUntil, status, until } = await currentAccess(ctx, userId);
   const pastEnds = [main?.expiresAt.getTime(), grantedUntil].flatMap((end) =>
     end && end <= now ? end : [],
   );

@@ -12,7 +12,7 @@ import type { Caller } from "../../core/tokens";
 import { gameOver, visibleGame } from "../games/access";
 import { requireEntitlement } from "./access";
 
-export interface Admission {
+export interface GameAccess {
   organizerId: UserId | null;
   liveStartedAt: Date | null;
   /** Holds until then, unless the bus reports a change of membership, game or entitlement. */
@@ -23,12 +23,12 @@ export interface Admission {
  * The one guard on everything gated in a game. It checks membership, then the game's state, then
  * the entitlement, so nobody is sent to the Paywall for a game that they couldn't enter anyway.
  */
-export async function admit(
+export async function requireGameAccess(
   ctx: Context,
   userId: UserId,
   gameId: GameId,
   need: GameNeed,
-): Promise<Admission> {
+): Promise<GameAccess> {
   const { game, invitation } = await visibleGame(ctx, userId, gameId);
   const { organizerId, liveStartedAt, state } = game;
   if (invitation && need === "start") {
@@ -56,7 +56,7 @@ export async function requireAccess(
 ) {
   const gameId = () => (params as { id: GameId }).id;
   if (access === "gated:account") await requireEntitlement(ctx, userId);
-  else if (access === "gated:start") await admit(ctx, userId, gameId(), "start");
-  else if (access === "gated:live") await admit(ctx, userId, gameId(), "live");
-  else if (access === "gated:history") await admit(ctx, userId, gameId(), "history");
+  else if (access === "gated:start") await requireGameAccess(ctx, userId, gameId(), "start");
+  else if (access === "gated:live") await requireGameAccess(ctx, userId, gameId(), "live");
+  else if (access === "gated:history") await requireGameAccess(ctx, userId, gameId(), "history");
 }

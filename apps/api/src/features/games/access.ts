@@ -3,7 +3,7 @@ import {
   type GameId,
   type GameState,
   isOpen,
-  LONGEST_LIVE_MS,
+  MAX_LIVE_MS,
   meaningOf,
   Refusal,
   type UserId,
@@ -23,7 +23,7 @@ export function asOf(game: GameRow, now: number): GameRow {
 
 /** The same rule for a query. */
 export const isLiveAt = (now: number) =>
-  sql`(${eq(games.state, "live")} and ${gt(games.liveStartedAt, new Date(now - LONGEST_LIVE_MS))})`;
+  sql`(${eq(games.state, "live")} and ${gt(games.liveStartedAt, new Date(now - MAX_LIVE_MS))})`;
 
 export const gameOver = (state: GameState) =>
   new Refusal("game_over", `This game is ${state}`, { reason: state });

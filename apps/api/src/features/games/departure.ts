@@ -8,7 +8,7 @@ import { cancel, finish } from "./lifecycle";
 import { invitationThat } from "./membership";
 import { games } from "./schema";
 
-const standing = invitationThat("seesGame");
+const stillInvited = invitationThat("seesGame");
 
 /** SQL: the games that the user organizes or is invited to. */
 function gamesOf({ db }: Context, userId: UserId) {
@@ -16,7 +16,7 @@ function gamesOf({ db }: Context, userId: UserId) {
   const invited = db
     .select({ id: invitations.gameId })
     .from(invitations)
-    .where(and(eq(invitations.inviteeId, userId), standing));
+    .where(and(eq(invitations.inviteeId, userId), stillInvited));
   return sql`${games.id} = any(array(${organized} union all ${invited}))`;
 }
 
@@ -44,7 +44,7 @@ export async function windUpGames(tx: Context, userId: UserId): Promise<void> {
   const otherInvitees = tx.db
     .select({ id: invitations.id })
     .from(invitations)
-    .where(and(eq(invitations.gameId, games.id), ne(invitations.inviteeId, userId), standing));
+    .where(and(eq(invitations.gameId, games.id), ne(invitations.inviteeId, userId), stillInvited));
   const noOtherOrganizer = or(isNull(games.organizerId), eq(games.organizerId, userId));
   await tx.db.delete(games).where(and(theirs, noOtherOrganizer, notExists(otherInvitees)));
 }

@@ -6,7 +6,7 @@ import { invitationThat } from "./membership";
 import type { GameRow } from "./schema";
 
 /** With more invitees than this, each fetching the game on each answer would be a storm. */
-const MOST_LIVE_ROSTER = 30;
+const MAX_LIVE_ROSTER = 30;
 
 const organizerOf = ({ organizerId }: GameRow) => (organizerId ? [organizerId] : []);
 
@@ -19,7 +19,7 @@ export async function inviteesOf(ctx: Context, game: GameRow, flag: StateFlag): 
 }
 
 /** Everyone who can see the game. */
-export async function audienceOf(ctx: Context, game: GameRow): Promise<UserId[]> {
+export async function viewersOf(ctx: Context, game: GameRow): Promise<UserId[]> {
   const invitees = await inviteesOf(ctx, game, "seesGame");
   return [...organizerOf(game), ...invitees];
 }
@@ -30,8 +30,8 @@ export async function announceRoster(ctx: Context, game: GameRow, concerned: Use
     .select({ id: invitations.inviteeId })
     .from(invitations)
     .where(and(eq(invitations.gameId, game.id), invitationThat("seesGame")))
-    .limit(MOST_LIVE_ROSTER + 1);
-  const onlookers = others.length > MOST_LIVE_ROSTER ? [] : others.map(({ id }) => id);
+    .limit(MAX_LIVE_ROSTER + 1);
+  const onlookers = others.length > MAX_LIVE_ROSTER ? [] : others.map(({ id }) => id);
   const userIds = new Set([...organizerOf(game), ...concerned, ...onlookers]);
   askToRefresh(ctx, [...userIds], "games", game.id);
 }

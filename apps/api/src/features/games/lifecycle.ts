@@ -5,7 +5,7 @@ import type { Job } from "../../core/jobs/job";
 import { sendNotice } from "../notices/send";
 import { forEachGame, inGameTransaction, isLiveAt, lockOwnGame, requireOpen } from "./access";
 import { snapshotBattlefield } from "./battlefield";
-import { audienceOf, inviteesOf } from "./invitees";
+import { viewersOf, inviteesOf } from "./invitees";
 import { type GameRow, games } from "./schema";
 
 type StateChange = Pick<GameRow, "state"> & Partial<GameRow>;
@@ -15,7 +15,7 @@ async function moveGame(tx: Context, game: GameRow, change: StateChange) {
     .update(games)
     .set({ ...change, reminderDueAt: null })
     .where(eq(games.id, game.id));
-  const userIds = await audienceOf(tx, game);
+  const userIds = await viewersOf(tx, game);
   tx.publish("gameStateChanged", { gameId: game.id, state: change.state, userIds });
   askToRefresh(tx, userIds, "games", game.id);
 }

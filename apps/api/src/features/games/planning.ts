@@ -14,7 +14,7 @@ import type { Charge } from "../../core/rate-limit/limiter";
 import { inGameTransaction, lockOwnGame, requireOpen } from "./access";
 import { planOf, requireOwnBattlefield } from "./battlefield";
 import { announceNewPlan } from "./invitations/new-plan";
-import { audienceOf } from "./invitees";
+import { viewersOf } from "./invitees";
 import { type GameRow, games } from "./schema";
 
 function toSchedule(ctx: Context, startAt: string, endAt: string | null) {
@@ -71,7 +71,7 @@ export async function revise(tx: Context, game: GameRow, changes: Partial<GameRo
   const before = await planOf(tx, game);
   const after = await planOf(tx, revised);
   if (changedParts(before, after).length > 0) await announceNewPlan(tx, revised, before, after);
-  askToRefresh(tx, await audienceOf(tx, game), "games", game.id);
+  askToRefresh(tx, await viewersOf(tx, game), "games", game.id);
 }
 
 export function updateGame(

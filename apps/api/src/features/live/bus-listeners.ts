@@ -16,7 +16,7 @@ export function subscribeLive(
   bus.subscribe("seatsChanged", ({ gameId, changes }) => feeds.of(gameId)?.frames.add(changes));
   bus.subscribe("playerSeated", ({ gameId, player }) => feeds.of(gameId)?.showPlayer(player));
   bus.subscribe("markerChanged", (marker) =>
-    feeds.of(marker.gameId)?.audience.send("marker", marker),
+    feeds.of(marker.gameId)?.followers.send("marker", marker),
   );
   bus.subscribe("messageSent", (message) => {
     const feed = feeds.of(message.gameId);
@@ -24,21 +24,21 @@ export function subscribeLive(
   });
 
   bus.subscribe("entitlementChanged", ({ userId }) => {
-    passes.doubt({ userId });
+    passes.recheck({ userId });
     stops.pauseIfLapsed(userId);
   });
 
   bus.subscribe("gameStateChanged", ({ gameId, state }) => {
     if (state === "live") return;
     feeds.evict(gameId);
-    passes.doubt({ gameId });
+    passes.recheck({ gameId });
   });
 
   bus.subscribe("membershipChanged", ({ gameId, userId, member }) => {
     const feed = feeds.of(gameId);
     if (member) return feed && feeds.keepUp(feed, feed.rereadPlayer(userId));
     feeds.evict(gameId, userId);
-    passes.doubt({ userId, gameId });
+    passes.recheck({ userId, gameId });
     stops.hide(gameId, userId);
     feed?.dropPlayer(userId);
     // Also to a phone that is in a pocket, and sends without following the game.
@@ -53,12 +53,12 @@ export function subscribeLive(
   });
 
   bus.subscribe("accountDeleted", ({ userId }) => {
-    passes.doubt({ userId });
+    passes.recheck({ userId });
     for (const feed of feeds.all()) feed.dropPlayer(userId);
   });
 
   bus.subscribe("eventsMissed", ({ since }) => {
-    passes.doubt({});
+    passes.recheck({});
     for (const feed of feeds.all()) void feeds.keepUp(feed, feed.catchUp(since));
   });
 }

@@ -21,7 +21,7 @@ const toMarker = (row: typeof markers.$inferSelect): LiveMarker => ({
   deletedAt: row.deletedAt?.toISOString() ?? null,
 });
 
-const standing = isNull(markers.deletedAt);
+const notRemoved = isNull(markers.deletedAt);
 
 async function findMarkers(ctx: Context, gameId: GameId, ...conditions: (SQL | undefined)[]) {
   const rows = await ctx.db
@@ -32,7 +32,7 @@ async function findMarkers(ctx: Context, gameId: GameId, ...conditions: (SQL | u
   return rows.map(toMarker);
 }
 
-export const readMarkers = (ctx: Context, gameId: GameId) => findMarkers(ctx, gameId, standing);
+export const readMarkers = (ctx: Context, gameId: GameId) => findMarkers(ctx, gameId, notRemoved);
 
 export function readMarkersChangedSince(ctx: Context, gameId: GameId, since: number) {
   const then = new Date(since);
@@ -42,7 +42,7 @@ export function readMarkersChangedSince(ctx: Context, gameId: GameId, since: num
 async function findRemovable(ctx: Context, pass: Pass, markerId: MarkerId, field: string) {
   const [marker] = await findMarkers(ctx, pass.gameId, eq(markers.id, markerId));
   if (!marker) throw new Refusal("not_found", "No such marker", { field });
-  if (pass.userId !== marker.creatorId && pass.userId !== pass.admission.organizerId) {
+  if (pass.userId !== marker.creatorId && pass.userId !== pass.access.organizerId) {
     throw new Refusal(
       "forbidden",
       "Only its creator or the organizer removes or restores a marker",
@@ -68,7 +68,7 @@ const insertMarker = (ctx: Context, gameId: GameId, creatorId: UserId, placed: P
     if (known) return known;
 
     const most = LIMITS.markersPerGame;
-    const onTheMap = and(eq(markers.gameId, gameId), standing);
+    const onTheMap = and(eq(markers.gameId, gameId), notRemoved);
     if (everPlaced > most && (await tx.db.$count(markers, onTheMap)) >= most) {
       throw new Refusal("limit_reached", `A game has at most ${most} markers. Remove one first.`, {
         reason: "markersPerGame",
@@ -89,7 +89,7 @@ export async function removeMarker(ctx: Context, pass: Pass, markerId: MarkerId)
     const [removed] = await tx.db
       .update(markers)
       .set({ deletedAt: currentDate(tx) })
-      .where(and(eq(markers.id, markerId), standing))
+      .where(and(eq(markers.id, markerId), notRemoved))
       .returning();
     if (removed) tx.publish("markerChanged", toMarker(removed));
   });

@@ -24,7 +24,7 @@ export function startLive(ctx: Context, bus: Bus, { io, rooms }: Sockets): Live 
   const passes = createPasses(ctx, createPassWatcher(ctx, feeds, stops));
   const dispatcher = createDispatcher(ctx, passes, createEventHandlers(ctx, passes, feeds, intake));
   subscribeLive(bus, io, passes, feeds, stops);
-  bus.subscribe("sharingPhoneChanged", (player) => passes.doubt(player));
+  bus.subscribe("sharingPhoneChanged", (player) => passes.recheck(player));
   bus.subscribe("relayChanged", ({ listening }) => dispatcher.trustPasses(listening));
 
   io.on("connection", (socket: PlayerSocket) => {

@@ -9,7 +9,7 @@ declare module "../../core/context" {
 }
 
 const AVATAR_PIXELS = 384;
-const LONGEST_SIDE = 16_384;
+const MAX_SIDE = 16_384;
 
 export interface Pictures {
   /** Draws the picture anew: upright, square, and with none of its metadata, GPS included. */
@@ -24,7 +24,7 @@ function checkSize({ width, height, format, isProgressive }: Metadata) {
   if (Math.floor((width * height) / 1_000_000) > megapixels) {
     throw new Refusal("too_large", `A photo of this kind is at most ${megapixels} megapixels`);
   }
-  if (Math.max(width, height) > LONGEST_SIDE) {
+  if (Math.max(width, height) > MAX_SIDE) {
     throw new Refusal("too_large", "A photo's side is at most 16,384 pixels");
   }
 }

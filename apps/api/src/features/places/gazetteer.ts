@@ -15,7 +15,7 @@ const WEIGHT = { whole: 300, start: 30, other: 1 };
 /** So that Vienne in France comes before Vienna, which the French also call Vienne. */
 const OTHER_NAME_WEIGHT = 0.01;
 /** Two Latin letters begin some name of nearly every town, where two Chinese ones are a name. */
-const LEAST_BYTES_FOR_OTHER_NAMES = 4;
+const MIN_BYTES_FOR_OTHER_NAMES = 4;
 
 const MAX_CORRECTED_WORDS = 3;
 
@@ -48,7 +48,7 @@ function scoreTowns(table: TownTable, words: string[], scores: Map<number, numbe
     }
   };
   scoreBy(table.foldedNames, 1);
-  if (Buffer.byteLength(typed) >= LEAST_BYTES_FOR_OTHER_NAMES) {
+  if (Buffer.byteLength(typed) >= MIN_BYTES_FOR_OTHER_NAMES) {
     scoreBy(table.foldedOtherNames, OTHER_NAME_WEIGHT);
   }
 }

@@ -6,7 +6,7 @@ import { readCursor, toPage } from "../../core/db/paging";
 import { changePair } from "../friends/pair";
 import { dropFriendship } from "../friends/requests";
 import { blocks } from "../friends/schema";
-import { partWays } from "../games/invitations/removal";
+import { removeFromEachOthersGames } from "../games/invitations/removal";
 import { games } from "../games/schema";
 import { notices } from "../notices/schema";
 import { personColumns, toPerson } from "../users/person";
@@ -29,7 +29,7 @@ export const blockUser = (ctx: Context, blockerId: UserId, blockedId: UserId) =>
       .values({ blockerId, blockedId, createdAt: currentDate(tx) })
       .onConflictDoNothing();
     if (friendship) await dropFriendship(tx, friendship);
-    await partWays(tx, blockerId, blockedId, "block");
+    await removeFromEachOthersGames(tx, blockerId, blockedId, "block");
     await dropNoticesFrom(tx, blockerId, blockedId);
     // Each game names the blocked people in it.
     askToRefresh(tx, [blockerId], "games");

@@ -1,4 +1,4 @@
-import { type BattlefieldFeature, FEATURE_KINDS, LEAST_VERTICES } from "@rtgo/shared";
+import { type BattlefieldFeature, FEATURE_KINDS, MIN_VERTICES } from "@rtgo/shared";
 import Check from "lucide-react-native/icons/check";
 import List from "lucide-react-native/icons/list";
 import MapPin from "lucide-react-native/icons/map-pin";
@@ -53,7 +53,7 @@ export function Toolbar({ drawing, far, onFinish, onListFeatures }: ToolbarProps
               icon: Check,
               label: t("battlefields.finish"),
               fill: "accent",
-              disabled: draft.coords.length < LEAST_VERTICES[draft.kind],
+              disabled: draft.coords.length < MIN_VERTICES[draft.kind],
               onPress: () => onFinish(draft),
             },
           ]}

@@ -1,12 +1,12 @@
-import { type BattlefieldFeature, LEAST_VERTICES } from "@rtgo/shared";
+import { type BattlefieldFeature, MIN_VERTICES } from "@rtgo/shared";
 import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { type MapPin, type MapShape, type Scene, toLatLng } from "../../map";
 import { featurePin, featureShapes } from "./battlefield-scene";
 
 function draftShapes({ id, kind, coords, color }: BattlefieldFeature): MapShape[] {
-  if (coords.length < LEAST_VERTICES.path) return [];
-  const isArea = kind === "area" && coords.length >= LEAST_VERTICES.area;
+  if (coords.length < MIN_VERTICES.path) return [];
+  const isArea = kind === "area" && coords.length >= MIN_VERTICES.area;
   return [{ id, kind: isArea ? "area" : "path", coords, color, draft: true }];
 }
 

@@ -9,7 +9,7 @@ interface MessageFieldProps {
   onChange(text: string): void;
 }
 
-const MOST_LINES = 5;
+const MAX_LINES = 5;
 
 /** A capsule that grows with its text. An unseen copy of the text gives it its height. */
 export function MessageField({ value, placeholder, onChange }: MessageFieldProps) {
@@ -19,7 +19,7 @@ export function MessageField({ value, placeholder, onChange }: MessageFieldProps
   return (
     <View style={styles.capsule}>
       <View style={styles.padded}>
-        <Text aria-hidden numberOfLines={value ? MOST_LINES : 1} style={styles.ruler}>
+        <Text aria-hidden numberOfLines={value ? MAX_LINES : 1} style={styles.ruler}>
           {`${value.slice(0, 500)}\u200b`}
         </Text>
       </View>

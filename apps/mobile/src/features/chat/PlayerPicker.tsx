@@ -6,7 +6,7 @@ import { matchesSearch } from "../../format/search";
 import { space } from "../../theme";
 import { Avatar, ListRow, SheetField, Text } from "../../ui";
 
-const MOST_SHOWN = 30;
+const MAX_SHOWN = 30;
 const SEARCH_FROM = 9;
 
 export function PlayerPicker(props: { players: Person[]; onChoose(player: Person): void }) {
@@ -16,7 +16,7 @@ export function PlayerPicker(props: { players: Person[]; onChoose(player: Person
   const found = players
     .filter((player) => matchesSearch(player, typed))
     .sort((a, b) => a.displayName.localeCompare(b.displayName));
-  const hidden = found.length - MOST_SHOWN;
+  const hidden = found.length - MAX_SHOWN;
 
   return (
     <>
@@ -30,7 +30,7 @@ export function PlayerPicker(props: { players: Person[]; onChoose(player: Person
           />
         </View>
       )}
-      {found.slice(0, MOST_SHOWN).map((player) => (
+      {found.slice(0, MAX_SHOWN).map((player) => (
         <ListRow
           key={player.id}
           title={player.displayName}

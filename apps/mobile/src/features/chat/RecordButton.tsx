@@ -16,7 +16,7 @@ interface RecordButtonProps {
   onGrip(grip: Grip): void;
 }
 
-const LONGEST_TAP_MS = 350;
+const MAX_TAP_MS = 350;
 const CANCEL_SLIDE = 80;
 
 /** Hold and let go to send. A tap records hands-free, which is also a screen reader's way. */
@@ -46,7 +46,7 @@ export function RecordButton({ take, grip, onGrip }: RecordButtonProps) {
     // By the touch's own times, since opening the microphone can hold up the release's handler.
     const heldMs = event.nativeEvent.timestamp - touch.current.downStamp;
     if (slidAway(event)) take.cancel();
-    else if (heldMs > LONGEST_TAP_MS) void take.send();
+    else if (heldMs > MAX_TAP_MS) void take.send();
   }
 
   // A permission prompt or a call took the touch. Speech is kept, and nothing new starts unasked.
@@ -57,7 +57,7 @@ export function RecordButton({ take, grip, onGrip }: RecordButtonProps) {
   }
 
   function activateWithoutTouch() {
-    if (performance.now() - touch.current.upAt > LONGEST_TAP_MS) take.start();
+    if (performance.now() - touch.current.upAt > MAX_TAP_MS) take.start();
   }
 
   return (

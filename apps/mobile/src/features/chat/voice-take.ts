@@ -19,7 +19,7 @@ interface TakeOptions {
 
 export type VoiceTake = ReturnType<typeof createVoiceTake>;
 
-const SHORTEST_S = 0.5;
+const MIN_DURATION_S = 0.5;
 const TICK_MS = 200;
 const IDLE: TakeState = { phase: "idle", seconds: 0 };
 
@@ -90,7 +90,7 @@ export function createVoiceTake({ recorder, clock, onRecorded, onProblem }: Take
       const take = close();
       if (!take) return;
       const file = await take.audio;
-      if (take.seconds < SHORTEST_S) {
+      if (take.seconds < MIN_DURATION_S) {
         discard(file);
         return onProblem("tooShort");
       }

@@ -36,7 +36,7 @@ export function SubscriptionSection() {
       ? t("entitlements.statusWithPlan", { status: title, months: PLAN_TERMS[plan].months })
       : title;
 
-  function standing() {
+  function statusRows() {
     if (!activating && tone !== "warning") {
       return <ListRow bold icon={active ? BadgeCheck : Lock} title={heading} subtitle={detail} />;
     }
@@ -50,7 +50,7 @@ export function SubscriptionSection() {
   return (
     <View>
       <SectionHeader title={t("entitlements.title")} />
-      {standing()}
+      {statusRows()}
       {canBuy && !activating && (
         <ListRow
           chevron

@@ -2,7 +2,7 @@ import type { Friendship, Position } from "@rtgo/shared";
 import { useTranslation } from "react-i18next";
 import { useAccount } from "../../client-context";
 import { ButtonRow, Chip, ChipRow } from "../../ui";
-import { standingOf } from "../people/relation";
+import { relationOf } from "../people/relation";
 import { ChangeButton } from "./ChangeButton";
 import { FriendStatus } from "./FriendStatus";
 import { PersonRow } from "./PersonRow";
@@ -16,9 +16,9 @@ interface FriendRowProps {
 
 export function FriendRow({ friendship, position, onPress }: FriendRowProps) {
   const { t } = useTranslation();
-  const standing = standingOf(friendship, useAccount().userId);
+  const relation = relationOf(friendship, useAccount().userId);
   const { id, person } = friendship;
-  const answers = standing === "incoming" && (
+  const answers = relation === "incoming" && (
     <ButtonRow>
       <ChangeButton
         person={person}
@@ -37,7 +37,7 @@ export function FriendRow({ friendship, position, onPress }: FriendRowProps) {
   return (
     <PersonRow person={person} onPress={onPress} action={answers} stacked>
       <ChipRow>
-        {standing === "accepted" ? (
+        {relation === "accepted" ? (
           position ? (
             <FriendStatus position={position} />
           ) : (

@@ -18,7 +18,7 @@ import {
   itemsOf,
 } from "../../ui";
 import { PersonSheet } from "../people/PersonSheet";
-import { STANDINGS, standingOf } from "../people/relation";
+import { RELATIONS, relationOf } from "../people/relation";
 import { FriendRow } from "./FriendRow";
 import { LockedStatusRow, ShowOnMapRow } from "./StatusRows";
 import { useFriendStatuses } from "./use-friend-statuses";
@@ -34,9 +34,9 @@ export function FriendsTab() {
   const friendships = itemsOf(list.data);
   const opened = friendships.find(({ id }) => id === openId);
   const openedStatus = opened && statuses.get(opened.person.id);
-  const sections = STANDINGS.map((key) => ({
+  const sections = RELATIONS.map((key) => ({
     key,
-    data: friendships.filter((each) => standingOf(each, userId) === key),
+    data: friendships.filter((each) => relationOf(each, userId) === key),
   })).filter(({ data }) => data.length > 0);
   const find = { label: t("friends.find"), onPress: () => navigation.navigate("FindFriends") };
 

@@ -16,10 +16,10 @@ export function useJoin({ id: gameId, invitation }: Game) {
   const delivery = useMutation({ mutationFn: () => invitations.deliver(gameId) });
 
   async function join() {
-    if (invitation && !invitations.isAdmitted(invitation)) {
+    if (invitation && !invitations.isConfirmedPlayer(invitation)) {
       const outcome = await delivery.mutateAsync();
       if (outcome === "waiting") toast({ message: t("invitations.joinNeedsSignal") });
-      if (!invitations.isAdmitted(invitation)) return;
+      if (!invitations.isConfirmedPlayer(invitation)) return;
     }
     await gate({ to: "join", gameId }, () => navigation.navigate("LiveMap", { gameId }));
   }

@@ -5,7 +5,7 @@ import UserMinus from "lucide-react-native/icons/user-minus";
 import { useTranslation } from "react-i18next";
 import { useAccount } from "../../client-context";
 import { ListRow, useConfirm } from "../../ui";
-import { standingOf, type FriendshipRef } from "./relation";
+import { relationOf, type FriendshipRef } from "./relation";
 import { useBlock } from "./use-block";
 import { useFriendChange } from "./use-friend-change";
 
@@ -21,7 +21,7 @@ export function PersonActions({ person, friendship, onReport, onDone }: PersonAc
   const { userId } = useAccount();
   const confirm = useConfirm();
   const name = person.displayName;
-  const standing = friendship && standingOf(friendship, userId);
+  const relation = friendship && relationOf(friendship, userId);
 
   const remove = useFriendChange(async (api) => {
     if (friendship) await api.removeFriend({ params: { id: friendship.id } });
@@ -38,13 +38,13 @@ export function PersonActions({ person, friendship, onReport, onDone }: PersonAc
 
   return (
     <>
-      {(standing === "accepted" || standing === "outgoing") && (
+      {(relation === "accepted" || relation === "outgoing") && (
         <ListRow
           icon={UserMinus}
-          title={t(standing === "accepted" ? "friends.person.unfriend" : "friends.person.withdraw")}
+          title={t(relation === "accepted" ? "friends.person.unfriend" : "friends.person.withdraw")}
           disabled={remove.isPending}
           onPress={async () =>
-            (standing === "outgoing" || (await isSure("unfriend"))) && remove.mutate()
+            (relation === "outgoing" || (await isSure("unfriend"))) && remove.mutate()
           }
         />
       )}

@@ -1,4 +1,4 @@
-import { LONGEST_REPORT, REPORT_REASONS, type Person, type ReportReason } from "@rtgo/shared";
+import { MAX_REPORT_LENGTH, REPORT_REASONS, type Person, type ReportReason } from "@rtgo/shared";
 import { useMutation } from "@tanstack/react-query";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -40,7 +40,7 @@ export function ReportForm({ person, onSent }: { person: Person; onSent(): void 
           multiline
           label={t("friends.report.details")}
           hint={t("friends.report.hint", { name: person.displayName })}
-          maxLength={LONGEST_REPORT}
+          maxLength={MAX_REPORT_LENGTH}
           value={details}
           onChangeText={setDetails}
         />

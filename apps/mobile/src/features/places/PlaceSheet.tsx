@@ -9,7 +9,7 @@ import { useAccount } from "../../client-context";
 import { space, target } from "../../theme";
 import { ListRow, Loaded, Sheet, SheetField, Text, useSettledText } from "../../ui";
 
-const MOST_SHOWN = 6;
+const MAX_SHOWN = 6;
 
 interface PlaceSheetProps {
   open: boolean;
@@ -82,7 +82,7 @@ function PlaceSearch({ onPick }: Pick<PlaceSheetProps, "onPick">) {
         ) : (
           <Loaded query={found}>
             {({ items }) =>
-              items.length > 0 ? items.slice(0, MOST_SHOWN).map(row) : note(t("places.none"))
+              items.length > 0 ? items.slice(0, MAX_SHOWN).map(row) : note(t("places.none"))
             }
           </Loaded>
         )}
@@ -97,5 +97,5 @@ function PlaceSearch({ onPick }: Pick<PlaceSheetProps, "onPick">) {
 const styles = StyleSheet.create({
   inset: { paddingHorizontal: space.lg, paddingVertical: space.sm },
   // Room for a full list, so that the sheet keeps its height while the user types.
-  results: { minHeight: MOST_SHOWN * (target.button + space.lg) },
+  results: { minHeight: MAX_SHOWN * (target.button + space.lg) },
 });

@@ -14,7 +14,7 @@ import { refusalFor, staleAnswer } from "./refusals";
 import type { InvitationRow } from "./schema";
 import { factsOf } from "./store";
 
-const MOST_PHONES = 10;
+const MAX_PHONES = 10;
 
 export interface Situation {
   game: GameRow;
@@ -36,7 +36,7 @@ const newAnswer = ({ row, now }: Situation) => ({
 });
 
 const withPhone = (phones: AnswerPhone[], phone: AnswerPhone | undefined) =>
-  phone ? [...phones.filter(({ id }) => id !== phone.id), phone].slice(-MOST_PHONES) : phones;
+  phone ? [...phones.filter(({ id }) => id !== phone.id), phone].slice(-MAX_PHONES) : phones;
 
 /** The invitation after an answer. Its version is the same when the answer was no news. */
 export function applyAnswer(situation: Situation, input: AnswerInput): InvitationRow {
@@ -101,7 +101,7 @@ export function applyUndo(situation: Situation, input: UndoInput, arrived: boole
   return {
     ...row,
     ...newAnswer(situation),
-    // With no answer standing, there is none that another phone could overwrite.
+    // With no answer given, there is none that another phone could overwrite.
     ...(meaningOf({ state }).awaitsAnswer && { answerVersion: 0 }),
     state,
     declineReason,

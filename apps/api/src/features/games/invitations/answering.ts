@@ -23,8 +23,8 @@ import { saveMove, withLockedInvitation } from "./store";
 /** Takes no lock: an unfriending under way waits for the game's, and so comes after the answer. */
 async function isFriendOfOrganizer(tx: Context, { organizerId }: GameRow, userId: UserId) {
   if (!organizerId) return false;
-  const standing = and(friendshipOf(organizerId, userId), eq(friendships.state, "accepted"));
-  return (await tx.db.$count(friendships, standing)) > 0;
+  const areFriends = and(friendshipOf(organizerId, userId), eq(friendships.state, "accepted"));
+  return (await tx.db.$count(friendships, areFriends)) > 0;
 }
 
 function respond(

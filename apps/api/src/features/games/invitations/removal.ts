@@ -66,7 +66,12 @@ export function removeInvitee(ctx: Context, userId: UserId, id: InvitationId): P
  * Applies an unfriending or a block to the games that either user organizes, and sends no notice.
  * Call it after the friendship is deleted, in the same transaction.
  */
-export async function partWays(tx: Context, one: UserId, other: UserId, how: "unfriend" | "block") {
+export async function removeFromEachOthersGames(
+  tx: Context,
+  one: UserId,
+  other: UserId,
+  how: "unfriend" | "block",
+) {
   const hosts = (organizerId: UserId, inviteeId: UserId) => {
     const invited = tx.db
       .select({ id: invitations.gameId })

@@ -49,7 +49,7 @@ export const invitations = pgTable(
     /** The version that the invitee was looking at, and the one that their answer made. */
     answeredOnVersion: integer().notNull().default(0),
     answerVersion: integer().notNull().default(0),
-    /** The phones that gave the standing answer, each with its latest turn. */
+    /** The phones that gave the current answer, each with its latest turn. */
     answerPhones: jsonb().notNull().default([]).$type<AnswerPhone[]>(),
     undoPoint: jsonb().$type<UndoPoint>(),
 

@@ -5,7 +5,7 @@ import { createChatOrder } from "../../chat/order";
 import { readMarkersChangedSince } from "../markers";
 import { readSeatChanges } from "../positions/seats";
 import { readPlayer } from "../roster";
-import { createAudience } from "./followers";
+import { createFollowers } from "./followers";
 import { createFrames } from "./frames";
 import { readSnapshot } from "./snapshot";
 
@@ -13,11 +13,11 @@ export type Feed = ReturnType<typeof createFeed>;
 
 /** Everything that this server sends about one live game. It exists while a socket follows it. */
 export function createFeed(ctx: Context, rooms: Rooms, gameId: GameId, listening: Promise<void>) {
-  const audience = createAudience(rooms, gameId);
-  const frames = createFrames(ctx.clock, gameId, (frame) => audience.send("position", frame));
+  const followers = createFollowers(rooms, gameId);
+  const frames = createFrames(ctx.clock, gameId, (frame) => followers.send("position", frame));
   const chat = createChatOrder(ctx, gameId, (message) => {
-    if (message.recipientId === null) audience.send("chat", message);
-    else audience.sendTo([message.senderId, message.recipientId], "chat", message);
+    if (message.recipientId === null) followers.send("chat", message);
+    else followers.sendTo([message.senderId, message.recipientId], "chat", message);
   });
   /** The players that sockets were told of, with their seats. */
   const team = new Map<UserId, number | null>();
@@ -30,11 +30,11 @@ export function createFeed(ctx: Context, rooms: Rooms, gameId: GameId, listening
   }
 
   function showPlayer(player: Player) {
-    audience.send("player", { gameId, player: { ...player, seat: note(player) } });
+    followers.send("player", { gameId, player: { ...player, seat: note(player) } });
   }
 
   function dropPlayer(userId: UserId) {
-    if (team.delete(userId)) audience.send("player:left", { gameId, userId });
+    if (team.delete(userId)) followers.send("player:left", { gameId, userId });
   }
 
   const snapshot = shareRuns(async () => {
@@ -46,7 +46,7 @@ export function createFeed(ctx: Context, rooms: Rooms, gameId: GameId, listening
   });
 
   return {
-    audience,
+    followers,
     frames,
     chat,
     snapshot,
@@ -70,7 +70,7 @@ export function createFeed(ctx: Context, rooms: Rooms, gameId: GameId, listening
       for (const userId of before.keys()) dropPlayer(userId);
       frames.add(await readSeatChanges(ctx, gameId));
       const changed = await readMarkersChangedSince(ctx, gameId, since);
-      for (const marker of changed) audience.send("marker", marker);
+      for (const marker of changed) followers.send("marker", marker);
       await chat.catchUp();
     },
   };

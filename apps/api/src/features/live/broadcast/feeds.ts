@@ -14,8 +14,8 @@ export function createFeeds(ctx: Context, rooms: Rooms, bus: GameFollowing) {
   function unfollow(socket: PlayerSocket, gameId: GameId) {
     socket.data.gameIds.delete(gameId);
     const feed = feeds.get(gameId);
-    feed?.audience.remove(socket);
-    if (!feed?.audience.isEmpty()) return;
+    feed?.followers.remove(socket);
+    if (!feed?.followers.isEmpty()) return;
     feed.frames.stop();
     feeds.delete(gameId);
     bus.unfollow(gameId);
@@ -23,8 +23,8 @@ export function createFeeds(ctx: Context, rooms: Rooms, bus: GameFollowing) {
 
   /** Takes a user's sockets off a game, or everyone's, and returns them. */
   function evict(gameId: GameId, userId?: UserId): PlayerSocket[] {
-    const audience = feeds.get(gameId)?.audience;
-    const sockets = (userId ? audience?.socketsOf(userId) : audience?.all()) ?? [];
+    const followers = feeds.get(gameId)?.followers;
+    const sockets = (userId ? followers?.socketsOf(userId) : followers?.all()) ?? [];
     for (const socket of sockets) unfollow(socket, gameId);
     return sockets;
   }
@@ -38,14 +38,14 @@ export function createFeeds(ctx: Context, rooms: Rooms, bus: GameFollowing) {
     const feed = feeds.get(gameId) ?? createFeed(ctx, rooms, gameId, bus.follow(gameId));
     feeds.set(gameId, feed);
     socket.data.gameIds.add(gameId);
-    feed.audience.add(socket);
-    feed.audience.hold(socket, "joining");
+    feed.followers.add(socket);
+    feed.followers.hold(socket, "joining");
     try {
       const snapshot = await feed.snapshot();
       await confirm();
       if (socket.disconnected) unfollow(socket, gameId);
       // After the ack, so that the snapshot overwrites nothing newer.
-      setImmediate(() => feed.audience.release(socket, "joining"));
+      setImmediate(() => feed.followers.release(socket, "joining"));
       return snapshot;
     } catch (error) {
       unfollow(socket, gameId);
@@ -57,7 +57,7 @@ export function createFeeds(ctx: Context, rooms: Rooms, bus: GameFollowing) {
   async function keepUp(feed: Feed, work: Promise<void>) {
     await work.catch((err) => {
       ctx.log.warn({ err }, "a game's feed failed");
-      for (const socket of feed.audience.all()) socket.conn.close();
+      for (const socket of feed.followers.all()) socket.conn.close();
     });
   }
 

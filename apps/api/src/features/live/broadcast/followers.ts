@@ -2,18 +2,18 @@ import type { GameId, ServerEventName, ServerPayloads, UserId } from "@rtgo/shar
 import type { Rooms } from "../../../core/sockets/server";
 import type { PlayerSocket } from "../../../core/sockets/types";
 
-/** Why a socket is sent nothing for now: its snapshot is being read, or its pass is in doubt. */
-type Hold = "joining" | "doubt";
+/** Why a socket is sent nothing for now: its snapshot is being read, or its pass is being checked again. */
+type Hold = "joining" | "recheck";
 
 interface Withheld {
   holds: Set<Hold>;
   events: [ServerEventName, unknown][];
 }
 
-const MOST_WITHHELD = 2000;
+const MAX_WITHHELD = 2000;
 
 /** This server's sockets that follow one game. A socket on hold gets its events late, or never. */
-export function createAudience(rooms: Rooms, gameId: GameId) {
+export function createFollowers(rooms: Rooms, gameId: GameId) {
   const room = `game:${gameId}`;
   const sockets = new Set<PlayerSocket>();
   const onHold = new Map<PlayerSocket, Withheld>();
@@ -22,7 +22,7 @@ export function createAudience(rooms: Rooms, gameId: GameId) {
     const { events } = onHold.get(socket) ?? {};
     if (!events) socket.emit(event, payload);
     // The phone reconnects, and takes a snapshot.
-    else if (events.push([event, payload]) > MOST_WITHHELD) socket.conn.close();
+    else if (events.push([event, payload]) > MAX_WITHHELD) socket.conn.close();
   }
 
   const socketsOf = (...userIds: UserId[]) =>

@@ -2,7 +2,7 @@ import { type Clock, encodePositionFrame, type GameId, type SeatPosition } from 
 import type { SeatChange } from "../../../core/bus";
 
 /** Commits set the pace, one a second. This bounds it while phones empty their queues. */
-const LEAST_GAP_MS = 200;
+const MIN_GAP_MS = 200;
 
 /** Gathers a game's changes into frames, with the newest of each seat. */
 export function createFrames(clock: Clock, gameId: GameId, send: (frame: string) => void) {
@@ -27,7 +27,7 @@ export function createFrames(clock: Clock, gameId: GameId, send: (frame: string)
         unsent.set(position.seat, position);
       }
       if (cancelWait || unsent.size === 0) return;
-      const waitMs = sentAt + LEAST_GAP_MS - clock.elapsed();
+      const waitMs = sentAt + MIN_GAP_MS - clock.elapsed();
       if (waitMs > 0) cancelWait = clock.after(waitMs, sendNow);
       else sendNow();
     },

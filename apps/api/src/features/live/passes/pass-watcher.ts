@@ -4,16 +4,16 @@ import type { Feeds } from "../broadcast/feeds";
 import { isLapse, type SharingStops } from "../sharing/stop-sharing";
 import type { Pass, PassWatcher } from "./passes";
 
-/** What happens to a player's traffic when their access is in doubt, holds, or ends. */
+/** What happens to a player's traffic when their access is being checked again, holds, or ends. */
 export function createPassWatcher(ctx: Context, feeds: Feeds, stops: SharingStops): PassWatcher {
   const eachSocket = (action: "hold" | "release") => (pass: Pass) => {
-    const audience = feeds.of(pass.gameId)?.audience;
-    for (const socket of audience?.socketsOf(pass.userId) ?? [])
-      audience?.[action](socket, "doubt");
+    const followers = feeds.of(pass.gameId)?.followers;
+    for (const socket of followers?.socketsOf(pass.userId) ?? [])
+      followers?.[action](socket, "recheck");
   };
 
   return {
-    doubted: eachSocket("hold"),
+    unconfirmed: eachSocket("hold"),
     confirmed: eachSocket("release"),
     refused({ gameId, userId }, error) {
       if (isLapse(error)) stops.pause(gameId, userId);

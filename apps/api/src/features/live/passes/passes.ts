@@ -1,19 +1,19 @@
 import type { GameId, UserId } from "@rtgo/shared";
 import type { Context } from "../../../core/context";
-import { type Admission, admit } from "../../entitlements/guard";
+import { type GameAccess, requireGameAccess } from "../../entitlements/guard";
 
 /** The guard's "yes" to one player in one game, kept so that a fix costs no query. */
 export interface Pass {
   readonly userId: UserId;
   readonly gameId: GameId;
-  admission: Admission;
+  access: GameAccess;
   /** For after a wait: throws what the guard refused with, if it has since. */
   assertNotLost(): void;
 }
 
 export interface PassWatcher {
   /** The guard is being asked again. Nothing may reach the player until it has answered. */
-  doubted(pass: Pass): void;
+  unconfirmed(pass: Pass): void;
   confirmed(pass: Pass): void;
   lost(pass: Pass, error: unknown): void;
   /** A "no" to someone who had no pass here. */
@@ -25,7 +25,7 @@ export interface Passes {
   /** The same, but asks the guard even if a pass is kept. */
   obtainFresh(userId: UserId, gameId: GameId): Promise<Pass>;
   /** Asks the guard again about every pass that matches. */
-  doubt(which: { userId?: UserId; gameId?: GameId }): void;
+  recheck(which: { userId?: UserId; gameId?: GameId }): void;
   stop(): Promise<void>;
 }
 
@@ -52,15 +52,15 @@ export function createPasses(ctx: Context, watcher: PassWatcher): Passes {
     return slot;
   }
 
-  function grant(slot: Slot, admission: Admission): Pass {
+  function grant(slot: Slot, access: GameAccess): Pass {
     const { userId, gameId } = slot;
     const assertNotLost = () => {
       if (slot.loss) throw slot.loss.error;
     };
-    slot.pass ??= { userId, gameId, admission, assertNotLost };
-    slot.pass.admission = admission;
+    slot.pass ??= { userId, gameId, access, assertNotLost };
+    slot.pass.access = access;
     slot.asking = undefined;
-    slot.cancelExpiry = ctx.clock.after(admission.validUntil - ctx.clock.now(), () => doubt(slot));
+    slot.cancelExpiry = ctx.clock.after(access.validUntil - ctx.clock.now(), () => recheck(slot));
     watcher.confirmed(slot.pass);
     return slot.pass;
   }
@@ -78,7 +78,9 @@ export function createPasses(ctx: Context, watcher: PassWatcher): Passes {
   async function ask(slot: Slot): Promise<Pass> {
     for (;;) {
       slot.outdated = false;
-      const [answer] = await Promise.allSettled([admit(ctx, slot.userId, slot.gameId, "live")]);
+      const [answer] = await Promise.allSettled([
+        requireGameAccess(ctx, slot.userId, slot.gameId, "live"),
+      ]);
       if (slot.outdated) continue;
       return answer.status === "fulfilled"
         ? grant(slot, answer.value)
@@ -86,11 +88,11 @@ export function createPasses(ctx: Context, watcher: PassWatcher): Passes {
     }
   }
 
-  function doubt(slot: Slot) {
+  function recheck(slot: Slot) {
     slot.outdated = true;
     if (slot.asking || !slot.pass) return;
     slot.cancelExpiry?.();
-    watcher.doubted(slot.pass);
+    watcher.unconfirmed(slot.pass);
     slot.asking = ask(slot);
     // The watcher has been told.
     slot.asking.catch(() => {});
@@ -101,19 +103,19 @@ export function createPasses(ctx: Context, watcher: PassWatcher): Passes {
     if (slot.asking) return slot.asking;
     if (!slot.pass) return (slot.asking = ask(slot));
     // A busy server's timer can be late.
-    if (slot.pass.admission.validUntil <= ctx.clock.now()) doubt(slot);
+    if (slot.pass.access.validUntil <= ctx.clock.now()) recheck(slot);
     return slot.asking ?? slot.pass;
   }
 
   return {
     obtain,
     obtainFresh(userId, gameId) {
-      doubt(slotFor(userId, gameId));
+      recheck(slotFor(userId, gameId));
       return obtain(userId, gameId);
     },
-    doubt({ userId, gameId }) {
+    recheck({ userId, gameId }) {
       const candidates = userId ? [...(slots.get(userId)?.values() ?? [])] : allSlots();
-      for (const slot of candidates) if (!gameId || slot.gameId === gameId) doubt(slot);
+      for (const slot of candidates) if (!gameId || slot.gameId === gameId) recheck(slot);
     },
     async stop() {
       await Promise.allSettled(allSlots().map(({ asking }) => asking));

@@ -45,7 +45,7 @@ interface DatedFix {
 }
 
 interface Sender {
-  admission: Pass["admission"];
+  access: Pass["access"];
   seat: Promise<TrackedSeat>;
   heardAt: number;
 }
@@ -92,16 +92,16 @@ export function createPositionIntake(ctx: Context, countPhones: () => number): P
     commit: async (reports) => publishSeatChanges(ctx, await storeFixes(ctx.db, reports)),
   });
 
-  /** The seat is read again whenever the pass was in doubt, as when another phone took over. */
+  /** The seat is read again whenever the pass was checked again, as when another phone took over. */
   function senderOf(pass: Pass, sessionId: string): Sender {
-    const { gameId, userId, admission } = pass;
+    const { gameId, userId, access } = pass;
     let sender = senders.get(pass);
-    if (sender?.admission !== admission) {
+    if (sender?.access !== access) {
       const seat = takeSeat(ctx, gameId, userId, sessionId).then(({ newest, ...rest }) => ({
         ...rest,
         track: { believed: newest ?? undefined },
       }));
-      senders.set(pass, (sender = { admission, seat, heardAt: ctx.clock.now() }));
+      senders.set(pass, (sender = { access, seat, heardAt: ctx.clock.now() }));
       seat.catch(() => senders.delete(pass));
     }
     return sender;
@@ -144,7 +144,7 @@ export function createPositionIntake(ctx: Context, countPhones: () => number): P
       ),
     async receive(pass, phone, fixes) {
       const now = ctx.clock.now();
-      const liveStartedAt = pass.admission.liveStartedAt?.getTime() ?? now;
+      const liveStartedAt = pass.access.liveStartedAt?.getTime() ?? now;
       const dated = fixes.map((fix) => ({ fix, recordedAt: Date.parse(fix.recordedAt) }));
       const faults = dated.map(({ fix, recordedAt }) =>
         faultOf(fix, { recordedAt, now, liveStartedAt }),

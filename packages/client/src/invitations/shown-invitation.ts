@@ -8,7 +8,7 @@ import {
 import { z } from "zod";
 import type { Queued } from "../outbox/kinds";
 
-const standingSchema = invitationSchema.pick({
+const shownAnswerSchema = invitationSchema.pick({
   state: true,
   needsReconfirm: true,
   acceptedPlan: true,
@@ -21,7 +21,7 @@ const stepSchema = z.object({
   gameTitle: z.string(),
   turn: z.number(),
   /** What the phone shows until the server has answered. */
-  shows: standingSchema,
+  shows: shownAnswerSchema,
 });
 
 /** An answer or an undo, as it waits in the outbox. */
@@ -57,4 +57,4 @@ export function showInvitation(
   return step ? { ...known, ...step.shows, waiting: true } : { ...known, waiting: false };
 }
 
-export const standingOf = (invitation: Invitation) => standingSchema.parse(invitation);
+export const shownAnswerOf = (invitation: Invitation) => shownAnswerSchema.parse(invitation);
