@@ -13,10 +13,12 @@ interface Fixtures {
   world: World;
   /** Opens the app on one more phone: signed in as `player`, or freshly installed for `null`. */
   phone(player: Player | null, options?: PhoneOptions): Promise<Phone>;
+  /** Lets time pass at once on the server, and on these phones, which need a `movableClock`. */
+  passTime(ms: number, phones: Phone[]): Promise<void>;
 }
 
 export const test = base.extend<Fixtures, { server: Server; serverScript: string }>({
-  serverScript: ["apps/api/src/main.ts", { scope: "worker", option: true }],
+  serverScript: ["packages/testing/src/serve.ts", { scope: "worker", option: true }],
 
   server: [
     async ({ serverScript }, use) => {
@@ -28,6 +30,16 @@ export const test = base.extend<Fixtures, { server: Server; serverScript: string
   ],
 
   world: ({ server }, use) => use(createWorld(server.url)),
+
+  async passTime({ server }, use) {
+    let passedMs = 0;
+    await use(async (ms, phones) => {
+      passedMs += ms;
+      await server.moveClock(ms);
+      await Promise.all(phones.map(({ page }) => page.clock.fastForward(ms)));
+    });
+    await server.moveClock(-passedMs);
+  },
 
   async phone({ browser, server }, use) {
     const phones: Phone[] = [];

@@ -14,6 +14,8 @@ export interface PhoneOptions extends BrowserContextOptions {
   /** `denied` refuses the location permission. */
   at?: LatLng | "denied";
   batteryPct?: number;
+  /** For `passTime` and `page.clock`. */
+  movableClock?: boolean;
 }
 
 interface Movement {
@@ -32,7 +34,7 @@ export async function openPhone(
   browser: Browser,
   url: string,
   player: Player | null,
-  { path = "/", at = LYON, batteryPct = 80, ...contextOptions }: PhoneOptions = {},
+  { path = "/", at = LYON, batteryPct = 80, movableClock, ...contextOptions }: PhoneOptions = {},
 ) {
   const context = await browser.newContext({
     baseURL: url,
@@ -73,6 +75,14 @@ export async function openPhone(
   });
 
   await pauseBetweenTaps(page);
+  if (movableClock) {
+    await context.clock.install();
+    // Chromium stamps a fix by the real clock.
+    await page.addInitScript(() =>
+      Object.defineProperty(GeolocationPosition.prototype, "timestamp", { get: () => Date.now() }),
+    );
+  }
+
   const setOffline = await fitSignal(page, url);
 
   let position = at === "denied" ? LYON : at;

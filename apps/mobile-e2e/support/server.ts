@@ -9,6 +9,8 @@ import { BUN, ROOT, WEB_DIR } from "./paths";
 
 export interface Server {
   url: string;
+  /** Only the test server can. A negative time sets its date back. */
+  moveClock(ms: number): Promise<void>;
   stop(): Promise<void>;
 }
 
@@ -35,13 +37,13 @@ export async function startServer(script: string, settings = {}): Promise<Server
   let output = "";
   for (const stream of [child.stdout, child.stderr]) stream.on("data", (text) => (output += text));
 
-  const url = `http://127.0.0.1:${PORT}`;
+  const address = () => /http:\/\/127\.0\.0\.1:\d+/.exec(output)?.[0];
   const stop = async () => {
     child.kill();
     await exited;
     await rm(DATA_DIR, { recursive: true });
   };
-  const settled = () => child.exitCode !== null || output.includes(url);
+  const settled = () => child.exitCode !== null || address() !== undefined;
   try {
     await expect.poll(settled, { timeout: 90_000, intervals: [200] }).toBe(true);
     expect(child.exitCode, output).toBeNull();
@@ -49,5 +51,11 @@ export async function startServer(script: string, settings = {}): Promise<Server
     await stop();
     throw error;
   }
-  return { url, stop };
+
+  async function moveClock(ms: number) {
+    output = "";
+    child.stdin.write(`${ms}\n`);
+    await expect.poll(() => output, { intervals: [10] }).toContain("moved");
+  }
+  return { url: address()!, moveClock, stop };
 }

@@ -61,7 +61,7 @@ test("a voice message that can't be uploaded says so, survives a restart, and go
   phone,
 }) => {
   const { ana, bo, game, storedFor } = await liveGameOfThree(world);
-  const p = await openChat(phone, ana, game);
+  const p = await openChat(phone, ana, game, { movableClock: true });
   let uploads = 0;
   await p.page.route("**/media", (route) => {
     uploads += 1;
@@ -72,7 +72,11 @@ test("a voice message that can't be uploaded says so, survives a restart, and go
   await p.page.mouse.up();
   await expect(p.button(PLAY)).toBeVisible();
   await write(p, "Did you get that?");
-  await expect(p.button("Not sent – tap to retry")).toBeVisible({ timeout: 30_000 });
+  await expect.poll(() => storedFor(bo)).toHaveLength(1);
+  await expect(async () => {
+    await p.page.clock.fastForward(2000);
+    await expect(p.button("Not sent – tap to retry")).toBeVisible({ timeout: 200 });
+  }).toPass({ intervals: [0], timeout: 30_000 });
   expect(uploads).toBe(4);
   expect(await storedFor(bo)).toMatchObject([{ text: "Did you get that?" }]);
   await p.screenshot("chat-not-sent");
