@@ -1,4 +1,5 @@
 import { expect, type Page } from "@playwright/test";
+import sharp from "sharp";
 
 /** Longer than a camera move, and than the beat on which the server echoes a fix. */
 const AT_REST_MS = 1500;
@@ -49,4 +50,11 @@ export async function pinsChangedBy(page: Page, act: () => Promise<unknown>) {
     observer.disconnect();
     return [...seen.ids];
   });
+}
+
+/** The colours on screen in a box, as `#rrggbb`, a pixel at a time. */
+export async function colorsIn(page: Page, clip: Record<"x" | "y" | "width" | "height", number>) {
+  const picture = sharp(await page.screenshot({ clip }));
+  const pixels = (await picture.removeAlpha().raw().toBuffer()).toString("hex");
+  return pixels.match(/.{6}/g)!.map((color) => `#${color}`);
 }

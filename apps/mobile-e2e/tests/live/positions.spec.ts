@@ -13,7 +13,7 @@ test("Acceptance check 6: live positions", async ({ world, phone }) => {
 
   await bos.walk(100);
   await expectMetresNorth(anas, ana, bo, 160);
-  await expect(pinOf(anas, bo).getByTestId("pin-direction")).toBeAttached();
+  await expect(pinOf(anas, bo)).toHaveAttribute("data-heading", "0");
   await pinOf(anas, bo).click();
   await expect(fact(anas, "speed")).toContainText("5.0 km/h");
   await expect(fact(anas, "heading")).toContainText("0°");
@@ -109,7 +109,7 @@ test("every state of a player is told in words, on the map and in the team list"
   await expect(pinOf(anas, bo)).toHaveAccessibleName("Bo Reyes, Moving, 7.2 km/h, Low battery 14%");
   await expect(pinOf(anas, bo)).toContainText("14%");
   await expect(pinOf(anas, cy)).toHaveAccessibleName("Cy, Still");
-  await expect(pinOf(anas, cy).getByTestId("pin-direction")).not.toBeAttached();
+  await expect(pinOf(anas, cy)).not.toHaveAttribute("data-heading");
   await expect(pinOf(anas, dee)).toContainText("Paused");
   await expect(pinOf(anas, eli)).not.toContainText("%");
   await anas.screenshot("live-map");

@@ -42,6 +42,7 @@ export function MapBar({ buttons }: { buttons: MapBarButton[] }) {
               variant="caption"
               bold
               center
+              numberOfLines={1}
               maxFontSizeMultiplier={LABEL_GROWTH}
               style={{ color: ink }}
             >

@@ -25,5 +25,5 @@ export function PinSymbolView({ symbol, color }: { symbol: PinSymbol; color: str
 
 const styles = StyleSheet.create({
   badge: { alignItems: "center", justifyContent: "center", borderColor: RIM_COLOR },
-  text: { position: "static", ...PIN_FONT },
+  text: PIN_FONT,
 });

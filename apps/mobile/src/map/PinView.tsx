@@ -1,70 +1,75 @@
-import { StyleSheet, Text, type TextStyle, View } from "react-native";
+import { StyleSheet, Text, View } from "react-native";
 import { type MapPalette, TONE_COLORS } from "./palette";
+import { labelOf } from "./pin-label";
 import {
   ARROW,
   BATTERY_AT,
   BATTERY_BADGE,
-  chipColors,
-  labelColors,
   PIN_FONT,
   RING,
   SYMBOL_BOX,
   TAG,
-  tuckOf,
+  tagColors,
 } from "./pin-look";
 import { BadgeView, PinSymbolView } from "./PinSymbolView";
 import type { MapPin } from "./scene";
 
-/** How far below a pin's top edge its coordinate lies. */
-export const PIN_ANCHOR_Y = SYMBOL_BOX / 2;
-
-export function pinHeight(pin: MapPin): number {
-  const rows = (pin.label ? 1 : 0) + (pin.chips?.length ? 1 : 0);
-  return SYMBOL_BOX + rows * TAG.height - tuckOf(pin);
+interface Props {
+  pin: MapPin;
+  palette: MapPalette;
 }
 
-const Tag = ({ text, colors }: { text: string; colors: TextStyle }) => (
-  <Text allowFontScaling={false} numberOfLines={1} style={[styles.tag, colors]}>
-    {text}
-  </Text>
-);
+// react-native-maps sizes a marker from its first native view, so each root has a fixed size and is
+// kept from being flattened.
 
-/** One pin, the same in both renderers. Its text has a fixed size, as the geometry above needs. */
-export function PinView({ pin, palette }: { pin: MapPin; palette: MapPalette }) {
+export function PinView({ pin, palette }: Props) {
   return (
-    <View style={styles.pin}>
-      <View style={[styles.symbolBox, { marginBottom: -tuckOf(pin) }]}>
-        {pin.highlighted && <View style={[styles.ring, { borderColor: palette.ink }]} />}
-        {pin.headingDeg !== undefined && (
-          <View
-            testID="pin-direction"
-            style={[styles.direction, { transform: [{ rotate: `${pin.headingDeg}deg` }] }]}
-          >
-            <View style={[styles.arrow, { borderBottomColor: palette.ink }]} />
-          </View>
-        )}
-        <PinSymbolView symbol={pin.symbol} color={pin.color} />
-        {pin.lowBattery && (
-          <View style={styles.battery}>
-            <BadgeView badge={BATTERY_BADGE} color={TONE_COLORS.danger} />
-          </View>
-        )}
-      </View>
-      {pin.label != null && <Tag text={pin.label} colors={labelColors(palette)} />}
-      {pin.chips && (
-        <View style={styles.chips}>
-          {pin.chips.map(({ text, tone }) => (
-            <Tag key={text} text={text} colors={chipColors(tone)} />
-          ))}
+    <View testID="pin-view" collapsable={false} style={styles.symbolBox}>
+      {pin.highlighted && <View style={[styles.ring, { borderColor: palette.ink }]} />}
+      {pin.headingDeg !== undefined && (
+        <View
+          testID="pin-direction"
+          style={[styles.direction, { transform: [{ rotate: `${pin.headingDeg}deg` }] }]}
+        >
+          <View style={[styles.arrow, { borderBottomColor: palette.ink }]} />
+        </View>
+      )}
+      <PinSymbolView symbol={pin.symbol} color={pin.color} />
+      {pin.lowBattery && (
+        <View style={styles.battery}>
+          <BadgeView badge={BATTERY_BADGE} color={TONE_COLORS.danger} />
         </View>
       )}
     </View>
   );
 }
 
-// `static` where it can be: a browser pays for each positioned box of each pin, on every frame.
+export function LabelView({ pin, palette }: Props) {
+  const { rows, width, height } = labelOf(pin);
+  return (
+    <View testID="label-view" collapsable={false} style={{ width, height }}>
+      {rows.map((row, index) => (
+        <View key={index} style={styles.row}>
+          {row.map((tag) => (
+            <Text
+              key={tag.text}
+              allowFontScaling={false}
+              numberOfLines={1}
+              adjustsFontSizeToFit
+              style={[styles.tag, tagColors(tag.tone, palette), { width: tag.width }]}
+            >
+              {tag.text}
+            </Text>
+          ))}
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const BATTERY_CORNER = (SYMBOL_BOX - BATTERY_BADGE.size) / 2;
+
 const styles = StyleSheet.create({
-  pin: { position: "static", alignItems: "center" },
   symbolBox: {
     width: SYMBOL_BOX,
     height: SYMBOL_BOX,
@@ -80,21 +85,22 @@ const styles = StyleSheet.create({
   },
   direction: { position: "absolute", width: SYMBOL_BOX, height: SYMBOL_BOX, alignItems: "center" },
   arrow: {
-    position: "static",
     borderLeftWidth: ARROW.halfWidth,
     borderRightWidth: ARROW.halfWidth,
     borderBottomWidth: ARROW.length,
     borderLeftColor: "transparent",
     borderRightColor: "transparent",
   },
-  battery: { position: "absolute", ...BATTERY_AT },
-  chips: { position: "static", flexDirection: "row", gap: TAG.gap },
+  battery: {
+    position: "absolute",
+    left: BATTERY_CORNER + BATTERY_AT.x,
+    top: BATTERY_CORNER + BATTERY_AT.y,
+  },
+  row: { flexDirection: "row", justifyContent: "center", gap: TAG.gap },
   tag: {
-    position: "static",
-    maxWidth: TAG.maxWidth,
-    paddingHorizontal: TAG.padding,
     borderRadius: TAG.radius,
     overflow: "hidden",
+    textAlign: "center",
     lineHeight: TAG.height,
     ...PIN_FONT,
   },

@@ -1,14 +1,18 @@
+import type { LatLng, MapInfo } from "@rtgo/shared";
 import { type ReactNode, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, Text, View } from "react-native";
-import { space, useTheme } from "../theme";
-import { createDeclutter } from "./declutter";
+import { StyleSheet, View } from "react-native";
+import { useStore } from "zustand";
+import { useAccount } from "../client-context";
+import { useTheme } from "../theme";
+import { pinsAt } from "./declutter";
+import { MapLegend } from "./MapLegend";
 import { MAP_PALETTES } from "./palette";
+import { PinChoiceSheet } from "./PinChoiceSheet";
 import { Renderer } from "./renderer";
-import { ScaleBar } from "./ScaleBar";
 import type { Camera, MapCircle, MapEvents, MapPin, Scene } from "./scene";
+import { useDrawnPins } from "./use-drawn-pins";
 import { useMapEvents } from "./use-map-events";
-import { useTiles } from "./use-tiles";
 import type { Viewport } from "./viewport";
 
 interface SceneMapProps extends Partial<MapEvents> {
@@ -20,10 +24,13 @@ interface SceneMapProps extends Partial<MapEvents> {
   children?: ReactNode;
 }
 
-const NO_PINS: MapPin[] = [];
 const NO_CIRCLES: MapCircle[] = [];
+const BUNDLED_GROUND: MapInfo = { file: null, tileUrl: null, tileAttribution: null };
 
-/** Draws a scene, north up, with whichever renderer this build has. It fills its parent. */
+/**
+ * Draws a scene, north up, with whichever renderer suits. It fills its parent. Without
+ * `onPinPress`, a tap on a pin counts as a tap on the map beneath.
+ */
 export function SceneMap({
   scene,
   camera,
@@ -33,10 +40,26 @@ export function SceneMap({
 }: SceneMapProps) {
   const { t } = useTranslation();
   const palette = MAP_PALETTES[useTheme().dark ? "dark" : "light"];
-  const tiles = useTiles();
+  const { maps, connection } = useAccount();
+  const ground = useStore(maps.store, ({ info }) => info ?? BUNDLED_GROUND);
+  const isOnline = useStore(connection.store, ({ status }) => status === "online");
   const [viewport, setViewport] = useState<Viewport>();
+  const [choices, setChoices] = useState<MapPin[]>();
+  const pins = useDrawnPins(scene, viewport, interactive);
+  const { onPinPress } = handlers;
+
+  function tap(at: LatLng) {
+    // The scene's pins and not the drawn ones, so that a buried marker can be reached.
+    const all = [...(scene.players ?? []), ...scene.places].filter(({ inert }) => !inert);
+    const hit = onPinPress && viewport ? pinsAt(all, at, viewport) : [];
+    if (hit.length > 1) setChoices(hit);
+    else if (hit[0]) onPinPress?.(hit[0].id);
+    else handlers.onPress?.(at);
+  }
+
   const events = useMapEvents({
     ...handlers,
+    onPress: tap,
     onViewport(settled) {
       setViewport(settled);
       handlers.onViewport?.(settled);
@@ -44,56 +67,37 @@ export function SceneMap({
   });
 
   const label = t("map.label");
-  const pinsPressable = Boolean(handlers.onPinPress);
+  const pinsPressable = Boolean(onPinPress);
   const settings = useMemo(
-    () => ({ palette, tiles, label, interactive, pinsPressable }),
-    [palette, tiles, label, interactive, pinsPressable],
+    () => ({ palette, ground, isOnline, label, interactive, pinsPressable }),
+    [palette, ground, isOnline, label, interactive, pinsPressable],
   );
-
-  const [declutter] = useState(createDeclutter);
-  const places = useMemo(
-    () => (viewport ? declutter.places(scene.places, viewport) : NO_PINS),
-    [declutter, scene.places, viewport],
-  );
-  const players = viewport && scene.players ? declutter.players(scene.players, viewport) : NO_PINS;
 
   return (
     <View testID="map" style={[styles.map, { backgroundColor: palette.land }]}>
       <Renderer
         shapes={scene.shapes}
         circles={scene.circles ?? NO_CIRCLES}
-        pins={[...places, ...players]}
+        pins={pins}
         camera={camera}
         settings={settings}
         events={events}
+        loadTile={maps.loadTile}
       />
-      <View style={styles.legend}>
-        {viewport && <ScaleBar viewport={viewport} palette={palette} />}
-        {tiles?.attribution ? (
-          <Text
-            allowFontScaling={false}
-            style={[styles.credit, { color: palette.ink, backgroundColor: palette.casing }]}
-          >
-            {tiles.attribution}
-          </Text>
-        ) : null}
-      </View>
+      <MapLegend viewport={viewport} ground={ground} palette={palette} />
       {children}
+      {choices && (
+        <PinChoiceSheet
+          pins={choices}
+          onClose={() => setChoices(undefined)}
+          onPick={(id) => {
+            setChoices(undefined);
+            onPinPress?.(id);
+          }}
+        />
+      )}
     </View>
   );
 }
 
-const styles = StyleSheet.create({
-  map: { flex: 1, overflow: "hidden" },
-  // At the top, because Apple's and Google's logos must stay visible at the bottom.
-  legend: {
-    position: "absolute",
-    top: space.sm,
-    left: space.sm,
-    gap: space.xs,
-    alignItems: "flex-start",
-    maxWidth: "70%",
-    pointerEvents: "none",
-  },
-  credit: { fontSize: 10, paddingHorizontal: space.xs },
-});
+const styles = StyleSheet.create({ map: { flex: 1, overflow: "hidden" } });

@@ -1,73 +1,131 @@
-import { onceEach } from "./once-each";
-import type { MapPin } from "./scene";
+import { type LatLng, toRadians } from "@rtgo/shared";
+import { controlBoxes } from "./controls";
+import { labelOf } from "./pin-label";
+import { ARROW, BATTERY_AT, BATTERY_BADGE, layerOf, reachOf, SYMBOL_BOX, TAG } from "./pin-look";
+import type { DrawnPin, MapPin } from "./scene";
+import { type Box, createScreenSpace, squareAround } from "./screen-space";
 import { isInView, offsetIn, type Viewport } from "./viewport";
 
-/** With more pins than this in view, labels would hide the map. */
+/** With more places than this near the view, those buried under another are left out. */
 const CROWD = 40;
-const CELL = 14;
-/** Cell numbers start again after this many, far beyond any screen, so that they stay small. */
-const LAP = 4096;
-const SYMBOL_REACH = { sparse: 8, crowded: 20 };
-/** More than a cell below the symbol, so that a label never collides with its own. */
-const LABEL_TOP = 23;
-const LABEL_BOTTOM = 36;
-const labelReach = (label: string) => Math.min(label.length * 3.6 + 4, 66);
+const BURIED_REACH = 18;
+const LABEL_GAP = 2;
+const NUDGE = 6;
+/** Half a fingertip. */
+const TAP_REACH = 24;
 
-const withoutLabel = (pin: MapPin): MapPin => ({ ...pin, label: undefined, chips: undefined });
+/** Drops the places far off screen and, in a crowd, the buried ones. The earlier place stays. */
+export function placesToDraw(places: MapPin[], viewport: Viewport): MapPin[] {
+  const near = places.filter((pin) => isInView(viewport, pin.at, 2));
+  if (near.length <= CROWD) return near;
+  const space = createScreenSpace();
+  return near.filter((pin) => {
+    if (pin.highlighted || !pin.label) return true;
+    const { x, y } = offsetIn(viewport, pin.at);
+    const box = squareAround(x, y, BURIED_REACH);
+    if (!space.isFree(box)) return false;
+    space.take(box);
+    return true;
+  });
+}
 
-/** Hands out the screen cell by cell, to whoever asks first. */
-function createScreenSpace() {
-  const taken = new Set<number>();
-  return function claim(left: number, top: number, right: number, bottom: number) {
-    const cells: number[] = [];
-    for (let column = Math.round(left / CELL); column <= Math.round(right / CELL); column++) {
-      for (let row = Math.round(top / CELL); row <= Math.round(bottom / CELL); row++) {
-        const cell = (column % LAP) * 2 * LAP + (row % LAP);
-        if (taken.has(cell)) return false;
-        cells.push(cell);
+/** What a pin covers when it stands at `x`, `y`: its symbol, its arrow's tip and its battery. */
+export function pinBoxes(pin: MapPin, x: number, y: number): Box[] {
+  const boxes = [squareAround(x, y, reachOf(pin))];
+  if (pin.headingDeg !== undefined) {
+    const angle = toRadians(pin.headingDeg);
+    const out = SYMBOL_BOX / 2 - ARROW.tipReach;
+    boxes.push(squareAround(x + out * Math.sin(angle), y - out * Math.cos(angle), ARROW.tipReach));
+  }
+  if (pin.lowBattery) {
+    boxes.push(squareAround(x + BATTERY_AT.x, y + BATTERY_AT.y, BATTERY_BADGE.size / 2));
+  }
+  return boxes;
+}
+
+/** Where a label's middle may go, from its pin: below or above, beside, or off one of its corners. */
+function labelSpots(pin: MapPin, x: number, viewport: Viewport) {
+  const { width, height } = labelOf(pin);
+  const own = pinBoxes(pin, 0, 0);
+  const past = (side: keyof Box, way: 1 | -1, length: number) =>
+    way * Math.ceil(Math.max(...own.map((box) => way * box[side])) + LABEL_GAP + length / 2);
+  const [below, above] = [past("bottom", 1, height), past("top", -1, height)];
+  // Near the screen's edge it slides inwards.
+  const room = (viewport.width - width) / 2 - LABEL_GAP;
+  const slide = Math.round(Math.max(-room, Math.min(room, x)) - x) || 0;
+  const aside = Math.round(width / 2 - TAG.padding * 2);
+  return [
+    { x: slide, y: below },
+    { x: slide, y: above },
+    { x: past("right", 1, width), y: 0 },
+    { x: past("left", -1, width), y: 0 },
+    // For players in a line, which is seldom quite level.
+    ...[slide, aside, -aside].flatMap((shift) => [
+      { x: shift, y: below + NUDGE },
+      { x: shift, y: above - NUDGE },
+    ]),
+  ];
+}
+
+export function labelBox(pin: MapPin, x: number, y: number): Box {
+  const { width, height } = labelOf(pin);
+  return { left: x - width / 2, top: y - height / 2, right: x + width / 2, bottom: y + height / 2 };
+}
+
+/**
+ * Gives a label to each pin that has room for one, clear of every pin, label and control. The
+ * highest layers choose first. A pin that is drawn as before stays the same object.
+ */
+export function createLabelPlacer() {
+  const lastDrawn = new WeakMap<MapPin, DrawnPin>();
+
+  function withLabelAt(pin: MapPin, labelAt: { x: number; y: number }): DrawnPin {
+    const last = lastDrawn.get(pin);
+    if (last?.labelAt?.x === labelAt.x && last.labelAt.y === labelAt.y) return last;
+    const drawn = { ...pin, labelAt };
+    lastDrawn.set(pin, drawn);
+    return drawn;
+  }
+
+  return function placeLabels(pins: MapPin[], viewport: Viewport, hasButtons: boolean): DrawnPin[] {
+    const space = createScreenSpace();
+    const { legend, buttons } = controlBoxes(viewport);
+    space.take(legend);
+    if (hasButtons) space.take(buttons);
+    const [edgeX, edgeY] = [viewport.width / 2, viewport.height / 2];
+    const isOnScreen = ({ left, top, right, bottom }: Box) =>
+      left >= -edgeX && right <= edgeX && top >= -edgeY && bottom <= edgeY;
+
+    const shown = pins
+      .map((pin, index) => ({ pin, index, ...offsetIn(viewport, pin.at) }))
+      .filter(({ x, y }) => Math.abs(x) < edgeX + SYMBOL_BOX && Math.abs(y) < edgeY + SYMBOL_BOX);
+    for (const { pin, x, y } of shown) pinBoxes(pin, x, y).forEach(space.take);
+
+    const drawn: DrawnPin[] = [...pins];
+    shown.sort((a, b) => layerOf(b.pin) - layerOf(a.pin) || a.index - b.index);
+    for (const { pin, index, x, y } of shown) {
+      if (!pin.label || Math.abs(x) > edgeX || Math.abs(y) > edgeY) continue;
+      for (const spot of labelSpots(pin, x, viewport)) {
+        const box = labelBox(pin, x + spot.x, y + spot.y);
+        if (!isOnScreen(box) || !space.isFree(box)) continue;
+        space.take(box);
+        drawn[index] = withLabelAt(pin, spot);
+        break;
       }
     }
-    for (const cell of cells) taken.add(cell);
-    return true;
+    return drawn;
   };
 }
 
-/** Decides which pins and labels are worth drawing. An unchanged pin stays the same object. */
-export function createDeclutter() {
-  const bare = onceEach(withoutLabel);
-
-  return {
-    /** Drops places far off screen and labels that collide; in a crowd, buried places too. */
-    places(pins: MapPin[], viewport: Viewport): MapPin[] {
-      const near = pins.filter((pin) => isInView(viewport, pin.at, 2));
-      const crowded = near.length > CROWD;
-      // Cells are fixed to the ground, so that a drag leaves the same pins standing.
-      const ground = { ...viewport, center: { lat: 0, lng: 0 } };
-      const radius = SYMBOL_REACH[crowded ? "crowded" : "sparse"];
-      const claimForSymbol = createScreenSpace();
-      // In a crowd the symbols fill the screen, and labels can only keep clear of each other.
-      const claimForLabel = crowded ? createScreenSpace() : claimForSymbol;
-      const symbols = near.map((pin) => {
-        const { x, y } = offsetIn(ground, pin.at);
-        const stands = !pin.label || claimForSymbol(x - radius, y - radius, x + radius, y + radius);
-        return { pin, x, y, stands };
-      });
-      return symbols.flatMap(({ pin, x, y, stands }) => {
-        if (pin.highlighted || !pin.label) return pin;
-        if (!stands) return crowded ? [] : bare(pin);
-        const reach = labelReach(pin.label);
-        const top = crowded ? -LABEL_BOTTOM : LABEL_TOP;
-        return claimForLabel(x - reach, y + top, x + reach, y + LABEL_BOTTOM) ? pin : bare(pin);
-      });
-    },
-
-    /** Every player is drawn, always. In a crowd they go by their initials alone. */
-    players(pins: MapPin[], viewport: Viewport): MapPin[] {
-      if (pins.length <= CROWD) return pins;
-      const inView = new Set(pins.filter((pin) => isInView(viewport, pin.at)));
-      const isLabelled = (pin: MapPin) =>
-        pin.highlighted || (inView.size <= CROWD && inView.has(pin));
-      return pins.map((pin) => (isLabelled(pin) ? pin : bare(pin)));
-    },
-  };
+/** The pins under a fingertip, the nearest first. */
+export function pinsAt(pins: MapPin[], center: LatLng, viewport: Viewport): MapPin[] {
+  const around = { ...viewport, center };
+  return pins
+    .map((pin) => {
+      const { x, y } = offsetIn(around, pin.at);
+      return { pin, distance: Math.hypot(x, y) };
+    })
+    .filter(({ distance }) => distance <= TAP_REACH)
+    .sort((a, b) => a.distance - b.distance)
+    .map(({ pin }) => pin);
 }

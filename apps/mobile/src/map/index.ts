@@ -1,12 +1,14 @@
 export { cameraAround, cameraFitting } from "./camera";
 export { CATEGORY_STYLE } from "./category-style";
 export { CategoryPicker } from "./CategoryPicker";
+export { isInClearView } from "./controls";
 export { MapBar } from "./MapBar";
 export { MapButtons } from "./MapButtons";
 export { onceEach } from "./once-each";
 export { inkOn, PIN_COLORS, TONE_COLORS } from "./palette";
 export { PinSymbolView } from "./PinSymbolView";
+export { SavedMapNote } from "./SavedMapNote";
 export { toLatLng } from "./scene";
 export type { Camera, Coord, MapCircle, MapPin, MapShape, PinChip, Scene } from "./scene";
 export { SceneMap } from "./SceneMap";
-export { isInView, metresPerPoint, type Viewport } from "./viewport";
+export { metresPerPoint, type Viewport } from "./viewport";

@@ -6,14 +6,15 @@ import { CATEGORY_STYLE, type Glyph } from "./category-style";
 import { inkOn, type MapPalette, TONE_COLORS, withOpacity } from "./palette";
 import type { MapPin, PinChip, PinSymbol } from "./scene";
 
-// The measures and colours of a pin, whether it is made of views or painted on a canvas.
+// The measures and colours of a pin, whether it is made of views or of MapLibre's symbols.
 
 /** The square around a pin's coordinate that holds everything but its text. */
 export const SYMBOL_BOX = 58;
 export const RING = { size: 38, width: 2 };
 /** Its base is hidden behind the symbol, so that only one corner can be read as the tip. */
-export const ARROW = { halfWidth: 11, length: 25 };
-export const BATTERY_AT = { top: 6, right: 4 };
+export const ARROW = { halfWidth: 11, length: 25, tipReach: 7 };
+/** The badge's middle, from the pin's. */
+export const BATTERY_AT = { x: 16, y: -14 };
 export const TAG = { height: 18, maxWidth: 132, padding: 5, radius: 5, gap: 2 };
 export const PIN_FONT = { fontSize: 12, fontWeight: "700" } as const;
 export const RIM_COLOR = "#ffffff";
@@ -55,22 +56,19 @@ export function badgeOf(symbol: PinSymbol): Badge {
     : { ...disc, glyph: { ...STATE_GLYPHS[symbol.state], size: 16 } };
 }
 
-/** The label tucks into the rim of the symbol's box, unless the direction arrow is down there. */
-export function tuckOf({ label, symbol, headingDeg = 0 }: MapPin): number {
-  if (label === undefined || Math.abs(headingDeg - 180) < 65) return 0;
-  return symbol.kind === "place" && symbol.small ? 17 : 11;
+/** Half the side of the square that the symbol fills. */
+export const reachOf = ({ symbol, highlighted }: MapPin) =>
+  (highlighted ? RING.size : badgeOf(symbol).size) / 2;
+
+/** A name has no tone. */
+export const tagColors = (tone: PinChip["tone"] | undefined, palette: MapPalette) =>
+  tone
+    ? { color: inkOn(TONE_COLORS[tone]), backgroundColor: TONE_COLORS[tone] }
+    : { color: palette.ink, backgroundColor: withOpacity(palette.casing, 0.9) };
+
+/** From the bottom: places, players, players in trouble, and highlighted pins. */
+export function layerOf({ symbol, inTrouble, highlighted }: MapPin): number {
+  if (highlighted) return 3;
+  if (inTrouble) return 2;
+  return symbol.kind === "player" ? 1 : 0;
 }
-
-export const labelColors = (palette: MapPalette) => ({
-  color: palette.ink,
-  backgroundColor: withOpacity(palette.casing, 0.9),
-});
-
-export const chipColors = (tone: PinChip["tone"]) => ({
-  color: inkOn(TONE_COLORS[tone]),
-  backgroundColor: TONE_COLORS[tone],
-});
-
-/** Players lie over places, and a highlighted pin over the others of its kind. */
-export const layerOf = (pin: MapPin) =>
-  (pin.symbol.kind === "player" ? 2 : 0) + (pin.highlighted ? 1 : 0);

@@ -1,5 +1,7 @@
-import type { Category, GeoBounds, LatLng } from "@rtgo/shared";
+import type { TileBytes, TileSet } from "@rtgo/client";
+import type { Category, GeoBounds, LatLng, MapInfo, Tile } from "@rtgo/shared";
 import type { MapPalette } from "./palette";
+import type { Box } from "./screen-space";
 import type { Viewport } from "./viewport";
 
 /** GeoJSON's order. */
@@ -44,8 +46,17 @@ export interface MapPin {
   chips?: PinChip[];
   headingDeg?: number;
   lowBattery?: boolean;
-  /** Ringed, and keeps its label however crowded the map is. */
+  /** Ringed, drawn over all others, and the first to get room for its label. */
   highlighted?: boolean;
+  /** Comes next after the highlighted pins. */
+  inTrouble?: boolean;
+  /** A tap passes through it. */
+  inert?: boolean;
+}
+
+export interface DrawnPin extends MapPin {
+  /** The label's middle, in points from the pin's. Unset where there is no room for it. */
+  labelAt?: { x: number; y: number };
 }
 
 /** What to draw, in plain data. Keep an array's identity while its content is the same. */
@@ -56,18 +67,12 @@ export interface Scene {
   /** Pins that move, drawn above the places. */
   players?: MapPin[];
   circles?: MapCircle[];
+  /** This pin is highlighted too. */
+  selectedId?: string;
 }
 
 /** Where to look. The map moves whenever it is given a new object. */
-export type Camera =
-  | { bounds: GeoBounds; padding?: typeof FIT_PADDING }
-  | { center: LatLng }
-  | { zoomBy: number };
-
-export interface TileSource {
-  url: string;
-  attribution: string | null;
-}
+export type Camera = { bounds: GeoBounds; padding?: Box } | { center: LatLng } | { zoomBy: number };
 
 export interface MapEvents {
   onPress(at: LatLng): void;
@@ -81,22 +86,21 @@ export interface MapEvents {
 
 export interface MapSettings {
   palette: MapPalette;
-  tiles: TileSource | null;
+  ground: MapInfo;
+  /** When it turns true, tiles that failed are tried again. */
+  isOnline: boolean;
   /** The map's name for a screen reader. */
   label: string;
   interactive: boolean;
-  /** When false, a tap on a pin counts as a tap on the map beneath. */
   pinsPressable: boolean;
 }
 
 export interface RendererProps {
   shapes: MapShape[];
   circles: MapCircle[];
-  pins: MapPin[];
+  pins: DrawnPin[];
   camera: Camera;
   settings: MapSettings;
   events: MapEvents;
+  loadTile(set: TileSet, tile: Tile): Promise<TileBytes>;
 }
-
-/** Points kept clear around fitted bounds, for the labels and the buttons over the map. */
-export const FIT_PADDING = { top: 44, right: 64, bottom: 64, left: 56 };

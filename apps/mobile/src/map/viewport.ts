@@ -1,25 +1,22 @@
-import { EARTH_RADIUS_M, type LatLng, toRadians, wrapLng } from "@rtgo/shared";
+import { EARTH_RADIUS_M, type LatLng, toMercator, toRadians, wrapLng } from "@rtgo/shared";
 
-/** What a north-up Mercator map shows. Lengths are in screen points. */
-export interface Viewport {
-  center: LatLng;
-  /** The length of the equator at this zoom. */
-  worldWidth: number;
+/** In screen points. */
+export interface Size {
   width: number;
   height: number;
 }
 
-export const MERCATOR_MAX_LAT = 85;
-
-function mercatorY(lat: number): number {
-  const clamped = Math.max(-MERCATOR_MAX_LAT, Math.min(MERCATOR_MAX_LAT, lat));
-  return Math.asinh(Math.tan(toRadians(clamped))) / (2 * Math.PI);
+/** What a north-up Mercator map shows. */
+export interface Viewport extends Size {
+  center: LatLng;
+  /** The length of the equator at this zoom. */
+  worldWidth: number;
 }
 
 /** Points to the right of and below the viewport's centre, the short way round the globe. */
 export const offsetIn = ({ center, worldWidth }: Viewport, at: LatLng) => ({
   x: (wrapLng(at.lng - center.lng) / 360) * worldWidth,
-  y: (mercatorY(center.lat) - mercatorY(at.lat)) * worldWidth,
+  y: (toMercator(at).y - toMercator(center).y) * worldWidth,
 });
 
 /** With `screens` above 1, the view is taken to be that many times as wide and as high. */

@@ -1,6 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import type { GameId, UserId } from "@rtgo/shared";
-import CircleStop from "lucide-react-native/icons/circle-stop";
+import type { GameId } from "@rtgo/shared";
 import Compass from "lucide-react-native/icons/compass";
 import MessageSquare from "lucide-react-native/icons/message-square";
 import Radio from "lucide-react-native/icons/radio";
@@ -16,12 +15,10 @@ import { useUnreadCount } from "../chat";
 import { useGate } from "../entitlements";
 import { useSharingConsent } from "../people";
 import type { OpenSheet } from "./LiveSheet";
-import { useEndGame } from "./use-end-game";
 import { useStopSharing } from "./use-stop-sharing";
 
 interface LiveBarProps {
   gameId: GameId;
-  organizerId: UserId;
   teamSize: number;
   compassOn: boolean;
   onOpen(sheet: OpenSheet): void;
@@ -30,7 +27,6 @@ interface LiveBarProps {
 
 export const LiveBar = memo(function LiveBar({
   gameId,
-  organizerId,
   teamSize,
   compassOn,
   onOpen,
@@ -40,12 +36,11 @@ export const LiveBar = memo(function LiveBar({
   const navigation = useNavigation();
   const gate = useGate();
   const toast = useToast();
-  const { live, userId, report } = useAccount();
+  const { live, report } = useAccount();
   const sharing = useStore(live.sharing, ({ on }) => on);
   const unread = useUnreadCount(gameId);
   const consent = useSharingConsent(gameId);
   const stopSharing = useStopSharing();
-  const endGame = useEndGame(gameId);
 
   async function toggleSharing() {
     if (sharing) return stopSharing();
@@ -54,7 +49,6 @@ export const LiveBar = memo(function LiveBar({
     if (!live.sharing.getState().on) toast({ message: t("live.location.viewOnlyMessage") });
   }
 
-  const end = { icon: CircleStop, label: t("live.end.action"), onPress: endGame };
   return (
     <MapBar
       buttons={[
@@ -82,7 +76,6 @@ export const LiveBar = memo(function LiveBar({
           fill: sharing ? "success" : undefined,
           onPress: () => toggleSharing().catch(report),
         },
-        ...(userId === organizerId ? [end] : []),
       ]}
     />
   );

@@ -37,6 +37,7 @@ export function LiveMap({ gameId, organizerId }: { gameId: GameId; organizerId: 
   const targetSpot = target && "spot" in target ? target.spot : undefined;
   const spot = sheet?.kind === "newMarker" ? sheet.at : targetSpot;
   const { scene, places } = useLiveScene(placed, features, spot);
+  const selectedId = [sheet, target].find((each) => each !== undefined && "pinId" in each)?.pinId;
 
   // The screen renders on every frame of positions. With these kept, its buttons don't.
   const closeCompass = useCallback(() => setTarget(undefined), []);
@@ -64,7 +65,7 @@ export function LiveMap({ gameId, organizerId }: { gameId: GameId; organizerId: 
         </View>
       )}
       <SceneMap
-        scene={scene}
+        scene={{ ...scene, selectedId }}
         camera={camera}
         onViewport={view.onViewport}
         onDrag={view.release}
@@ -77,7 +78,6 @@ export function LiveMap({ gameId, organizerId }: { gameId: GameId; organizerId: 
       </SceneMap>
       <LiveBar
         gameId={gameId}
-        organizerId={organizerId}
         teamSize={team.length}
         compassOn={Boolean(aim)}
         onOpen={setSheet}

@@ -3,7 +3,7 @@ import { isRefusal } from "@rtgo/client";
 import type { GameId } from "@rtgo/shared";
 import { useMutation, useQuery } from "@tanstack/react-query";
 import CircleStop from "lucide-react-native/icons/circle-stop";
-import { useEffect, useState } from "react";
+import { useEffect, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useStore } from "zustand";
 import { useAccount } from "../../client-context";
@@ -11,13 +11,21 @@ import { type ScreenProps, useHeader } from "../../navigation";
 import { EmptyState, ErrorState, LoadingState, Screen, useErrorText } from "../../ui";
 import { GatedScreen } from "../entitlements";
 import { useSharingConsent } from "../people";
+import { EndGameButton } from "./EndGameButton";
 import { LiveMap } from "./LiveMap";
 
 export function LiveMapScreen({ route }: ScreenProps<"LiveMap">) {
   const { gameId } = route.params;
   const { t } = useTranslation();
-  const game = useQuery(useAccount().queries.one("getGame", { params: { id: gameId } }));
-  useHeader(game.data?.title ?? t("live.title"));
+  const { queries, live, userId } = useAccount();
+  const game = useQuery(queries.one("getGame", { params: { id: gameId } }));
+  const mayEnd = useStore(
+    live.store,
+    (now) => now.gameId === gameId && now.phase === "live" && now.organizerId === userId,
+  );
+  // Up here, far from the buttons that a gloved thumb presses all through a game.
+  const endGame = useMemo(() => mayEnd && <EndGameButton gameId={gameId} />, [mayEnd, gameId]);
+  useHeader(game.data?.title ?? t("live.title"), endGame);
   return (
     <GatedScreen intent={{ to: "join", gameId }}>
       <Screen scroll={false}>

@@ -1,6 +1,6 @@
 import { distanceM, type LatLng, type UserId } from "@rtgo/shared";
 import { createStore } from "zustand/vanilla";
-import { type Camera, cameraFitting, isInView, type Viewport } from "../../map";
+import { type Camera, cameraFitting, isInClearView, type Viewport } from "../../map";
 import type { PlacedTeammate } from "./team";
 
 const NEARBY_M = 5000;
@@ -47,7 +47,7 @@ export function createLiveCamera(first: Sighting) {
     // Moving the camera redraws the screen, so framing the same team again would never end.
     if (sighting.placed.every((teammate, at) => teammate === framed.placed[at])) return false;
     const shown = viewport;
-    const unseen = shown ? positionsOf(sighting).filter((at) => !isInView(shown, at)) : [];
+    const unseen = shown ? positionsOf(sighting).filter((at) => !isInClearView(shown, at)) : [];
     return unseen.some(fieldOfPlay(sighting));
   }
 

@@ -1,6 +1,7 @@
 import type { TFunction } from "i18next";
 import { formatSpeed, initials } from "../../format";
 import { TONE_COLORS, type MapPin, type PinChip } from "../../map";
+import { avatarColorOf } from "../../theme";
 import type { PlacedTeammate, Teammate } from "./team";
 
 export const playerPinId = ({ id }: Pick<Teammate, "id">) => `player-${id}`;
@@ -27,8 +28,8 @@ function statusParts(teammate: PlacedTeammate, t: TFunction): string[] {
   return [...parts, t(`live.player.${battery}`, { percent: batteryPct })];
 }
 
-function colorOf({ presence, isMe }: PlacedTeammate): string {
-  if (presence === "current") return isMe ? TONE_COLORS.success : TONE_COLORS.accent;
+function colorOf({ presence, player }: PlacedTeammate): string {
+  if (presence === "current") return avatarColorOf(player.username) ?? TONE_COLORS.accent;
   return presence === "stale" ? TONE_COLORS.warning : TONE_COLORS.neutral;
 }
 
@@ -57,6 +58,7 @@ export function playerPin(teammate: PlacedTeammate, t: TFunction): MapPin {
     lowBattery,
     // A phone that stands still reports its last course, or noise.
     headingDeg: (teammate.moving ? position.headingDeg : null) ?? undefined,
+    inTrouble: lowBattery || presence === "stale" || presence === "lost",
     highlighted: teammate.isMe,
     description: [label, ...statusParts(teammate, t)].join(", "),
   };

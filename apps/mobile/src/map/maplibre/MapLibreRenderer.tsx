@@ -2,7 +2,8 @@ import { useEffect, useMemo, useRef, useState } from "react";
 import { cameraAround } from "../camera";
 import type { RendererProps } from "../scene";
 import { metresPerPoint, type Viewport } from "../viewport";
-import MapLibreCanvas, { type CanvasHandle } from "./MapLibreCanvas";
+import { Canvas } from "./Canvas";
+import type { CanvasHandle } from "./MapLibreCanvas";
 import { type Drawing, patchBetween } from "./scene-patch";
 
 const WEB_VIEW = { style: { flex: 1 }, scrollEnabled: false };
@@ -10,8 +11,8 @@ const WEB_VIEW = { style: { flex: 1 }, scrollEnabled: false };
 const cameraBackTo = (viewport: Viewport) =>
   cameraAround(viewport.center, (metresPerPoint(viewport) * viewport.width) / 3);
 
-/** MapLibre: in the page on the web, and in a web view on Android without a Google key. */
-export function MapLibreRenderer({ events, ...drawing }: RendererProps) {
+/** MapLibre: in the page on the web, and in a web view on a phone. */
+export function MapLibreRenderer({ events, loadTile, ...drawing }: RendererProps) {
   const canvas = useRef<CanvasHandle>(null);
   const lastViewport = useRef<Viewport>(undefined);
   // Counts the blank maps that the canvas has made. Each needs the whole scene.
@@ -30,10 +31,11 @@ export function MapLibreRenderer({ events, ...drawing }: RendererProps) {
   const { interactive } = drawing.settings;
   return useMemo(
     () => (
-      <MapLibreCanvas
+      <Canvas
         ref={canvas}
         dom={WEB_VIEW}
         interactive={interactive}
+        loadTile={loadTile}
         {...events}
         onViewport={(viewport) => {
           lastViewport.current = viewport;
@@ -42,6 +44,6 @@ export function MapLibreRenderer({ events, ...drawing }: RendererProps) {
         onBlank={() => setGeneration((last) => last + 1)}
       />
     ),
-    [events, interactive],
+    [events, loadTile, interactive],
   );
 }

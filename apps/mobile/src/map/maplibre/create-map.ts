@@ -1,4 +1,3 @@
-import "maplibre-gl/dist/maplibre-gl.css";
 import { boundsWidthDeg } from "@rtgo/shared";
 import type { FeatureCollection } from "geojson";
 import {
@@ -10,21 +9,30 @@ import {
   setWorkerUrl,
 } from "maplibre-gl/dist/maplibre-gl-csp";
 import workerSource from "maplibre-gl/dist/maplibre-gl-csp-worker";
-import { type Camera, FIT_PADDING, type MapEvents, type MapSettings } from "../scene";
+import { fitPadding } from "../controls";
+import type { Camera, DrawnPin, MapEvents, MapSettings } from "../scene";
 import { moveDurationMs, type Viewport } from "../viewport";
-import { createCrowdCanvas } from "./crowd-canvas";
+import { circlesToGeoJson, collect, shapesToGeoJson } from "./geojson";
 import { listenToGestures } from "./gestures";
 import { metreGrid } from "./grid";
-import { worldOutlines } from "./outlines";
-import { createPinPlane } from "./pin-plane";
+import { createPinButtons } from "./pin-buttons";
+import { PIN_SOURCES } from "./pin-layers";
+import { createPinSymbols } from "./pin-symbols";
+import type { ScenePatch } from "./scene-patch";
 import { mapStyle, OUTLINES_MAX_ZOOM, type SourceName } from "./style";
+import { connectTiles, type TileLoader } from "./tiles";
 
 const WORLD_WIDTH_AT_ZOOM_0 = 512;
 
 // From a blob, because a page that is loaded from file:// may not start a worker from a file.
 setWorkerUrl(URL.createObjectURL(new Blob([workerSource], { type: "text/javascript" })));
 
-export function createMap(container: HTMLElement, interactive: boolean, events: MapEvents) {
+export function createMap(
+  container: HTMLElement,
+  interactive: boolean,
+  events: MapEvents,
+  loadTile: TileLoader,
+) {
   const map = new MapLibre({
     container,
     interactive,
@@ -35,7 +43,12 @@ export function createMap(container: HTMLElement, interactive: boolean, events: 
     // Two quick taps are two vertices.
     doubleClickZoom: false,
     clickTolerance: 6,
+    // A pin that has moved is a new symbol to MapLibre, whose label would fade in with each fix.
+    fadeDuration: 0,
   });
+  // All that this map needs of MapLibre's style sheet.
+  map.getCanvas().style.display = "block";
+  if (interactive) map.getCanvasContainer().style.cssText = "touch-action:none;cursor:grab";
   map.touchZoomRotate.disableRotation();
   map.keyboard.disableRotation();
   listenToGestures(map, events);
@@ -46,8 +59,10 @@ export function createMap(container: HTMLElement, interactive: boolean, events: 
     return { ...size, center: { lat, lng }, worldWidth: WORLD_WIDTH_AT_ZOOM_0 * 2 ** zoom };
   }
   const viewport = () => viewportAt(map.getCenter(), map.getZoom());
-  const crowd = createCrowdCanvas(map.getCanvasContainer(), viewport);
-  const plane = createPinPlane(map.getCanvasContainer(), viewport(), crowd.isShown);
+  const tiles = connectTiles(map, loadTile);
+  const pins = new Map<string, DrawnPin>();
+  const buttons = createPinButtons(map.getCanvasContainer(), viewport, events.onPinPress);
+  const symbols = createPinSymbols(map, draw);
 
   // A new style starts with empty sources, so the data is kept to fill them again.
   const drawn = new Map<SourceName, FeatureCollection>();
@@ -61,24 +76,47 @@ export function createMap(container: HTMLElement, interactive: boolean, events: 
     for (const id of map.getLayersOrder())
       if (map.getLayer(id)?.source === name) map.setLayoutProperty(id, "visibility", visibility);
   }
-  map.on("style.load", () => drawn.forEach((data, name) => draw(name, data)));
+
+  let settings: MapSettings | undefined;
+  map.on("style.load", () => {
+    drawn.forEach((data, name) => draw(name, data));
+    symbols.setPalette(settings?.palette);
+  });
+  map.on("remove", () => symbols.setPalette(undefined));
+
+  function restyle(next: MapSettings) {
+    const before = settings;
+    const { palette, ground } = (settings = next);
+    map.getCanvas().setAttribute("aria-label", next.label);
+    buttons.setPressable(next.pinsPressable);
+    if (next.isOnline && !before?.isOnline) tiles.retryFailed();
+    if (JSON.stringify([before?.palette, before?.ground]) === JSON.stringify([palette, ground]))
+      return;
+    container.style.backgroundColor = palette.land;
+    symbols.setPalette(undefined);
+    for (const source of PIN_SOURCES) drawn.set(source, collect([]));
+    map.setStyle(mapStyle(palette, ground, tiles.urlOf), { diff: false });
+  }
+
+  // They weigh as much as MapLibre, and a game's map is seldom zoomed out so far. With no signal
+  // the next move tries again.
+  const drawOutlines = () =>
+    import("./outlines").then(
+      ({ worldOutlines }) => drawn.has("outlines") || draw("outlines", worldOutlines()),
+      () => {},
+    );
 
   let hasLooked = false;
   let isChangingCourse = false;
-  let styledWith: MapSettings | undefined;
   map.on("resize", () => {
     // A screen that is covered by another has no size.
     if (container.clientWidth > 0)
       size = { width: container.clientWidth, height: container.clientHeight };
-    crowd.paint();
   });
-  // A crowd's buttons can't be seen, so they wait until the map has come to rest.
-  map.on("move", () => (crowd.isShown() ? crowd.paint() : plane.follow(viewport())));
   map.on("moveend", () => {
-    plane.follow(viewport());
     if (!hasLooked || isChangingCourse) return;
-    if (map.getZoom() < OUTLINES_MAX_ZOOM && !drawn.has("outlines"))
-      draw("outlines", worldOutlines());
+    buttons.follow();
+    if (map.getZoom() < OUTLINES_MAX_ZOOM && !drawn.has("outlines")) void drawOutlines();
     draw("grid", metreGrid(viewport()));
     events.onViewport(viewport());
   });
@@ -86,32 +124,37 @@ export function createMap(container: HTMLElement, interactive: boolean, events: 
   function aimOf(camera: Camera): CenterZoomBearing | undefined {
     if ("center" in camera) return camera;
     if ("zoomBy" in camera) return { zoom: map.getZoom() + camera.zoomBy };
-    const { bounds, padding = FIT_PADDING } = camera;
+    const { bounds, padding = fitPadding(size) } = camera;
     const { west, south, north } = bounds;
     return map.cameraForBounds([west, south, west + boundsWidthDeg(bounds), north], { padding });
   }
 
+  function look(camera: Camera) {
+    // A move that is cut short also ends in "moveend", but the map has not come to rest there.
+    isChangingCourse = true;
+    map.stop();
+    isChangingCourse = false;
+    const { center = map.getCenter(), zoom = map.getZoom() } = aimOf(camera) ?? {};
+    const duration = hasLooked ? moveDurationMs(viewport(), viewportAt(center, zoom)) : 0;
+    hasLooked = true;
+    map.easeTo({ center, zoom, duration });
+  }
+
+  function changePins({ changed, removedIds }: NonNullable<ScenePatch["pins"]>) {
+    for (const id of removedIds) pins.delete(id);
+    for (const pin of changed) pins.set(pin.id, pin);
+    const all = [...pins.values()];
+    symbols.show(all);
+    buttons.show(all);
+  }
+
   return {
-    plane,
-    crowd,
-    draw,
-    restyle(settings: MapSettings) {
-      const { palette, tiles, label } = settings;
-      map.getCanvas().setAttribute("aria-label", label);
-      if (styledWith?.palette.dark === palette.dark && styledWith.tiles?.url === tiles?.url) return;
-      styledWith = settings;
-      container.style.backgroundColor = palette.land;
-      map.setStyle(mapStyle(palette, tiles), { diff: false });
-    },
-    look(camera: Camera) {
-      // A move that is cut short also ends in "moveend", but the map has not come to rest there.
-      isChangingCourse = true;
-      map.stop();
-      isChangingCourse = false;
-      const { center = map.getCenter(), zoom = map.getZoom() } = aimOf(camera) ?? {};
-      const duration = hasLooked ? moveDurationMs(viewport(), viewportAt(center, zoom)) : 0;
-      hasLooked = true;
-      map.easeTo({ center, zoom, duration });
+    apply(patch: ScenePatch) {
+      if (patch.settings) restyle(patch.settings);
+      if (patch.shapes) draw("shapes", shapesToGeoJson(patch.shapes));
+      if (patch.circles) draw("circles", circlesToGeoJson(patch.circles));
+      if (patch.camera) look(patch.camera);
+      if (patch.pins) changePins(patch.pins);
     },
     remove: () => map.remove(),
   };

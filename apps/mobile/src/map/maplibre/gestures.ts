@@ -5,19 +5,20 @@ const LONG_PRESS_MS = 500;
 
 const plain = (place: LngLat) => ({ lat: place.lat, lng: place.wrap().lng });
 
-/** Taps, long presses and drags on the map itself. A pin handles its own taps. */
+/** Taps, long presses and drags on the map, and on the pins' buttons over it. */
 export function listenToGestures(map: MapLibre, events: MapEvents): void {
   let timer: ReturnType<typeof setTimeout> | undefined;
   let longPressed = false;
   const cancel = () => clearTimeout(timer);
 
-  const canvas = map.getCanvas();
-  canvas.addEventListener("pointerdown", ({ isPrimary, offsetX, offsetY }) => {
+  const canvas = map.getCanvasContainer();
+  canvas.addEventListener("pointerdown", ({ isPrimary, clientX, clientY }) => {
     cancel();
     longPressed = false;
     if (!isPrimary) return;
     // The place that was aimed at, even if the camera moves on while the finger is down.
-    const at = plain(map.unproject([offsetX, offsetY]));
+    const { left, top } = map.getCanvas().getBoundingClientRect();
+    const at = plain(map.unproject([clientX - left, clientY - top]));
     timer = setTimeout(() => {
       longPressed = true;
       events.onLongPress(at);
@@ -33,7 +34,5 @@ export function listenToGestures(map: MapLibre, events: MapEvents): void {
   // Only a move that the user began has an original event.
   map.on("movestart", ({ originalEvent }) => originalEvent && events.onDrag());
   map.on("dragstart", cancel);
-  map.on("click", ({ lngLat, originalEvent }) => {
-    if (!longPressed && originalEvent.target === canvas) events.onPress(plain(lngLat));
-  });
+  map.on("click", ({ lngLat }) => longPressed || events.onPress(plain(lngLat)));
 }

@@ -1,6 +1,6 @@
-import type { Camera, MapCircle, MapPin, MapSettings, MapShape, RendererProps } from "../scene";
+import type { Camera, MapCircle, DrawnPin, MapSettings, MapShape, RendererProps } from "../scene";
 
-export type Drawing = Omit<RendererProps, "events">;
+export type Drawing = Omit<RendererProps, "events" | "loadTile">;
 
 /** Only what has changed. In a web view, props would all cross the bridge on every render. */
 export interface ScenePatch {
@@ -8,10 +8,10 @@ export interface ScenePatch {
   shapes?: MapShape[];
   circles?: MapCircle[];
   camera?: Camera;
-  pins?: { changed: MapPin[]; removedIds: string[] };
+  pins?: { changed: DrawnPin[]; removedIds: string[] };
 }
 
-function diffPins(before: MapPin[], after: MapPin[]): ScenePatch["pins"] {
+function diffPins(before: DrawnPin[], after: DrawnPin[]): ScenePatch["pins"] {
   const drawn = new Set(before);
   const keptIds = new Set(after.map((pin) => pin.id));
   const changed = after.filter((pin) => !drawn.has(pin));

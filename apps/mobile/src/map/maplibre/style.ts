@@ -1,14 +1,17 @@
-import type { LayerSpecification, StyleSpecification } from "maplibre-gl";
+import type { TileSet } from "@rtgo/client";
+import { type MapFileInfo, type MapInfo, TOWN_ZOOMS } from "@rtgo/shared";
+import type { LayerSpecification, SourceSpecification, StyleSpecification } from "maplibre-gl";
 import { AREA_OPACITY, CIRCLE_OPACITY, type MapPalette } from "../palette";
-import type { TileSource } from "../scene";
 import { collect } from "./geojson";
+import { nameStyle, outdoorLayers } from "./ground-layers";
+import { PIN_LAYERS, type PinSource } from "./pin-layers";
 
-export type SourceName = "outlines" | "grid" | "shapes" | "circles";
+export type SourceName = "outlines" | "grid" | "shapes" | "circles" | PinSource;
 
 /** Closer in, a coast that is kilometres out would put a beach in the sea, so it fades to land. */
 export const OUTLINES_MAX_ZOOM = 9;
 
-const groundLayers = (palette: MapPalette): LayerSpecification[] => [
+const bundledLayers = (palette: MapPalette): LayerSpecification[] => [
   {
     id: "ground",
     type: "background",
@@ -46,12 +49,13 @@ const groundLayers = (palette: MapPalette): LayerSpecification[] => [
     source: "grid",
     paint: { "line-color": ["case", ["get", "major"], palette.majorGrid, palette.minorGrid] },
   },
+  { id: "towns", source: "towns", "source-layer": "towns", ...nameStyle(palette, 14) },
 ];
 
-const tileLayer = (palette: MapPalette): LayerSpecification => ({
-  id: "tiles",
+const rasterLayer = (source: string, palette: MapPalette): LayerSpecification => ({
+  id: source,
   type: "raster",
-  source: "tiles",
+  source,
   paint: { "raster-brightness-max": palette.dark ? 0.6 : 1 },
 });
 
@@ -103,25 +107,56 @@ const sceneLayers = (palette: MapPalette): LayerSpecification[] => [
   },
 ];
 
-/** The operator's tiles lie over the bundled ground, which shows wherever a tile can't be had. */
-export function mapStyle(palette: MapPalette, tiles: TileSource | null): StyleSpecification {
+function fileSource(file: MapFileInfo, url: string): SourceSpecification {
+  const { kind, minZoom, maxZoom, tileSize, bounds } = file;
+  const { west, south, east, north } = bounds;
+  const common = { tiles: [url], minzoom: minZoom, maxzoom: maxZoom };
+  // MapLibre's bounds can't cross the antimeridian.
+  const box: [number, number, number, number] =
+    west < east ? [west, south, east, north] : [-180, south, 180, north];
+  return {
+    ...common,
+    bounds: box,
+    ...(kind === "raster" ? { type: kind, tileSize } : { type: kind }),
+  };
+}
+
+/**
+ * The map file lies over the operator's tiles, and those over the bundled ground, so something shows
+ * wherever a tile can't be had.
+ */
+export function mapStyle(
+  palette: MapPalette,
+  { file, tileUrl }: MapInfo,
+  urlOf: (set: TileSet) => string,
+): StyleSpecification {
   const empty = { type: "geojson", data: collect([]) } as const;
-  const sources: Record<SourceName, typeof empty> = {
+  // A point belongs to one tile, and needs no copy in the next.
+  const points = { ...empty, buffer: 0, maxzoom: 20 };
+  const drawn: Record<SourceName, SourceSpecification> = {
     outlines: empty,
     grid: empty,
     shapes: empty,
     circles: empty,
+    places: points,
+    players: points,
   };
+  const { minZoom: minzoom, maxZoom: maxzoom } = TOWN_ZOOMS;
   return {
     version: 8,
     sources: {
-      ...sources,
-      ...(tiles && { tiles: { type: "raster", tiles: [tiles.url], tileSize: 256, maxzoom: 19 } }),
+      ...drawn,
+      towns: { type: "vector", tiles: [urlOf("towns")], minzoom, maxzoom },
+      ...(tileUrl && { tiles: { type: "raster", tiles: [tileUrl], tileSize: 256, maxzoom: 19 } }),
+      ...(file && { file: fileSource(file, urlOf("file")) }),
     },
     layers: [
-      ...groundLayers(palette),
-      ...(tiles ? [tileLayer(palette)] : []),
+      ...bundledLayers(palette),
+      ...(tileUrl ? [rasterLayer("tiles", palette)] : []),
+      ...(file?.kind === "raster" ? [rasterLayer("file", palette)] : []),
+      ...(file?.kind === "vector" ? outdoorLayers(palette) : []),
       ...sceneLayers(palette),
+      ...PIN_LAYERS,
     ],
   };
 }

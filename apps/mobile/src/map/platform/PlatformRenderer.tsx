@@ -1,12 +1,12 @@
-import { useCallback, useEffect, useRef, useState } from "react";
+import { useEffect, useRef, useState } from "react";
 import { Platform, StyleSheet } from "react-native";
 import MapView, { Circle, type Region, UrlTile } from "react-native-maps";
 import { CIRCLE_OPACITY, withOpacity } from "../palette";
-import type { MapPin, RendererProps } from "../scene";
-import { moveDurationMs } from "../viewport";
+import type { RendererProps } from "../scene";
+import { moveDurationMs, type Size } from "../viewport";
 import { PlatformPin } from "./PlatformPin";
 import { PlatformShapes } from "./PlatformShapes";
-import { fromCoordinate, regionFor, type Size, toCoordinate, viewportOf } from "./region";
+import { fromCoordinate, regionFor, toCoordinate, viewportOf } from "./region";
 
 const WORLD: Region = { latitude: 0, longitude: 0, latitudeDelta: 120, longitudeDelta: 120 };
 
@@ -19,7 +19,8 @@ export function PlatformRenderer({
   settings,
   events,
 }: RendererProps) {
-  const { palette, tiles, interactive, pinsPressable } = settings;
+  const { palette, interactive } = settings;
+  const { tileUrl } = settings.ground;
   const map = useRef<MapView>(null);
   const region = useRef(WORLD);
   const size = useRef<Size>({ width: 0, height: 0 });
@@ -34,11 +35,6 @@ export function PlatformRenderer({
     map.current?.animateToRegion(to, from === WORLD ? 0 : duration);
   }, [camera, ready, laidOut]);
 
-  const pressPin = useCallback(
-    (pin: MapPin) => (pinsPressable ? events.onPinPress(pin.id) : events.onPress(pin.at)),
-    [events, pinsPressable],
-  );
-
   return (
     <MapView
       ref={map}
@@ -46,7 +42,7 @@ export function PlatformRenderer({
       accessibilityLabel={settings.label}
       userInterfaceStyle={palette.dark ? "dark" : "light"}
       // iOS has no "none": there the tiles replace the map instead.
-      mapType={tiles && Platform.OS === "android" ? "none" : "standard"}
+      mapType={tileUrl && Platform.OS === "android" ? "none" : "standard"}
       scrollEnabled={interactive}
       zoomEnabled={interactive}
       rotateEnabled={false}
@@ -72,8 +68,8 @@ export function PlatformRenderer({
       }}
       onLongPress={({ nativeEvent }) => events.onLongPress(fromCoordinate(nativeEvent.coordinate))}
     >
-      {tiles && (
-        <UrlTile urlTemplate={tiles.url} shouldReplaceMapContent maximumNativeZ={19} zIndex={-1} />
+      {tileUrl && (
+        <UrlTile urlTemplate={tileUrl} shouldReplaceMapContent maximumNativeZ={19} zIndex={-1} />
       )}
       <PlatformShapes shapes={shapes} />
       {circles.map(({ id, center, radiusM }) => (
@@ -86,7 +82,7 @@ export function PlatformRenderer({
         />
       ))}
       {pins.map((pin) => (
-        <PlatformPin key={pin.id} pin={pin} palette={palette} onPress={pressPin} />
+        <PlatformPin key={pin.id} pin={pin} palette={palette} onPress={events.onPress} />
       ))}
     </MapView>
   );

@@ -38,9 +38,10 @@ const player = (id, more = {}) => ({
   description: `${id}, Still`,
   ...more,
 });
+const BELOW = { x: 0, y: 27 };
 const SETTINGS = {
   palette: MAP_PALETTES.light,
-  tiles: null,
+  ground: { file: null, tileUrl: null },
   label: "Map",
   interactive: true,
   pinsPressable: true,
@@ -93,7 +94,7 @@ test("shapes are drawn latitude first, with a see-through fill, and circles in m
 });
 
 test("a label is shown as typed, and the direction turns a child view, since Apple ignores rotation", () => {
-  draw({ pins: [player("bo", { label: "<b>قاعدة</b> 🚩", headingDeg: 90 })] });
+  draw({ pins: [player("bo", { label: "<b>قاعدة</b> 🚩", headingDeg: 90, labelAt: BELOW })] });
   expect(screen.getByText("<b>قاعدة</b> 🚩")).toBeOnTheScreen();
   expect(screen.getByLabelText("bo, Still")).toBeOnTheScreen();
   expect(screen.getByTestId("pin-direction")).toHaveStyle({ transform: [{ rotate: "90deg" }] });
@@ -123,7 +124,7 @@ test("the camera waits for the map, and crosses the antimeridian the short way",
   becomeReady();
   const [region, duration] = mockAnimateToRegion.mock.lastCall;
   expect(Math.abs(region.longitude)).toBeCloseTo(180);
-  expect(region.longitudeDelta).toBeCloseTo(0.03, 2);
+  expect(region.longitudeDelta).toBeCloseTo(0.037, 3);
   expect(duration).toBe(0);
 });
 
@@ -162,19 +163,29 @@ test("the scale is right when Google reports a negative width over the antimerid
   expect(metresPerPoint(events.onViewport.mock.lastCall[0]) * 390).toBeCloseTo(2224, 0);
 });
 
-test("a tap on a pin is no tap on the map, except while drawing", () => {
-  const { map, events, redraw } = draw({ pins: [player("bo")] });
+test("a label is drawn only where it was given room, and no marker's view can be flattened", () => {
+  draw({ pins: [player("bo", { labelAt: BELOW }), player("cy")] });
+  expect(screen.queryByText("cy")).not.toBeOnTheScreen();
+  expect(screen.getByTestId("label-bo").props).toMatchObject({
+    anchor: { x: 0.5, y: -1 },
+    centerOffset: BELOW,
+  });
+  const label = screen.getByTestId("label-view");
+  expect(label).toHaveStyle({ width: 24, height: 18 });
+  for (const view of [label, ...screen.getAllByTestId("pin-view")]) {
+    expect(view.props.collapsable).toBe(false);
+  }
+  expect(screen.getAllByTestId("pin-view")[0]).toHaveStyle({ width: 58, height: 58 });
+});
+
+test("a tap on a pin is one tap, at the pin's place", () => {
+  const { map, events } = draw({ pins: [player("bo")] });
   const coordinate = { latitude: 1, longitude: 2 };
   fireEvent.press(screen.getByTestId("bo"));
   fireEvent(map, "press", { nativeEvent: { coordinate, action: "marker-press" } });
   fireEvent(map, "longPress", { nativeEvent: { coordinate } });
-  expect(events.onPinPress).toHaveBeenCalledWith("bo");
+  expect(events.onPress.mock.calls).toEqual([[LYON]]);
   expect(events.onLongPress).toHaveBeenCalledWith({ lat: 1, lng: 2 });
-  expect(events.onPress).not.toHaveBeenCalled();
-
-  redraw({ settings: { ...SETTINGS, pinsPressable: false } });
-  fireEvent.press(screen.getByTestId("bo"));
-  expect(events.onPress).toHaveBeenCalledWith(LYON);
 });
 
 test.each([
@@ -183,7 +194,7 @@ test.each([
 ])("the operator's tiles replace the platform's map on %s", (os, mapType) => {
   jest.replaceProperty(Platform, "OS", os);
   const url = "https://tiles.example.org/{z}/{x}/{y}.png";
-  const { map } = draw({ settings: { ...SETTINGS, tiles: { url, attribution: null } } });
+  const { map } = draw({ settings: { ...SETTINGS, ground: { file: null, tileUrl: url } } });
   expect(map.props.mapType).toBe(mapType);
   expect(screen.getByTestId("UrlTile").props).toMatchObject({
     urlTemplate: url,

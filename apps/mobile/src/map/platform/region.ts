@@ -1,12 +1,8 @@
-import { boundsCenter, boundsWidthDeg, type LatLng } from "@rtgo/shared";
+import { boundsCenter, boundsWidthDeg, type LatLng, MERCATOR_MAX_LAT } from "@rtgo/shared";
 import type { LatLng as Coordinate, Region } from "react-native-maps";
-import { type Camera, FIT_PADDING } from "../scene";
-import { MERCATOR_MAX_LAT, type Viewport } from "../viewport";
-
-export interface Size {
-  width: number;
-  height: number;
-}
+import { fitPadding } from "../controls";
+import type { Camera } from "../scene";
+import type { Size, Viewport } from "../viewport";
 
 export const toCoordinate = ({ lat, lng }: LatLng): Coordinate => ({
   latitude: lat,
@@ -38,7 +34,7 @@ function scaled(region: Region, across: number, down: number): Region {
 export function regionFor(camera: Camera, current: Region, size: Size): Region {
   if ("center" in camera) return { ...current, ...toCoordinate(camera.center) };
   if ("zoomBy" in camera) return scaled(current, 2 ** -camera.zoomBy, 2 ** -camera.zoomBy);
-  const { bounds, padding: clear = FIT_PADDING } = camera;
+  const { bounds, padding: clear = fitPadding(size) } = camera;
   const padded = (length: number, padding: number) =>
     length / Math.max(length - 2 * padding, length / 3);
   return scaled(
@@ -48,6 +44,6 @@ export function regionFor(camera: Camera, current: Region, size: Size): Region {
       longitudeDelta: boundsWidthDeg(bounds),
     },
     padded(size.width, clear.right),
-    padded(size.height, clear.bottom),
+    padded(size.height, Math.max(clear.top, clear.bottom)),
   );
 }

@@ -3,6 +3,7 @@ import { useQuery } from "@tanstack/react-query";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useAccount } from "../../../client-context";
+import { SavedMapNote } from "../../../map";
 import { space } from "../../../theme";
 import { Banner, LoadingState, Text } from "../../../ui";
 import { BattlefieldPreview } from "../../battlefields";
@@ -22,6 +23,7 @@ export function Briefing({ game }: { game: Game }) {
         </View>
       ) : null}
       {game.battlefield && <Preview id={game.id} />}
+      <SavedMapNote gameId={game.id} />
     </View>
   );
 }

@@ -1,0 +1,76 @@
+import type { Feature } from "geojson";
+import type { ExpressionSpecification, SymbolLayerSpecification } from "maplibre-gl";
+import { onceEach } from "../once-each";
+import { BATTERY_AT, layerOf } from "../pin-look";
+import type { DrawnPin } from "../scene";
+import { ARROW_IMAGE, BATTERY_IMAGE, labelImage, type PinImage, symbolImage } from "./pin-images";
+
+/** Places seldom change, so they have a source that players' fixes leave alone. */
+export type PinSource = "places" | "players";
+export const PIN_SOURCES: PinSource[] = ["places", "players"];
+
+/** A pin as the layers below read it, with the pictures that it needs. */
+export const symbolOf = onceEach((pin: DrawnPin) => {
+  const symbol = symbolImage(pin);
+  const label = pin.labelAt && labelImage(pin);
+  const images: PinImage[] = label ? [symbol, label] : [symbol];
+  if (pin.headingDeg !== undefined) images.push(ARROW_IMAGE);
+  if (pin.lowBattery) images.push(BATTERY_IMAGE);
+  const feature: Feature = {
+    type: "Feature",
+    geometry: { type: "Point", coordinates: [pin.at.lng, pin.at.lat] },
+    properties: {
+      symbol: symbol.name,
+      ...(label && { label: label.name, labelAt: [pin.labelAt?.x, pin.labelAt?.y] }),
+      ...(pin.headingDeg !== undefined && { heading: pin.headingDeg }),
+      ...(pin.lowBattery && { lowBattery: true }),
+    },
+  };
+  const source: PinSource = layerOf(pin) > 0 ? "players" : "places";
+  return { feature, images, source };
+});
+
+type Layout = SymbolLayerSpecification["layout"];
+
+const layer = (source: PinSource, has: string, layout: Layout): SymbolLayerSpecification => ({
+  id: `${source}-${has}`,
+  type: "symbol",
+  source,
+  filter: ["has", has],
+  layout: { "icon-padding": 0, ...layout },
+});
+
+const ALWAYS: Layout = { "icon-overlap": "always" };
+const LABEL_AT: ExpressionSpecification = ["array", "number", 2, ["get", "labelAt"]];
+
+const labels = (source: PinSource) =>
+  layer(source, "label", { "icon-image": ["get", "label"], "icon-offset": LABEL_AT });
+
+// Without a sort key MapLibre draws them in the source's order, in one call.
+const symbols = (source: PinSource) =>
+  layer(source, "symbol", {
+    ...ALWAYS,
+    "icon-image": ["get", "symbol"],
+    "symbol-z-order": "source",
+  });
+
+/**
+ * MapLibre gives room to the top layer first. So pins always show, a label goes while a zoom brings
+ * it over a pin or a label, and the ground's names give way to both.
+ */
+export const PIN_LAYERS: SymbolLayerSpecification[] = [
+  ...PIN_SOURCES.map(labels),
+  symbols("places"),
+  layer("players", "heading", {
+    ...ALWAYS,
+    "icon-image": ARROW_IMAGE.name,
+    "icon-rotate": ["get", "heading"],
+    "icon-ignore-placement": true,
+  }),
+  symbols("players"),
+  layer("players", "lowBattery", {
+    ...ALWAYS,
+    "icon-image": BATTERY_IMAGE.name,
+    "icon-offset": [BATTERY_AT.x, BATTERY_AT.y],
+  }),
+];

@@ -1,0 +1,80 @@
+import { shareRuns } from "@rtgo/shared";
+import type { Feature, FeatureCollection } from "geojson";
+import type { Map as MapLibre } from "maplibre-gl";
+import type { MapPalette } from "../palette";
+import { layerOf } from "../pin-look";
+import type { DrawnPin } from "../scene";
+import { collect } from "./geojson";
+import { createImagePainter, IMAGE_RATIO } from "./pin-images";
+import { PIN_SOURCES, type PinSource, symbolOf } from "./pin-layers";
+
+/** A crowd's pictures are painted in slices this long, so that no gesture waits for them. */
+const SLICE_MS = 12;
+const MAX_SPARE_IMAGES = 300;
+
+async function eachInSlices<Item>(items: Iterable<Item>, work: (item: Item) => void) {
+  let sliceEnd = performance.now() + SLICE_MS;
+  for (const item of items) {
+    if (performance.now() > sliceEnd) {
+      await new Promise((resolve) => setTimeout(resolve));
+      sliceEnd = performance.now() + SLICE_MS;
+    }
+    work(item);
+  }
+}
+
+const isSame = (a: Feature[], b: Feature[] | undefined) =>
+  a.length === b?.length && a.every((feature, index) => feature === b[index]);
+
+/** Keeps the pin layers' sources and pictures in step with the pins. */
+export function createPinSymbols(
+  map: MapLibre,
+  draw: (source: PinSource, data: FeatureCollection) => void,
+) {
+  const paint = createImagePainter();
+  const drawn = new Map<PinSource, Feature[]>();
+  let pins: DrawnPin[] = [];
+  /** Unset while there is no style to add pictures to. */
+  let palette: MapPalette | undefined;
+
+  const redraw = shareRuns(async () => {
+    const symbols = [...pins].sort((a, b) => layerOf(a) - layerOf(b)).map(symbolOf);
+    const images = symbols.flatMap((symbol) => symbol.images);
+    const paintedIn = palette;
+    if (!paintedIn) return;
+    const isCurrent = () => palette === paintedIn;
+    // All are painted before any is added, since each one added has the map draw a frame.
+    const painted = new Map<string, ImageData>();
+    await eachInSlices(images, (image) => {
+      if (!isCurrent() || painted.has(image.name) || map.hasImage(image.name)) return;
+      painted.set(image.name, paint(image, paintedIn));
+    });
+    await eachInSlices(painted, ([name, pixels]) => {
+      if (isCurrent()) map.addImage(name, pixels, { pixelRatio: IMAGE_RATIO });
+    });
+    if (!isCurrent()) return;
+
+    for (const source of PIN_SOURCES) {
+      const features = symbols.filter((each) => each.source === source).map((each) => each.feature);
+      if (!isSame(features, drawn.get(source))) draw(source, collect(features));
+      drawn.set(source, features);
+    }
+    const added = map.listImages();
+    if (added.length <= images.length + MAX_SPARE_IMAGES) return;
+    const used = new Set(images.map(({ name }) => name));
+    for (const name of added) if (!used.has(name)) map.removeImage(name);
+  });
+
+  return {
+    show(shown: DrawnPin[]) {
+      pins = shown;
+      void redraw();
+    },
+    /** A new style has none of the pictures. */
+    setPalette(styled: MapPalette | undefined) {
+      palette = styled;
+      drawn.clear();
+      void redraw();
+    },
+  };
+}

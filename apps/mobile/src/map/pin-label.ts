@@ -1,0 +1,44 @@
+import { onceEach } from "./once-each";
+import { TAG } from "./pin-look";
+import type { MapPin, PinChip } from "./scene";
+
+/** A pin's name, or one of its chips. It is drawn exactly this wide, by every renderer. */
+export interface Tag {
+  text: string;
+  width: number;
+  tone?: PinChip["tone"];
+}
+
+// A phone can't measure text before it is drawn. These suit the systems' bold 12-point fonts.
+const LETTER_WIDTHS: [RegExp, number][] = [
+  [/[\u0300-\u036f]|\u200d|\ufe0f/, 0],
+  [/[ijlftrI .,:;'’!()|-]/, 4.2],
+  [/[mwMW@%…]/, 11],
+  [/[A-Z\u0370-\u052f]/, 8.4],
+  [/[\u2190-\uffff]/, 14],
+];
+const widthOf = (letter: string) => LETTER_WIDTHS.find(([kind]) => kind.test(letter))?.[1] ?? 7;
+
+function tagOf(whole: string, tone?: PinChip["tone"]): Tag {
+  let text = "";
+  let width = 2 * TAG.padding;
+  for (const letter of whole) {
+    if (width > TAG.maxWidth - 2 * widthOf("…")) {
+      return { text: `${text.trimEnd()}…`, width: Math.ceil(width + widthOf("…")), tone };
+    }
+    text += letter;
+    width += widthOf(letter);
+  }
+  return { text, width: Math.ceil(width), tone };
+}
+
+export const rowWidth = (row: Tag[]) =>
+  row.reduce((total, { width }) => total + width + TAG.gap, -TAG.gap);
+
+/** A pin's label: its name over its chips. */
+export const labelOf = onceEach(({ label, chips = [] }: MapPin) => {
+  const rows = [label ? [tagOf(label)] : [], chips.map(({ text, tone }) => tagOf(text, tone))];
+  const filled = rows.filter((row) => row.length > 0);
+  const width = Math.max(0, ...filled.map(rowWidth));
+  return { rows: filled, width, height: filled.length * TAG.height };
+});

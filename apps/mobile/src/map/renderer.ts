@@ -1,1 +1,0 @@
-export { PlatformRenderer as Renderer } from "./platform/PlatformRenderer";
