@@ -4,6 +4,8 @@ process.env.EXPO_OS = "ios";
 // Leaves Node's fetch in place. Expo's own needs a phone.
 process.env.EXPO_PUBLIC_USE_RN_FETCH = "1";
 
+const { transformIgnorePatterns } = require("jest-expo/jest-preset");
+
 const shared = {
   // Projects with one id share what they have compiled.
   id: require("node:crypto").createHash("sha1").update(__dirname).digest("hex"),
@@ -16,6 +18,10 @@ const shared = {
       "<rootDir>/../../node_modules/lucide-react-native/dist/cjs/icons/$1.js",
   },
   roots: ["<rootDir>/src", "<rootDir>/tests"],
+  // These two come only as ES modules.
+  transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
+    pattern.replace("(?!(", "(?!(p-limit|yocto-queue|"),
+  ),
   clearMocks: true,
 };
 

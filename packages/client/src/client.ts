@@ -1,4 +1,5 @@
 import { SECOND, type SignedIn, type User } from "@rtgo/shared";
+import pLimit from "p-limit";
 import { createStore, type StoreApi } from "zustand/vanilla";
 import type { Account } from "./account/account";
 import { type OpenAccount, openAccount } from "./account/open-account";
@@ -42,7 +43,6 @@ export function createClient(options: ClientOptions): Client {
   const farewells = createFarewells(options, api, report);
   const session = createStore<SessionState>(() => ({ status: "loading", account: null }));
   let current: OpenAccount | null = null;
-  let changes: Promise<unknown> = Promise.resolve();
   let cancelRetry = () => {};
 
   function report(error: unknown) {
@@ -53,16 +53,12 @@ export function createClient(options: ClientOptions): Client {
   }
 
   /** Signing in and out take turns, so that two accounts are never open at once. */
-  function inTurn<T>(change: () => Promise<T>): Promise<T> {
-    const result = changes.then(change);
-    changes = result.catch(() => {});
-    return result;
-  }
+  const oneAtATime = pLimit(1);
 
   async function open(stored: Session, user?: User) {
     function onRefused(accountDeleted: boolean) {
       const erase = accountDeleted ? "everything" : "cache";
-      void inTurn(async () => current === opened && close({ expired: !accountDeleted, erase }));
+      void oneAtATime(async () => current === opened && close({ expired: !accountDeleted, erase }));
     }
     const opening = { options, http, timeoutMs, session: stored, user, report, onRefused };
     const opened: OpenAccount = await openAccount(opening);
@@ -86,7 +82,7 @@ export function createClient(options: ClientOptions): Client {
   }
 
   const load = () =>
-    inTurn(async () => {
+    oneAtATime(async () => {
       if (session.getState().status !== "loading") return;
       cancelRetry();
       try {
@@ -114,18 +110,18 @@ export function createClient(options: ClientOptions): Client {
     session,
     ready: load(),
     signIn: ({ user, accessToken, refreshToken }) =>
-      inTurn(async () => {
+      oneAtATime(async () => {
         await close({ expired: false, erase: "cache" });
         const stored = { accessToken, refreshToken, userId: user.id, username: user.username };
         await writeSession(device.secrets, stored).catch(report);
         return open(stored, user);
       }),
     signOut: ({ accountDeleted } = { accountDeleted: false }) =>
-      inTurn(() => close({ expired: false, erase: accountDeleted ? "everything" : "cache" })),
+      oneAtATime(() => close({ expired: false, erase: accountDeleted ? "everything" : "cache" })),
     dispose() {
       stopListening();
       farewells.stop();
-      return inTurn(async () => {
+      return oneAtATime(async () => {
         cancelRetry();
         await current?.dispose("nothing");
         current = null;

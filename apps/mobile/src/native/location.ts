@@ -2,6 +2,7 @@ import type { LocationPermission, LocationSource } from "@rtgo/client";
 import { SECOND } from "@rtgo/shared";
 import * as Location from "expo-location";
 import * as TaskManager from "expo-task-manager";
+import pLimit from "p-limit";
 import { getI18n } from "react-i18next";
 import { toDeviceFix } from "./device-fix";
 import { createFixListeners } from "./fix-listeners";
@@ -59,7 +60,7 @@ export function createLocationSource(): LocationSource {
   let watch: Location.LocationSubscription | undefined;
   let switchCheck: ReturnType<typeof setInterval> | undefined;
   let notificationAsked = false;
-  let lastChange = Promise.resolve();
+  const oneAtATime = pLimit(1);
 
   function stopWatch() {
     watch?.remove();
@@ -105,8 +106,7 @@ export function createLocationSource(): LocationSource {
   // One change at a time, so that a stop is never overtaken by the start before it.
   function setWanted(value: boolean) {
     wanted = value;
-    lastChange = lastChange.then(matchGpsToWish, matchGpsToWish);
-    return lastChange;
+    return oneAtATime(matchGpsToWish);
   }
 
   // Permissions change in Settings. If the GPS can't start now, the next return tries again.

@@ -1,4 +1,5 @@
 import { type ChatMessage, type GameId, LIMITS } from "@rtgo/shared";
+import pLimit from "p-limit";
 import { createStore, type StoreApi } from "zustand/vanilla";
 import type { AccountScope } from "../account/scope";
 import { isRefusal, isTemporary } from "../common/failures";
@@ -61,16 +62,10 @@ export function createHistory(
   // Only a fetch moves this. Pushed messages can overtake each other, and so prove nothing.
   let fetchedSeq = 0;
   let erasures = 0;
-  let lastFetch: Promise<unknown> = Promise.resolve();
+  const oneAtATime = pLimit(1);
 
   const fetchPage = (query: NonNullable<Parameters<typeof api.listMessages>[0]["query"]>) =>
     api.listMessages({ params: { id: gameId }, query: { limit: PAGE_SIZE, ...query } });
-
-  function inTurn(fetching: () => Promise<void>) {
-    const done = lastFetch.then(fetching);
-    lastFetch = done.catch(() => {});
-    return done;
-  }
 
   const take = (messages: readonly ChatMessage[]) =>
     store.setState(({ threads }) => ({ threads: withMessages(threads, messages, userId) }));
@@ -136,9 +131,9 @@ export function createHistory(
   return {
     store,
     take,
-    catchUp: scope.insist(() => inTurn(fetchWhatIsDue)),
+    catchUp: scope.insist(() => oneAtATime(fetchWhatIsDue)),
     loadOlder: (thread) =>
-      inTurn(async () => {
+      oneAtATime(async () => {
         if (!store.getState().loaded) return fetchNewest();
         if (!hasOlder(store.getState(), thread)) return;
         const beforeSeq = store.getState().threads[thread]?.at(-1)?.seq;

@@ -1,4 +1,5 @@
 import { type Entitlement, entitlementSchema, toIso } from "@rtgo/shared";
+import pLimit from "p-limit";
 import { z } from "zod";
 import type { AccountScope } from "../account/scope";
 
@@ -11,7 +12,7 @@ export type Standing = ReturnType<typeof createStanding>;
 export function createStanding({ keptStore, clock, userId }: AccountScope) {
   const schema = z.object({ entitlement: entitlementSchema.nullable() });
   const store = keptStore("entitlement", schema, { entitlement: null });
-  let turns: Promise<unknown> = Promise.resolve();
+  const oneAtATime = pLimit(1);
   let refusals = 0;
 
   return {
@@ -19,14 +20,12 @@ export function createStanding({ keptStore, clock, userId }: AccountScope) {
 
     /** Calls take turns, so that an older answer never replaces a newer one. */
     learn(call: () => Promise<Entitlement>): Promise<Entitlement> {
-      const result = turns.then(async () => {
+      return oneAtATime(async () => {
         const refusalsBefore = refusals;
         const entitlement = await call();
         if (refusals === refusalsBefore) store.setState({ entitlement });
         return entitlement;
       });
-      turns = result.catch(() => {});
-      return result;
     },
 
     /** The server refused something gated. Access ends now, and the next check tells why. */

@@ -1,3 +1,4 @@
+import pLimit from "p-limit";
 import { z } from "zod";
 import { retrying } from "../common/retrying";
 import { isWorthTrying } from "../connection/network";
@@ -18,19 +19,16 @@ export function createFarewells(
 ) {
   const { secrets, network } = device;
   const read = async () => decodeRecord(await secrets.getItem(KEY), z.array(z.string())) ?? [];
-  let edits = Promise.resolve();
+  const oneAtATime = pLimit(1);
   let stopped = false;
 
   function edit(change: (tokens: string[]) => string[]) {
-    edits = edits
-      .then(async () => {
-        const tokens = change(await read());
-        await (tokens.length > 0
-          ? secrets.setItem(KEY, encodeRecord(tokens))
-          : secrets.removeItem(KEY));
-      })
-      .catch(report);
-    return edits;
+    return oneAtATime(async () => {
+      const tokens = change(await read());
+      await (tokens.length > 0
+        ? secrets.setItem(KEY, encodeRecord(tokens))
+        : secrets.removeItem(KEY));
+    }).catch(report);
   }
 
   async function tellServer() {

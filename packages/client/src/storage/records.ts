@@ -1,3 +1,4 @@
+import pLimit from "p-limit";
 import type { z } from "zod";
 import type { KeyValueStore } from "../ports";
 
@@ -39,7 +40,8 @@ export async function openRecords(
 ): Promise<Records> {
   const texts = new Map<string, string>();
   const waiting = new Set<string>();
-  let writes = Promise.resolve();
+  const oneAtATime = pLimit(1);
+  let lastWrite = Promise.resolve();
   let closed = false;
 
   const keys = (await storage.getAllKeys()).filter((key) => key.startsWith(prefix));
@@ -51,19 +53,17 @@ export async function openRecords(
 
   // Writes go one at a time, and several changes to a record that is still waiting become one.
   function change(name: string, text: string | null) {
-    if (closed || text === (texts.get(name) ?? null)) return writes;
+    if (closed || text === (texts.get(name) ?? null)) return lastWrite;
     if (text === null) texts.delete(name);
     else texts.set(name, text);
-    if (waiting.has(name)) return writes;
+    if (waiting.has(name)) return lastWrite;
     waiting.add(name);
-    writes = writes
-      .then(() => {
-        waiting.delete(name);
-        const latest = texts.get(name);
-        return latest ? storage.setItem(prefix + name, latest) : storage.removeItem(prefix + name);
-      })
-      .catch(report);
-    return writes;
+    lastWrite = oneAtATime(() => {
+      waiting.delete(name);
+      const latest = texts.get(name);
+      return latest ? storage.setItem(prefix + name, latest) : storage.removeItem(prefix + name);
+    }).catch(report);
+    return lastWrite;
   }
 
   return {
@@ -72,10 +72,10 @@ export async function openRecords(
     read: (name, schema) => decodeRecord(texts.get(name), schema),
     write: (name, value) => change(name, encodeRecord(value)),
     remove: (name) => change(name, null),
-    stored: () => writes,
+    stored: () => lastWrite,
     close() {
       closed = true;
-      return writes;
+      return lastWrite;
     },
   };
 }
