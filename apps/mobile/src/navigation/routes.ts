@@ -15,9 +15,9 @@ export type Routes = {
 
   Welcome: undefined;
   Email: { intent: "signUp" | "signIn" };
-  /** Signed-out screens have no links, so the password stays in memory. */
-  Code: { email: string; password: string };
-  ResetPassword: { email: string };
+  /** Signed-out screens have no links, so the password stays in memory, and goes with the app. */
+  Code: { email: string; password?: string };
+  ResetPassword: { email: string; step?: "code" };
   ProfileSetup: undefined;
   ProfileEdit: undefined;
   DeleteAccount: undefined;

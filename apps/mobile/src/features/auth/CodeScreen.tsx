@@ -1,30 +1,32 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import { authEndpoints } from "@rtgo/shared";
+import { authEndpoints, readableEmail } from "@rtgo/shared";
 import { useMutation } from "@tanstack/react-query";
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { useClient } from "../../client-context";
 import { useHeader, type ScreenProps } from "../../navigation";
 import { Button, Screen, Text } from "../../ui";
+import { confirmSignUp } from "./confirm-sign-up";
 import { CodeField } from "./fields";
 import { ResendButton } from "./ResendButton";
-import { signInWithCode } from "./sign-in-with-code";
 import { SignInFailure } from "./SignInFailure";
+import { useAwaitedCode } from "./use-awaited-code";
 
 const formSchema = authEndpoints.confirm.body.pick({ code: true });
 
-export function CodeScreen({ route: { params: signUp } }: ScreenProps<"Code">) {
+export function CodeScreen({ navigation, route }: ScreenProps<"Code">) {
+  const { email, password } = route.params;
   const { t } = useTranslation();
   const client = useClient();
   useHeader(t("auth.code.title"));
+  useAwaitedCode("signUp", email);
 
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(formSchema),
     defaultValues: { code: "" },
   });
   const confirm = useMutation({
-    mutationFn: (code: string) =>
-      signInWithCode(client, client.api.confirm({ body: { ...signUp, code } }), signUp),
+    mutationFn: (code: string) => confirmSignUp(client, { email, code, password }),
   });
   const submit = handleSubmit(({ code }) => confirm.mutate(code));
 
@@ -35,7 +37,7 @@ export function CodeScreen({ route: { params: signUp } }: ScreenProps<"Code">) {
         <Button label={t("auth.code.confirm")} busy={confirm.isPending} onPress={() => submit()} />
       }
     >
-      <Text>{t("auth.code.sent", { email: signUp.email })}</Text>
+      <Text>{t("auth.code.sent", { email: readableEmail(email) })}</Text>
       <CodeField
         control={control}
         name="code"
@@ -43,7 +45,15 @@ export function CodeScreen({ route: { params: signUp } }: ScreenProps<"Code">) {
         onSubmitEditing={() => submit()}
       />
       <SignInFailure error={confirm.error} />
-      <ResendButton send={() => client.api.register({ body: signUp })} />
+      {password ? (
+        <ResendButton send={() => client.api.register({ body: { email, password } })} />
+      ) : (
+        <Button
+          variant="plain"
+          label={t("auth.code.startOver")}
+          onPress={() => navigation.popTo("Welcome")}
+        />
+      )}
     </Screen>
   );
 }

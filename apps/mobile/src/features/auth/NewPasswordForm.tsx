@@ -1,5 +1,5 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import { authEndpoints } from "@rtgo/shared";
+import { authEndpoints, readableEmail } from "@rtgo/shared";
 import { useMutation } from "@tanstack/react-query";
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
@@ -7,7 +7,6 @@ import { useClient } from "../../client-context";
 import { Button, Screen, Text } from "../../ui";
 import { CodeField, PasswordField } from "./fields";
 import { ResendButton } from "./ResendButton";
-import { signInWithCode } from "./sign-in-with-code";
 import { SignInFailure } from "./SignInFailure";
 
 export function NewPasswordForm({
@@ -24,8 +23,8 @@ export function NewPasswordForm({
     defaultValues: { email, code: "", password: "" },
   });
   const reset = useMutation({
-    mutationFn: (body: { email: string; code: string; password: string }) =>
-      signInWithCode(client, client.api.resetPassword({ body }), body),
+    mutationFn: async (body: { email: string; code: string; password: string }) =>
+      client.signIn(await client.api.resetPassword({ body })),
   });
   const submit = handleSubmit((body) => reset.mutate(body));
 
@@ -36,7 +35,7 @@ export function NewPasswordForm({
         <Button label={t("auth.reset.save")} busy={reset.isPending} onPress={() => submit()} />
       }
     >
-      <Text>{t("auth.code.sent", { email })}</Text>
+      <Text>{t("auth.code.sent", { email: readableEmail(email) })}</Text>
       <CodeField control={control} name="code" />
       <PasswordField
         control={control}

@@ -1,6 +1,7 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { authEndpoints } from "@rtgo/shared";
 import { useMutation } from "@tanstack/react-query";
+import { useState } from "react";
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { useClient } from "../../client-context";
@@ -9,11 +10,14 @@ import { Button, Screen, Text } from "../../ui";
 import { EmailField } from "./fields";
 import { NewPasswordForm } from "./NewPasswordForm";
 import { SignInFailure } from "./SignInFailure";
+import { useAwaitedCode } from "./use-awaited-code";
 
 export function ResetPasswordScreen({ route }: ScreenProps<"ResetPassword">) {
   const { t } = useTranslation();
   const { api } = useClient();
   useHeader(t("auth.reset.title"));
+  const [sentTo, setSentTo] = useState(route.params.step === "code" ? route.params.email : null);
+  useAwaitedCode("reset", sentTo);
 
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(authEndpoints.requestPasswordReset.body),
@@ -21,11 +25,12 @@ export function ResetPasswordScreen({ route }: ScreenProps<"ResetPassword">) {
   });
   const request = useMutation({
     mutationFn: (email: string) => api.requestPasswordReset({ body: { email } }),
+    onSuccess: (_nothing, email) => setSentTo(email),
   });
   const submit = handleSubmit(({ email }) => request.mutate(email));
 
-  if (request.isSuccess) {
-    return <NewPasswordForm email={request.variables} onChangeAddress={request.reset} />;
+  if (sentTo) {
+    return <NewPasswordForm email={sentTo} onChangeAddress={() => setSentTo(null)} />;
   }
   return (
     <Screen

@@ -7,6 +7,7 @@ import { useClient } from "../../client-context";
 import type { ScreenProps } from "../../navigation";
 import { space } from "../../theme";
 import { Banner, Button, Logo, Screen, Text, useErrorText } from "../../ui";
+import { useReturnToCode } from "./use-awaited-code";
 import { useFacebookSignIn } from "./use-facebook-sign-in";
 import { useServerInfo } from "./use-server-info";
 
@@ -16,6 +17,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<"Welcome">) {
   const server = useServerInfo();
   const { signIn, isOffered, isStandIn } = useFacebookSignIn();
   const expired = useStore(useClient().session, (now) => now.status === "signedOut" && now.expired);
+  useReturnToCode();
 
   const actions = (
     <>

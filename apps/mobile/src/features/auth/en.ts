@@ -28,6 +28,7 @@ export const auth = {
     local: "Test server: no mail is sent, and the code is {{code}}.",
     confirm: "Confirm",
     resend: "Send a new code",
+    startOver: "Start again",
     resent: "A new code is on its way. Look in your spam folder too.",
   },
   reset: {
