@@ -8,7 +8,7 @@ import type { ClientOptions } from "./options";
 import type { Device } from "./ports";
 import { type Api, createApi } from "./rest/api";
 import { createHttp } from "./rest/http";
-import { createFarewells } from "./session/farewells";
+import { createPendingSignOuts } from "./session/pending-sign-outs";
 import { eraseSession, readSession, type Session, writeSession } from "./session/stored-session";
 
 export type SessionState =
@@ -40,7 +40,7 @@ export function createClient(options: ClientOptions): Client {
   const { baseUrl, device, clock, timeoutMs = DEFAULT_TIMEOUT_MS } = options;
   const http = createHttp({ baseUrl, network: device.network, timeoutMs });
   const api = createApi(http);
-  const farewells = createFarewells(options, api, report);
+  const pendingSignOuts = createPendingSignOuts(options, api, report);
   const session = createStore<SessionState>(() => ({ status: "loading", account: null }));
   let current: OpenAccount | null = null;
   let cancelRetry = () => {};
@@ -78,7 +78,7 @@ export function createClient(options: ClientOptions): Client {
     session.setState({ status: "signedOut", account: null, expired }, true);
     await closing.dispose(erase);
     await eraseSession(device.secrets).catch(report);
-    if (sessionLivesOn) await farewells.add(accessToken);
+    if (sessionLivesOn) await pendingSignOuts.add(accessToken);
   }
 
   const load = () =>
@@ -87,7 +87,7 @@ export function createClient(options: ClientOptions): Client {
       cancelRetry();
       try {
         const stored = await readSession(device.secrets);
-        void farewells.send();
+        void pendingSignOuts.send();
         if (stored) await open(stored);
         else session.setState({ status: "signedOut", account: null, expired: false }, true);
       } catch (error) {
@@ -120,7 +120,7 @@ export function createClient(options: ClientOptions): Client {
       oneAtATime(() => close({ expired: false, erase: accountDeleted ? "everything" : "cache" })),
     dispose() {
       stopListening();
-      farewells.stop();
+      pendingSignOuts.stop();
       return oneAtATime(async () => {
         cancelRetry();
         await current?.dispose("nothing");

@@ -22,7 +22,7 @@ export const reports: Command = {
     if (args.length > 0) throw new UsageError("This command takes no arguments.");
     let cursor: string | undefined;
     do {
-      const page = await call("listReports", { query: { cursor, limit: LIMITS.mostPageItems } });
+      const page = await call("listReports", { query: { cursor, limit: LIMITS.maxPageItems } });
       if (!cursor && page.items.length === 0) yield "No reports.";
       yield* page.items.map(describe);
       cursor = page.nextCursor;

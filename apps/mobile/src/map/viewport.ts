@@ -30,16 +30,16 @@ export function isInView(viewport: Viewport, at: LatLng, screens = 1): boolean {
 export const metresPerPoint = ({ center, worldWidth }: Viewport): number =>
   (2 * Math.PI * EARTH_RADIUS_M * Math.cos(toRadians(center.lat))) / worldWidth;
 
-const LONGEST_SCALE_BAR = 130;
+const MAX_SCALE_BAR = 130;
 
 /** The round length shown by the scale bar, which is also the side of a grid square. */
 export function scaleStepM(viewport: Viewport): number {
-  const most = metresPerPoint(viewport) * LONGEST_SCALE_BAR;
+  const most = metresPerPoint(viewport) * MAX_SCALE_BAR;
   const power = 10 ** Math.floor(Math.log10(most));
   return power * ([5, 2].find((factor) => factor * power <= most) ?? 1);
 }
 
-const GLIDE = { ms: 300, mostScreens: 8, mostZoomFactor: 8 };
+const GLIDE = { ms: 300, maxScreens: 8, maxZoomFactor: 8 };
 
 /**
  * A short move glides, and a long one jumps. The eye can't follow it, each view on its way would
@@ -48,7 +48,7 @@ const GLIDE = { ms: 300, mostScreens: 8, mostZoomFactor: 8 };
 export function moveDurationMs(from: Viewport, to: Viewport): number {
   const [wide, close] = from.worldWidth < to.worldWidth ? [from, to] : [to, from];
   const isShort =
-    close.worldWidth <= wide.worldWidth * GLIDE.mostZoomFactor &&
-    isInView(wide, close.center, GLIDE.mostScreens);
+    close.worldWidth <= wide.worldWidth * GLIDE.maxZoomFactor &&
+    isInView(wide, close.center, GLIDE.maxScreens);
   return isShort ? GLIDE.ms : 0;
 }

@@ -9,7 +9,7 @@ import { createQueryClient } from "../cache/query-client";
 import { createRefresher, refetch } from "../cache/refreshes";
 import { createHooks } from "../common/hooks";
 import { type Connection, createConnection } from "../connection/connection";
-import { createInsist, type Insist } from "../connection/insist";
+import { createRetryWhileOnline, type RetryWhileOnline } from "../connection/retry-while-online";
 import type { ServerClock } from "../connection/server-clock";
 import { createOutbox, type Outbox } from "../outbox/outbox";
 import type { Device, DeviceFix } from "../ports";
@@ -28,7 +28,7 @@ export interface AccountScope {
   setClock(): Promise<void>;
   api: Api;
   connection: Connection;
-  insist: Insist;
+  retryWhileOnline: RetryWhileOnline;
   outbox: Outbox;
   queryClient: QueryClient;
   queries: Queries;
@@ -68,7 +68,7 @@ export function openScope(options: ScopeOptions) {
   const signingOut = createHooks<[boolean]>(report);
   const disposing = createHooks(report);
   const connection = createConnection(options);
-  const insist = createInsist(connection, clock, report);
+  const retryWhileOnline = createRetryWhileOnline(connection, clock, report);
   const outbox = createOutbox(options);
   const queryClient = createQueryClient();
   const queries = createQueries(api, queryClient);
@@ -77,13 +77,13 @@ export function openScope(options: ScopeOptions) {
   void records.write(PROFILE_RECORD, options.user);
   const user = createKeptStore(records, PROFILE_RECORD, userSchema, options.user);
 
-  const refreshProfile = insist(async () => {
+  const refreshProfile = retryWhileOnline(async () => {
     const before = user.getState();
     const fetched = await api.getMe();
     if (user.getState() === before) user.setState(fetched);
   });
 
-  const setClock = insist(() => clock.setBy(api.getServerInfo));
+  const setClock = retryWhileOnline(() => clock.setBy(api.getServerInfo));
 
   connection.onConnected(outbox.flush);
   connection.onConnected(refreshProfile);
@@ -109,7 +109,7 @@ export function openScope(options: ScopeOptions) {
     setClock,
     api,
     connection,
-    insist,
+    retryWhileOnline,
     outbox,
     queryClient,
     queries,

@@ -104,7 +104,7 @@ export function createHistory(
     let afterSeq = Math.max(0, fetchedSeq - 1);
     const missed: ChatMessage[] = [];
     for (let more = true; more;) {
-      const page = await fetchPage({ afterSeq, limit: LIMITS.mostPageItems });
+      const page = await fetchPage({ afterSeq, limit: LIMITS.maxPageItems });
       if (page.erasures !== erasures) return fetchNewest();
       for (const { id } of page.items) unconfirmed.delete(id);
       missed.push(...page.items);
@@ -131,7 +131,7 @@ export function createHistory(
   return {
     store,
     take,
-    catchUp: scope.insist(() => oneAtATime(fetchWhatIsDue)),
+    catchUp: scope.retryWhileOnline(() => oneAtATime(fetchWhatIsDue)),
     loadOlder: (thread) =>
       oneAtATime(async () => {
         if (!store.getState().loaded) return fetchNewest();

@@ -5,8 +5,8 @@ import type { AccountScope } from "../account/scope";
 import { backoffMs } from "../common/backoff";
 import { isTemporary } from "../common/failures";
 import type { Billing, Receipt } from "./billing";
+import type { KnownAccess } from "./known-access";
 import { mayBuy } from "./offer";
-import type { Standing } from "./standing";
 
 type Errand = "purchase" | "restore";
 
@@ -31,7 +31,7 @@ const keptSchema = z.object({
 
 export type Checkout = ReturnType<typeof createCheckout>;
 
-export function createCheckout(scope: AccountScope, billing: Billing, standing: Standing) {
+export function createCheckout(scope: AccountScope, billing: Billing, knownAccess: KnownAccess) {
   const kept = scope.keptStore("checkout", keptSchema, { mayHavePaid: false, unsent: null });
   const leftOver = kept.getState().unsent;
   const store = createStore<CheckoutState>(() =>
@@ -53,7 +53,7 @@ export function createCheckout(scope: AccountScope, billing: Billing, standing: 
   });
 
   async function submit(proof: string): Promise<Entitlement> {
-    const entitlement = await standing.learn(() => scope.api.submitProof({ body: { proof } }));
+    const entitlement = await knownAccess.learn(() => scope.api.submitProof({ body: { proof } }));
     lastSentProof = proof;
     return entitlement;
   }
@@ -102,7 +102,7 @@ export function createCheckout(scope: AccountScope, billing: Billing, standing: 
 
     buy: (planId: PlanId) =>
       run("purchase", async () => {
-        const { entitlement } = standing.store.getState();
+        const { entitlement } = knownAccess.store.getState();
         if (!mayBuy(entitlement)) return { step: "idle" };
         kept.setState({ mayHavePaid: true });
         await scope.records.stored();
@@ -123,7 +123,7 @@ export function createCheckout(scope: AccountScope, billing: Billing, standing: 
     /** Passes on what the store knows, if it is this account's. Another's is left to Restore. */
     async follow(receipt: Receipt) {
       if (isBusy()) return;
-      const { entitlement } = standing.store.getState();
+      const { entitlement } = knownAccess.store.getState();
       if (receipt.purchaseId !== entitlement?.purchaseId) {
         if (kept.getState().mayHavePaid) await keepAndSend(receipt, "purchase");
         return;

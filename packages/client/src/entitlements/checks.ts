@@ -2,7 +2,7 @@ import { MINUTE, SECOND, shareRuns } from "@rtgo/shared";
 import type { AccountScope } from "../account/scope";
 import type { Billing, Receipt } from "./billing";
 import type { Checkout } from "./checkout";
-import type { Standing } from "./standing";
+import type { KnownAccess } from "./known-access";
 
 const CHECK_EVERY_MS = 15 * MINUTE;
 const STORE_TIMEOUT_MS = 5 * SECOND;
@@ -11,7 +11,7 @@ const STORE_TIMEOUT_MS = 5 * SECOND;
 export function startChecks(
   scope: AccountScope,
   billing: Billing,
-  standing: Standing,
+  knownAccess: KnownAccess,
   checkout: Checkout,
 ): () => Promise<void> {
   const { clock, connection } = scope;
@@ -34,12 +34,12 @@ export function startChecks(
     lastCheckAt = clock.now();
     planNext();
     await checkout.activate();
-    await standing.learn(scope.api.getEntitlement);
+    await knownAccess.learn(scope.api.getEntitlement);
     const receipt = await askStore();
     if (receipt) await checkout.follow(receipt);
   }
 
-  const check = scope.insist(shareRuns(checkNow));
+  const check = scope.retryWhileOnline(shareRuns(checkNow));
 
   function planNext(withinMs = Infinity) {
     cancelTimer();
@@ -48,7 +48,7 @@ export function startChecks(
 
   planNext();
   // Both times are the server's, so a wrong clock can't put off the check at expiry.
-  standing.store.subscribe(({ entitlement }) => {
+  knownAccess.store.subscribe(({ entitlement }) => {
     if (!entitlement?.active || !entitlement.expiresAt) return;
     const leftMs = Date.parse(entitlement.expiresAt) - Date.parse(entitlement.checkedAt);
     if (leftMs >= 0) planNext(leftMs + SECOND);

@@ -45,7 +45,7 @@ export function createFeed(scope: AccountScope, options: FeedOptions) {
     else if (canSubscribe()) void sync();
   }
 
-  const sync = scope.insist(async () => {
+  const sync = scope.retryWhileOnline(async () => {
     const gameId = options.target();
     if (!gameId) return;
     await enter(gameId, () => options.target() === gameId).catch((error) => {

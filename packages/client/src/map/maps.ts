@@ -93,7 +93,7 @@ export function createMaps(scope: AccountScope, tileStore: TileStore | undefined
     }
   };
 
-  const sync = scope.insist(
+  const sync = scope.retryWhileOnline(
     shareRuns(async () => {
       await deleteUnwanted();
       for (const gameId of gameIds()) {
@@ -110,7 +110,7 @@ export function createMaps(scope: AccountScope, tileStore: TileStore | undefined
   );
 
   connection.onConnected(
-    scope.insist(async () => {
+    scope.retryWhileOnline(async () => {
       const info = await api.getMap();
       if (JSON.stringify(info) !== JSON.stringify(store.getState().info)) store.setState({ info });
       void sync();

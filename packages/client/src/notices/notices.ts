@@ -23,7 +23,7 @@ export function createNotices(scope: AccountScope, notifier: Notifier) {
     if (notices.length === 0) return;
     const ids = notices.map(({ id }) => id);
     const kept = [...new Set([...shownIds.getState(), ...ids])];
-    shownIds.setState(kept.slice(-LIMITS.mostPageItems), true);
+    shownIds.setState(kept.slice(-LIMITS.maxPageItems), true);
     api.markNoticesShown({ body: { ids } }).catch(report);
   }
 
@@ -47,7 +47,7 @@ export function createNotices(scope: AccountScope, notifier: Notifier) {
     for (const notice of notices.filter(({ id }) => !shown.has(id))) {
       held = [notice, ...held.filter((older) => !replaces(notice, older))];
     }
-    held = held.slice(0, LIMITS.mostPageItems);
+    held = held.slice(0, LIMITS.maxPageItems);
     arrivals.request();
   }
 

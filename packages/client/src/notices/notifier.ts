@@ -11,11 +11,16 @@ export interface Notifier {
 }
 
 /** In-app notices alone: those that arrive on the socket, and those stored while it was down. */
-export function createLocalNotifier({ api, connection, insist, report }: AccountScope): Notifier {
+export function createLocalNotifier({
+  api,
+  connection,
+  retryWhileOnline,
+  report,
+}: AccountScope): Notifier {
   const listeners = createHooks<[Notice[]]>(report);
 
   async function catchUp() {
-    const query = { status: "new", limit: LIMITS.mostPageItems } as const;
+    const query = { status: "new", limit: LIMITS.maxPageItems } as const;
     const { items } = await api.listNotices({ query });
     if (items.length > 0) await listeners.run(items.reverse());
   }
@@ -23,7 +28,7 @@ export function createLocalNotifier({ api, connection, insist, report }: Account
   return {
     async register() {
       connection.on("notice", (notice) => void listeners.run([notice]));
-      connection.onConnected(insist(catchUp));
+      connection.onConnected(retryWhileOnline(catchUp));
     },
     onMessage: listeners.add,
   };

@@ -50,7 +50,7 @@ export type Category = z.infer<typeof categorySchema>;
 
 export const pageQuerySchema = z.object({
   cursor: z.string().max(400).optional(),
-  limit: z.coerce.number<number>().int().min(1).max(LIMITS.mostPageItems).default(LIMITS.pageItems),
+  limit: z.coerce.number<number>().int().min(1).max(LIMITS.maxPageItems).default(LIMITS.pageItems),
 });
 export type PageQuery = z.infer<typeof pageQuerySchema>;
 

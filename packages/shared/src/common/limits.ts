@@ -18,5 +18,5 @@ export const LIMITS = {
   jsonBytes: MEGABYTE,
   fixesPerBatch: 500,
   pageItems: 50,
-  mostPageItems: 500,
+  maxPageItems: 500,
 } as const;

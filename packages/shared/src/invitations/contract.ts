@@ -91,7 +91,7 @@ export const invitationEndpoints = {
     path: "/invitations/seen",
     summary: "Tell the organizers that the caller has seen these invitations",
     access: "free",
-    body: z.object({ ids: z.array(invitationIdSchema).min(1).max(LIMITS.mostPageItems) }),
+    body: z.object({ ids: z.array(invitationIdSchema).min(1).max(LIMITS.maxPageItems) }),
   },
   getInvitation: {
     method: "get",

@@ -35,7 +35,7 @@ export const noticeEndpoints = {
     path: "/notices/shown",
     summary: "Record that a phone has announced these notices, so that none does again",
     access: "free",
-    body: z.object({ ids: z.array(z.guid()).min(1).max(LIMITS.mostPageItems) }),
+    body: z.object({ ids: z.array(z.guid()).min(1).max(LIMITS.maxPageItems) }),
   },
   markNoticesRead: {
     method: "post",

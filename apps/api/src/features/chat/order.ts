@@ -31,7 +31,7 @@ export function createChatOrder(
   }
 
   async function readOn() {
-    const limit = LIMITS.mostPageItems;
+    const limit = LIMITS.maxPageItems;
     const missed = await readMessages(ctx, gameId, { where: gt(messages.seq, lastSeq), limit });
     missed.forEach(pass);
     if (missed.length === limit) await readOn();

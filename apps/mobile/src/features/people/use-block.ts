@@ -14,7 +14,7 @@ export function useBlock(person: Person, onDone: () => void) {
   const name = person.displayName;
 
   async function findSharedGames() {
-    const { items } = await api.listGames({ query: { view: "open", limit: LIMITS.mostPageItems } });
+    const { items } = await api.listGames({ query: { view: "open", limit: LIMITS.maxPageItems } });
     return items.flatMap(({ invitation, ...game }) =>
       invitation &&
       isPlayer(invitations.shown(invitation)) &&

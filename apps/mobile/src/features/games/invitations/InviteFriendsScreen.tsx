@@ -23,7 +23,7 @@ import { useGame } from "../use-game";
 import { FriendChoice } from "./FriendChoice";
 import { useInvite } from "./use-invite";
 
-const ALL_FRIENDS = { query: { state: "accepted", limit: LIMITS.mostPageItems } } as const;
+const ALL_FRIENDS = { query: { state: "accepted", limit: LIMITS.maxPageItems } } as const;
 
 export function InviteFriendsScreen({ route, navigation }: ScreenProps<"InviteFriends">) {
   const { t } = useTranslation();

@@ -3,13 +3,13 @@ import pLimit from "p-limit";
 import { z } from "zod";
 import type { AccountScope } from "../account/scope";
 
-export type Standing = ReturnType<typeof createStanding>;
+export type KnownAccess = ReturnType<typeof createKnownAccess>;
 
 /**
  * The server's last word on this account's access. Only the server changes it: no clock, failed
  * call or answer from the store does, so nobody is locked out for want of signal.
  */
-export function createStanding({ keptStore, clock, userId }: AccountScope) {
+export function createKnownAccess({ keptStore, clock, userId }: AccountScope) {
   const schema = z.object({ entitlement: entitlementSchema.nullable() });
   const store = keptStore("entitlement", schema, { entitlement: null });
   const oneAtATime = pLimit(1);

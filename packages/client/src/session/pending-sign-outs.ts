@@ -12,7 +12,7 @@ const KEY = "rtgo.farewells";
  * The sessions that were signed out of here, until the server has ended them too. Only their access
  * tokens are kept, which soon open nothing.
  */
-export function createFarewells(
+export function createPendingSignOuts(
   { device, clock }: ClientOptions,
   api: Api,
   report: (error: unknown) => void,
