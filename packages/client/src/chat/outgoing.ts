@@ -23,6 +23,7 @@ export const outgoingSchema = z.object({
   payload: z.discriminatedUnion("kind", [textSchema, voiceSchema]),
   /** Why it left the outbox unsent. Without one it is still waiting. */
   failure: errorSchema.shape.code.optional(),
+  failureReason: errorSchema.shape.reason,
 });
 
 /** A message that the server does not have yet. */

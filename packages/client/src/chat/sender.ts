@@ -42,8 +42,14 @@ export function createSender(
     onSent(message);
   }
 
-  function keep({ clientId, queuedAt, payload }: OutgoingMessage, { code }: Refusal) {
-    refused.setState((kept) => [...kept, { clientId, queuedAt, payload, failure: code }], true);
+  function keep({ clientId, queuedAt, payload }: OutgoingMessage, { body }: Refusal) {
+    refused.setState(
+      (kept) => [
+        ...kept,
+        { clientId, queuedAt, payload, failure: body.code, failureReason: body.reason },
+      ],
+      true,
+    );
   }
 
   const texts = outbox.register({

@@ -10,7 +10,7 @@ import { IconButton, Pressable, Text, useConfirm, useErrorText } from "../../ui"
 
 /** Under a message that the server does not have: that it waits, or why it failed. */
 export function Delivery({ message }: { message: OutgoingMessage }) {
-  const { clientId, failure, payload } = message;
+  const { clientId, failure, failureReason, payload } = message;
   const { t } = useTranslation();
   const { chat } = useAccount();
   const { colors } = useTheme();
@@ -52,7 +52,9 @@ export function Delivery({ message }: { message: OutgoingMessage }) {
         </View>
         {failure !== "unavailable" && (
           <Text variant="caption" color="mutedText">
-            {unreachable ? t("chat.unreachable") : errorText({ code: failure })}
+            {unreachable
+              ? t("chat.unreachable")
+              : errorText({ code: failure, reason: failureReason })}
           </Text>
         )}
       </Pressable>

@@ -27,7 +27,7 @@ export function useBlock(person: Person, onDone: () => void) {
   async function offerToLeave(games: Awaited<ReturnType<typeof findSharedGames>>) {
     const count = games.length;
     const list = games
-      .map(({ title, startAt }) => `${title}, ${formatDayTime(startAt)}`)
+      .map(({ title, startAt }) => `• ${title}, ${formatDayTime(startAt)}`)
       .join("\n");
     const leaves = await confirm({
       title: t("friends.sharedGames.title", { name }),
