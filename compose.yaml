@@ -7,6 +7,7 @@ services:
     env_file: .env
     environment:
       DATABASE_URL: postgres://outdoor:${POSTGRES_PASSWORD:?set it in .env}@database/outdoor
+      PUBLIC_URL: https://${DOMAIN:?set it in .env}
       TRUSTED_PROXIES: 1
     depends_on:
       database:

@@ -68,6 +68,7 @@ export async function startServer(config: Config, supplied: Supplied = {}): Prom
     mailer: createMailer(config, log),
     facebook: createFacebook(config, clock, supplied.facebookAddresses),
     limiter: createRateLimiter(config, db, clock),
+    publicUrl: () => config.PUBLIC_URL ?? (config.APP_MODE === "local" ? url : undefined),
     dispatch: (...event) => live.dispatch(...event),
   };
 

@@ -13,6 +13,7 @@ import {
 
 export interface RawInput extends CallParts {
   headers?: Record<string, string>;
+  form?: Record<string, string>;
 }
 
 export interface Rest {
@@ -32,10 +33,12 @@ export function request(url: string, name: EndpointName, input: RawInput = {}, t
   const target = new URL(targetOf(endpoint, input), url);
   const headers = new Headers(input.headers);
   if (token) headers.set("authorization", `Bearer ${token}`);
-  let body: FormData | string | undefined;
+  let body: FormData | URLSearchParams | string | undefined;
   if (input.file) {
     body = new FormData();
     body.set("file", input.file, "upload");
+  } else if (input.form) {
+    body = new URLSearchParams(input.form);
   } else if (input.body !== undefined) {
     body = JSON.stringify(input.body);
     headers.set("content-type", "application/json");

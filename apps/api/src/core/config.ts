@@ -5,8 +5,19 @@ const databaseUrl = z.url({ protocol: /^postgres(ql)?$/, error: "must be a postg
 const authSecret = z.string().min(32, "must have at least 32 characters");
 const smtpUrl = z.url({ protocol: /^smtps?$/, error: "must be an smtp:// or smtps:// address" });
 
+const publicUrl = z
+  .url({
+    protocol: /^https?$/,
+    error: "must be an address such as https://games.example.org",
+    abort: true,
+  })
+  .transform((text) => new URL(text))
+  .refine(({ href, origin }) => href === `${origin}/`, "must have nothing after its host and port")
+  .transform(({ origin }) => origin);
+
 const common = z.object({
   PORT: z.coerce.number().int().min(0).max(65_535).default(8080),
+  PUBLIC_URL: publicUrl.optional(),
   WEB_DIR: z.string().optional(),
   LOG_LEVEL: z.enum(["debug", "info", "warn", "error", "silent"]).default("info"),
   /** How many proxies stand in front and append to X-Forwarded-For. */

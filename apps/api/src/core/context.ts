@@ -22,6 +22,11 @@ export interface Context {
   tokens: Tokens;
   mailer: Mailer;
   limiter: RateLimiter;
+  /**
+   * Where every link starts, with no final slash: `PUBLIC_URL`, or a local server's own address.
+   * It never comes from a request, whose headers anyone can write.
+   */
+  publicUrl(): string | undefined;
 }
 
 /**

@@ -44,15 +44,17 @@ export interface Endpoint {
   body?: z.ZodType;
   /** The body is multipart, with one field named `file`. */
   upload?: true;
-  /** `file` for bytes. Without it the answer is 204. */
-  response?: z.ZodType | "file";
+  /** The body is an HTML form with these fields. */
+  form?: z.ZodObject;
+  /** `file` for bytes, and `page` for HTML. Without it the answer is 204. */
+  response?: z.ZodType | "file" | "page";
   /** The topics that make a kept answer stale. */
   refreshOn?: readonly RefreshTopic[];
 }
 
 export type EndpointTable = Record<string, Endpoint>;
 
-type Part = "params" | "query" | "body";
+type Part = "params" | "query" | "body" | "form";
 
 /** The parts of a call as the caller writes them. */
 export type CallInput<E extends Endpoint> = {

@@ -13,6 +13,7 @@ import { secureHeaders } from "hono/secure-headers";
 import type { Context } from "../context";
 import { warnOfUntrustedProxy } from "./address";
 import { type Guards, type HttpEnv, mountEndpoint } from "./mount";
+import { renderRefusalPage } from "./page";
 import { toRefusal } from "./refusals";
 import type { Handlers } from "./handlers";
 import { serveWebApp } from "./web-app";
@@ -28,14 +29,16 @@ export function createHttpApp(
     },
   });
 
-  // Tile servers ask for the referring site. HSTS is for the proxy that holds the certificate.
-  app.use(secureHeaders({ referrerPolicy: "strict-origin", strictTransportSecurity: false }));
+  // HSTS is for the proxy that holds the certificate.
+  app.use(secureHeaders({ referrerPolicy: false, strictTransportSecurity: false }));
   app.use(compress());
   app.use(warnOfUntrustedProxy(ctx));
-  // iOS would otherwise keep answers, tokens included, in its URL cache.
   app.use(async (c, next) => {
     await next();
+    // iOS would otherwise keep answers, tokens included, in its URL cache.
     if (!c.res.headers.has("cache-control")) c.header("cache-control", "no-store");
+    // Tile servers ask for the referring site.
+    if (!c.res.headers.has("referrer-policy")) c.header("referrer-policy", "strict-origin");
   });
 
   for (const [name, handler] of Object.entries(routes)) {
@@ -56,6 +59,7 @@ export function createHttpApp(
 
   const refuse: ErrorHandler<HttpEnv> = (error, c) => {
     const { body } = toRefusal(error, ctx.log);
+    if (c.get("isPage")) return renderRefusalPage(body);
     if (body.retryAfterS) c.header("retry-after", String(body.retryAfterS));
     return c.json({ error: body }, ERROR_STATUS[body.code]);
   };

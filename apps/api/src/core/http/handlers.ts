@@ -17,5 +17,7 @@ export type Call<E extends Endpoint> = {
 export type Handlers<Table extends EndpointTable> = {
   [Name in keyof Table]: (
     call: Call<Table[Name]>,
-  ) => Promise<Table[Name]["response"] extends "file" ? Response : CallResult<Table[Name]>>;
+  ) => Promise<
+    Table[Name]["response"] extends "file" | "page" ? Response : CallResult<Table[Name]>
+  >;
 };

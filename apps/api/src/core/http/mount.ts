@@ -9,7 +9,7 @@ import { describeEndpoint } from "./openapi";
 
 export interface HttpEnv {
   Bindings: { peerAddress?: string };
-  Variables: { caller?: Caller; address: string };
+  Variables: { caller?: Caller; address: string; isPage?: boolean };
 }
 
 /** The checks that features supply: who is calling, and whether they may. */
@@ -23,9 +23,14 @@ type Parts = Record<"param" | "query" | "json", unknown> & { form: { file: File 
 const MULTIPART_FRAMING_BYTES = 16 * 1024;
 
 const identify =
-  (ctx: Context, guards: Guards, { access, rate, method }: Endpoint): MiddlewareHandler<HttpEnv> =>
+  (
+    ctx: Context,
+    guards: Guards,
+    { access, rate, method, response }: Endpoint,
+  ): MiddlewareHandler<HttpEnv> =>
   async (c, next) => {
     const token = c.req.header("authorization")?.replace(/^bearer +/i, "") ?? "";
+    c.set("isPage", response === "page");
     c.set("address", callerAddress(ctx.config, c.req.raw, c.env.peerAddress));
     if (access === "operator") await ctx.tokens.readOperator(token);
     else if (access === "open") {
@@ -63,10 +68,11 @@ export function mountEndpoint(
     if (caller) await guards.requireAccess(ctx, endpoint.access, caller, params);
     const parts = { params, query: c.req.valid("query"), body: c.req.valid("json") };
     const origin = { request: c.req.raw, address: c.get("address"), ...caller };
-    const call = { ctx, ...origin, ...parts, ...c.req.valid("form") };
+    const form = c.req.valid("form");
+    const call = { ctx, ...origin, ...parts, ...(endpoint.upload ? form : { form }) };
     const result = await handler(call as never);
     if (!endpoint.response) return c.body(null, 204);
-    if (endpoint.response === "file") return result as Response;
+    if (endpoint.response === "file" || endpoint.response === "page") return result as Response;
     // Parsing drops every field that the contract does not name, so none leaks by accident.
     return Response.json(endpoint.response.parse(result));
   }

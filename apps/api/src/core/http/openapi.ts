@@ -5,7 +5,14 @@ import { z } from "zod";
 const json = (schema: z.ZodType) => ({ "application/json": { schema } });
 const uploadSchema = z.object({ file: z.file().meta({ type: "string", format: "binary" }) });
 
-function describeBody({ body, upload }: Endpoint) {
+function describeBody({ body, upload, form }: Endpoint) {
+  if (form) {
+    const types = ["application/x-www-form-urlencoded", "multipart/form-data"];
+    return {
+      required: true,
+      content: Object.fromEntries(types.map((type) => [type, { schema: form }])),
+    };
+  }
   if (upload)
     return { required: true, content: { "multipart/form-data": { schema: uploadSchema } } };
   return body && { required: true, content: json(body) };
@@ -13,6 +20,7 @@ function describeBody({ body, upload }: Endpoint) {
 
 function describeSuccess({ response }: Endpoint): RouteConfig["responses"] {
   if (!response) return { 204: { description: "Done" } };
+  if (response === "page") return { 200: { description: "An HTML page, as each refusal is too" } };
   if (response === "file") return { 200: { description: "The file" } };
   return { 200: { description: "Done", content: json(response) } };
 }
