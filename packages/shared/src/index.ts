@@ -20,6 +20,7 @@ export * from "./games/plan";
 export * from "./games/rules";
 export * from "./geo";
 export * from "./invitations/contract";
+export * from "./invitations/places";
 export * from "./invitations/states";
 export * from "./invitations/table";
 export * from "./live/cadence";

@@ -5,8 +5,10 @@ export const rosterGroupOf = (participant: Participant): RosterGroup | null =>
 
 export function groupRoster(participants: readonly Participant[]) {
   const groups: Record<RosterGroup, Participant[]> = {
+    requests: [],
     going: [],
     reconfirm: [],
+    waitlist: [],
     unanswered: [],
     declined: [],
   };

@@ -25,7 +25,14 @@ export type RateTier =
   | "tile";
 
 /** What a client keeps a copy of, and is told to fetch again. */
-export const REFRESH_TOPICS = ["games", "friends", "entitlement", "profile", "erasure"] as const;
+export const REFRESH_TOPICS = [
+  "games",
+  "friends",
+  "entitlement",
+  "profile",
+  "erasure",
+  "notices",
+] as const;
 export type RefreshTopic = (typeof REFRESH_TOPICS)[number];
 
 /** One REST call. The server's routes, its OpenAPI document and the client all derive from it. */

@@ -2,6 +2,7 @@ const MEGABYTE = 1024 * 1024;
 
 export const LIMITS = {
   playersPerGame: 500,
+  requestsPerGame: 500,
   markersPerGame: 2000,
   featuresPerBattlefield: 500,
   verticesPerBattlefield: 20_000,

@@ -3,6 +3,7 @@ import { battlefieldSchema } from "../battlefields/contract";
 import type { EndpointTable } from "../common/endpoint";
 import { instantSchema, pageOf, pageQuerySchema, typedLine, typedText } from "../common/fields";
 import { battlefieldIdSchema, clientIdSchema, gameIdSchema, userIdSchema } from "../common/ids";
+import { LIMITS } from "../common/limits";
 import { invitationSchema } from "../invitations/contract";
 import { personSchema } from "../users/contract";
 import { GAME_STATES } from "./rules";
@@ -40,6 +41,11 @@ const gameSchema = z
       .pick({ name: true, centerLat: true, centerLng: true })
       .nullable(),
     notes: z.string().nullable(),
+    /** How many can play, not counting the organizer. Null when there is no limit. */
+    places: z.number().nullable(),
+    placesLeft: z.number().nullable(),
+    /** After this an accept waits for the organizer's approval. */
+    answerBy: z.string().nullable(),
     state: z.enum(GAME_STATES),
     liveStartedAt: z.string().nullable(),
     liveEndedAt: z.string().nullable(),
@@ -91,6 +97,8 @@ export const gameInputSchema = z.object({
   timeZone: timeZoneSchema.optional(),
   battlefieldId: battlefieldIdSchema.nullish(),
   notes: typedText(0, NOTES_LENGTH).nullish(),
+  places: z.int().min(1).max(LIMITS.playersPerGame).nullish(),
+  answerBy: instantSchema.nullish(),
 });
 export type GameInput = z.infer<typeof gameInputSchema>;
 

@@ -4,15 +4,19 @@ import { instantSchema, pageOf, pageQuerySchema, typedText } from "../common/fie
 import { clientIdSchema, gameIdSchema, invitationIdSchema, userIdSchema } from "../common/ids";
 import { LIMITS } from "../common/limits";
 import { planSchema } from "../games/plan";
-import { INVITATION_STATES } from "./states";
+import { WIRE_STATES } from "./states";
 
 export const invitationSchema = z
   .object({
     id: invitationIdSchema,
     gameId: gameIdSchema,
     inviteeId: userIdSchema,
-    state: z.enum(INVITATION_STATES),
-    /** Rises with each move, and with each change of the game's start, end or battlefield. */
+    state: z.enum(WIRE_STATES),
+    /** Came by the game's link and has not been approved, so sees only the link's preview. */
+    byLink: z.boolean().default(false),
+    /** From 1, while `waitlisted`. */
+    waitlistPosition: z.number().nullable().default(null),
+    /** Rises with each move, each step up the waiting list, and each change of the game's plan. */
     version: z.number(),
     needsReconfirm: z.boolean(),
     /** What the invitee accepted, while they need to reconfirm. */
@@ -105,7 +109,9 @@ export const invitationEndpoints = {
   answerInvitation: {
     method: "post",
     path: "/invitations/{id}/answer",
-    summary: "Accept, reconfirm, decline or leave",
+    summary:
+      "Accept, reconfirm, decline or leave. An accept gives `waitlisted` when the game is full, " +
+      "and `requested` after its deadline.",
     access: "free",
     params,
     body: answerInputSchema,
@@ -120,10 +126,28 @@ export const invitationEndpoints = {
     body: undoInputSchema,
     response: invitationSchema,
   },
+  approveRequests: {
+    method: "post",
+    path: "/games/{id}/approvals",
+    summary:
+      "The organizer approves requests, in their order of arrival. Each becomes a friend, and " +
+      "gets a place or joins the waiting list. Refused only if a limit leaves room for none.",
+    access: "free",
+    params: z.object({ id: gameIdSchema }),
+    body: z.object({
+      invitationIds: z
+        .array(invitationIdSchema)
+        .min(1)
+        .max(LIMITS.requestsPerGame + LIMITS.playersPerGame),
+      /** Gives each a place even if the game is full, also to one on the waiting list. */
+      letIn: z.boolean().optional(),
+    }),
+    response: z.object({ items: z.array(invitationSchema) }),
+  },
   removeInvitee: {
     method: "delete",
     path: "/invitations/{id}",
-    summary: "The organizer removes the invitee",
+    summary: "The organizer removes the invitee, or refuses their request",
     access: "free",
     params,
     response: invitationSchema,

@@ -1,7 +1,42 @@
-export const INVITATION_STATES = ["invited", "accepted", "declined", "removed"] as const;
-export type InvitationState = (typeof INVITATION_STATES)[number];
+export const WIRE_STATES = [
+  "invited",
+  "accepted",
+  "declined",
+  "removed",
+  "waitlisted",
+  "requested",
+] as const;
+type WireState = (typeof WIRE_STATES)[number];
 
-export const ROSTER_GROUPS = ["going", "reconfirm", "unanswered", "declined"] as const;
+/** The states of someone who came by the link and is not approved, and their names on the wire. */
+const LINK_STATES = { requested_by_link: "requested", withdrawn_by_link: "declined" } as const;
+type LinkState = keyof typeof LINK_STATES;
+const linkStates = Object.keys(LINK_STATES) as LinkState[];
+const isLinkState = (state: string): state is LinkState => state in LINK_STATES;
+
+export const INVITATION_STATES = [...WIRE_STATES, ...linkStates] as const;
+export type InvitationState = WireState | LinkState;
+
+/** A stored invitation, or one from the wire. */
+interface HasState {
+  state: InvitationState;
+  byLink?: boolean;
+}
+
+export const toWireState = (state: InvitationState): { state: WireState; byLink: boolean } =>
+  isLinkState(state) ? { state: LINK_STATES[state], byLink: true } : { state, byLink: false };
+
+export const stateOf = ({ state, byLink }: HasState): InvitationState =>
+  (byLink && linkStates.find((name) => LINK_STATES[name] === state)) || state;
+
+export const ROSTER_GROUPS = [
+  "requests",
+  "going",
+  "reconfirm",
+  "waitlist",
+  "unanswered",
+  "declined",
+] as const;
 export type RosterGroup = (typeof ROSTER_GROUPS)[number];
 
 export type AgendaSection = "live" | "invitations" | "upcoming" | "declined";
@@ -9,13 +44,23 @@ export type AgendaSection = "live" | "invitations" | "upcoming" | "declined";
 interface Meaning {
   /** Is let into the live game and its chat. */
   plays: boolean;
-  /** Is counted, and shown to the other invitees, as going. */
+  /** Takes one of the game's places, and is shown to the other invitees. */
   holdsPlace: boolean;
+  /** Has a position on the waiting list. */
+  awaitsPlace: boolean;
+  awaitsApproval: boolean;
   /** Counts towards the limit on a game's players. */
   countsToLimit: boolean;
+  /** Sees more than the link's preview: the notes, the place and the players. */
   seesGame: boolean;
-  /** Gets a notice when the game is changed, started, cancelled or withdrawn. */
+  /** Is known to the organizer. */
+  onRoster: boolean;
+  /** Gets a notice when the game is changed. */
   toldOfChanges: boolean;
+  /** Gets a notice when the game goes live. */
+  toldOfStart: boolean;
+  /** Gets a notice when the game is cancelled, or they are removed from it. */
+  toldOfCancellation: boolean;
   /** Is asked for an answer, and reminded. */
   awaitsAnswer: boolean;
   /** What the invitee last said. */
@@ -26,53 +71,70 @@ interface Meaning {
   roster: RosterGroup | null;
 }
 
+const NOTHING: Meaning = {
+  plays: false,
+  holdsPlace: false,
+  awaitsPlace: false,
+  awaitsApproval: false,
+  countsToLimit: false,
+  seesGame: false,
+  onRoster: false,
+  toldOfChanges: false,
+  toldOfStart: false,
+  toldOfCancellation: false,
+  awaitsAnswer: false,
+  answer: null,
+  agenda: null,
+  roster: null,
+};
+const INVITEE: Meaning = { ...NOTHING, countsToLimit: true, seesGame: true, onRoster: true };
+const MAY_COME: Meaning = { ...INVITEE, toldOfChanges: true, toldOfCancellation: true };
+
 /** What each state means. Queries and screens ask this table, and compare no state by name. */
 export const STATE_MEANINGS: Record<InvitationState, Meaning> = {
   invited: {
-    plays: false,
-    holdsPlace: false,
-    countsToLimit: true,
-    seesGame: true,
-    toldOfChanges: true,
+    ...MAY_COME,
+    toldOfStart: true,
     awaitsAnswer: true,
-    answer: null,
     agenda: "invitations",
     roster: "unanswered",
   },
   accepted: {
+    ...MAY_COME,
+    toldOfStart: true,
     plays: true,
     holdsPlace: true,
-    countsToLimit: true,
-    seesGame: true,
-    toldOfChanges: true,
-    awaitsAnswer: false,
     answer: "accepted",
     agenda: "upcoming",
     roster: "going",
   },
-  declined: {
-    plays: false,
-    holdsPlace: false,
-    // They may change their mind.
-    countsToLimit: true,
-    seesGame: true,
-    toldOfChanges: false,
-    awaitsAnswer: false,
-    answer: "declined",
-    agenda: "declined",
-    roster: "declined",
+  waitlisted: {
+    ...MAY_COME,
+    awaitsPlace: true,
+    answer: "accepted",
+    agenda: "upcoming",
+    roster: "waitlist",
   },
-  removed: {
-    plays: false,
-    holdsPlace: false,
-    countsToLimit: false,
-    seesGame: false,
-    toldOfChanges: false,
-    awaitsAnswer: false,
-    answer: null,
-    agenda: null,
-    roster: null,
+  /** An invitee who accepted after the deadline. */
+  requested: {
+    ...MAY_COME,
+    awaitsApproval: true,
+    answer: "accepted",
+    agenda: "upcoming",
+    roster: "requests",
   },
+  // They count towards the limit, since they may change their mind.
+  declined: { ...INVITEE, answer: "declined", agenda: "declined", roster: "declined" },
+  removed: NOTHING,
+  requested_by_link: {
+    ...NOTHING,
+    onRoster: true,
+    toldOfCancellation: true,
+    awaitsApproval: true,
+    answer: "accepted",
+    roster: "requests",
+  },
+  withdrawn_by_link: { ...NOTHING, answer: "declined" },
 };
 
 /** The meanings that are a yes or a no. */
@@ -80,11 +142,11 @@ export type StateFlag = {
   [Name in keyof Meaning]: Meaning[Name] extends boolean ? Name : never;
 }[keyof Meaning];
 
-export const meaningOf = ({ state }: { state: InvitationState }): Meaning => STATE_MEANINGS[state];
+export const meaningOf = (invitation: HasState): Meaning => STATE_MEANINGS[stateOf(invitation)];
 
 export const statesWhere = (flag: StateFlag): InvitationState[] =>
   INVITATION_STATES.filter((state) => STATE_MEANINGS[state][flag]);
 
 /** Whether a user plays in a game, given their invitation to it. The organizer has none. */
-export const isPlayer = (invitation: { state: InvitationState } | null): boolean =>
+export const isPlayer = (invitation: HasState | null): boolean =>
   invitation === null || meaningOf(invitation).plays;

@@ -3,25 +3,35 @@ import { type GameState, isOpen } from "../games/rules";
 import { INVITATION_STATES, type InvitationState } from "./states";
 
 interface Row {
-  by: "organizer" | "invitee" | "either";
+  by: "organizer" | "invitee" | "either" | "server";
   from: readonly (InvitationState | "none")[];
-  to: InvitationState | "the state before";
+  /** "A place" is `accepted` while one is free, and `waitlisted` otherwise. */
+  to: InvitationState | "a place" | "the state before";
 }
 
 const ANY = INVITATION_STATES;
+const ASKED = ["requested", "requested_by_link"] as const;
+const SAID_YES = ["accepted", "waitlisted", "requested"] as const;
+const NO_PLACE = ["invited", "declined", "waitlisted", ...ASKED] as const;
 
 /** Every move that an invitation can make. `obstacleTo` adds the conditions on all of them. */
 // prettier-ignore
 export const INVITATION_TABLE = {
-  invite:    { by: "organizer", from: ["none", "removed"],      to: "invited" },
-  accept:    { by: "invitee",   from: ["invited", "declined"],  to: "accepted" },
-  decline:   { by: "invitee",   from: ["invited", "accepted"],  to: "declined" },
-  reconfirm: { by: "invitee",   from: ["accepted"],             to: "accepted" },
-  undo:      { by: "invitee",   from: ["accepted", "declined"], to: "the state before" },
-  askAgain:  { by: "organizer", from: ["declined"],             to: "invited" },
-  remove:    { by: "organizer", from: ANY,                      to: "removed" },
-  unfriend:  { by: "either",    from: ["invited", "declined"],  to: "removed" },
-  block:     { by: "either",    from: ANY,                      to: "removed" },
+  invite:     { by: "organizer", from: ["none", "removed", "withdrawn_by_link"], to: "invited" },
+  accept:     { by: "invitee",   from: ["invited", "declined"],       to: "a place" },
+  acceptLate: { by: "invitee",   from: ["invited", "declined"],       to: "requested" },
+  decline:    { by: "invitee",   from: ["invited", ...SAID_YES],      to: "declined" },
+  reconfirm:  { by: "invitee",   from: ["accepted"],                  to: "accepted" },
+  undo:       { by: "invitee",   from: [...SAID_YES, "declined"],     to: "the state before" },
+  request:    { by: "invitee",   from: ["none", "withdrawn_by_link"], to: "requested_by_link" },
+  withdraw:   { by: "invitee",   from: ["requested_by_link"],         to: "withdrawn_by_link" },
+  approve:    { by: "organizer", from: ASKED,                         to: "a place" },
+  letIn:      { by: "organizer", from: ["waitlisted", ...ASKED],      to: "accepted" },
+  promote:    { by: "server",    from: ["waitlisted"],                to: "accepted" },
+  askAgain:   { by: "organizer", from: ["declined"],                  to: "invited" },
+  remove:     { by: "organizer", from: ANY,                           to: "removed" },
+  unfriend:   { by: "either",    from: NO_PLACE,                      to: "removed" },
+  block:      { by: "either",    from: ANY,                           to: "removed" },
 } as const satisfies Record<string, Row>;
 
 export type InvitationAction = keyof typeof INVITATION_TABLE;

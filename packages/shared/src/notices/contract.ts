@@ -28,7 +28,7 @@ export const noticeEndpoints = {
     access: "free",
     query: pageQuerySchema.extend({ status: z.literal("new").optional() }),
     response: pageOf(noticeSchema),
-    refreshOn: ["friends"],
+    refreshOn: ["friends", "notices"],
   },
   markNoticesShown: {
     method: "post",

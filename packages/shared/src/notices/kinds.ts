@@ -16,6 +16,12 @@ export const noticeContentSchema = z.discriminatedUnion("kind", [
     after: planSchema,
     needsReconfirm: z.boolean(),
   }),
+  aboutGame("request_approved").extend({ waitlisted: z.boolean() }),
+  aboutGame("request_refused"),
+  /** From the waiting list. */
+  aboutGame("place_given"),
+  /** To the organizer: how many wait for approval. */
+  aboutGame("requests_waiting").extend({ count: z.number() }),
   aboutGame("game_started"),
   aboutGame("game_cancelled"),
   /** Every answer since the organizer last looked. The actor gave the `latest`. */

@@ -1,3 +1,4 @@
+import type { UserId } from "@rtgo/shared";
 import { and, eq, inArray, or, sql } from "drizzle-orm";
 import type { Context } from "../../core/context";
 import { notices } from "../notices/schema";
@@ -13,14 +14,14 @@ export const announceAcceptance = (tx: Context, { requesterId, addresseeId }: Pa
   sendNotice(tx, [requesterId], { kind: "friend_accepted" }, { actorId: addresseeId });
 
 /** Removes what is no longer true, so that asking again and again never fills an inbox. */
-export async function retractNotices(tx: Context, { requesterId, addresseeId }: Parties) {
+export async function retractNotices(tx: Context, userId: UserId, otherIds: UserId[]) {
   await tx.db
     .delete(notices)
     .where(
       and(
         or(
-          and(eq(notices.userId, addresseeId), eq(notices.actorId, requesterId)),
-          and(eq(notices.userId, requesterId), eq(notices.actorId, addresseeId)),
+          and(eq(notices.userId, userId), inArray(notices.actorId, otherIds)),
+          and(inArray(notices.userId, otherIds), eq(notices.actorId, userId)),
         ),
         inArray(sql`${notices.content}->>'kind'`, ["friend_request", "friend_accepted"]),
       ),

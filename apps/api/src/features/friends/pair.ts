@@ -1,7 +1,6 @@
 import { Refusal, type UserId } from "@rtgo/shared";
-import { inArray } from "drizzle-orm";
 import { askToRefresh, type Context, inTransaction } from "../../core/context";
-import { users } from "../users/schema";
+import { lockUsers } from "../users/lock";
 import { friendshipOf } from "./relations";
 import { type FriendshipRow, friendships } from "./schema";
 
@@ -19,12 +18,7 @@ export async function lockPair<T>(ctx: Context, pair: Pair, work: (tx: Context) 
     throw new Refusal("invalid_input", "userId: That is you", { field: "userId" });
   }
   return inTransaction(ctx, async (tx) => {
-    const both = await tx.db
-      .select({ id: users.id })
-      .from(users)
-      .where(inArray(users.id, pair))
-      .orderBy(users.id)
-      .for("no key update");
+    const both = await lockUsers(tx, pair);
     if (both.length < 2) throw noSuchUser();
     return work(tx);
   });

@@ -1,8 +1,9 @@
-import { type Friendship, type FriendshipId, LIMITS, Refusal, type UserId } from "@rtgo/shared";
-import { and, eq, or } from "drizzle-orm";
+import { type Friendship, type FriendshipId, Refusal, type UserId } from "@rtgo/shared";
+import { and, eq } from "drizzle-orm";
 import { askToRefresh, type Context, currentDate } from "../../core/context";
 import { theRow } from "../../core/db/rows";
 import { loadPerson } from "../users/person";
+import { roomForFriends, tooManyFriends } from "./befriend";
 import { toFriendship } from "./list";
 import { announceAcceptance, announceRequest, retractNotices } from "./notices";
 import { changePair, noSuchUser } from "./pair";
@@ -13,19 +14,9 @@ type Answer = "accepted" | "declined";
 
 const noSuchRequest = () => new Refusal("not_found", "No such friend request");
 
-/** A request holds a place in its sender's list, so accepting it can't take the sender over. */
 async function requireRoom(ctx: Context, userId: UserId) {
-  const taken = await ctx.db.$count(
-    friendships,
-    or(
-      and(friendshipsOf(userId), eq(friendships.state, "accepted")),
-      and(eq(friendships.requesterId, userId), eq(friendships.state, "pending")),
-    ),
-  );
-  if (taken < LIMITS.friends) return;
-  throw new Refusal("limit_reached", `At most ${LIMITS.friends} friends and sent requests`, {
-    reason: "friends",
-  });
+  const roomOf = await roomForFriends(ctx, [userId]);
+  if (roomOf(userId) <= 0) throw tooManyFriends();
 }
 
 async function settle(tx: Context, request: FriendshipRow, state: Answer): Promise<FriendshipRow> {
@@ -35,7 +26,7 @@ async function settle(tx: Context, request: FriendshipRow, state: Answer): Promi
     .set({ state, respondedAt: currentDate(tx) })
     .where(eq(friendships.id, request.id))
     .returning();
-  await retractNotices(tx, request);
+  await retractNotices(tx, request.requesterId, [request.addresseeId]);
   if (state === "accepted") await announceAcceptance(tx, request);
   return theRow(settled);
 }
@@ -98,5 +89,5 @@ export async function answerRequest(
 
 export async function dropFriendship(tx: Context, friendship: FriendshipRow) {
   await tx.db.delete(friendships).where(eq(friendships.id, friendship.id));
-  await retractNotices(tx, friendship);
+  await retractNotices(tx, friendship.requesterId, [friendship.addresseeId]);
 }

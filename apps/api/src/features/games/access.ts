@@ -83,7 +83,8 @@ export async function visibleGame(ctx: Context, userId: UserId, id: GameId): Pro
     throw new Refusal("not_found", "No such game");
   }
   if (found.invitation && !meaningOf(found.invitation).seesGame) {
-    throw new Refusal("not_found", "No such game", { reason: "invitation_removed" });
+    const reason = meaningOf(found.invitation).answer ? "not_approved" : "invitation_removed";
+    throw new Refusal("not_found", "No such game", { reason });
   }
   return { ...found, game: asOf(found.game, ctx.clock.now()) };
 }

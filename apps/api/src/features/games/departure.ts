@@ -16,7 +16,7 @@ function gamesOf({ db }: Context, userId: UserId) {
   const invited = db
     .select({ id: invitations.gameId })
     .from(invitations)
-    .where(and(eq(invitations.inviteeId, userId), stillInvited));
+    .where(and(eq(invitations.inviteeId, userId), invitationThat("onRoster")));
   return sql`${games.id} = any(array(${organized} union all ${invited}))`;
 }
 

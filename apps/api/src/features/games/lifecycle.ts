@@ -21,7 +21,8 @@ async function moveGame(tx: Context, game: GameRow, change: StateChange) {
 }
 
 async function tellInvitees(tx: Context, game: GameRow, kind: "game_started" | "game_cancelled") {
-  const userIds = await inviteesOf(tx, game, "toldOfChanges");
+  const told = kind === "game_started" ? "toldOfStart" : "toldOfCancellation";
+  const userIds = await inviteesOf(tx, game, told);
   // No actor, since the news must outlive an organizer who deletes their account.
   await sendNotice(tx, userIds, { kind, gameTitle: game.title }, { gameId: game.id });
 }

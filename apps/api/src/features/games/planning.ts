@@ -1,5 +1,7 @@
 import {
+  answersByStart,
   changedParts,
+  DEADLINE_REMINDER_LEAD_MS,
   endsAfterStart,
   type GameId,
   type GameInput,
@@ -14,17 +16,25 @@ import type { Charge } from "../../core/rate-limit/limiter";
 import { inGameTransaction, lockOwnGame, requireOpen } from "./access";
 import { planOf, requireOwnBattlefield } from "./battlefield";
 import { announceNewPlan } from "./invitations/new-plan";
+import { settleWaitlist } from "./invitations/places";
 import { viewersOf } from "./invitees";
 import { type GameRow, games } from "./schema";
 
-function toSchedule(ctx: Context, startAt: string, endAt: string | null) {
+function toSchedule(ctx: Context, startAt: string, endAt: string | null, answerBy: string | null) {
   if (!endsAfterStart({ startAt, endAt })) {
     throw new Refusal("invalid_input", "endAt: Must be after the start", { field: "endAt" });
   }
-  const remindAt = Date.parse(startAt) - REMINDER_LEAD_MS;
+  if (!answersByStart({ startAt, answerBy })) {
+    const message = "answerBy: Must not be after the start";
+    throw new Refusal("invalid_input", message, { field: "answerBy" });
+  }
+  const remindAt = answerBy
+    ? Date.parse(answerBy) - DEADLINE_REMINDER_LEAD_MS
+    : Date.parse(startAt) - REMINDER_LEAD_MS;
   return {
     startAt: new Date(startAt),
     endAt: endAt === null ? null : new Date(endAt),
+    answerBy: answerBy === null ? null : new Date(answerBy),
     reminderDueAt: remindAt > ctx.clock.now() ? new Date(remindAt) : null,
   };
 }
@@ -32,9 +42,16 @@ function toSchedule(ctx: Context, startAt: string, endAt: string | null) {
 export async function createGame(
   ctx: Context,
   organizerId: UserId,
-  { startAt, endAt = null, notes, timeZone = "UTC", ...rest }: GameInput & { clientId?: string },
+  {
+    startAt,
+    endAt = null,
+    answerBy = null,
+    notes,
+    timeZone = "UTC",
+    ...rest
+  }: GameInput & { clientId?: string },
 ): Promise<GameId> {
-  const schedule = toSchedule(ctx, startAt, endAt);
+  const schedule = toSchedule(ctx, startAt, endAt, answerBy);
   const { clientId } = rest;
   const isRepeat =
     clientId &&
@@ -71,6 +88,7 @@ export async function revise(tx: Context, game: GameRow, changes: Partial<GameRo
   const before = await planOf(tx, game);
   const after = await planOf(tx, revised);
   if (changedParts(before, after).length > 0) await announceNewPlan(tx, revised, before, after);
+  if (revised.places !== game.places) await settleWaitlist(tx, revised);
   askToRefresh(tx, await viewersOf(tx, game), "games", game.id);
 }
 
@@ -78,7 +96,7 @@ export function updateGame(
   ctx: Context,
   userId: UserId,
   id: GameId,
-  { startAt, endAt, notes, ...rest }: Partial<GameInput>,
+  { startAt, endAt, answerBy, notes, ...rest }: Partial<GameInput>,
 ): Promise<void> {
   return inGameTransaction(ctx, id, "organizer", async (tx) => {
     if (rest.battlefieldId) await requireOwnBattlefield(tx, userId, rest.battlefieldId);
@@ -93,12 +111,14 @@ export function updateGame(
       tx,
       startAt ?? game.startAt.toISOString(),
       endAt === undefined ? (game.endAt?.toISOString() ?? null) : endAt,
+      answerBy === undefined ? (game.answerBy?.toISOString() ?? null) : answerBy,
     );
-    const sameStart = schedule.startAt.getTime() === game.startAt.getTime();
+    const remindedOf = (times: typeof schedule) => (times.answerBy ?? times.startAt).getTime();
+    const sameReminder = remindedOf(schedule) === remindedOf(game);
     await revise(tx, game, {
       ...rest,
       ...schedule,
-      reminderDueAt: sameStart ? game.reminderDueAt : schedule.reminderDueAt,
+      reminderDueAt: sameReminder ? game.reminderDueAt : schedule.reminderDueAt,
       notes: notes === undefined ? game.notes : notes || null,
     });
   });

@@ -1,4 +1,13 @@
-import type { Game, GameDetail, GameId, Participant, UserId } from "@rtgo/shared";
+import {
+  type Game,
+  type GameDetail,
+  type GameId,
+  meaningOf,
+  type Participant,
+  placesLeftOf,
+  toWireState,
+  type UserId,
+} from "@rtgo/shared";
 import { and, eq, inArray, lte, ne, or, sql } from "drizzle-orm";
 import type { Context } from "../../core/context";
 import { theRow } from "../../core/db/rows";
@@ -86,10 +95,13 @@ export async function toGames(ctx: Context, userId: UserId, rows: VisibleGame[])
   return rows.map(({ game, invitation }) => {
     const { organizer, current, snapshot } = theRow(hostOf(game.id));
     const going = goingTo(game.id);
+    const ownPlace = invitation && meaningOf(invitation).holdsPlace ? 1 : 0;
     return {
       ...game,
       startAt: game.startAt.toISOString(),
       endAt: game.endAt?.toISOString() ?? null,
+      answerBy: game.answerBy?.toISOString() ?? null,
+      placesLeft: placesLeftOf(game.places, (going[0]?.count ?? 0) + ownPlace),
       liveStartedAt: game.liveStartedAt?.toISOString() ?? null,
       liveEndedAt: game.liveEndedAt?.toISOString() ?? null,
       organizer: organizer && toPerson(organizer),
@@ -102,7 +114,7 @@ export async function toGames(ctx: Context, userId: UserId, rows: VisibleGame[])
 }
 
 async function participantsOf(ctx: Context, id: GameId, forOrganizer: boolean) {
-  const shown = invitationThat(forOrganizer ? "seesGame" : "holdsPlace");
+  const shown = invitationThat(forOrganizer ? "onRoster" : "holdsPlace");
   const rows = await ctx.db
     .select({ invitation: invitations, person: personColumns })
     .from(invitations)
@@ -111,7 +123,7 @@ async function participantsOf(ctx: Context, id: GameId, forOrganizer: boolean) {
     .orderBy(sql`lower(${users.displayName})`, users.id);
   return rows.map(({ invitation, person }): Participant => ({
     person: toPerson(person),
-    state: invitation.state,
+    state: toWireState(invitation.state).state,
     invitation: forOrganizer ? toInvitation(invitation) : null,
   }));
 }

@@ -39,6 +39,8 @@ export const games = pgTable(
       .references(() => battlefields.id, { onDelete: "set null" })
       .$type<BattlefieldId>(),
     notes: text(),
+    places: integer(),
+    answerBy: instant(),
     state: text({ enum: GAME_STATES }).notNull().default("planned"),
     liveStartedAt: instant(),
     liveEndedAt: instant(),

@@ -12,6 +12,9 @@ export const notices = {
     reminder: "{{name}} is waiting for your answer to “{{title}}”",
     invitation_withdrawn: "{{name}} withdrew your invitation to “{{title}}”",
     game_changed: "{{name}} changed “{{title}}”",
+    request_approved: "{{name}} approved your request. You’re going to “{{title}}”",
+    request_refused: "{{name}} turned down your request to join “{{title}}”",
+    place_given: "You have a place in “{{title}}”",
     game_started: "“{{title}}” is live now",
     game_cancelled: "“{{title}}” was cancelled",
     friend_request: "{{name}} sent you a friend request",
@@ -19,6 +22,10 @@ export const notices = {
     trial_ending: "Your free trial ends on {{when}}",
   },
   reconfirm: "{{name}} changed “{{title}}”. Still coming?",
+  approvedToWaitlist:
+    "{{name}} approved your request. “{{title}}” is full, so you’re on the waiting list",
+  requests_one: "{{count}} person is asking to join “{{title}}”",
+  requests_other: "{{count}} people are asking to join “{{title}}”",
   answers: {
     accepted: "{{name}} is going to “{{title}}”",
     declined: "{{name}} can’t go to “{{title}}”",

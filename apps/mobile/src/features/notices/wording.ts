@@ -17,6 +17,11 @@ export function wordNotice(notice: Notice, t: TFunction): string {
   const name = notice.actor?.displayName ?? t("notices.someone");
   const title = "gameTitle" in notice ? notice.gameTitle : "";
   if (notice.kind === "answers") return wordAnswers(notice, name, t);
+  if (notice.kind === "requests_waiting")
+    return t("notices.requests", { count: notice.count, title });
+  if (notice.kind === "request_approved" && notice.waitlisted) {
+    return t("notices.approvedToWaitlist", { name, title });
+  }
   if (notice.kind === "trial_ending") {
     return t("notices.kind.trial_ending", { when: formatDayTime(notice.endsAt) });
   }

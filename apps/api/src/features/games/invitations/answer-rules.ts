@@ -1,7 +1,12 @@
 import {
+  type Answer,
   type AnswerInput,
   type AnswerPhone,
+  hasMove,
+  INVITATION_TABLE,
   type InvitationAction,
+  type InvitationState,
+  isPastDeadline,
   meaningOf,
   obstacleTo,
   Refusal,
@@ -9,6 +14,7 @@ import {
   type UndoInput,
 } from "@rtgo/shared";
 import type { GameRow } from "../schema";
+import { type PlaceCount, placeOrWaitlist } from "./places";
 import { outdatedPlan } from "./present";
 import { refusalFor, staleAnswer } from "./refusals";
 import type { InvitationRow } from "./schema";
@@ -20,6 +26,7 @@ export interface Situation {
   game: GameRow;
   row: InvitationRow;
   friends: boolean;
+  places: PlaceCount;
   now: Date;
 }
 
@@ -38,12 +45,29 @@ const newAnswer = ({ row, now }: Situation) => ({
 const withPhone = (phones: AnswerPhone[], phone: AnswerPhone | undefined) =>
   phone ? [...phones.filter(({ id }) => id !== phone.id), phone].slice(-MAX_PHONES) : phones;
 
+function actionOf({ game, row, now }: Situation, answer: Answer) {
+  if (answer === "declined") return hasMove("withdraw", row.state) ? "withdraw" : "decline";
+  if (meaningOf(row).answer === answer) return "reconfirm";
+  return isPastDeadline(game, now.getTime()) ? "acceptLate" : "accept";
+}
+
+/** A place that was given up is not kept: whoever comes back to a full game waits. */
+function stateAfterUndo({ row, places }: Situation, before: InvitationState): InvitationState {
+  const { holdsPlace, awaitsPlace } = meaningOf({ state: before });
+  if (!holdsPlace && !awaitsPlace) return before;
+  return meaningOf(row).holdsPlace ? row.state : placeOrWaitlist(places);
+}
+
 /** The invitation after an answer. Its version is the same when the answer was no news. */
 export function applyAnswer(situation: Situation, input: AnswerInput): InvitationRow {
-  const { row, now } = situation;
+  const { row, places, now } = situation;
   const { answer, version, phone, clientId } = input;
   const repeats = meaningOf(row).answer === answer;
-  check(answer === "declined" ? "decline" : repeats ? "reconfirm" : "accept", situation);
+  const action = actionOf(situation, answer);
+  check(action, situation);
+  if (!repeats && !hasMove(action, row.state)) {
+    throw new Refusal("forbidden", "Ask again through the game's link");
+  }
   if (version > row.version) {
     throw new Refusal("invalid_input", "version: Not one that it has had", { field: "version" });
   }
@@ -65,10 +89,12 @@ export function applyAnswer(situation: Situation, input: AnswerInput): Invitatio
       answerPhones: withPhone(row.answerPhones, phone),
     };
   }
+  const { to } = INVITATION_TABLE[action];
   return {
     ...row,
     ...newAnswer(situation),
-    state: answer,
+    state: to === "a place" ? placeOrWaitlist(places) : to,
+    queueOrder: answer === "accepted" ? places.nextInQueue : row.queueOrder,
     seen: true,
     declineReason,
     answeredAt: now,
@@ -90,7 +116,9 @@ export function applyUndo(situation: Situation, input: UndoInput, arrived: boole
   if (!arrived) return row;
   check("undo", situation);
   if (meaningOf(row).awaitsAnswer) return row;
-  if (row.undoPoint?.clientId !== input.answerClientId) throw staleAnswer();
+  if (!hasMove("undo", row.state) || row.undoPoint?.clientId !== input.answerClientId) {
+    throw staleAnswer();
+  }
   // A phone's clock may be ahead, but no undo was made after it arrived.
   const madeAt = Math.min(input.madeAt ? Date.parse(input.madeAt) : Infinity, now.getTime());
   if (madeAt - (row.answeredAt?.getTime() ?? 0) > UNDO_WINDOW_MS) {
@@ -103,7 +131,9 @@ export function applyUndo(situation: Situation, input: UndoInput, arrived: boole
     ...newAnswer(situation),
     // With no answer given, there is none that another phone could overwrite.
     ...(meaningOf({ state }).awaitsAnswer && { answerVersion: 0 }),
-    state,
+    state: stateAfterUndo(situation, state),
+    // One who was waiting keeps their turn. One who had a place goes to the end.
+    ...(meaningOf({ state }).holdsPlace && { queueOrder: situation.places.nextInQueue }),
     declineReason,
     answeredAt: answeredAt === null ? null : new Date(answeredAt),
     answeredOnVersion,

@@ -4,25 +4,22 @@ import {
   hasMove,
   INVITATION_TABLE,
   type InviteResult,
-  LIMITS,
   meaningOf,
   obstacleTo,
-  Refusal,
   type UserId,
 } from "@rtgo/shared";
-import { and, count, eq, inArray } from "drizzle-orm";
+import { and, eq, inArray } from "drizzle-orm";
 import { askToRefresh, type Context, currentDate } from "../../../core/context";
 import { theRow } from "../../../core/db/rows";
 import { friendsAmong } from "../../friends/relations";
 import { sendNotice } from "../../notices/send";
 import { inGameTransaction, lockOwnGame, requireOpen } from "../access";
 import { planOf } from "../battlefield";
-import { invitationThat } from "../membership";
 import type { GameRow } from "../schema";
 import { toInvitation } from "./present";
-import { refusalFor } from "./refusals";
+import { refusalFor, tooManyPlayers } from "./refusals";
 import { type InvitationRow, invitations } from "./schema";
-import { factsOf, NO_ANSWER, saveInvitations } from "./store";
+import { factsOf, NO_ANSWER, roomForPlayers, saveInvitations } from "./store";
 
 interface Invitee {
   inviteeId: UserId;
@@ -30,22 +27,10 @@ interface Invitee {
   again: boolean;
 }
 
-async function requireRoom(tx: Context, game: GameRow, invitees: Invitee[]) {
-  const { taken } = theRow(
-    await tx.db
-      .select({ taken: count() })
-      .from(invitations)
-      .where(and(eq(invitations.gameId, game.id), invitationThat("countsToLimit"))),
-  );
-  const newcomers = invitees.filter(({ row }) => !row || !meaningOf(row).countsToLimit).length;
-  if (1 + taken + newcomers <= LIMITS.playersPerGame) return;
-  const message = `A game has at most ${LIMITS.playersPerGame} players, with its organizer`;
-  throw new Refusal("limit_reached", message, { reason: "playersPerGame" });
-}
-
 async function sendInvitations(tx: Context, game: GameRow, invitees: Invitee[]) {
   if (invitees.length === 0) return [];
-  await requireRoom(tx, game, invitees);
+  const newcomers = invitees.filter(({ row }) => !row || !meaningOf(row).countsToLimit);
+  if (newcomers.length > (await roomForPlayers(tx, game))) throw tooManyPlayers();
   const plan = await planOf(tx, game);
   const now = currentDate(tx);
   const saved = await saveInvitations(

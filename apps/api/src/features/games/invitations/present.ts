@@ -1,4 +1,4 @@
-import { changedParts, hasMove, type Invitation, type Plan } from "@rtgo/shared";
+import { changedParts, hasMove, type Invitation, type Plan, toWireState } from "@rtgo/shared";
 import type { InvitationRow } from "./schema";
 
 /** The plan that was on the invitee's screen when they answered. */
@@ -20,7 +20,8 @@ export function toInvitation(row: InvitationRow): Invitation {
     id,
     gameId,
     inviteeId,
-    state,
+    ...toWireState(state),
+    waitlistPosition: row.waitlistPosition,
     version,
     needsReconfirm: acceptedPlan !== null,
     acceptedPlan,

@@ -7,6 +7,15 @@ const MAX_RECEIPTS = 100;
 
 export type Receipt = typeof answerReceipts.$inferInsert;
 
+export async function hasArrived(tx: Context, { invitationId, kind, clientId }: Receipt) {
+  const same = and(
+    eq(answerReceipts.invitationId, invitationId),
+    eq(answerReceipts.kind, kind),
+    eq(answerReceipts.clientId, clientId),
+  );
+  return (await tx.db.$count(answerReceipts, same)) > 0;
+}
+
 export async function isFirstArrival(tx: Context, receipt: Receipt) {
   const written = await tx.db
     .insert(answerReceipts)

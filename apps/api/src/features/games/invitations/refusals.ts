@@ -1,9 +1,16 @@
-import { type Obstacle, Refusal } from "@rtgo/shared";
+import { LIMITS, type Obstacle, Refusal } from "@rtgo/shared";
 import { gameOver } from "../access";
 import type { GameRow } from "../schema";
 
 export const staleAnswer = () =>
   new Refusal("stale_answer", "A newer, different answer was given on another phone");
+
+export const tooManyPlayers = () =>
+  new Refusal(
+    "limit_reached",
+    `A game has at most ${LIMITS.playersPerGame} players, with its organizer`,
+    { reason: "playersPerGame" },
+  );
 
 export function refusalFor(obstacle: Obstacle, game: GameRow): Refusal {
   switch (obstacle) {

@@ -1,4 +1,5 @@
 import {
+  hasMove,
   type Invitation,
   INVITATION_TABLE,
   type InvitationId,
@@ -9,15 +10,18 @@ import {
 } from "@rtgo/shared";
 import { and, eq, inArray, or } from "drizzle-orm";
 import { type Context } from "../../../core/context";
+import { theRow } from "../../../core/db/rows";
 import { markRead } from "../../notices/inbox";
 import { sendNotice } from "../../notices/send";
 import { lockGames, requireOpen } from "../access";
 import { announceRoster } from "../invitees";
 import { invitationThat } from "../membership";
 import { type GameRow, games } from "../schema";
+import { saveMoves } from "./places";
 import { toInvitation } from "./present";
+import { tellOfRequests } from "./requests-notice";
 import { invitations } from "./schema";
-import { factsOf, nextVersion, NO_ANSWER, saveMove, withLockedInvitation } from "./store";
+import { factsOf, invitationOf, nextVersion, NO_ANSWER, withLockedInvitation } from "./store";
 
 /** Removes the invitee where the table allows it, and gives the result. The game must be locked. */
 export async function removeFromGame(
@@ -26,10 +30,7 @@ export async function removeFromGame(
   inviteeId: UserId,
   action: "remove" | "unfriend" | "block",
 ) {
-  const [row] = await tx.db
-    .select()
-    .from(invitations)
-    .where(and(eq(invitations.gameId, game.id), eq(invitations.inviteeId, inviteeId)));
+  const row = await invitationOf(tx, game.id, inviteeId);
   const { to } = INVITATION_TABLE[action];
   if (!row || row.state === to || obstacleTo(action, factsOf(game, row, false))) return null;
 
@@ -38,13 +39,14 @@ export async function removeFromGame(
     ...NO_ANSWER,
     ...nextVersion(tx, row),
     state: to,
-    removedAfterDeclining: meaningOf(row).answer === "declined",
+    removedAfterDeclining: hasMove("askAgain", row.state),
   };
-  await saveMove(tx, row, removed);
+  const saved = theRow(await saveMoves(tx, game, [[row, removed]]));
+  if (meaningOf(row).awaitsApproval) await tellOfRequests(tx, game, "settled");
   // Their earlier notices would lead to a game that they can no longer open.
   await markRead(tx, inviteeId, game.id);
   await announceRoster(tx, game, [inviteeId]);
-  return removed;
+  return saved;
 }
 
 export function removeInvitee(ctx: Context, userId: UserId, id: InvitationId): Promise<Invitation> {
@@ -54,8 +56,9 @@ export function removeInvitee(ctx: Context, userId: UserId, id: InvitationId): P
     }
     requireOpen(game);
     const removed = await removeFromGame(tx, game, row.inviteeId, "remove");
-    if (removed && meaningOf(row).toldOfChanges) {
-      const content = { kind: "invitation_withdrawn", gameTitle: game.title } as const;
+    if (removed && meaningOf(row).toldOfCancellation) {
+      const kind = meaningOf(row).awaitsApproval ? "request_refused" : "invitation_withdrawn";
+      const content = { kind, gameTitle: game.title } as const;
       await sendNotice(tx, [row.inviteeId], content, { gameId: game.id, actorId: userId });
     }
     return toInvitation(removed ?? row);
@@ -76,7 +79,7 @@ export async function removeFromEachOthersGames(
     const invited = tx.db
       .select({ id: invitations.gameId })
       .from(invitations)
-      .where(and(eq(invitations.inviteeId, inviteeId), invitationThat("seesGame")));
+      .where(and(eq(invitations.inviteeId, inviteeId), invitationThat("onRoster")));
     return and(eq(games.organizerId, organizerId), inArray(games.id, invited));
   };
   const open = inArray(games.state, ["planned", "live"]);

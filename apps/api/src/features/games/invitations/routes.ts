@@ -1,6 +1,7 @@
 import type { invitationEndpoints } from "@rtgo/shared";
 import type { Handlers } from "../../../core/http/handlers";
 import { answer, undo } from "./answering";
+import { approveRequests } from "./approving";
 import { invite } from "./inviting";
 import { toInvitation } from "./present";
 import { listInvitations, markSeen } from "./received";
@@ -15,5 +16,6 @@ export const invitationRoutes: Handlers<typeof invitationEndpoints> = {
     toInvitation(await visibleInvitation(ctx, userId, params.id)),
   answerInvitation: ({ ctx, userId, params, body }) => answer(ctx, userId, params.id, body),
   undoAnswer: ({ ctx, userId, params, body }) => undo(ctx, userId, params.id, body),
+  approveRequests: ({ ctx, userId, params, body }) => approveRequests(ctx, userId, params.id, body),
   removeInvitee: ({ ctx, userId, params }) => removeInvitee(ctx, userId, params.id),
 };

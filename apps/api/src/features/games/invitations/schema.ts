@@ -44,6 +44,10 @@ export const invitations = pgTable(
     askedAgain: boolean().notNull().default(false),
     removedAfterDeclining: boolean().notNull().default(false),
 
+    /** Orders a game's requests, and its waiting list. It outlasts a decline, for an undo. */
+    queueOrder: integer().notNull().default(0),
+    waitlistPosition: integer(),
+
     declineReason: text(),
     answeredAt: instant(),
     /** The version that the invitee was looking at, and the one that their answer made. */

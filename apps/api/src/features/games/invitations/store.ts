@@ -1,15 +1,18 @@
 import {
+  type GameId,
   type InvitationFacts,
   type InvitationId,
   isPlayer,
+  LIMITS,
   Refusal,
   type UserId,
 } from "@rtgo/shared";
-import { and, eq, getTableColumns, or, sql } from "drizzle-orm";
+import { and, eq, getTableColumns, or, type SQL, sql } from "drizzle-orm";
 import { toSnakeCase } from "drizzle-orm/casing";
 import { type Context, currentDate } from "../../../core/context";
 import { theRow } from "../../../core/db/rows";
 import { inGameTransaction, lockGames } from "../access";
+import { invitationThat } from "../membership";
 import { type GameRow, games } from "../schema";
 import { type InvitationRow, invitations } from "./schema";
 
@@ -83,11 +86,25 @@ export async function saveInvitations(tx: Context, rows: (typeof invitations.$in
     .returning();
 }
 
-/** Saves one invitation, and tells the live game if the invitee has joined or left the team. */
-export async function saveMove(tx: Context, before: InvitationRow, after: InvitationRow) {
-  await saveInvitations(tx, [after]);
-  const member = isPlayer(after);
-  if (member !== isPlayer(before)) {
-    tx.publish("membershipChanged", { gameId: after.gameId, userId: after.inviteeId, member });
-  }
+/** Tells the live game that the invitee has joined or left the team. */
+export const announceMembership = (tx: Context, row: InvitationRow) =>
+  tx.publish("membershipChanged", {
+    gameId: row.gameId,
+    userId: row.inviteeId,
+    member: isPlayer(row),
+  });
+
+export async function invitationOf(ctx: Context, gameId: GameId, inviteeId: UserId) {
+  const [row] = await ctx.db
+    .select()
+    .from(invitations)
+    .where(and(eq(invitations.gameId, gameId), eq(invitations.inviteeId, inviteeId)));
+  return row;
 }
+
+export const countInvitations = (ctx: Context, game: GameRow, which: SQL | undefined) =>
+  ctx.db.$count(invitations, and(eq(invitations.gameId, game.id), which));
+
+/** How many more invitees the game can have. */
+export const roomForPlayers = async (ctx: Context, game: GameRow) =>
+  LIMITS.playersPerGame - 1 - (await countInvitations(ctx, game, invitationThat("countsToLimit")));

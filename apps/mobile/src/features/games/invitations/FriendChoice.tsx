@@ -1,11 +1,11 @@
-import { hasMove, type InvitationState, meaningOf, type Person } from "@rtgo/shared";
+import { hasMove, meaningOf, type Participant, type Person } from "@rtgo/shared";
 import { useTranslation } from "react-i18next";
 import { Avatar, Chip, ChipRow, ChoiceRow, ListRow } from "../../../ui";
 
 interface FriendChoiceProps {
   person: Person;
   /** Set when they are in the game already. */
-  state: InvitationState | undefined;
+  state: Participant["state"] | undefined;
   checked: boolean;
   onChange(checked: boolean): void;
 }

@@ -14,7 +14,9 @@ import { CalendarButton } from "./CalendarButton";
 import { InviteButton } from "./InviteButton";
 
 const TONES = {
+  requests: "warning",
   going: "success",
+  waitlist: "neutral",
   reconfirm: "warning",
   unanswered: "neutral",
   declined: "danger",

@@ -30,6 +30,10 @@ function statusOf({ invitation }: Participant, group: RosterGroup, t: TFunction)
   switch (group) {
     case "going":
       return t("invitations.roster.accepted");
+    case "requests":
+      return t(`invitations.roster.${invitation?.byLink ? "byLink" : "late"}`);
+    case "waitlist":
+      return t("invitations.roster.position", { position: invitation?.waitlistPosition ?? "" });
     case "reconfirm":
       return t("invitations.roster.beforeChange");
     case "unanswered":

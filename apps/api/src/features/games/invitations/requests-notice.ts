@@ -1,0 +1,27 @@
+import { and, eq, sql } from "drizzle-orm";
+import { askToRefresh, type Context } from "../../../core/context";
+import { notices } from "../../notices/schema";
+import { sendNotice } from "../../notices/send";
+import { invitationThat } from "../membership";
+import type { GameRow } from "../schema";
+import { countInvitations } from "./store";
+
+/**
+ * Keeps one notice that tells the organizer how many requests wait. A new request announces
+ * it again, and any other change only corrects it.
+ */
+export async function tellOfRequests(tx: Context, game: GameRow, cause: "asked" | "settled") {
+  if (!game.organizerId) return;
+  const count = await countInvitations(tx, game, invitationThat("awaitsApproval"));
+  const content = { kind: "requests_waiting", gameTitle: game.title, count } as const;
+  const earlier = and(
+    eq(notices.gameId, game.id),
+    eq(notices.userId, game.organizerId),
+    sql`${notices.content}->>'kind' = ${content.kind}`,
+  );
+  if (cause === "asked" || count === 0) await tx.db.delete(notices).where(earlier);
+  else await tx.db.update(notices).set({ content }).where(earlier);
+
+  if (cause === "asked") await sendNotice(tx, [game.organizerId], content, { gameId: game.id });
+  else askToRefresh(tx, [game.organizerId], "notices");
+}
