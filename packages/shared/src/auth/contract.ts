@@ -1,4 +1,4 @@
-// The slash names the package, and not the module that Node has built in.
+// The path names the package, and not the module that Node has built in.
 import punycode from "punycode/punycode.js";
 import { z } from "zod";
 import type { EndpointTable } from "../common/endpoint";

@@ -97,7 +97,7 @@ export function BattlefieldEditor({ draftKey, draft, saved }: BattlefieldEditorP
           error={triedToSave && !parsedName.success ? t("battlefields.nameError") : undefined}
         />
         {deletion.error && <Banner tone="danger" message={errorText(deletion.error)} />}
-        {draft && wasReopened && <DraftBanner draft={draft} onSave={save} />}
+        {draft && wasReopened && !drawing.draft && <DraftBanner draft={draft} onSave={save} />}
       </View>
       <DrawingBoard
         opensOn={shown && (stored || drawn.length > 0) ? { ...shown, features: drawn } : undefined}
