@@ -7,7 +7,10 @@ const { transform } = require("sucrase");
 const babel = createTransformer(preset.transform["\\.[jt]sx?$"][1]);
 
 // Sucrase is many times faster, but knows neither React Native's Flow nor Expo's Babel plugins.
-const NEEDS_BABEL = /@flow|@noflow|["']worklet["']|["']use dom["']|useAnimated|jest\.mock\(/;
+const NEEDS_BABEL = /@flow|@noflow|["']use dom["']|jest\.mock\(/;
+// The libraries' worklets run as plain functions here. The app's need their dependencies listed.
+const hasOwnWorklets = (source, path) =>
+  !path.includes("node_modules") && source.includes("react-native-reanimated");
 const REACT_NATIVE = /node_modules[\\/]@?react-native[\\/]/;
 
 const TOOLS = createHash("sha1")
@@ -18,7 +21,7 @@ const TOOLS = createHash("sha1")
 exports.getCacheKey = (source, path) => TOOLS.copy().update(path).update(source).digest("hex");
 
 exports.process = (source, path, options) => {
-  if (REACT_NATIVE.test(path) || NEEDS_BABEL.test(source)) {
+  if (REACT_NATIVE.test(path) || NEEDS_BABEL.test(source) || hasOwnWorklets(source, path)) {
     return babel.process(source, path, options);
   }
   const syntax = path.endsWith(".ts") ? ["typescript"] : ["typescript", "jsx"];

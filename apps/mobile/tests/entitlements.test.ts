@@ -1,3 +1,4 @@
+import { fireEvent } from "@testing-library/react-native/pure";
 import {
   liveGameWithGuest,
   expect,
@@ -226,8 +227,8 @@ test("plans that are slow or fail say so, and can be loaded again", async () => 
   await setTestStore(p, { outcome: "Purchase succeeds" });
   await expect(p.text("No connection. Check your signal and try again.")).toBeVisible();
   p.setOffline(false);
-  await eventually(async () => {
-    if (p.button("Try again").all().length > 0) await p.button("Try again").click();
+  await eventually(() => {
+    for (const retry of p.button("Try again").all()) fireEvent.press(retry);
     p.button("Start free trial").one();
   });
 });

@@ -23,11 +23,10 @@ test("Acceptance check 6: live positions", async ({ world, phone }) => {
   await anas.screenshot("live-player");
 });
 
-test("Acceptance check 7: stale marker", async ({ world, phone }) => {
-  test.slow();
+test("Acceptance check 7: stale marker", async ({ world, phone, passTime }) => {
   const { ana, bo, game } = await liveGame(world);
-  const anas = await phone(ana, { path: mapPath(game), at: SOUTH });
-  const bos = await phone(bo);
+  const anas = await phone(ana, { path: mapPath(game), at: SOUTH, movableClock: true });
+  const bos = await phone(bo, { movableClock: true });
   const sentLats = new Set<number>();
   const noteFixes = (text: unknown) => {
     for (const [, lat] of String(text).matchAll(/"lat":([\d.]+)/g)) sentLats.add(Number(lat));
@@ -39,13 +38,14 @@ test("Acceptance check 7: stale marker", async ({ world, phone }) => {
 
   await bos.setOffline(true);
   await expect(bos.text("You’re offline")).toBeVisible();
-  // Bo walks on for the minute that it takes Ana's map to notice, ten metres at a time.
-  let steps = 0;
-  await expect(async () => {
-    steps += 1;
+  // Bo walks on for 70 s, ten metres at a time.
+  const steps = 10;
+  for (let step = 1; step <= steps; step++) {
+    await passTime(7 * SECOND, [anas, bos]);
     await bos.walk(10);
-    expect(await pinOf(anas, bo).innerText()).toContain("Stale");
-  }).toPass({ intervals: [6 * SECOND], timeout: 90 * SECOND });
+    await expectMetresNorth(bos, ana, bo, 60 + 10 * step);
+  }
+  await expect(pinOf(anas, bo)).toContainText("Stale");
   await expectMetresNorth(anas, ana, bo, 60);
 
   sentLats.clear();
