@@ -144,10 +144,10 @@ test("a place is found by name, and drawn on the operator's tiles with their cre
 }) => {
   const anas = await phone(await world.player("Ana"));
   const tiles: string[] = [];
-  await anas.page.route("**/server", async (route) => {
-    const mapTileUrl = `${new URL(route.request().url()).origin}/tiles/{z}/{x}/{y}.png`;
+  await anas.page.route("**/map", async (route) => {
+    const tileUrl = `${new URL(route.request().url()).origin}/tiles/{z}/{x}/{y}.png`;
     const info = await (await route.fetch()).json();
-    await route.fulfill({ json: { ...info, mapTileUrl, mapAttribution: "© <i>Surveyors</i>" } });
+    await route.fulfill({ json: { ...info, tileUrl, tileAttribution: "© <i>Surveyors</i>" } });
   });
   await anas.page.route("**/tiles/**", (route) => {
     tiles.push(new URL(route.request().url()).pathname);

@@ -9,9 +9,7 @@ async function joinOnTrial(phone: Phone) {
   await phone.button("Accept and join").click();
   await phone.screenshot("demo-paywall");
   await phone.button("Start free trial").click();
-  await expect(phone.page.getByTestId(/^pin-player-/).filter({ hasText: "simulated" })).toHaveCount(
-    5,
-  );
+  await expect(phone.button(/simulated.*, /).and(phone.page.getByTestId(/^pin-/))).toHaveCount(5);
 }
 
 test("a newcomer signs in, accepts, starts the trial and watches the team move", async ({

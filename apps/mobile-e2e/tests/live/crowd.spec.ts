@@ -1,4 +1,3 @@
-import { avatarColorOf } from "../../../mobile/src/theme/colors";
 import { expect, LYON, type Phone, type Player, test } from "../../support";
 import { colorsIn } from "../../support/map";
 import { fact, liveGame, mapPath, pinOf, reportFrom, sendAs } from "./live-map";
@@ -12,6 +11,15 @@ async function colorUnder(phone: Phone, player: Player) {
   return (await colorsIn(phone.page, spot))[0];
 }
 
+async function avatarColor(phone: Phone, name: string) {
+  await phone.button(/^Team/).click();
+  const row = phone.page.getByRole("dialog").getByRole("button", { name: new RegExp(`^${name}`) });
+  const avatar = row.getByText(name[0]!, { exact: true }).locator("..");
+  const rgb = await avatar.evaluate((element) => getComputedStyle(element).backgroundColor);
+  await phone.button("Close").click();
+  return `#${Buffer.from(rgb.match(/\d+/g)!.map(Number)).toString("hex")}`;
+}
+
 test("in a crowd a player has their avatar's colour and a named button, wherever the map goes", async ({
   world,
   phone,
@@ -23,12 +31,12 @@ test("in a crowd a player has their avatar's colour and a named button, wherever
   const game = await world.game(ana, { accepted: [bo, ...others], live: true });
   await reportFrom(bo, game, 0, 200);
   for (const [index, other] of others.entries()) await reportFrom(other, game, 90 + index * 8, 500);
-  const color = avatarColorOf(bo.username);
 
   const anas = await phone(ana, { path: mapPath(game), deviceScaleFactor: 2 });
   const pins = anas.page.getByTestId(/^pin-player-/);
   await expect(pins).toHaveCount(24);
   await expect(pinOf(anas, bo)).toHaveAccessibleName("Bo, Still, Battery 80%");
+  const color = await avatarColor(anas, "Bo");
   await expect.poll(() => colorUnder(anas, bo)).toBe(color);
   await expect(pinOf(anas, ana)).toHaveText("You");
   expect(await pins.filter({ hasText: "Far Off" }).count()).toBeLessThan(others.length);

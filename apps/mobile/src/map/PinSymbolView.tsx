@@ -8,7 +8,7 @@ export function BadgeView({ badge, color }: { badge: Badge; color: string }) {
   const ink = inkOn(color);
   const shape = { width: size, height: size, borderRadius: radius, borderWidth: rim };
   return (
-    <View style={[styles.badge, shape, { backgroundColor: color }]}>
+    <View aria-hidden style={[styles.badge, shape, { backgroundColor: color }]}>
       {glyph && <glyph.icon size={glyph.size} color={ink} strokeWidth={GLYPH_STROKE} />}
       {text !== undefined && (
         <Text allowFontScaling={false} style={[styles.text, { color: ink }]}>

@@ -15,6 +15,7 @@ import { Toolbar } from "./Toolbar";
 import type { Drawing } from "./use-drawing";
 import { useEditorCamera } from "./use-editor-camera";
 import { useEditorScene } from "./use-editor-scene";
+import { useHerePin } from "./use-here-pin";
 
 /** Farther out than this, a fingertip covers a town. */
 const FAR_METRES_PER_POINT = 500;
@@ -39,6 +40,7 @@ export function DrawingBoard({
   const toast = useToast();
   const { camera, setCamera, goTo, goToMyLocation } = useEditorCamera(opensOn);
   const scene = useEditorScene(features, drawing.draft);
+  const here = useHerePin();
   const [editing, setEditing] = useState<BattlefieldFeature>();
   const [sheet, setSheet] = useState<"features" | "places">();
   const [far, setFar] = useState(false);
@@ -76,7 +78,7 @@ export function DrawingBoard({
   return (
     <>
       <SceneMap
-        scene={scene}
+        scene={{ ...scene, players: here.pins }}
         camera={camera}
         onPress={tapMap}
         onPinPress={
@@ -93,7 +95,11 @@ export function DrawingBoard({
           onCamera={setCamera}
           actions={[
             { icon: Search, label: t("battlefields.findPlace"), onPress: () => setSheet("places") },
-            { icon: LocateFixed, label: t("battlefields.myLocation"), onPress: goToMyLocation },
+            {
+              icon: LocateFixed,
+              label: t("battlefields.myLocation"),
+              onPress: () => goToMyLocation().then(() => here.refresh()),
+            },
             ...(features.length > 0 ? [showAll] : []),
           ]}
         />

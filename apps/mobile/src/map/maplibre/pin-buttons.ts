@@ -14,6 +14,8 @@ function describe(button: HTMLButtonElement, pin: DrawnPin) {
   const tags = pin.labelAt ? labelOf(pin).rows.flat() : [];
   button.textContent = tags.map(({ text }) => text).join(" ");
   button.setAttribute("aria-label", pin.description);
+  button.disabled = Boolean(pin.inert);
+  button.style.pointerEvents = pin.inert ? "none" : "";
   button.style.zIndex = String(layerOf(pin));
   if (pin.headingDeg === undefined) delete button.dataset.heading;
   else button.dataset.heading = String(pin.headingDeg);
