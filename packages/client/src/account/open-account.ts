@@ -30,6 +30,7 @@ const unknownUser = ({ userId, username }: Session): User => ({
   authSubject: "",
   avatarUrl: null,
   discoverable: false,
+  wantsMail: true,
   homeLat: null,
   homeLng: null,
   homePlaceLabel: null,

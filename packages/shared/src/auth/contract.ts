@@ -32,7 +32,7 @@ export function readableEmail(email: string): string {
   }
 }
 
-const emailSchema = z
+export const emailSchema = z
   .string()
   .overwrite(toAsciiEmail)
   .max(MAX_EMAIL_LENGTH)

@@ -21,6 +21,8 @@ export const userSchema = z
     /** Null until profile setup. */
     username: z.string().nullable(),
     discoverable: z.boolean(),
+    /** Mails about games. A profile that 1.0.0 stored on a phone lacks it. */
+    wantsMail: z.boolean().default(true),
     homeLat: z.number().nullable(),
     homeLng: z.number().nullable(),
     homePlaceLabel: z.string().nullable(),
@@ -50,6 +52,7 @@ export const profileChangeSchema = z
       .regex(/^\/media\/[\w.-]{1,80}$/, "Use /media/ and a key")
       .nullable(),
     discoverable: z.boolean(),
+    wantsMail: z.boolean(),
     homeLat: latSchema.nullable(),
     homeLng: lngSchema.nullable(),
     homePlaceLabel: typedLine(1, 200).nullable(),

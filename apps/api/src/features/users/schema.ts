@@ -20,6 +20,8 @@ export const users = pgTable(
     displayName: text().notNull().default(""),
     avatarKey: text(),
     discoverable: boolean().notNull().default(false),
+    /** Mails about games. Codes for signing in always go. */
+    wantsMail: boolean().notNull().default(true),
     homeLat: doublePrecision(),
     homeLng: doublePrecision(),
     homePlaceLabel: text(),

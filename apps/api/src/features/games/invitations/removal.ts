@@ -39,6 +39,7 @@ export async function removeFromGame(
     ...NO_ANSWER,
     ...nextVersion(tx, row),
     state: to,
+    removedAtVersion: row.version + 1,
     removedAfterDeclining: hasMove("askAgain", row.state),
   };
   const saved = theRow(await saveMoves(tx, game, [[row, removed]]));

@@ -43,6 +43,8 @@ export const invitations = pgTable(
     seen: boolean().notNull().default(false),
     askedAgain: boolean().notNull().default(false),
     removedAfterDeclining: boolean().notNull().default(false),
+    /** The version that the last removal made. Answer links from before it are dead. */
+    removedAtVersion: integer().notNull().default(0),
 
     /** Orders a game's requests, and its waiting list. It outlasts a decline, for an undo. */
     queueOrder: integer().notNull().default(0),
