@@ -31,7 +31,7 @@ test("a decline carries a reason, and can be changed from the folded section", a
   await b.button("Declined · 1").click();
   await cardOf(b, game).click();
   await b.button("Accept").click();
-  await expect(rowOf(a, bo)).toContainText("Accepted");
+  await expect(a.text("Going · 1")).toBeVisible();
 });
 
 test("an accept with no signal survives a killed app, and is undone when it meets a removal", async () => {

@@ -13,7 +13,7 @@ test("an answer is one tap, a double tap is one answer, and Undo takes it back",
   await b.button("Accept").dblclick();
   await expect(cardOf(b, game).getByRole("status")).toHaveText("You’re going");
   await expect(b.text("Playing live needs a subscription")).toBeVisible();
-  await expect(rowOf(a, bo)).toContainText("Accepted");
+  await expect(a.text("Going · 1")).toBeVisible();
   await expectStored(bo, game, { state: "accepted", version: 2 });
 
   const download = b.page.waitForEvent("download");

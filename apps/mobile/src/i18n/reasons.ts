@@ -2,6 +2,9 @@
 export const reasons = {
   account_suspended: "This account is suspended. Contact the people who run this service.",
   friends: "Your list is full: {{most}} friends and sent requests.",
+  playersPerGame:
+    "A game has at most {{most}} players, counting the organizer and those who declined.",
+  requestsPerGame: "{{most}} people are already asking to join. Try again later.",
   battlefieldsPerUser: "You can keep {{most}} battlefields. Delete one first.",
   verticesPerUser:
     "Your battlefields can hold {{most}} points in all. Simplify or delete one first.",

@@ -1,2 +1,2 @@
 export type { RefusedAnswer } from "./answer-queue";
-export { showInvitation, type ShownInvitation } from "./shown-invitation";
+export { mayGetNoPlace, showInvitation, type ShownInvitation } from "./shown-invitation";

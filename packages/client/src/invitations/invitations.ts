@@ -11,12 +11,18 @@ import { createStore } from "zustand/vanilla";
 import type { AccountScope } from "../account/scope";
 import type { Live } from "../live/live";
 import { createAnswerQueue } from "./answer-queue";
-import { lastHeard, showInvitation, shownAnswerOf, type Step } from "./shown-invitation";
+import {
+  lastHeard,
+  showInvitation,
+  shownAnswerOf,
+  stateWhileWaiting,
+  type Step,
+} from "./shown-invitation";
 
 const UNDO_OFFERED_MS = MINUTE;
 
 /** A game as it was fetched. Its invitation's version tells the server which plan was on screen. */
-type InvitedGame = Pick<Game, "id" | "title"> & { invitation: Invitation };
+type InvitedGame = Pick<Game, "id" | "title" | "places" | "answerBy"> & { invitation: Invitation };
 
 /** Answers that apply at once, and reach the server when they can. */
 export function createInvitations(scope: AccountScope, live: Live) {
@@ -63,7 +69,8 @@ export function createInvitations(scope: AccountScope, live: Live) {
     shown,
 
     /** Accepts, reconfirms, declines or leaves. To decline again is to give a reason. */
-    async answer({ id: gameId, title, invitation }: InvitedGame, answer: Answer, reason?: string) {
+    async answer(game: InvitedGame, answer: Answer, reason?: string) {
+      const { id: gameId, title, invitation } = game;
       const before = shown(invitation);
       const declineReason = (answer === "declined" && reason?.trim()) || null;
       const repeats = meaningOf(before).answer === answer && !before.needsReconfirm;
@@ -73,13 +80,18 @@ export function createInvitations(scope: AccountScope, live: Live) {
       const about = { invitationId: invitation.id, gameId, gameTitle: title, turn: 0 };
       // This answer may replace an unsent one, which the server then could not go back to.
       const unsent = waitingFor(gameId).at(-1)?.payload;
+      const state = stateWhileWaiting(game, before, answer);
+      const shows = { state, declineReason, needsReconfirm: false, acceptedPlan: null };
+      const undone = {
+        ...before,
+        state: stateWhileWaiting(game, { ...before, state }, before.state),
+      };
       const back: Step =
         unsent?.type === "answer"
           ? unsent
-          : { ...about, type: "undo", answerClientId: clientId, shows: shownAnswerOf(before) };
+          : { ...about, type: "undo", answerClientId: clientId, shows: shownAnswerOf(undone) };
       offerUndo(gameId, repeats ? undefined : back);
 
-      const shows = { state: answer, declineReason, needsReconfirm: false, acceptedPlan: null };
       await take(
         { ...about, type: "answer", answer, version: invitation.version, shows },
         clientId,

@@ -1,9 +1,11 @@
 import {
   answerSchema,
+  type Game,
   gameIdSchema,
   type Invitation,
   invitationIdSchema,
   invitationSchema,
+  meaningOf,
 } from "@rtgo/shared";
 import { z } from "zod";
 import type { Queued } from "../outbox/kinds";
@@ -55,6 +57,21 @@ export function showInvitation(
   const known = lastHeard(fetched, acknowledged);
   const step = waiting.findLast(({ payload }) => payload.invitationId === fetched.id)?.payload;
   return step ? { ...known, ...step.shows, waiting: true } : { ...known, waiting: false };
+}
+
+/** Whether only the server can tell what an accept will give. */
+export const mayGetNoPlace = ({ places, answerBy }: Pick<Game, "places" | "answerBy">): boolean =>
+  Boolean(places ?? answerBy);
+
+/** The state to show on the way to `wanted`. A place that the user doesn't hold is only asked for. */
+export function stateWhileWaiting(
+  game: Pick<Game, "places" | "answerBy">,
+  from: Invitation,
+  wanted: Invitation["state"],
+): Invitation["state"] {
+  const saysYes = meaningOf({ state: wanted }).answer === "accepted";
+  const keepsPlace = meaningOf(from).holdsPlace && meaningOf({ state: wanted }).holdsPlace;
+  return saysYes && !keepsPlace && mayGetNoPlace(game) ? "requested" : wanted;
 }
 
 export const shownAnswerOf = (invitation: Invitation) => shownAnswerSchema.parse(invitation);

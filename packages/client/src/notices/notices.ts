@@ -6,10 +6,12 @@ import type { Notifier } from "./notifier";
 
 type Announce = (notices: Notice[]) => void;
 
-/** The server sums up a game's unread answers in one notice, so a new one replaces the last. */
+/** The server sums up each of these for a game in one notice, so a new one replaces the last. */
+const SUMMARIES: Notice["kind"][] = ["answers", "requests_waiting"];
+
 const replaces = (newer: Notice, older: Notice) =>
   newer.id === older.id ||
-  (newer.kind === "answers" && older.kind === "answers" && newer.gameId === older.gameId);
+  (SUMMARIES.includes(newer.kind) && older.kind === newer.kind && newer.gameId === older.gameId);
 
 /** Announces each notice once, while the app is on screen, and keeps the list of them current. */
 export function createNotices(scope: AccountScope, notifier: Notifier) {

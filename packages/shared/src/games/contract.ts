@@ -42,17 +42,25 @@ const gameSchema = z
       .nullable(),
     notes: z.string().nullable(),
     /** How many can play, not counting the organizer. Null when there is no limit. */
-    places: z.number().nullable(),
-    placesLeft: z.number().nullable(),
+    places: z.number().nullable().default(null),
+    placesLeft: z.number().nullable().default(null),
+    waitlistLength: z.number().default(0),
+    /** For the organizer: how many wait for approval. */
+    requestCount: z.number().default(0),
     /** After this an accept waits for the organizer's approval. */
-    answerBy: z.string().nullable(),
+    answerBy: z.string().nullable().default(null),
     state: z.enum(GAME_STATES),
     liveStartedAt: z.string().nullable(),
     liveEndedAt: z.string().nullable(),
     /** The caller's own. Null for the organizer. */
     invitation: invitationSchema.nullable(),
     /** Those who accepted, apart from the caller: how many, and the first few. */
-    othersGoing: z.object({ count: z.number(), first: z.array(personSchema) }),
+    othersGoing: z.object({
+      count: z.number(),
+      first: z.array(personSchema),
+      /** How many of them accepted an earlier plan. */
+      toReconfirm: z.number().default(0),
+    }),
     /** People in this game whom the caller has blocked. */
     blockedPlayers: z.array(personSchema),
   })
@@ -62,6 +70,7 @@ export type Game = z.infer<typeof gameSchema>;
 const participantSchema = z.object({
   person: personSchema,
   state: invitationSchema.shape.state,
+  needsReconfirm: z.boolean().default(false),
   /** For the organizer alone. */
   invitation: invitationSchema.nullable(),
 });
@@ -88,6 +97,8 @@ export type GameBattlefield = z.infer<typeof gameBattlefieldSchema>;
 export const TITLE_LENGTH = 60;
 export const NOTES_LENGTH = 500;
 
+export const placesSchema = z.int().min(1).max(LIMITS.playersPerGame);
+
 export const gameInputSchema = z.object({
   title: typedLine(1, TITLE_LENGTH),
   activityType: z.enum(ACTIVITY_TYPES),
@@ -97,7 +108,7 @@ export const gameInputSchema = z.object({
   timeZone: timeZoneSchema.optional(),
   battlefieldId: battlefieldIdSchema.nullish(),
   notes: typedText(0, NOTES_LENGTH).nullish(),
-  places: z.int().min(1).max(LIMITS.playersPerGame).nullish(),
+  places: placesSchema.nullish(),
   answerBy: instantSchema.nullish(),
 });
 export type GameInput = z.infer<typeof gameInputSchema>;

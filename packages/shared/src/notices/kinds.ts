@@ -27,9 +27,10 @@ export const noticeContentSchema = z.discriminatedUnion("kind", [
   /** Every answer since the organizer last looked. The actor gave the `latest`. */
   aboutGame("answers").extend({
     since: z.string(),
-    latest: answerSchema,
+    latest: z.enum([...answerSchema.options, "waitlisted"]),
     accepted: z.number(),
     declined: z.number(),
+    waitlisted: z.number().default(0),
   }),
   kind("friend_request"),
   kind("friend_accepted"),

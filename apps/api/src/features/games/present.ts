@@ -16,8 +16,9 @@ import { blocks } from "../friends/schema";
 import { personColumns, toPerson } from "../users/person";
 import { users } from "../users/schema";
 import { visibleGame, type VisibleGame } from "./access";
-import { toInvitation } from "./invitations/present";
+import { outdatedPlan, toInvitation } from "./invitations/present";
 import { invitations } from "./invitations/schema";
+import { talliesOf } from "./invitations/tallies";
 import { invitationThat } from "./membership";
 import { gameBattlefields, games } from "./schema";
 
@@ -84,17 +85,19 @@ const byGame = <Row extends { gameId: GameId }>(rows: Row[]) => {
   return (id: GameId) => groups.get(id) ?? [];
 };
 
-/** Three queries, however many games there are. */
+/** Four queries, however many games there are. */
 export async function toGames(ctx: Context, userId: UserId, rows: VisibleGame[]): Promise<Game[]> {
   if (rows.length === 0) return [];
   const ids = rows.map(({ game }) => game.id);
   const hostOf = byGame(await selectHosts(ctx, ids));
   const goingTo = byGame(await selectOthersGoing(ctx, userId, ids));
   const blockedIn = byGame(await selectBlockedPlayers(ctx, userId, ids));
+  const tallyOf = await talliesOf(ctx, userId, ids);
 
   return rows.map(({ game, invitation }) => {
     const { organizer, current, snapshot } = theRow(hostOf(game.id));
     const going = goingTo(game.id);
+    const { waiting, asking, toReconfirm } = tallyOf(game.id);
     const ownPlace = invitation && meaningOf(invitation).holdsPlace ? 1 : 0;
     return {
       ...game,
@@ -102,12 +105,18 @@ export async function toGames(ctx: Context, userId: UserId, rows: VisibleGame[])
       endAt: game.endAt?.toISOString() ?? null,
       answerBy: game.answerBy?.toISOString() ?? null,
       placesLeft: placesLeftOf(game.places, (going[0]?.count ?? 0) + ownPlace),
+      waitlistLength: waiting,
+      requestCount: invitation ? 0 : asking,
       liveStartedAt: game.liveStartedAt?.toISOString() ?? null,
       liveEndedAt: game.liveEndedAt?.toISOString() ?? null,
       organizer: organizer && toPerson(organizer),
       battlefield: snapshot ?? current,
       invitation: invitation && toInvitation(invitation),
-      othersGoing: { count: going[0]?.count ?? 0, first: going.map((row) => toPerson(row.person)) },
+      othersGoing: {
+        count: going[0]?.count ?? 0,
+        first: going.map((row) => toPerson(row.person)),
+        toReconfirm,
+      },
       blockedPlayers: blockedIn(game.id).map((row) => toPerson(row.person)),
     };
   });
@@ -115,15 +124,17 @@ export async function toGames(ctx: Context, userId: UserId, rows: VisibleGame[])
 
 async function participantsOf(ctx: Context, id: GameId, forOrganizer: boolean) {
   const shown = invitationThat(forOrganizer ? "onRoster" : "holdsPlace");
+  const requestOrder = sql`case when ${invitationThat("awaitsApproval")} then ${invitations.queueOrder} end`;
   const rows = await ctx.db
     .select({ invitation: invitations, person: personColumns })
     .from(invitations)
     .innerJoin(users, eq(users.id, invitations.inviteeId))
     .where(and(eq(invitations.gameId, id), shown))
-    .orderBy(sql`lower(${users.displayName})`, users.id);
+    .orderBy(requestOrder, sql`lower(${users.displayName})`, users.id);
   return rows.map(({ invitation, person }): Participant => ({
     person: toPerson(person),
     state: toWireState(invitation.state).state,
+    needsReconfirm: outdatedPlan(invitation) !== null,
     invitation: forOrganizer ? toInvitation(invitation) : null,
   }));
 }

@@ -11,6 +11,7 @@ import { space } from "../../theme";
 import { ACTIVITY_ICONS } from "./activity-icons";
 import { Fact } from "./Fact";
 import { formatSpan, inGameZone } from "./game-time";
+import { PlacesFacts } from "./invitations/PlacesFacts";
 
 /** The home area is rounded to about this, so anything nearer would be false precision. */
 const HOME_AREA_M = 1500;
@@ -28,7 +29,14 @@ function howSoon(game: Game, now: number, t: TFunction) {
   return start > now ? t("games.starts", { soon: relative }) : t("games.wasDue", { ago: relative });
 }
 
-function whoIsGoing({ othersGoing: { count, first } }: Game, t: TFunction) {
+function whoIsGoing({ othersGoing: { count, first, toReconfirm } }: Game, t: TFunction) {
+  if (toReconfirm > 0) {
+    const going =
+      count > toReconfirm && t("invitations.roster.count.going", { count: count - toReconfirm });
+    return [going, t("invitations.roster.count.reconfirm", { count: toReconfirm })]
+      .filter(Boolean)
+      .join(", ");
+  }
   const names = first.map(({ displayName }) => displayName);
   if (count > names.length) {
     return t("games.going.more", { names: names.join(", "), count: count - names.length });
@@ -74,6 +82,7 @@ export function GameFacts({ game, now, on }: GameFactsProps) {
       {game.battlefield && (
         <Fact icon={MapPin} text={game.battlefield.name} more={[on === "detail" && distance]} />
       )}
+      <PlacesFacts game={game} now={now} />
       {on === "card" && <Fact icon={Users} text={whoIsGoing(game, t)} />}
     </View>
   );

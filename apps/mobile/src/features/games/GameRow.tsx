@@ -1,12 +1,13 @@
 import { useNavigation } from "@react-navigation/native";
 import type { AgendaEntry } from "@rtgo/client";
-import { isOpen, isPlayer, meaningOf, phaseOf } from "@rtgo/shared";
+import { isOpen, isPlayer, phaseOf } from "@rtgo/shared";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { space } from "../../theme";
 import { Chip, ChipRow, ListRow } from "../../ui";
 import { ACTIVITY_ICONS } from "./activity-icons";
 import { formatSpan } from "./game-time";
+import { AnswerChips } from "./invitations/AnswerChips";
 import { WaitingChip } from "./invitations/WaitingChip";
 import { JoinButton } from "./JoinButton";
 import { PhaseChip } from "./PhaseChip";
@@ -15,8 +16,6 @@ export function GameRow({ entry: { game, invitation }, now }: { entry: AgendaEnt
   const { t } = useTranslation();
   const navigation = useNavigation();
   const phase = phaseOf(game, now);
-  const going = game.othersGoing.count + (invitation && meaningOf(invitation).holdsPlace ? 1 : 0);
-  const underWay = isOpen(phase);
   return (
     <View testID={`game-${game.id}`}>
       <ListRow
@@ -31,10 +30,7 @@ export function GameRow({ entry: { game, invitation }, now }: { entry: AgendaEnt
           <ChipRow>
             <PhaseChip phase={phase} />
             {!invitation && <Chip tone="accent" label={t("games.youOrganize")} />}
-            {underWay && invitation?.needsReconfirm && (
-              <Chip tone="warning" label={t("invitations.stillComing")} />
-            )}
-            {underWay && going > 0 && <Chip label={t("games.goingCount", { count: going })} />}
+            {isOpen(phase) && <AnswerChips entry={{ game, invitation }} />}
             {invitation?.waiting && <WaitingChip />}
           </ChipRow>
         </View>

@@ -28,6 +28,7 @@ export const notices = {
   requests_other: "{{count}} people are asking to join “{{title}}”",
   answers: {
     accepted: "{{name}} is going to “{{title}}”",
+    waitlisted: "{{name}} is on the waiting list for “{{title}}”",
     declined: "{{name}} can’t go to “{{title}}”",
     several: "{{count}} answers to “{{title}}”: {{tally}}",
   },

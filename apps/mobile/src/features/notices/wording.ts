@@ -3,11 +3,12 @@ import type { TFunction } from "i18next";
 import { formatDayTime } from "../../format";
 
 function wordAnswers(notice: Extract<Notice, { kind: "answers" }>, name: string, t: TFunction) {
-  const { accepted, declined, latest, gameTitle: title } = notice;
-  const count = accepted + declined;
+  const { accepted, waitlisted, declined, latest, gameTitle: title } = notice;
+  const count = accepted + waitlisted + declined;
   if (count === 1) return t(`notices.answers.${latest}`, { name, title });
   const tally = [
     accepted > 0 && t("invitations.roster.count.going", { count: accepted }),
+    waitlisted > 0 && t("invitations.roster.count.waitlist", { count: waitlisted }),
     declined > 0 && t("invitations.roster.count.declined", { count: declined }),
   ];
   return t("notices.answers.several", { count, title, tally: tally.filter(Boolean).join(", ") });

@@ -16,7 +16,7 @@ import { markRead } from "../../notices/inbox";
 import { announceRoster } from "../invitees";
 import type { GameRow } from "../schema";
 import { applyAnswer, applyUndo, type Situation } from "./answer-rules";
-import { tellOrganizer } from "./answers-notice";
+import { announceAnswer, retractAnswer } from "./answers-notice";
 import { countPlaces, saveMoves } from "./places";
 import { toInvitation } from "./present";
 import { isFirstArrival, type Receipt } from "./receipts";
@@ -54,7 +54,8 @@ async function respond(
     const [asked, asks] = [row, next].map((each) => meaningOf(each).awaitsApproval);
     if (asked !== asks) await tellOfRequests(tx, game, asks ? "asked" : "settled");
     const isNews = receipt.kind === "answer" && !asks && meaningOf(next).onRoster;
-    await tellOrganizer(tx, game, isNews ? next.answeredAt : null);
+    if (isNews) await announceAnswer(tx, game, next.answeredAt);
+    else await retractAnswer(tx, game, row.answeredAt);
   }
   if (moved || next.declineReason !== row.declineReason) {
     await announceRoster(tx, game, [inviteeId]);

@@ -20,7 +20,7 @@ import { planOf } from "../battlefield";
 import { invitationThat } from "../membership";
 import { type GameRow, games } from "../schema";
 import { answerLocked } from "./answering";
-import { tellOrganizer } from "./answers-notice";
+import { announceAnswer } from "./answers-notice";
 import { approveLocked } from "./approving";
 import { countPlaces } from "./places";
 import { toInvitation } from "./present";
@@ -111,7 +111,7 @@ export function acceptByLink(
 
     const approved = theRow(await approveLocked(tx, game, organizerId, [request], "approve"));
     if (waiting) await tellOfRequests(tx, game, "settled");
-    await tellOrganizer(tx, game, approved.answeredAt);
+    await announceAnswer(tx, game, approved.answeredAt);
     return toInvitation(approved);
   });
 }

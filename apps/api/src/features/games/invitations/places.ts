@@ -9,6 +9,7 @@ import { and, count, eq, getTableColumns, inArray, max, sql } from "drizzle-orm"
 import { askToRefresh, type Context, currentDate } from "../../../core/context";
 import { theRow } from "../../../core/db/rows";
 import { sendNotice } from "../../notices/send";
+import { viewersOf } from "../invitees";
 import { invitationThat } from "../membership";
 import type { GameRow } from "../schema";
 import { type InvitationRow, invitations } from "./schema";
@@ -101,6 +102,15 @@ export async function settleWaitlist(tx: Context, game: GameRow): Promise<Invita
   return changed;
 }
 
+/** In a game too large for everyone to follow each answer, this changes what all are offered. */
+async function announceIfFilledOrFreed(tx: Context, game: GameRow, gained: number) {
+  if (gained === 0) return;
+  const { going } = await countPlaces(tx, game);
+  const isFullWith = (taken: number) => placesLeftOf(game.places, taken) === 0;
+  if (isFullWith(going) === isFullWith(going - gained)) return;
+  askToRefresh(tx, await viewersOf(tx, game), "games", game.id);
+}
+
 const countsForPlaces = (row: InvitationRow) =>
   meaningOf(row).holdsPlace || meaningOf(row).awaitsPlace;
 
@@ -120,7 +130,12 @@ export async function saveMoves(tx: Context, game: GameRow, moves: Move[]) {
     if (isPlayer(before) !== isPlayer(after)) announceMembership(tx, after);
   }
   const touchesPlaces = game.places !== null && real.flat().some(countsForPlaces);
-  const settled = touchesPlaces ? await settleWaitlist(tx, game) : [];
+  if (!touchesPlaces) return saved;
+
+  const settled = await settleWaitlist(tx, game);
+  const holders = (rows: InvitationRow[]) => rows.filter((row) => meaningOf(row).holdsPlace).length;
+  const gained = holders([...saved, ...settled]) - holders(moves.map(([before]) => before));
+  await announceIfFilledOrFreed(tx, game, gained);
   const newer = new Map(settled.map((row) => [row.id, row]));
   return saved.map((row) => newer.get(row.id) ?? row);
 }

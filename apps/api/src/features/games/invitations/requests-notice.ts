@@ -1,5 +1,5 @@
-import { and, eq, sql } from "drizzle-orm";
 import { askToRefresh, type Context } from "../../../core/context";
+import { noticesOfKind } from "../../notices/inbox";
 import { notices } from "../../notices/schema";
 import { sendNotice } from "../../notices/send";
 import { invitationThat } from "../membership";
@@ -14,11 +14,7 @@ export async function tellOfRequests(tx: Context, game: GameRow, cause: "asked" 
   if (!game.organizerId) return;
   const count = await countInvitations(tx, game, invitationThat("awaitsApproval"));
   const content = { kind: "requests_waiting", gameTitle: game.title, count } as const;
-  const earlier = and(
-    eq(notices.gameId, game.id),
-    eq(notices.userId, game.organizerId),
-    sql`${notices.content}->>'kind' = ${content.kind}`,
-  );
+  const earlier = noticesOfKind(game.organizerId, game.id, content.kind);
   if (cause === "asked" || count === 0) await tx.db.delete(notices).where(earlier);
   else await tx.db.update(notices).set({ content }).where(earlier);
 

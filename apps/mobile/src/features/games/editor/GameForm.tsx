@@ -12,6 +12,7 @@ import { useKeepGame } from "../use-game";
 import { ActivityField } from "./ActivityField";
 import { BattlefieldField } from "./BattlefieldField";
 import { type Draft, draftOf, draftSchema } from "./draft";
+import { PlacesFields } from "./PlacesFields";
 import { ScheduleFields } from "./ScheduleFields";
 
 interface GameFormProps {
@@ -94,6 +95,7 @@ export function GameForm({ game, onSaved }: GameFormProps) {
       {moved && accepted > 0 && (
         <Banner tone="warning" message={t("games.form.asksAgain", { count: accepted })} />
       )}
+      <PlacesFields control={control} accepted={accepted} />
       <FormField
         multiline
         control={control}

@@ -16,15 +16,18 @@ export function ScheduleFields({
   const now = useServerNow();
   const start = useController({ control, name: "startAt" });
   const end = useController({ control, name: "endAt" });
+  const deadline = useController({ control, name: "answerBy" });
   const startAt = start.field.value;
   const endAt = end.field.value;
   const endProblem = endsAfterStart({ startAt, endAt }) ? "badTime" : "endBeforeStart";
 
-  /** Moving the start moves the end with it, as in a calendar. */
+  /** Moving the start moves the end and the deadline with it. */
   function moveStart(to: Date) {
     const shiftMs = to.getTime() - Date.parse(startAt);
     start.field.onChange(to.toISOString());
-    if (endAt) end.field.onChange(new Date(Date.parse(endAt) + shiftMs).toISOString());
+    for (const { field } of [end, deadline]) {
+      if (field.value) field.onChange(new Date(Date.parse(field.value) + shiftMs).toISOString());
+    }
   }
 
   function startHint() {

@@ -1,10 +1,12 @@
 import {
+  answersByStart,
   type BattlefieldId,
   endsAfterStart,
   type Game,
   gameInputSchema,
   instantSchema,
   NOTES_LENGTH,
+  placesSchema,
   typedText,
 } from "@rtgo/shared";
 import { addDays } from "date-fns/addDays";
@@ -21,8 +23,11 @@ export const draftSchema = gameInputSchema
     endAt: instantSchema.nullable(),
     battlefieldId: z.custom<BattlefieldId | null>(),
     notes: typedText(0, NOTES_LENGTH),
+    places: placesSchema.nullable(),
+    answerBy: instantSchema.nullable(),
   })
-  .refine(endsAfterStart, { path: ["endAt"] });
+  .refine(endsAfterStart, { path: ["endAt"] })
+  .refine(answersByStart, { path: ["answerBy"] });
 export type Draft = z.infer<typeof draftSchema>;
 
 export const draftOf = (game: Game | undefined, now: number): Draft => ({
@@ -32,4 +37,6 @@ export const draftOf = (game: Game | undefined, now: number): Draft => ({
   endAt: game?.endAt ?? null,
   battlefieldId: game?.battlefieldId ?? null,
   notes: game?.notes ?? "",
+  places: game?.places ?? null,
+  answerBy: game?.answerBy ?? null,
 });

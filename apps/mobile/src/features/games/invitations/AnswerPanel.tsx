@@ -1,9 +1,9 @@
 import type { AgendaEntry } from "@rtgo/client";
-import { hasMove, meaningOf } from "@rtgo/shared";
+import { hasMove, isPastDeadline, meaningOf } from "@rtgo/shared";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { space } from "../../../theme";
-import { Button, ButtonRow, ChipRow } from "../../../ui";
+import { Button, ButtonRow, ChipRow, useServerNow } from "../../../ui";
 import { TrialOffer } from "../../entitlements";
 import { JoinButton } from "../JoinButton";
 import { AnswerResult } from "./AnswerResult";
@@ -24,27 +24,39 @@ interface AnswerPanelProps {
 export function AnswerPanel({ entry: { game, invitation }, on, onAnswer }: AnswerPanelProps) {
   const { t } = useTranslation();
   const answering = useAnswering(game, onAnswer);
+  const now = useServerNow();
   if (!invitation || !meaningOf(invitation).seesGame) return null;
   const { state, acceptedPlan, declineReason, waiting } = invitation;
-  const { awaitsAnswer, plays } = meaningOf(invitation);
+  const { awaitsAnswer, awaitsPlace, awaitsApproval, plays } = meaningOf(invitation);
   const [canAccept, canDecline] = [hasMove("accept", state), hasMove("decline", state)];
   const live = game.state === "live";
   const asks = awaitsAnswer || acceptedPlan !== null;
 
+  function acceptWording() {
+    if (isPastDeadline(game, now)) return "askToJoin";
+    if (game.placesLeft === 0) return "joinWaitlist";
+    return live ? "acceptAndJoin" : "accept";
+  }
+  function withdrawWording() {
+    if (awaitsPlace) return "leaveWaitlist";
+    if (awaitsApproval) return "withdrawRequest";
+    return live ? "leave" : "cantGo";
+  }
+
   const accept = (
     <Button
-      label={t(live ? "invitations.acceptAndJoin" : "invitations.accept")}
+      label={t(`invitations.${acceptWording()}`)}
       variant={awaitsAnswer ? "success" : "secondary"}
       size={awaitsAnswer ? "regular" : "small"}
-      onPress={live ? answering.acceptAndJoin : answering.accept}
+      onPress={acceptWording() === "acceptAndJoin" ? answering.acceptAndJoin : answering.accept}
     />
   );
   const withdraw = (
     <Button
-      label={t(live ? "invitations.leave" : "invitations.cantGo")}
+      label={t(`invitations.${withdrawWording()}`)}
       variant="secondary"
       size={asks ? "regular" : "small"}
-      onPress={live ? answering.leaveLiveGame : () => answering.decline()}
+      onPress={live && plays ? answering.leaveLiveGame : () => answering.decline()}
     />
   );
   const undo = answering.canUndo && (

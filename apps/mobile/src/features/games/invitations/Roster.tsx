@@ -16,6 +16,8 @@ import { space } from "../../../theme";
 import { Avatar, ListRow, SectionHeader } from "../../../ui";
 import type { KnownGame } from "../use-game";
 import { InviteeSheet } from "./InviteeSheet";
+import { ApproveAll, RequestRow } from "./Requests";
+import { useManaging } from "./use-managing";
 
 interface RosterProps {
   entry: AgendaEntry<KnownGame>;
@@ -25,22 +27,13 @@ interface RosterProps {
   footer: ReactElement;
 }
 
-function statusOf({ invitation }: Participant, group: RosterGroup, t: TFunction): string {
-  const reason = invitation?.declineReason ?? "";
-  switch (group) {
-    case "going":
-      return t("invitations.roster.accepted");
-    case "requests":
-      return t(`invitations.roster.${invitation?.byLink ? "byLink" : "late"}`);
-    case "waitlist":
-      return t("invitations.roster.position", { position: invitation?.waitlistPosition ?? "" });
-    case "reconfirm":
-      return t("invitations.roster.beforeChange");
-    case "unanswered":
-      return t(`invitations.roster.${invitation?.seen ? "seen" : "notSeen"}`);
-    case "declined":
-      return t(`invitations.roster.${reason ? "declinedBecause" : "declined"}`, { reason });
-  }
+/** For the organizer: what the group's heading does not say. */
+function detailOf({ invitation }: Participant, group: RosterGroup, t: TFunction) {
+  if (!invitation) return undefined;
+  const { declineReason: reason, waitlistPosition: position, seen } = invitation;
+  if (group === "unanswered") return t(`invitations.roster.${seen ? "seen" : "notSeen"}`);
+  if (position) return t("invitations.roster.position", { position });
+  return reason ? t("invitations.roster.declinedBecause", { reason }) : undefined;
 }
 
 /** An invitee's own row follows their answer at once, sent or not. */
@@ -48,7 +41,8 @@ function participantsOf({ game, invitation }: RosterProps["entry"], me: User): P
   const others = game.participants?.filter(({ person }) => person.id !== me.id) ?? [];
   if (!game.participants || !invitation || !meaningOf(invitation).holdsPlace) return others;
   const person = { ...me, username: me.username ?? "" };
-  return [{ person, state: invitation.state, invitation: null }, ...others];
+  const { state, needsReconfirm } = invitation;
+  return [{ person, state, needsReconfirm, invitation: null }, ...others];
 }
 
 /** The players, grouped by answer. It is the page's one scrolling list, so 500 stay quick. */
@@ -57,7 +51,8 @@ export function Roster({ entry, open, header, footer }: RosterProps) {
   const me = useMe();
   const [chosenId, setChosenId] = useState<UserId | null>(null);
   const participants = participantsOf(entry, me);
-  const groups = groupRoster(participants);
+  const groups = groupRoster(participants, me.id);
+  const managing = useManaging(entry.game.id);
   const manages = open && !entry.invitation;
   const chosen = manages ? participants.find(({ person }) => person.id === chosenId) : undefined;
 
@@ -73,32 +68,40 @@ export function Roster({ entry, open, header, footer }: RosterProps) {
         ListHeaderComponent={header}
         ListFooterComponent={footer}
         renderSectionHeader={({ section: { key, data } }) => (
-          <SectionHeader
-            title={t(`invitations.roster.${key === "going" && !open ? "accepted" : key}`)}
-            count={data.length}
-          />
+          <>
+            <SectionHeader
+              title={t(`invitations.roster.${key === "going" && !open ? "accepted" : key}`)}
+              count={data.length}
+            />
+            {manages && key === "requests" && (
+              <ApproveAll game={entry.game} requests={data} managing={managing} />
+            )}
+          </>
         )}
-        renderItem={({ item, item: { person }, section }) => (
-          <ListRow
-            testID={`participant-${person.id}`}
-            leading={<Avatar person={person} />}
-            title={
-              person.id === me.id
-                ? t("invitations.roster.you", { name: person.displayName || person.username })
-                : person.displayName
-            }
-            subtitle={
-              !entry.invitation || person.id === me.id ? statusOf(item, section.key, t) : undefined
-            }
-            chevron={manages}
-            onPress={manages ? () => setChosenId(person.id) : undefined}
-          />
-        )}
+        renderItem={({ item, item: { person, invitation }, section }) =>
+          manages && invitation && section.key === "requests" ? (
+            <RequestRow person={person} invitation={invitation} managing={managing} />
+          ) : (
+            <ListRow
+              testID={`participant-${person.id}`}
+              leading={<Avatar person={person} />}
+              title={
+                person.id === me.id
+                  ? t("invitations.roster.you", { name: person.displayName || person.username })
+                  : person.displayName
+              }
+              subtitle={detailOf(item, section.key, t)}
+              chevron={manages}
+              onPress={manages ? () => setChosenId(person.id) : undefined}
+            />
+          )
+        }
       />
       {chosen?.invitation && (
         <InviteeSheet
           person={chosen.person}
           invitation={chosen.invitation}
+          managing={managing}
           onClose={() => setChosenId(null)}
         />
       )}

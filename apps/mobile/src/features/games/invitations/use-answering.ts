@@ -1,4 +1,5 @@
-import type { Answer, Game } from "@rtgo/shared";
+import { mayGetNoPlace } from "@rtgo/client";
+import { type Answer, type Game, meaningOf } from "@rtgo/shared";
 import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { AccessibilityInfo } from "react-native";
@@ -18,6 +19,7 @@ export function useAnswering(game: Game, onAnswer?: () => void) {
   const confirm = useConfirm();
   const { join } = useJoin(game);
   const { id, title, invitation } = game;
+  const undoStep = useStore(invitations.undoable, (steps) => steps[id]);
 
   const [settling, setSettling] = useState(false);
   useEffect(() => {
@@ -26,7 +28,7 @@ export function useAnswering(game: Game, onAnswer?: () => void) {
     return () => clearTimeout(timer);
   }, [settling]);
 
-  function announce(outcome: Answer | "undone") {
+  function announce(outcome: Answer | "asking" | "undone") {
     setSettling(true);
     // The notice that asked would cover the result on a small phone.
     toast(null);
@@ -35,22 +37,41 @@ export function useAnswering(game: Game, onAnswer?: () => void) {
     vibrate(outcome === "accepted" ? "success" : "tap");
   }
 
+  const holdsPlace = () =>
+    invitation !== null && meaningOf(invitations.shown(invitation)).holdsPlace;
+
   async function answer(given: Answer, reason?: string) {
     if (!invitation) return;
     onAnswer?.();
-    announce(given);
-    await invitations.answer({ id, title, invitation }, given, reason);
+    announce(given === "accepted" && !holdsPlace() && mayGetNoPlace(game) ? "asking" : given);
+    await invitations.answer({ ...game, invitation }, given, reason);
+  }
+
+  /** Asks first in a full game, where the place is gone at once. */
+  async function mayGiveUpPlace() {
+    if (!holdsPlace() || game.placesLeft !== 0) return true;
+    return confirm({
+      title: t("invitations.giveUp.title"),
+      message: t("invitations.giveUp.message"),
+      confirmLabel: t("invitations.giveUp.confirm"),
+      cancelLabel: t("invitations.giveUp.keep"),
+      destructive: true,
+    });
   }
 
   return {
     /** The buttons have just changed, and a double tap must not press a new one. */
     settling,
-    canUndo: useStore(invitations.undoable, (steps) => steps[id] !== undefined),
+    canUndo: undoStep !== undefined,
     accept: () => answer("accepted"),
-    decline: (reason?: string) => answer("declined", reason),
-    undo() {
+    async decline(reason?: string) {
+      if (await mayGiveUpPlace()) await answer("declined", reason);
+    },
+    async undo() {
+      const keepsPlace = undoStep && meaningOf(undoStep.shows).holdsPlace;
+      if (!keepsPlace && !(await mayGiveUpPlace())) return;
       announce("undone");
-      return invitations.undo(id);
+      await invitations.undo(id);
     },
     /** The acceptance stands whether or not the Paywall then lets the user in. */
     async acceptAndJoin() {
@@ -60,7 +81,7 @@ export function useAnswering(game: Game, onAnswer?: () => void) {
     async leaveLiveGame() {
       const confirmed = await confirm({
         title: t("invitations.leaveLive.title"),
-        message: t("invitations.leaveLive.message"),
+        message: t(`invitations.leaveLive.${game.placesLeft === 0 ? "messageFull" : "message"}`),
         confirmLabel: t("invitations.leave"),
         destructive: true,
       });

@@ -1,5 +1,4 @@
-import { isRefusal } from "@rtgo/client";
-import { type GameId, type InviteResult, LIMITS, type Person } from "@rtgo/shared";
+import { type GameId, type InviteResult, type Person } from "@rtgo/shared";
 import { useMutation } from "@tanstack/react-query";
 import { useTranslation } from "react-i18next";
 import { useAccount } from "../../../client-context";
@@ -32,9 +31,6 @@ export function useInvite(gameId: GameId, onSent: (everyone: boolean) => void) {
 
   function problem(): string {
     const { data, error, variables = [] } = invite;
-    if (isRefusal(error, "limit_reached")) {
-      return t("invitations.invite.full", { count: LIMITS.playersPerGame });
-    }
     if (error) return errorText(error);
     return data ? nameSkipped(data, variables).join(" ") : "";
   }
