@@ -16,6 +16,7 @@ export * from "./friends/contract";
 export * from "./friends/safety";
 export * from "./friends/search";
 export * from "./games/contract";
+export * from "./games/meeting";
 export * from "./games/plan";
 export * from "./games/rules";
 export * from "./geo";

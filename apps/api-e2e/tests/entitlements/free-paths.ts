@@ -48,6 +48,7 @@ async function planning({ call, send }: Rest, { server, teammate }: Scene) {
   await call("updateGame", { ...onGame, body: { notes: "Bring a torch" } });
   await call("invite", { body: { gameId: id, inviteeIds: [teammate.id] } });
   await call("remindInvitees", onGame);
+  await call("sendOrganizerMessage", { ...onGame, body: { text: "Rain", clientId: "rain" } });
   await call("getGameBattlefield", onGame);
   await call("getLastPlayers", onGame);
   if (!(await send("getGameCalendar", onGame)).ok) throw new Error("No calendar file");

@@ -193,6 +193,10 @@ export const ROUTE_ROWS = [
     body: { answerClientId: crypto.randomUUID(), madeAt: toIso(w.now) },
   })),
   row("remindInvitees", ORGANIZER, planned),
+  row("sendOrganizerMessage", ORGANIZER, (w) => ({
+    ...planned(w),
+    body: { text: "The ford is flooded", clientId: "ford" },
+  })),
   row("listNotices", ANYONE, page),
   row("markNoticesShown", ANYONE, () => ({ body: { ids: [crypto.randomUUID()] } })),
   row("markNoticesRead", ANYONE, (w) => ({ body: { gameId: w.live.id } })),

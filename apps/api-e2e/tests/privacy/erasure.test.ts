@@ -47,7 +47,7 @@ describeOnBothDatabases("what is erased is in no table", (server) => {
     expect([await stateOf(planned), await stateOf(live)]).toEqual(["cancelled", "ended"]);
   });
 
-  test("an organizer's battlefield and notes, in games of every state", async () => {
+  test("an organizer's battlefield, meeting point, notes and messages, in games of every state", async () => {
     const [ana, ben, cy] = await Promise.all(
       ["Ana", "Ben", "Cy"].map((name) => makeUser(server, name)),
     );
@@ -55,10 +55,22 @@ describeOnBothDatabases("what is erased is in no table", (server) => {
     const { id: battlefieldId } = await ana.call("createBattlefield", {
       body: { name: "Home farm", centerLat: 45.543218, centerLng: 4.123452, features },
     });
-    const setUp = { battlefieldId, notes: "Gate code 4471", invited: [ben], accepted: [cy] };
+    const meetingPoint = { label: "My drive", lat: 46.654321, lng: 5.234561 };
+    const setUp = {
+      battlefieldId,
+      meetingPoint,
+      notes: "Gate code 4471",
+      invited: [ben],
+      accepted: [cy],
+    };
     const [moved, cancelled] = [await planGame(ana, setUp), await planGame(ana, setUp)];
     const [live, ended] = [await makeLiveGame(ana, [], setUp), await makeLiveGame(ana, [], setUp)];
-    await ana.call("updateGame", { params: moved, body: { battlefieldId: null } });
+    await ana.call("updateGame", {
+      params: moved,
+      body: { battlefieldId: null, meetingPoint: null },
+    });
+    const message = { text: "Key under the mat", clientId: "key" };
+    await ana.call("sendOrganizerMessage", { params: cancelled, body: message });
     await ana.call("deleteGame", { params: cancelled });
     await ana.call("endGame", { params: ended });
 
@@ -74,6 +86,7 @@ describeOnBothDatabases("what is erased is in no table", (server) => {
       return theirs.filter((value) => text.includes(value));
     }
     const theirs = ["My house", "Home farm", "Gate code 4471", "45.54321", "4.12345"];
+    theirs.push("My drive", "46.65432", "5.23456", message.text);
     expect(await readBy(ben)).toEqual(theirs);
 
     await deleteAccount(ana);

@@ -9,6 +9,7 @@ export const LIMITS = {
   battlefieldsPerUser: 200,
   verticesPerUser: 200_000,
   gamesPerDay: 100,
+  organizerMessagesPerDay: 5,
   uploadBytesPerDay: 200 * MEGABYTE,
   friends: 2000,
   photoBytes: 10 * MEGABYTE,

@@ -5,7 +5,9 @@ import { instantSchema, pageOf, pageQuerySchema, typedLine, typedText } from "..
 import { battlefieldIdSchema, clientIdSchema, gameIdSchema, userIdSchema } from "../common/ids";
 import { LIMITS } from "../common/limits";
 import { invitationSchema } from "../invitations/contract";
+import { placeSchema } from "../places/contract";
 import { personSchema } from "../users/contract";
+import { meetingPointSchema } from "./meeting";
 import { GAME_STATES } from "./rules";
 import { timeZoneSchema } from "./time-zone";
 
@@ -24,7 +26,10 @@ export const ACTIVITY_TYPES = [
 ] as const;
 export type ActivityType = (typeof ACTIVITY_TYPES)[number];
 
-/** A game as one caller sees it. It is enough to draw an invitation's card. */
+/**
+ * A game as one caller sees it. It is enough to draw an invitation's card. A field added since the
+ * first release needs a default, or a phone drops the games that it has cached.
+ */
 const gameSchema = z
   .object({
     id: gameIdSchema,
@@ -40,6 +45,8 @@ const gameSchema = z
     battlefield: battlefieldSchema
       .pick({ name: true, centerLat: true, centerLng: true })
       .nullable(),
+    meetAt: z.string().nullable().default(null),
+    meetingPoint: placeSchema.nullable().default(null),
     notes: z.string().nullable(),
     /** How many can play, not counting the organizer. Null when there is no limit. */
     places: z.number().nullable().default(null),
@@ -76,12 +83,17 @@ const participantSchema = z.object({
 });
 export type Participant = z.infer<typeof participantSchema>;
 
+const organizerMessageSchema = z.object({ id: z.string(), text: z.string(), sentAt: z.string() });
+export type OrganizerMessage = z.infer<typeof organizerMessageSchema>;
+
 const gameDetailSchema = gameSchema
   .extend({
     /** The organizer sees everyone who is invited. An invitee sees who is going. */
     participants: z.array(participantSchema),
     /** For the organizer: when they last reminded those who haven't answered. */
     remindedAt: z.string().nullable(),
+    /** The latest 20, newest first. */
+    organizerMessages: z.array(organizerMessageSchema).default([]),
   })
   .meta({ id: "GameDetail" });
 export type GameDetail = z.infer<typeof gameDetailSchema>;
@@ -96,6 +108,9 @@ export type GameBattlefield = z.infer<typeof gameBattlefieldSchema>;
 
 export const TITLE_LENGTH = 60;
 export const NOTES_LENGTH = 500;
+export const ORGANIZER_MESSAGE_LENGTH = 300;
+
+export const organizerMessageTextSchema = typedText(1, ORGANIZER_MESSAGE_LENGTH);
 
 export const placesSchema = z.int().min(1).max(LIMITS.playersPerGame);
 
@@ -107,6 +122,9 @@ export const gameInputSchema = z.object({
   /** UTC unless given. */
   timeZone: timeZoneSchema.optional(),
   battlefieldId: battlefieldIdSchema.nullish(),
+  /** At or before the start. */
+  meetAt: instantSchema.nullish(),
+  meetingPoint: meetingPointSchema.nullish(),
   notes: typedText(0, NOTES_LENGTH).nullish(),
   places: placesSchema.nullish(),
   answerBy: instantSchema.nullish(),
@@ -126,7 +144,8 @@ export const gameEndpoints = {
     path: "/games",
     summary:
       "`own`: games that the caller organizes or accepted, latest first. `past`: those of them " +
-      "that are over. `open`: every upcoming or live game, whatever the answer, soonest first.",
+      "that are over, and cancelled games whatever the answer. " +
+      "`open`: every upcoming or live game, whatever the answer, soonest first.",
     access: "free",
     query: pageQuerySchema.extend({ view: gameViewSchema.default("own") }),
     response: pageOf(gameSchema),
@@ -152,7 +171,7 @@ export const gameEndpoints = {
     ...onGame,
     method: "patch",
     path: "/games/{id}",
-    summary: "Edit a game. A new start, end or battlefield asks its players to reconfirm.",
+    summary: "Edit a game. A new time or place asks its players to reconfirm.",
     body: gameInputSchema.partial(),
     response: gameDetailSchema,
   },
@@ -185,6 +204,17 @@ export const gameEndpoints = {
     summary: "Remind those who haven't answered, at most once a day",
     rate: "invite",
     response: z.object({ reminded: z.number() }),
+  },
+  sendOrganizerMessage: {
+    ...onGame,
+    method: "post",
+    path: "/games/{id}/organizer-messages",
+    summary:
+      "Send a planned game's invitees a one-way message, at most 5 in 24 hours. " +
+      "A repeated `clientId` sends nothing.",
+    rate: "invite",
+    body: z.object({ text: organizerMessageTextSchema, clientId: clientIdSchema }),
+    response: gameDetailSchema,
   },
   getGameBattlefield: {
     ...onGame,

@@ -31,6 +31,10 @@ interface Staged extends Timed {
   liveStartedAt: string | null;
 }
 
+/** When a player has to be there. */
+export const arrivalOf = (game: { startAt: string; meetAt?: string | null }): string =>
+  game.meetAt ?? game.startAt;
+
 /** The state as users see it, which time alone can move on. */
 export function phaseOf(game: Staged, now: number): GamePhase {
   if (game.state === "live") return autoEndOf(game.liveStartedAt) <= now ? "ended" : "live";

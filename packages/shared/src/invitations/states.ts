@@ -55,8 +55,10 @@ interface Meaning {
   seesGame: boolean;
   /** Is known to the organizer. */
   onRoster: boolean;
-  /** Gets a notice when the game is changed. */
+  /** Gets a notice when the game is changed, and the organizer's messages. */
   toldOfChanges: boolean;
+  /** Gets a notice when the start is changed, which may turn a no into a yes. */
+  toldOfNewStart: boolean;
   /** Gets a notice when the game goes live. */
   toldOfStart: boolean;
   /** Gets a notice when the game is cancelled, or they are removed from it. */
@@ -80,6 +82,7 @@ const NOTHING: Meaning = {
   seesGame: false,
   onRoster: false,
   toldOfChanges: false,
+  toldOfNewStart: false,
   toldOfStart: false,
   toldOfCancellation: false,
   awaitsAnswer: false,
@@ -87,7 +90,13 @@ const NOTHING: Meaning = {
   agenda: null,
   roster: null,
 };
-const INVITEE: Meaning = { ...NOTHING, countsToLimit: true, seesGame: true, onRoster: true };
+const INVITEE: Meaning = {
+  ...NOTHING,
+  countsToLimit: true,
+  seesGame: true,
+  onRoster: true,
+  toldOfNewStart: true,
+};
 const MAY_COME: Meaning = { ...INVITEE, toldOfChanges: true, toldOfCancellation: true };
 
 /** What each state means. Queries and screens ask this table, and compare no state by name. */

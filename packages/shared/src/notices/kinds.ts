@@ -22,6 +22,7 @@ export const noticeContentSchema = z.discriminatedUnion("kind", [
   aboutGame("place_given"),
   /** To the organizer: how many wait for approval. */
   aboutGame("requests_waiting").extend({ count: z.number() }),
+  aboutGame("organizer_message").extend({ text: z.string() }),
   aboutGame("game_started"),
   aboutGame("game_cancelled"),
   /** Every answer since the organizer last looked. The actor gave the `latest`. */

@@ -2,10 +2,10 @@ import type { battlefieldEndpoints } from "@rtgo/shared";
 import type { Handlers } from "../../core/http/handlers";
 import * as service from "./service";
 
-export const battlefieldRoutes: Handlers<Omit<typeof battlefieldEndpoints, "deleteBattlefield">> = {
+export const battlefieldRoutes: Handlers<
+  Omit<typeof battlefieldEndpoints, "updateBattlefield" | "deleteBattlefield">
+> = {
   listBattlefields: ({ ctx, userId, query }) => service.listBattlefields(ctx, userId, query),
   createBattlefield: ({ ctx, userId, body }) => service.createBattlefield(ctx, userId, body),
   getBattlefield: ({ ctx, userId, params }) => service.getBattlefield(ctx, userId, params.id),
-  updateBattlefield: ({ ctx, userId, params, body }) =>
-    service.updateBattlefield(ctx, userId, params.id, body),
 };

@@ -45,17 +45,26 @@ export async function battlefieldOf(ctx: Context, game: GameRow): Promise<GameBa
 }
 
 export async function planOf(ctx: Context, game: GameRow): Promise<Plan> {
-  const { startAt, endAt, battlefieldId } = game;
+  const { startAt, endAt, meetAt, meetingPoint, battlefieldId } = game;
+  // A live game is played on its copy, wherever the battlefield has gone since.
+  const source = game.liveStartedAt ? gameBattlefields : battlefields;
   const [battlefield] = battlefieldId
     ? await ctx.db
-        .select({ name: battlefields.name })
-        .from(battlefields)
-        .where(eq(battlefields.id, battlefieldId))
+        .select({ name: source.name, lat: source.centerLat, lng: source.centerLng })
+        .from(source)
+        .where(
+          game.liveStartedAt
+            ? eq(gameBattlefields.gameId, game.id)
+            : eq(battlefields.id, battlefieldId),
+        )
     : [];
   return {
     startAt: startAt.toISOString(),
     endAt: endAt?.toISOString() ?? null,
     battlefieldId,
     battlefieldName: battlefield?.name ?? null,
+    battlefieldCenter: battlefield ? { lat: battlefield.lat, lng: battlefield.lng } : null,
+    meetAt: meetAt?.toISOString() ?? null,
+    meetingPoint,
   };
 }

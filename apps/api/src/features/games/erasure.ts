@@ -2,20 +2,21 @@ import type { UserId } from "@rtgo/shared";
 import { eq, inArray, sql } from "drizzle-orm";
 import { askToRefresh, type Context } from "../../core/context";
 import { invitations } from "./invitations/schema";
-import { gameBattlefields, games } from "./schema";
+import { gameBattlefields, games, organizerMessages } from "./schema";
 
 /**
- * Clears where an organizer's games took place, and their notes. Players keep the title and the
- * time. The games must be locked and over.
+ * Clears where an organizer's games took place, their notes and their messages. Players keep the
+ * title and the time. The games must be locked and over.
  */
 export async function eraseOrganizerDetails(tx: Context, organizerId: UserId): Promise<void> {
   const organized = eq(games.organizerId, organizerId);
   const gameIds = tx.db.select({ id: games.id }).from(games).where(organized);
   await tx.db.delete(gameBattlefields).where(inArray(gameBattlefields.gameId, gameIds));
+  await tx.db.delete(organizerMessages).where(inArray(organizerMessages.gameId, gameIds));
   // The new revision makes a calendar replace its entry.
   await tx.db
     .update(games)
-    .set({ notes: null, revision: sql`${games.revision} + 1` })
+    .set({ notes: null, meetingPoint: null, revision: sql`${games.revision} + 1` })
     .where(organized);
   const invited = await tx.db
     .update(invitations)

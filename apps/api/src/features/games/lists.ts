@@ -10,7 +10,7 @@ import {
   type StateFlag,
   type UserId,
 } from "@rtgo/shared";
-import { and, asc, desc, eq, exists, lte, ne, not, sql } from "drizzle-orm";
+import { and, asc, desc, eq, exists, lte, ne, not, or, sql } from "drizzle-orm";
 import { z } from "zod";
 import type { Context } from "../../core/context";
 import { readCursor, toPage } from "../../core/db/paging";
@@ -23,11 +23,11 @@ import { games } from "./schema";
 
 const cursorSchema = z.tuple([instantSchema, gameIdSchema]);
 
-/** The games whose `phaseOf` is planned or live. */
-const stillOpen = (now: number) => sql`(
-  ${isLiveAt(now)} or
-  (${games.state} = 'planned' and
-    coalesce(${games.endAt}, ${games.startAt}) > ${new Date(now - LAPSE_AFTER_MS)}))`;
+/** The games whose `phaseOf` is planned. */
+export const isUpcomingAt = (now: number) => sql`(${games.state} = 'planned' and
+  coalesce(${games.endAt}, ${games.startAt}) > ${new Date(now - LAPSE_AFTER_MS)})`;
+
+const stillOpen = (now: number) => sql`(${isLiveAt(now)} or ${isUpcomingAt(now)})`;
 
 /** Starts from the user's own rows, so its cost does not grow with other people's games. */
 function gameIdsOf({ db }: Context, userId: UserId, flag: StateFlag) {
@@ -49,7 +49,9 @@ export async function listGames(
 ): Promise<Page<Game>> {
   const now = ctx.clock.now();
   const open = query.view === "open";
-  const inView = { own: undefined, open: stillOpen(now), past: not(stillOpen(now)) }[query.view];
+  const tookPart = or(eq(games.organizerId, userId), invitationThat("plays"));
+  const past = and(not(stillOpen(now)), or(tookPart, eq(games.state, "cancelled")));
+  const inView = { own: undefined, open: stillOpen(now), past }[query.view];
   const [order, beyond] = open ? [asc, sql`>`] : [desc, sql`<`];
   const last = readCursor(query, cursorSchema);
 
@@ -59,7 +61,7 @@ export async function listGames(
     .leftJoin(invitations, and(eq(invitations.gameId, games.id), eq(invitations.inviteeId, userId)))
     .where(
       and(
-        gameIdsOf(ctx, userId, open ? "seesGame" : "plays"),
+        gameIdsOf(ctx, userId, query.view === "own" ? "plays" : "seesGame"),
         inView,
         last && sql`(${games.startAt}, ${games.id}) ${beyond} (${new Date(last[0])}, ${last[1]})`,
       ),

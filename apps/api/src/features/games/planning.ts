@@ -1,10 +1,11 @@
 import {
   answersByStart,
-  changedParts,
   DEADLINE_REMINDER_LEAD_MS,
   endsAfterStart,
   type GameId,
   type GameInput,
+  meetsByStart,
+  type Plan,
   Refusal,
   REMINDER_LEAD_MS,
   type UserId,
@@ -20,13 +21,23 @@ import { settleWaitlist } from "./invitations/places";
 import { viewersOf } from "./invitees";
 import { type GameRow, games } from "./schema";
 
-function toSchedule(ctx: Context, startAt: string, endAt: string | null, answerBy: string | null) {
+interface Times {
+  startAt: string;
+  endAt: string | null;
+  answerBy: string | null;
+  meetAt: string | null;
+}
+
+function toSchedule(ctx: Context, { startAt, endAt, answerBy, meetAt }: Times) {
   if (!endsAfterStart({ startAt, endAt })) {
     throw new Refusal("invalid_input", "endAt: Must be after the start", { field: "endAt" });
   }
   if (!answersByStart({ startAt, answerBy })) {
     const message = "answerBy: Must not be after the start";
     throw new Refusal("invalid_input", message, { field: "answerBy" });
+  }
+  if (!meetsByStart({ startAt, meetAt })) {
+    throw new Refusal("invalid_input", "meetAt: Must not be after the start", { field: "meetAt" });
   }
   const remindAt = answerBy
     ? Date.parse(answerBy) - DEADLINE_REMINDER_LEAD_MS
@@ -35,6 +46,7 @@ function toSchedule(ctx: Context, startAt: string, endAt: string | null, answerB
     startAt: new Date(startAt),
     endAt: endAt === null ? null : new Date(endAt),
     answerBy: answerBy === null ? null : new Date(answerBy),
+    meetAt: meetAt === null ? null : new Date(meetAt),
     reminderDueAt: remindAt > ctx.clock.now() ? new Date(remindAt) : null,
   };
 }
@@ -46,12 +58,13 @@ export async function createGame(
     startAt,
     endAt = null,
     answerBy = null,
+    meetAt = null,
     notes,
     timeZone = "UTC",
     ...rest
   }: GameInput & { clientId?: string },
 ): Promise<GameId> {
-  const schedule = toSchedule(ctx, startAt, endAt, answerBy);
+  const schedule = toSchedule(ctx, { startAt, endAt, answerBy, meetAt });
   const { clientId } = rest;
   const isRepeat =
     clientId &&
@@ -78,16 +91,22 @@ export async function createGame(
   return ctx.limiter.spendOn(charges, () => inTransaction(ctx, insert));
 }
 
-export async function revise(tx: Context, game: GameRow, changes: Partial<GameRow>) {
+/** `earlierPlan` is for a caller that has already changed the battlefield. */
+export async function revise(
+  tx: Context,
+  game: GameRow,
+  changes: Partial<GameRow>,
+  earlierPlan?: Plan,
+) {
   const rows = await tx.db
     .update(games)
     .set({ ...changes, revision: game.revision + 1 })
     .where(eq(games.id, game.id))
     .returning();
   const revised = theRow(rows);
-  const before = await planOf(tx, game);
+  const before = earlierPlan ?? (await planOf(tx, game));
   const after = await planOf(tx, revised);
-  if (changedParts(before, after).length > 0) await announceNewPlan(tx, revised, before, after);
+  if (!Bun.deepEquals(before, after)) await announceNewPlan(tx, revised, before, after);
   if (revised.places !== game.places) await settleWaitlist(tx, revised);
   askToRefresh(tx, await viewersOf(tx, game), "games", game.id);
 }
@@ -96,7 +115,7 @@ export function updateGame(
   ctx: Context,
   userId: UserId,
   id: GameId,
-  { startAt, endAt, answerBy, notes, ...rest }: Partial<GameInput>,
+  { startAt, endAt, answerBy, meetAt, notes, ...rest }: Partial<GameInput>,
 ): Promise<void> {
   return inGameTransaction(ctx, id, "organizer", async (tx) => {
     if (rest.battlefieldId) await requireOwnBattlefield(tx, userId, rest.battlefieldId);
@@ -107,12 +126,14 @@ export function updateGame(
       throw new Refusal("game_live", "A live game keeps the battlefield that it started with");
     }
 
-    const schedule = toSchedule(
-      tx,
-      startAt ?? game.startAt.toISOString(),
-      endAt === undefined ? (game.endAt?.toISOString() ?? null) : endAt,
-      answerBy === undefined ? (game.answerBy?.toISOString() ?? null) : answerBy,
-    );
+    const orStored = (given: string | null | undefined, stored: Date | null) =>
+      given === undefined ? (stored?.toISOString() ?? null) : given;
+    const schedule = toSchedule(tx, {
+      startAt: startAt ?? game.startAt.toISOString(),
+      endAt: orStored(endAt, game.endAt),
+      answerBy: orStored(answerBy, game.answerBy),
+      meetAt: orStored(meetAt, game.meetAt),
+    });
     const remindedOf = (times: typeof schedule) => (times.answerBy ?? times.startAt).getTime();
     const sameReminder = remindedOf(schedule) === remindedOf(game);
     await revise(tx, game, {

@@ -20,6 +20,7 @@ import { outdatedPlan, toInvitation } from "./invitations/present";
 import { invitations } from "./invitations/schema";
 import { talliesOf } from "./invitations/tallies";
 import { invitationThat } from "./membership";
+import { organizerMessagesOf } from "./organizer-messages";
 import { gameBattlefields, games } from "./schema";
 
 const FACES_ON_A_CARD = 3;
@@ -103,6 +104,7 @@ export async function toGames(ctx: Context, userId: UserId, rows: VisibleGame[])
       ...game,
       startAt: game.startAt.toISOString(),
       endAt: game.endAt?.toISOString() ?? null,
+      meetAt: game.meetAt?.toISOString() ?? null,
       answerBy: game.answerBy?.toISOString() ?? null,
       placesLeft: placesLeftOf(game.places, (going[0]?.count ?? 0) + ownPlace),
       waitlistLength: waiting,
@@ -145,6 +147,7 @@ export async function getGame(ctx: Context, userId: UserId, id: GameId): Promise
   return {
     ...theRow(await toGames(ctx, userId, [visible])),
     participants: await participantsOf(ctx, id, organizes),
+    organizerMessages: await organizerMessagesOf(ctx, id),
     remindedAt: organizes ? (visible.game.remindedAt?.toISOString() ?? null) : null,
   };
 }

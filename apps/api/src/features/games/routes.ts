@@ -3,11 +3,12 @@ import type { Context } from "../../core/context";
 import type { Handlers } from "../../core/http/handlers";
 import { visibleGame } from "./access";
 import { battlefieldOf } from "./battlefield";
-import { deleteBattlefield } from "./battlefield-changes";
+import { changeBattlefield, deleteBattlefield } from "./battlefield-changes";
 import { gameCalendar } from "./calendar";
 import { remindInvitees } from "./invitations/reminders";
 import { deleteGame, endGame, startGame } from "./lifecycle";
 import { lastPlayers, listGames } from "./lists";
+import { sendOrganizerMessage } from "./organizer-messages";
 import { createGame, updateGame } from "./planning";
 import { getGame } from "./present";
 
@@ -20,8 +21,11 @@ const acting =
   };
 
 export const gameRoutes: Handlers<
-  typeof gameEndpoints & Pick<typeof battlefieldEndpoints, "deleteBattlefield">
+  typeof gameEndpoints &
+    Pick<typeof battlefieldEndpoints, "updateBattlefield" | "deleteBattlefield">
 > = {
+  updateBattlefield: ({ ctx, userId, params, body }) =>
+    changeBattlefield(ctx, userId, params.id, body),
   deleteBattlefield: ({ ctx, userId, params }) => deleteBattlefield(ctx, userId, params.id),
   listGames: ({ ctx, userId, query }) => listGames(ctx, userId, query),
   createGame: async ({ ctx, userId, body }) =>
@@ -35,6 +39,10 @@ export const gameRoutes: Handlers<
   startGame: acting(startGame),
   endGame: acting(endGame),
   remindInvitees: ({ ctx, userId, params }) => remindInvitees(ctx, userId, params.id),
+  async sendOrganizerMessage({ ctx, userId, params, body }) {
+    await sendOrganizerMessage(ctx, userId, params.id, body);
+    return getGame(ctx, userId, params.id);
+  },
   async getGameBattlefield({ ctx, userId, params }) {
     const { game } = await visibleGame(ctx, userId, params.id);
     return { battlefield: await battlefieldOf(ctx, game) };

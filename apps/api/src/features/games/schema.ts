@@ -4,16 +4,19 @@ import {
   type BattlefieldId,
   GAME_STATES,
   type GameId,
+  type Place,
   type UserId,
 } from "@rtgo/shared";
 import { sql } from "drizzle-orm";
 import {
+  bigserial,
   boolean,
   doublePrecision,
   index,
   integer,
   jsonb,
   pgTable,
+  primaryKey,
   text,
   unique,
   uuid,
@@ -38,6 +41,8 @@ export const games = pgTable(
     battlefieldId: uuid()
       .references(() => battlefields.id, { onDelete: "set null" })
       .$type<BattlefieldId>(),
+    meetAt: instant(),
+    meetingPoint: jsonb().$type<Place>(),
     notes: text(),
     places: integer(),
     answerBy: instant(),
@@ -81,6 +86,18 @@ export const gameBattlefields = pgTable("game_battlefields", {
   centerLng: doublePrecision().notNull(),
   features: jsonb().notNull().$type<BattlefieldFeature[]>(),
 });
+
+export const organizerMessages = pgTable(
+  "organizer_messages",
+  {
+    gameId: gameColumn(),
+    clientId: text().notNull(),
+    seq: bigserial({ mode: "number" }),
+    text: text().notNull(),
+    sentAt: instant().notNull(),
+  },
+  ({ gameId, clientId }) => [primaryKey({ columns: [gameId, clientId] })],
+);
 
 /** Raising a count locks its row, which puts a game's writers in commit order. */
 export const liveCounters = pgTable("live_counters", {

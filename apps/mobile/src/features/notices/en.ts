@@ -15,6 +15,7 @@ export const notices = {
     request_approved: "{{name}} approved your request. You’re going to “{{title}}”",
     request_refused: "{{name}} turned down your request to join “{{title}}”",
     place_given: "You have a place in “{{title}}”",
+    organizer_message: "{{name}}, about “{{title}}”: {{text}}",
     game_started: "“{{title}}” is live now",
     game_cancelled: "“{{title}}” was cancelled",
     friend_request: "{{name}} sent you a friend request",

@@ -29,5 +29,6 @@ export function wordNotice(notice: Notice, t: TFunction): string {
   if (notice.kind === "game_changed" && notice.needsReconfirm) {
     return t("notices.reconfirm", { name, title });
   }
-  return t(`notices.kind.${notice.kind}`, { name, title });
+  const text = notice.kind === "organizer_message" ? notice.text : "";
+  return t(`notices.kind.${notice.kind}`, { name, title, text });
 }

@@ -1,6 +1,7 @@
-import { meaningOf, type Plan } from "@rtgo/shared";
+import { changedParts, meaningOf, type Plan } from "@rtgo/shared";
 import { eq } from "drizzle-orm";
 import type { Context } from "../../../core/context";
+import { theRow } from "../../../core/db/rows";
 import { sendNotice } from "../../notices/send";
 import type { GameRow } from "../schema";
 import { answeredPlan, outdatedPlan } from "./present";
@@ -16,27 +17,60 @@ function plansWorthKeeping(row: InvitationRow) {
   return row.plans.filter(({ plan }, at) => plan === answered || at >= firstRecent);
 }
 
+/** A plan stored without its battlefield's centre is taken to have had the one before this edit. */
+const withCenters = (row: InvitationRow, before: Plan): InvitationRow => ({
+  ...row,
+  plans: row.plans.map(({ version, plan }) => {
+    const lacksIt = !plan.battlefieldCenter && plan.battlefieldId === before.battlefieldId;
+    return {
+      version,
+      plan: lacksIt ? { ...plan, battlefieldCenter: before.battlefieldCenter } : plan,
+    };
+  }),
+});
+
 /**
- * Gives every invitation a new version, so that an accept shows which plan it was an answer to.
- * The game must be locked.
+ * The plan that the invitee must be told is gone, if any. Small moves of the battlefield add up, so
+ * those that they last heard of and that they accepted count too.
+ */
+function supersededPlan(row: InvitationRow, before: Plan, after: Plan): Plan | undefined {
+  const accepted = meaningOf(row).answer === "accepted" && !outdatedPlan(row);
+  return [before, row.plans.at(-1)?.plan, accepted ? answeredPlan(row) : undefined].find(
+    (plan) => plan && changedParts(plan, after).length > 0,
+  );
+}
+
+/**
+ * Gives a new version to each invitation for which the plan is new, so that an accept shows which
+ * plan it was an answer to. The game must be locked.
  */
 export async function announceNewPlan(tx: Context, game: GameRow, before: Plan, after: Plan) {
-  const rows = await tx.db.select().from(invitations).where(eq(invitations.gameId, game.id));
-  const saved = await saveInvitations(
+  const stored = await tx.db.select().from(invitations).where(eq(invitations.gameId, game.id));
+  const updates = stored.map((storedRow) => {
+    const row = withCenters(storedRow, before);
+    const superseded = supersededPlan(row, before, after);
+    if (!superseded) return { row };
+    const next = nextVersion(tx, row);
+    const plans = [...plansWorthKeeping(row), { version: next.version, plan: after }];
+    return { row: { ...row, ...next, plans }, superseded };
+  });
+  await saveInvitations(
     tx,
-    rows.map((row) => {
-      const next = nextVersion(tx, row);
-      const plans = [...plansWorthKeeping(row), { version: next.version, plan: after }];
-      return { ...row, ...next, plans };
-    }),
+    updates.map(({ row }) => row),
   );
 
-  const told = saved.filter((row) => meaningOf(row).toldOfChanges);
-  for (const [needsReconfirm, group] of Map.groupBy(told, (row) => outdatedPlan(row) !== null)) {
+  const hasNewStart = before.startAt !== after.startAt;
+  const told = updates.flatMap(({ row, superseded }) => {
+    const { toldOfChanges, toldOfNewStart } = meaningOf(row);
+    if (!superseded || !(toldOfChanges || (toldOfNewStart && hasNewStart))) return [];
+    const change = { before: superseded, after, needsReconfirm: outdatedPlan(row) !== null };
+    return [{ userId: row.inviteeId, change }];
+  });
+  for (const group of Map.groupBy(told, ({ change }) => JSON.stringify(change)).values()) {
     await sendNotice(
       tx,
-      group.map(({ inviteeId }) => inviteeId),
-      { kind: "game_changed", gameTitle: game.title, before, after, needsReconfirm },
+      group.map(({ userId }) => userId),
+      { kind: "game_changed", gameTitle: game.title, ...theRow(group).change },
       { gameId: game.id, actorId: game.organizerId },
     );
   }

@@ -8,7 +8,12 @@ import { describeChanges } from "../../notices/plan-changes";
 export function PlanChange({ game, accepted }: { game: Game; accepted: Plan }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const current = { ...game, battlefieldName: game.battlefield?.name ?? null };
+  const { battlefield } = game;
+  const current = {
+    ...game,
+    battlefieldName: battlefield?.name ?? null,
+    battlefieldCenter: battlefield && { lat: battlefield.centerLat, lng: battlefield.centerLng },
+  };
   return (
     <View style={styles.box}>
       <Text bold color="warningText">

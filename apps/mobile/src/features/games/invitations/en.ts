@@ -64,7 +64,11 @@ export const invitations = {
   change: {
     startAt: "Start",
     endAt: "End",
+    meetAt: "Meeting time",
+    meetingPoint: "Meeting point",
     battlefieldId: "Battlefield",
+    battlefieldCenter: "Battlefield",
+    moved: "Moved by {{distance}}",
     none: "None",
     spoken: "{{part}}: was {{before}}, now {{after}}",
   },
