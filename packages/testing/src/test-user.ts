@@ -13,14 +13,18 @@ export interface TestUser extends Rest {
   connect(to?: { url: string }): Promise<RawSocket>;
 }
 
-/** Signs a user up through the routes of a local-mode server. `name` is their display name. */
-export async function makeUser(server: { url: string }, name = "Player"): Promise<TestUser> {
+/** Signs a user up through the routes. `name` is their display name. Production needs `codeFor`. */
+export async function makeUser(
+  server: { url: string },
+  name = "Player",
+  codeFor: (email: string) => string | undefined = () => "000000",
+): Promise<TestUser> {
   const username = `${name.replace(/\W/g, "").slice(0, 11).toLowerCase()}_${crypto.randomUUID().slice(0, 8)}`;
   const credentials = { email: `${username}@example.org`, password: "correct horse" };
   const visitor = visitorOf(server);
   await visitor.call("register", { body: credentials });
   const { user: profile, ...tokens } = await visitor.call("confirm", {
-    body: { email: credentials.email, code: "000000" },
+    body: { email: credentials.email, code: codeFor(credentials.email) ?? "" },
   });
 
   const user: TestUser = {
