@@ -3,6 +3,7 @@ import { createLiveCamera } from "./live-camera";
 
 jest.mock("../../map", () => ({
   ...jest.requireActual("../../map/camera"),
+  ...jest.requireActual("../../map/controls"),
   ...jest.requireActual("../../map/viewport"),
 }));
 
