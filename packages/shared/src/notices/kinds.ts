@@ -23,6 +23,8 @@ export const noticeContentSchema = z.discriminatedUnion("kind", [
   /** To the organizer: how many wait for approval. */
   aboutGame("requests_waiting").extend({ count: z.number() }),
   aboutGame("organizer_message").extend({ text: z.string() }),
+  /** To a player who will have no access. They can buy, fix their subscription, or only ask. */
+  aboutGame("access_needed").extend({ remedy: z.enum(["subscribe", "store", "operator"]) }),
   aboutGame("game_started"),
   aboutGame("game_cancelled"),
   /** Every answer since the organizer last looked. The actor gave the `latest`. */

@@ -22,6 +22,11 @@ export const notices = {
     friend_accepted: "{{name}} accepted your friend request",
     trial_ending: "Your free trial ends on {{when}}",
   },
+  accessNeeded: {
+    subscribe: "You’ll need a subscription to play “{{title}}” live. See the plans under Account",
+    store: "Your subscription won’t be active for “{{title}}”. Put that right under Account",
+    operator: "You’ll need access to play “{{title}}” live. Ask whoever runs this server",
+  },
   reconfirm: "{{name}} changed “{{title}}”. Still coming?",
   approvedToWaitlist:
     "{{name}} approved your request. “{{title}}” is full, so you’re on the waiting list",

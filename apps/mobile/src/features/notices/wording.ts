@@ -23,6 +23,7 @@ export function wordNotice(notice: Notice, t: TFunction): string {
   if (notice.kind === "request_approved" && notice.waitlisted) {
     return t("notices.approvedToWaitlist", { name, title });
   }
+  if (notice.kind === "access_needed") return t(`notices.accessNeeded.${notice.remedy}`, { title });
   if (notice.kind === "trial_ending") {
     return t("notices.kind.trial_ending", { when: formatDayTime(notice.endsAt) });
   }
