@@ -1,4 +1,4 @@
-// Redraws apps/mobile/assets: a compass needle, with three teammates on the ring around it.
+// Redraws the app's icons: a compass needle, with three teammates on the ring around it.
 import { join } from "node:path";
 import sharp from "sharp";
 
@@ -28,11 +28,13 @@ const inSafeZone = (art: string) => `<g transform="scale(0.72)">${art}</g>`;
 
 const AMBER = "#f59e0b";
 const pictures = {
-  icon: { size: 1024, art: ground(0) + mark(AMBER) },
-  "adaptive-icon": { size: 1024, art: inSafeZone(mark(AMBER)) },
-  "monochrome-icon": { size: 1024, art: inSafeZone(mark("#fff")) },
-  splash: { size: 512, art: ground(230) + mark(AMBER) },
-  favicon: { size: 96, art: ground(230) + mark(AMBER) },
+  "public/icon-192": { size: 192, art: ground(0) + mark(AMBER) },
+  "public/icon-512": { size: 512, art: ground(0) + mark(AMBER) },
+  "assets/icon": { size: 1024, art: ground(0) + mark(AMBER) },
+  "assets/adaptive-icon": { size: 1024, art: inSafeZone(mark(AMBER)) },
+  "assets/monochrome-icon": { size: 1024, art: inSafeZone(mark("#fff")) },
+  "assets/splash": { size: 512, art: ground(230) + mark(AMBER) },
+  "assets/favicon": { size: 96, art: ground(230) + mark(AMBER) },
 };
 
 for (const [name, { size, art }] of Object.entries(pictures)) {
@@ -40,5 +42,5 @@ for (const [name, { size, art }] of Object.entries(pictures)) {
   await sharp(Buffer.from(svg))
     .resize(size)
     .png({ palette: true })
-    .toFile(join(import.meta.dir, `../apps/mobile/assets/${name}.png`));
+    .toFile(join(import.meta.dir, `../apps/mobile/${name}.png`));
 }

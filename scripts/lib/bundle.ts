@@ -1,5 +1,6 @@
 import { join } from "node:path";
 import { MOBILE, ROOT, run, type RunOptions } from "./run";
+import { compressFiles, writeServiceWorker } from "./web-files";
 
 export const WEB_DIR = join(MOBILE, "dist/web");
 const STAMP = join(MOBILE, "dist/web.sha256");
@@ -7,7 +8,8 @@ const STAMP = join(MOBILE, "dist/web.sha256");
 const SOURCES = [
   "bun.lock",
   "apps/mobile/*.{ts,js,json}",
-  "apps/mobile/{assets,public,src}/**",
+  "apps/mobile/{assets,public,service-worker,src}/**",
+  "scripts/lib/web-files.ts",
   "packages/{client,shared}/src/**",
 ];
 
@@ -45,6 +47,8 @@ export async function buildWeb(log?: string): Promise<boolean> {
   // An interrupted build must not pass for a finished one.
   await Bun.write(STAMP, "");
   if (!(await exportBundle("web", { log }))) return false;
+  await writeServiceWorker(WEB_DIR);
+  await compressFiles(WEB_DIR);
   await Bun.write(STAMP, sources);
   return true;
 }

@@ -6,3 +6,4 @@ export { MIGRATIONS_FOLDER } from "./migrations-folder";
 export { applyStoreUpdate } from "./features/entitlements/purchases";
 export type { PurchaseVerifier } from "./features/entitlements/verifier";
 export { type RunningServer, startServer, type Supplied } from "./start-server";
+export { HASHED_PATH } from "./core/http/web-app";

@@ -16,6 +16,8 @@ export interface PhoneOptions extends BrowserContextOptions {
   batteryPct?: number;
   /** For `passTime` and `page.clock`. */
   movableClock?: boolean;
+  /** Lets the service worker fetch the app, as a reload or a first map with no signal needs. */
+  keepsApp?: boolean;
 }
 
 interface Movement {
@@ -34,13 +36,21 @@ export async function openPhone(
   browser: Browser,
   url: string,
   player: Player | null,
-  { path = "/", at = LYON, batteryPct = 80, movableClock, ...contextOptions }: PhoneOptions = {},
+  {
+    path = "/",
+    at = LYON,
+    batteryPct = 80,
+    movableClock,
+    keepsApp,
+    ...contextOptions
+  }: PhoneOptions = {},
 ) {
   const context = await browser.newContext({
     baseURL: url,
     viewport: PHONE,
     locale: "en-GB",
     timezoneId: "Europe/Paris",
+    serviceWorkers: keepsApp ? "allow" : "block",
     permissions: at === "denied" ? ["microphone"] : ["microphone", "geolocation"],
     storageState: {
       cookies: [],
@@ -83,7 +93,7 @@ export async function openPhone(
     );
   }
 
-  const setOffline = await fitSignal(page, url);
+  const setOffline = await fitSignal(page);
 
   let position = at === "denied" ? LYON : at;
   // Playwright's own `setGeolocation` has no speed or heading.
@@ -100,6 +110,7 @@ export async function openPhone(
 
   await moveTo(position);
   await page.goto(path);
+  if (keepsApp) await page.waitForFunction(() => navigator.serviceWorker.controller);
 
   return {
     page,

@@ -4,6 +4,9 @@
     <meta charset="utf-8" />
     <meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover" />
     <meta name="color-scheme" content="light dark" />
+    <meta name="theme-color" content="#1264a3" />
+    <link rel="manifest" href="/manifest.json" />
+    <link rel="apple-touch-icon" href="/icon-192.png" />
     <title>%WEB_TITLE%</title>
     <style>
       html,
@@ -25,6 +28,12 @@
         background: light-dark(#ffffff, #1a1d21);
         box-shadow: 0 0 0 1px light-dark(#d1d5db, #374151);
       }
+      #loading {
+        margin: auto;
+        padding: 24px;
+        font-family: system-ui, sans-serif;
+        text-align: center;
+      }
       /* Focusing a field in a sheet that is still rising must not scroll the sheet's frame. */
       [role="dialog"] > div {
         overflow: clip !important;
@@ -33,6 +42,6 @@
   </head>
   <body>
     <noscript>%WEB_TITLE% needs JavaScript.</noscript>
-    <div id="root"></div>
+    <div id="root"><p id="loading" role="status">Loading %WEB_TITLE%…</p></div>
   </body>
 </html>

@@ -4,7 +4,7 @@ test("the offline strip comes and goes with the signal, also after a cold start"
   world,
   phone,
 }) => {
-  const ana = await phone(await world.player("Ana"));
+  const ana = await phone(await world.player("Ana"), { keepsApp: true });
   await expect(ana.tab("Games")).toHaveAttribute("aria-selected", "true");
   await ana.setOffline(true);
   await expect(ana.text("You’re offline")).toBeVisible();

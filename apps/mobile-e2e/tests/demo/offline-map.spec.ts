@@ -18,7 +18,7 @@ test("accepting a game saves its ground, which then opens with no signal", async
   const game = await world.game(ana, { invited: [bo], battlefieldId });
 
   // From the list, so that no map has been drawn and no tile is in the browser's own cache.
-  const bos = await phone(bo);
+  const bos = await phone(bo, { keepsApp: true });
   await bos.button("Accept").click();
   await expect
     .poll(() => bos.page.evaluate(() => JSON.stringify(localStorage)))

@@ -48,7 +48,7 @@ test("a marker placed by touch with no signal waits, through a killed app, and i
   phone,
 }) => {
   const { bo, game } = await liveGame(world);
-  const bos = await phone(bo, { path: mapPath(game), hasTouch: true });
+  const bos = await phone(bo, { path: mapPath(game), hasTouch: true, keepsApp: true });
   await expect(pinOf(bos, bo)).toBeVisible();
   await bos.setOffline(true);
 

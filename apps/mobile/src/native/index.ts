@@ -1,3 +1,4 @@
+export { keepAppFiles } from "./app-files";
 export type { Playback, VoiceRecorder } from "./audio-types";
 export { hasBackgroundLocation, hasPlatformMap } from "./capabilities";
 export { createCrashReporter } from "./crashlytics";

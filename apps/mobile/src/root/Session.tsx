@@ -2,14 +2,16 @@ import { type Account, createQueryClient } from "@rtgo/client";
 import { QueryClientProvider } from "@tanstack/react-query";
 import { useEffect, useState } from "react";
 import { useStore } from "zustand";
-import { AccountContext, useClient } from "../client-context";
+import { AccountContext, useServices } from "../client-context";
+import { keepAppFiles } from "../native";
 import { forgetIncomingLink } from "../navigation/incoming-link";
 import { Navigation } from "../navigation/Navigation";
 import { LoadingState, Screen } from "../ui";
 
 /** Picks the screens for the session's state. Nothing on screen outlives an account. */
 export function Session() {
-  const { session } = useClient();
+  const { client, crashReporter } = useServices();
+  const { session } = client;
   const { status, account } = useStore(session);
 
   useEffect(
@@ -20,6 +22,14 @@ export function Session() {
       }),
     [session],
   );
+
+  // Not before the first screen, whose files come first on a slow link.
+  const isUp = status !== "loading";
+  useEffect(() => {
+    if (!isUp) return;
+    const phase = session.getState().account?.live.store.getState().phase ?? "idle";
+    keepAppFiles({ mayRestart: phase === "idle" }).catch(crashReporter.report);
+  }, [isUp, session, crashReporter]);
 
   if (account) return <SignedIn key={account.userId} account={account} />;
   if (status === "signedOut") return <SignedOut />;
