@@ -71,6 +71,26 @@ test("accepting saves the ground with 1 km around, for a cold start with no sign
   expect(bos.phone.errors).toEqual([]);
 });
 
+test("a meeting point's ground is saved too, and follows it when it moves", async () => {
+  const pointAt = (bearing) => ({ label: "Car park", ...destination(DEMO_SITE, bearing, 1450) });
+  const [east, west] = [pointAt(90), pointAt(270)];
+  const { ana, game, phoneOf } = await invitedTo({ lat: 60, lng: 10 }, server, {
+    meetingPoint: east,
+  });
+  await using anas = await phoneOf(ana);
+  const holds = (place) => {
+    const { z, x, y } = tileAt(place);
+    return [...anas.tiles.files.keys()].some((name) => name.endsWith(`-${z}-${x}-${y}`));
+  };
+  await anas.look();
+  await anas.becomes("saved");
+  expect([holds(east), holds(west)]).toEqual([true, false]);
+
+  await ana.call("updateGame", { params: { id: game.id }, body: { meetingPoint: west } });
+  await anas.look();
+  await eventually(() => expect([holds(east), holds(west)]).toEqual([false, true]));
+});
+
 test("a download that is cut goes on where it stopped", async () => {
   const { ana, phoneOf } = await invitedTo();
   await using anas = await phoneOf(ana);

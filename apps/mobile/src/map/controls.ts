@@ -6,7 +6,7 @@ import { isInView, offsetIn, type Size, type Viewport } from "./viewport";
 const MAX_BUTTONS = 5;
 const BUTTON_PITCH = target.button + space.xs;
 /** The scale bar over the credit. */
-const LEGEND = { width: 150, height: 48 };
+const LEGEND_HEIGHT = 48;
 /** A pin with its arrow. */
 const PIN_REACH = 30;
 
@@ -24,14 +24,14 @@ export function controlBoxes(size: Size): { legend: Box; buttons: Box } {
   const [right, top] = [size.width / 2, -size.height / 2];
   const buttons = buttonsSize(size);
   return {
-    legend: { left: -right, top, right: LEGEND.width - right, bottom: top + LEGEND.height },
+    legend: { left: -right, top, right: right - buttons.width, bottom: top + LEGEND_HEIGHT },
     buttons: { left: right - buttons.width, top, right, bottom: top + buttons.height },
   };
 }
 
 /** Points kept clear around fitted bounds, so that no pin lies under a control. */
 export const fitPadding = (size: Size): Box => ({
-  top: Math.min(LEGEND.height + PIN_REACH, size.height / 3),
+  top: Math.min(LEGEND_HEIGHT + PIN_REACH, size.height / 3),
   right: Math.min(buttonsSize(size).width + PIN_REACH, size.width / 2),
   bottom: Math.min(2 * PIN_REACH, size.height / 4),
   left: PIN_REACH + space.lg,

@@ -10,7 +10,7 @@ import type { MapPin, PinChip, PinSymbol } from "./scene";
 
 /** The square around a pin's coordinate that holds everything but its text. */
 export const SYMBOL_BOX = 58;
-export const RING = { size: 38, width: 2 };
+export const RING = { size: 40, width: 4 };
 /** Its base is hidden behind the symbol, so that only one corner can be read as the tip. */
 export const ARROW = { halfWidth: 11, length: 25, tipReach: 7 };
 /** The badge's middle, from the pin's. */

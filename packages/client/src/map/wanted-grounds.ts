@@ -38,7 +38,10 @@ function endOf(game: Game): number {
 export function groundAfter(known: Ground | undefined, game: Game, now: number) {
   const isGoing = !game.invitation || game.invitation.state === "accepted";
   const { battlefieldId, battlefield } = game;
-  const meetingPoint = null;
+  const meetingPoint = game.meetingPoint && {
+    lat: game.meetingPoint.lat,
+    lng: game.meetingPoint.lng,
+  };
   if (!isGoing || game.state === "cancelled") return undefined;
   const keepUntil = endOf(game) + KEEP_AFTER_GAME_MS;
   if (!isOpen(phaseOf(game, now))) return known && { ...known, keepUntil };

@@ -1,5 +1,6 @@
 import { fromByteArray } from "base64-js";
-import MapLibreCanvas, { type CanvasProps } from "./MapLibreCanvas";
+import MapLibreCanvas from "./MapLibreCanvas";
+import type { CanvasProps } from "./MapLibreView";
 
 /** MapLibre in a web view. Only JSON can cross into it. */
 export function Canvas({ loadTile, ...props }: CanvasProps) {

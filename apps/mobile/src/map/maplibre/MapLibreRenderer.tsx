@@ -3,7 +3,7 @@ import { cameraAround } from "../camera";
 import type { RendererProps } from "../scene";
 import { metresPerPoint, type Viewport } from "../viewport";
 import { Canvas } from "./Canvas";
-import type { CanvasHandle } from "./MapLibreCanvas";
+import type { CanvasHandle } from "./MapLibreView";
 import { type Drawing, patchBetween } from "./scene-patch";
 
 const WEB_VIEW = { style: { flex: 1 }, scrollEnabled: false };

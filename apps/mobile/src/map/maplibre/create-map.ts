@@ -27,12 +27,14 @@ const WORLD_WIDTH_AT_ZOOM_0 = 512;
 // From a blob, because a page that is loaded from file:// may not start a worker from a file.
 setWorkerUrl(URL.createObjectURL(new Blob([workerSource], { type: "text/javascript" })));
 
-export function createMap(
-  container: HTMLElement,
-  interactive: boolean,
-  events: MapEvents,
-  loadTile: TileLoader,
-) {
+export interface MapHost extends MapEvents {
+  interactive: boolean;
+  loadTile: TileLoader;
+  loadOutlines(): Promise<FeatureCollection>;
+}
+
+export function createMap(container: HTMLElement, host: MapHost) {
+  const { interactive, loadTile, loadOutlines, ...events } = host;
   const map = new MapLibre({
     container,
     interactive,
@@ -98,11 +100,10 @@ export function createMap(
     map.setStyle(mapStyle(palette, ground, tiles.urlOf), { diff: false });
   }
 
-  // They weigh as much as MapLibre, and a game's map is seldom zoomed out so far. With no signal
-  // the next move tries again.
+  // With no signal, the next move tries again.
   const drawOutlines = () =>
-    import("./outlines").then(
-      ({ worldOutlines }) => drawn.has("outlines") || draw("outlines", worldOutlines()),
+    loadOutlines().then(
+      (outlines) => draw("outlines", outlines),
       () => {},
     );
 

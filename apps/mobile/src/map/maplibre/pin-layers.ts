@@ -21,6 +21,7 @@ export const symbolOf = onceEach((pin: DrawnPin) => {
     geometry: { type: "Point", coordinates: [pin.at.lng, pin.at.lat] },
     properties: {
       symbol: symbol.name,
+      layer: layerOf(pin),
       ...(label && { label: label.name, labelAt: [pin.labelAt?.x, pin.labelAt?.y] }),
       ...(pin.headingDeg !== undefined && { heading: pin.headingDeg }),
       ...(pin.lowBattery && { lowBattery: true }),
@@ -46,12 +47,11 @@ const LABEL_AT: ExpressionSpecification = ["array", "number", 2, ["get", "labelA
 const labels = (source: PinSource) =>
   layer(source, "label", { "icon-image": ["get", "label"], "icon-offset": LABEL_AT });
 
-// Without a sort key MapLibre draws them in the source's order, in one call.
 const symbols = (source: PinSource) =>
   layer(source, "symbol", {
     ...ALWAYS,
     "icon-image": ["get", "symbol"],
-    "symbol-z-order": "source",
+    "symbol-sort-key": ["get", "layer"],
   });
 
 /**

@@ -2,7 +2,6 @@ import { shareRuns } from "@rtgo/shared";
 import type { Feature, FeatureCollection } from "geojson";
 import type { Map as MapLibre } from "maplibre-gl";
 import type { MapPalette } from "../palette";
-import { layerOf } from "../pin-look";
 import type { DrawnPin } from "../scene";
 import { collect } from "./geojson";
 import { createImagePainter, IMAGE_RATIO } from "./pin-images";
@@ -38,7 +37,7 @@ export function createPinSymbols(
   let palette: MapPalette | undefined;
 
   const redraw = shareRuns(async () => {
-    const symbols = [...pins].sort((a, b) => layerOf(a) - layerOf(b)).map(symbolOf);
+    const symbols = pins.map(symbolOf);
     const images = symbols.flatMap((symbol) => symbol.images);
     const paintedIn = palette;
     if (!paintedIn) return;

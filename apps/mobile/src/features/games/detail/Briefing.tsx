@@ -11,7 +11,7 @@ import { BattlefieldPreview } from "../../battlefields";
 /** The notes and the map of the battlefield. */
 export function Briefing({ game }: { game: Game }) {
   const { t } = useTranslation();
-  if (!game.notes && !game.battlefield) return null;
+  if (!game.notes && !game.battlefield && !game.meetingPoint) return null;
   return (
     <View style={styles.briefing}>
       {game.notes ? (
