@@ -20,13 +20,15 @@ async function demoMap(folder: string): Promise<string> {
 
 try {
   // Only these are read: a DATABASE_URL left in a .env must never get the demo's users.
-  const { PORT, HOST, MAP_TILE_URL, MAP_ATTRIBUTION } = process.env;
+  const { PORT, HOST, PUBLIC_URL, MAP_TILE_URL, MAP_ATTRIBUTION } = process.env;
   const { DATA_DIR = join(ROOT, ".data"), LOG_LEVEL = "warn" } = process.env;
   const MAP_FILE = process.env.MAP_FILE || (MAP_TILE_URL ? undefined : await demoMap(DATA_DIR));
   const settings = { PORT, HOST, MAP_FILE, MAP_TILE_URL, MAP_ATTRIBUTION, DATA_DIR, LOG_LEVEL };
   mkdirSync(WEB_DIR, { recursive: true });
   // The server starts first, so that a port in use is reported before the long build.
-  const starting = startServer(parseConfig({ ...settings, APP_MODE: "local", WEB_DIR }));
+  const starting = startServer(
+    parseConfig({ ...settings, APP_MODE: "local", PUBLIC_URL, WEB_DIR }),
+  );
   // An early Ctrl-C waits for the start to finish, so that it leaves no half-made database.
   parts.defer(() =>
     starting.then(

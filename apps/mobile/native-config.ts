@@ -66,10 +66,23 @@ const build: BuildSettings = {
   crashlytics: { ios: Boolean(firebase.ios), android: Boolean(firebase.android) },
 };
 
+/** Both systems verify a link's domain over HTTPS, on its standard port. */
+const server = new URL(process.env.EXPO_PUBLIC_API_URL ?? "http://localhost");
+const linkHosts = server.protocol === "https:" && !server.port ? [server.hostname] : [];
+
 export const nativeConfig = {
-  ios: { googleServicesFile: firebase.ios },
+  ios: {
+    googleServicesFile: firebase.ios,
+    ...(linkHosts.length > 0 && { associatedDomains: linkHosts.map((host) => `applinks:${host}`) }),
+  },
   android: {
     googleServicesFile: firebase.android,
+    intentFilters: linkHosts.map((host) => ({
+      action: "VIEW",
+      autoVerify: true,
+      category: ["BROWSABLE", "DEFAULT"],
+      data: [{ scheme: "https", host, pathPrefix: "/i/" }],
+    })),
     permissions: [
       // The task's job outlives a restart, and Android crashes on its first fix without this.
       "android.permission.RECEIVE_BOOT_COMPLETED",

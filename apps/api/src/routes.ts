@@ -12,6 +12,7 @@ import { entitlementRoutes } from "./features/entitlements/routes";
 import { friendRoutes } from "./features/friends/routes";
 import { invitationRoutes } from "./features/games/invitations/routes";
 import { gameRoutes } from "./features/games/routes";
+import { linkRoutes } from "./features/links/routes";
 import { liveRoutes } from "./features/live/routes";
 import { mapRoutes } from "./features/map/routes";
 import { mediaRoutes } from "./features/media/routes";
@@ -36,6 +37,7 @@ export const ROUTES = {
   ...mediaRoutes,
   ...gameRoutes,
   ...invitationRoutes,
+  ...linkRoutes,
   ...noticeRoutes,
   ...attachmentRoutes,
   ...safetyRoutes,

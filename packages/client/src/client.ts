@@ -4,6 +4,7 @@ import { createStore, type StoreApi } from "zustand/vanilla";
 import type { Account } from "./account/account";
 import { type OpenAccount, openAccount } from "./account/open-account";
 import { isRefusal, NoConnection } from "./common/failures";
+import { createPendingLink, type PendingLink } from "./links/pending-link";
 import type { ClientOptions } from "./options";
 import type { Device } from "./ports";
 import { type Api, createApi } from "./rest/api";
@@ -23,6 +24,7 @@ export interface Client {
   /** For the calls that need no account. The rest are on `account.api`. */
   api: Api;
   session: StoreApi<SessionState>;
+  pendingLink: PendingLink;
   /** Settles once the stored session has been looked for. It needs no network. */
   ready: Promise<void>;
   /** Takes the answer of `confirm`, `login` or `loginWithFacebook`. */
@@ -41,6 +43,7 @@ export function createClient(options: ClientOptions): Client {
   const http = createHttp({ baseUrl, network: device.network, timeoutMs });
   const api = createApi(http);
   const pendingSignOuts = createPendingSignOuts(options, api, report);
+  const pendingLink = createPendingLink(options, report);
   const session = createStore<SessionState>(() => ({ status: "loading", account: null }));
   let current: OpenAccount | null = null;
   let cancelRetry = () => {};
@@ -63,6 +66,7 @@ export function createClient(options: ClientOptions): Client {
     const opening = { options, http, timeoutMs, session: stored, user, report, onRefused };
     const opened: OpenAccount = await openAccount(opening);
     current = opened;
+    pendingLink.handTo(opened.account);
     session.setState({ status: "signedIn", account: opened.account }, true);
     return opened.account;
   }
@@ -108,6 +112,7 @@ export function createClient(options: ClientOptions): Client {
     device,
     api,
     session,
+    pendingLink,
     ready: load(),
     signIn: ({ user, accessToken, refreshToken }) =>
       oneAtATime(async () => {

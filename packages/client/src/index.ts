@@ -11,6 +11,7 @@ export type { OwnPlace } from "./live/own-place";
 export * from "./entitlements";
 export * from "./games";
 export * from "./invitations";
+export type { HeldLink } from "./links/links";
 export * from "./map";
 export type { Notifier } from "./notices/notifier";
 export type { ClientOptions } from "./options";

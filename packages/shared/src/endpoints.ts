@@ -7,6 +7,7 @@ import { safetyEndpoints } from "./friends/safety";
 import { userSearchEndpoints } from "./friends/search";
 import { gameEndpoints } from "./games/contract";
 import { invitationEndpoints } from "./invitations/contract";
+import { linkEndpoints } from "./links/contract";
 import { liveEndpoints } from "./live/endpoints";
 import { mapEndpoints } from "./map/contract";
 import { mediaEndpoints } from "./media/contract";
@@ -30,6 +31,7 @@ export const ENDPOINTS = {
   ...battlefieldEndpoints,
   ...gameEndpoints,
   ...invitationEndpoints,
+  ...linkEndpoints,
   ...noticeEndpoints,
   ...liveEndpoints,
   ...chatEndpoints,

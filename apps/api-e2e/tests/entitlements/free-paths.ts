@@ -72,6 +72,21 @@ async function answering({ call }: Rest, { player, teammate }: Scene) {
   await call("markNoticesRead", { body: {} });
 }
 
+/** Sharing a link, and asking by one. */
+async function linking({ call }: Rest, { player, teammate }: Scene) {
+  const own = { params: { id: (await planGame(player)).id } };
+  await call("putGameLink", { ...own, body: {} });
+  await call("getGameLink", own);
+  await call("deleteGameLink", own);
+
+  const theirs = { params: { id: (await planGame(teammate)).id } };
+  const { token } = await teammate.call("putGameLink", { ...theirs, body: {} });
+  await call("acceptLink", { params: { token }, body: { clientId: "asked" } });
+  await call("getLinkedGame", { params: { token } });
+  await call("getLinkRequest", theirs);
+  await call("listLinkRequests");
+}
+
 async function leaving({ call }: Rest, scene: Scene, ownLiveGameId: GameId) {
   const { player, socket, gameId } = scene;
   const { state } = await call("getGame", { params: { id: gameId } });
@@ -99,6 +114,7 @@ export async function useFreePaths(scene: Scene, ownLiveGameId: GameId): Promise
   await profileAndFriends(noting, player, await makeUser(server, "Stranger"));
   await planning(noting, scene);
   await answering(noting, scene);
+  await linking(noting, scene);
   await leaving(noting, scene, ownLiveGameId);
 
   const lapsed = {

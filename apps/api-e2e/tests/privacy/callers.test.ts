@@ -2,6 +2,7 @@ import { beforeAll, expect, test } from "bun:test";
 import { CLIENT_EVENTS, ENDPOINTS } from "@rtgo/shared";
 import { connectRawSocket, serverForTests, visitorOf } from "@rtgo/testing";
 import { EVENT_ROWS, expectedOf, ROUTE_ROWS } from "./calls";
+import { refusalCodeOf } from "./outcome";
 import { makeWorld, ROLES, SECRETS } from "./world";
 
 const server = serverForTests();
@@ -37,8 +38,7 @@ function leaksIn(text, role, { people }) {
 async function overRest(caller, name, input) {
   const response = await caller.send(name, input);
   const text = await response.text();
-  const json = response.headers.get("content-type")?.includes("json") ? JSON.parse(text) : {};
-  return { text, outcome: json.error?.code ?? "ok" };
+  return { text, outcome: refusalCodeOf(response, text) ?? "ok" };
 }
 
 async function overSocket(caller, name, payload) {

@@ -34,6 +34,7 @@ const planned = (w) => ({ params: { id: w.planned.id } });
 const live = (w) => ({ params: { id: w.live.id } });
 const ofBattlefield = (w) => ({ params: { id: w.battlefield.id } });
 const ofInvitation = (w) => ({ params: { id: w.invitation.id } });
+const ofLink = (w) => ({ params: { token: w.link.token } });
 const ofRequest = (w) => ({ params: { id: w.request.id } });
 const file = (key) => (w) => ({ params: { key: w[key] } });
 const suitor = (w) => ({ userId: w.people.suitor.id });
@@ -94,6 +95,11 @@ export const ROUTE_ROWS = [
   open("loginWithFacebook", "ok", () => ({ body: { token: "local" } })),
   open("refresh", "unauthenticated", () => ({ body: { refreshToken: "unknown" } })),
   open("logout", "ok", () => ({ body: { accessToken: "unknown" } })),
+
+  open("getLinkPreview", "ok", ofLink),
+  open("getLinkPage", "ok", ofLink),
+  open("getAppleAssociation", "not_found"),
+  open("getAndroidAssociation", "not_found"),
 
   row("listReports", OPERATOR, page),
   row("grantAccess", OPERATOR, (w, me) => ({
@@ -197,6 +203,15 @@ export const ROUTE_ROWS = [
     ...planned(w),
     body: { text: "The ford is flooded", clientId: "ford" },
   })),
+  row("getGameLink", ORGANIZER, live),
+  row("putGameLink", ORGANIZER, (w) => ({
+    ...live(w),
+    body: { autoApprove: false, replaces: "old" },
+  })),
+  row("deleteGameLink", ORGANIZER, planned),
+  row("getLinkedGame", ANYONE, ofLink),
+  row("getLinkRequest", all("not_found"), live),
+  row("listLinkRequests", ANYONE, page),
   row("listNotices", ANYONE, page),
   row("markNoticesShown", ANYONE, () => ({ body: { ids: [crypto.randomUUID()] } })),
   row("markNoticesRead", ANYONE, (w) => ({ body: { gameId: w.live.id } })),
@@ -206,6 +221,16 @@ export const ROUTE_ROWS = [
     body: { gameId: w.planned.id, inviteeIds: [w.people.friend.id] },
   })),
   spoiling("removeInvitee", { ...only("organizer"), member: "forbidden" }, ofInvitation),
+  spoiling(
+    "acceptLink",
+    {
+      ...ANYONE,
+      removed: "invitation_removed",
+      blocked: "invitation_removed",
+      organizer: "forbidden",
+    },
+    (w) => ({ ...ofLink(w), body: { clientId: crypto.randomUUID() } }),
+  ),
   spoiling("startGame", ORGANIZER, planned),
   spoiling("endGame", ORGANIZER, live),
   spoiling("deleteGame", ORGANIZER, planned),

@@ -3,6 +3,7 @@ import { ENDPOINTS, ERROR_STATUS, fillPath } from "@rtgo/shared";
 import { describeOnBothDatabases, request } from "@rtgo/testing";
 import * as fc from "fast-check";
 import { EVENT_ROWS, ROUTE_ROWS } from "./calls";
+import { refusalCodeOf } from "./outcome";
 import { makeWorld } from "./world";
 
 const RUNS = { seed: 7, numRuns: Number(process.env.MALFORMED_RUNS ?? 30), endOnFailure: true };
@@ -49,12 +50,7 @@ const tryMalformed = (makeInput, paths, send) =>
     RUNS,
   );
 
-const codeOf = async (response) =>
-  response.headers.get("content-type")?.includes("json")
-    ? (await response.json()).error?.code
-    : response.ok
-      ? undefined
-      : "no coded error";
+const codeOf = async (response) => refusalCodeOf(response, await response.text());
 
 describeOnBothDatabases("malformed input gets a clear answer", (server) => {
   let world;

@@ -117,6 +117,7 @@ export async function makeWorld(server) {
     ...games,
     ...(await play(server, people, games.live.id)),
     people,
+    link: await organizer.call("putGameLink", { params: { id: games.live.id }, body: {} }),
     now: server.clock.now(),
     invitation: await invitationOf(member, games.planned.id),
     request: await suitor.call("requestFriend", { body: { userId: organizer.id } }),

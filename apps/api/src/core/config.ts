@@ -15,6 +15,19 @@ const publicUrl = z
   .refine(({ href, origin }) => href === `${origin}/`, "must have nothing after its host and port")
   .transform(({ origin }) => origin);
 
+const certificates = z
+  .string()
+  .transform((list) =>
+    list
+      .toUpperCase()
+      .split(",")
+      .map((each) => each.trim()),
+  )
+  .refine(
+    (list) => list.every((each) => /^([\dA-F]{2}:){31}[\dA-F]{2}$/.test(each)),
+    "must be SHA-256 fingerprints such as 14:6D:…:E5, with commas between them",
+  );
+
 const common = z.object({
   PORT: z.coerce.number().int().min(0).max(65_535).default(8080),
   PUBLIC_URL: publicUrl.optional(),
@@ -29,6 +42,13 @@ const common = z.object({
   MAP_FILE: z.string().optional(),
   MAP_TILE_URL: z.url().optional(),
   MAP_ATTRIBUTION: z.string().optional(),
+  /** These three name the phone apps that may open this server's links. */
+  APP_ID: z.string().default("app.realtimegroupoutdoor"),
+  APPLE_TEAM_ID: z
+    .string()
+    .regex(/^[A-Z\d]{10}$/, "must be 10 capitals and digits")
+    .optional(),
+  ANDROID_CERT_SHA256: certificates.optional(),
   FACEBOOK_APP_ID: z.string().optional(),
   FACEBOOK_APP_SECRET: z.string().optional(),
 });

@@ -6,6 +6,7 @@ export { entitlementsFeature } from "./entitlements/feature";
 export { liveFeature } from "./live/feature";
 export { gamesFeature } from "./games/feature";
 export { invitationsFeature } from "./games/invitations/feature";
+export { linksFeature } from "./games/links/feature";
 export { noticesFeature } from "./notices/feature";
 export { authFeature } from "./auth/feature";
 export { usersFeature } from "./users/feature";

@@ -12,6 +12,7 @@ export { demo } from "../features/demo/en";
 export { live } from "../features/live/en";
 export { games } from "../features/games/en";
 export { invitations } from "../features/games/invitations/en";
+export { links } from "../features/games/links/en";
 export { notices } from "../features/notices/en";
 export { auth } from "../features/auth/en";
 export { users } from "../features/users/en";

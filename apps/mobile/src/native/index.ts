@@ -13,5 +13,6 @@ export { pickPhoto } from "./photo-picker";
 export { canPlayAudio, playAudio } from "./player";
 export { useVoiceRecorder } from "./recorder";
 export { openAppSettings, openLocationSettings } from "./settings";
+export { copyText, hasShareSheet, shareLink } from "./share";
 export { tileStore } from "./tile-store";
 export { voiceFiles } from "./voice-files";

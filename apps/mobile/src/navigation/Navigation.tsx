@@ -8,6 +8,7 @@ import { ToastProvider } from "../ui/Toast";
 import { Frame } from "./Frame";
 import { features, linking, type Stage } from "./registry";
 import { Stack } from "./Stack";
+import { useSignedOutLinks } from "./use-signed-out-links";
 
 const withProviders = (app: ReactNode) =>
   features.reduceRight(
@@ -15,23 +16,23 @@ const withProviders = (app: ReactNode) =>
     app,
   );
 
-const each = (part: "Strip" | "Overlay") =>
+const each = (part: "Strip" | "SignInStrip" | "Overlay") =>
   features.map(({ [part]: Part }, index) => Part && <Part key={index} />);
 
 /**
- * Mounted anew for each stage and user. Links are followed only once signed in, so one that came
- * earlier opens then.
+ * Mounted anew for each stage and user. A link that came before signing in opens afterwards.
  */
 export function Navigation({ stage }: { stage: Stage }) {
   const { t } = useTranslation();
   const { dark, colors } = useTheme();
   const signedIn = stage === "screens";
   const [onTabs, setOnTabs] = useState(signedIn);
+  const signedOutLinks = useSignedOutLinks(stage === "signedOutScreens");
   const base = dark ? DarkTheme : DefaultTheme;
 
   const app = (
     <PortalProvider>
-      <Frame underBand={onTabs} strips={signedIn && each("Strip")}>
+      <Frame underBand={onTabs} strips={each(signedIn ? "Strip" : "SignInStrip")}>
         <Stack stage={stage} onFocus={(name) => setOnTabs(name === "Home")} />
       </Frame>
       {signedIn && each("Overlay")}
@@ -39,6 +40,7 @@ export function Navigation({ stage }: { stage: Stage }) {
   );
   return (
     <NavigationContainer
+      {...signedOutLinks}
       linking={signedIn ? linking : undefined}
       theme={{ ...base, colors: { ...base.colors, background: colors.page } }}
       documentTitle={{ formatter: () => t("common.appName") }}

@@ -7,6 +7,8 @@ type Screens = {
     component: ComponentType<ScreenProps<Name>>;
     /** The link that opens it, such as `game/:gameId`. It must not start like a REST path. */
     path?: string;
+    /** Other links that open it. */
+    alias?: string[];
     /** `headerShown` and `animation`. A screen sets its title and buttons with `useHeader`. */
     options?: NativeStackNavigationOptions;
   };
@@ -28,6 +30,8 @@ export interface Feature {
   Provider?: ComponentType<{ children: ReactNode }>;
   /** Sits under the status bar on every signed-in screen. */
   Strip?: ComponentType;
+  /** The same on the screens before those: sign-in and profile set-up. */
+  SignInStrip?: ComponentType;
   /** Mounted over every signed-in screen, to listen for events or show a sheet. */
   Overlay?: ComponentType;
 }

@@ -1,5 +1,6 @@
 import type { LinkingOptions } from "@react-navigation/native";
 import * as registered from "../features";
+import { serverUrl } from "../root/server-url";
 import type { Feature, Tab } from "./feature";
 import { incomingLink } from "./incoming-link";
 import type { Routes, TabRoutes } from "./routes";
@@ -24,15 +25,23 @@ export const TAB_PATHS: Record<keyof TabRoutes, string> = {
   Account: "home/account",
 };
 
+/** The server's address is one, since its game links open the installed app. */
+export const PREFIXES = ["rtgo://", serverUrl];
+
+export const pathsOf = (stage: Stage) =>
+  Object.fromEntries(
+    screensOf(stage).flatMap(([name, { path, alias }]) => (path ? [[name, { path, alias }]] : [])),
+  );
+
 export const linking: LinkingOptions<Routes> = {
-  prefixes: ["rtgo://"],
+  prefixes: PREFIXES,
   getInitialURL: incomingLink,
   config: {
     // Going back from a linked screen leads to the tabs.
     initialRouteName: "Home",
     screens: {
       Home: { screens: TAB_PATHS },
-      ...Object.fromEntries(screensOf("screens").map(([name, { path }]) => [name, { path }])),
+      ...pathsOf("screens"),
     },
   },
 };

@@ -15,7 +15,7 @@ export type Routes = {
 
   Welcome: undefined;
   Email: { intent: "signUp" | "signIn" };
-  /** Signed-out screens have no links, so the password stays in memory, and goes with the app. */
+  /** Signed-out screens write no address, so the password stays in memory, and goes with the app. */
   Code: { email: string; password?: string };
   ResetPassword: { email: string; step?: "code" };
   ProfileSetup: undefined;
@@ -27,6 +27,8 @@ export type Routes = {
   GameDetail: { gameId: GameId };
   GameEditor: { gameId?: GameId } | undefined;
   InviteFriends: { gameId: GameId };
+  GameLink: { token: string };
+  QrCode: { gameId: GameId };
   Notices: undefined;
 
   BattlefieldEditor: { battlefieldId?: BattlefieldId; draftKey?: string } | undefined;

@@ -2,6 +2,7 @@ import { createBattlefields } from "../battlefields/battlefields";
 import { createChat } from "../chat/chat";
 import { createGate } from "../entitlements/gate";
 import { createInvitations } from "../invitations/invitations";
+import { createLinks } from "../links/links";
 import { createLive } from "../live/live";
 import { createMaps } from "../map/maps";
 import { createNotices } from "../notices/notices";
@@ -27,6 +28,7 @@ export function composeAccount(scope: AccountScope, options: ClientOptions) {
     live,
     gate,
     invitations: createInvitations(scope, live),
+    links: createLinks(scope),
     notices: createNotices(scope, options.notifier ?? createLocalNotifier(scope)),
     chat,
     battlefields: createBattlefields(scope),

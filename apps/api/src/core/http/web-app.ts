@@ -1,5 +1,6 @@
 import type { Hono } from "hono";
 import { serveStatic } from "hono/bun";
+import { join } from "node:path";
 import type { HttpEnv } from "./mount";
 
 /** These files of the web build have their content's hash in their name. */
@@ -18,4 +19,15 @@ export function serveWebApp(app: Hono<HttpEnv>, root: string) {
   app.get("*", (c, next) =>
     c.req.header("accept")?.includes("text/html") ? page(c, next) : next(),
   );
+}
+
+/** The scripts that the web build starts with. There are none while it is still being built. */
+export async function webAppScripts(root: string): Promise<string[]> {
+  const index = Bun.file(join(root, "index.html"));
+  if (!(await index.exists())) return [];
+  const sources: string[] = [];
+  new HTMLRewriter()
+    .on("script[src]", { element: (script) => void sources.push(script.getAttribute("src") ?? "") })
+    .transform(await index.text());
+  return sources;
 }

@@ -1,44 +1,24 @@
-import { isRefusal, NoConnection } from "@rtgo/client";
-import Mail from "lucide-react-native/icons/mail";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { useStore } from "zustand";
-import { useClient } from "../../client-context";
-import type { ScreenProps } from "../../navigation";
 import { space } from "../../theme";
-import { Banner, Button, Logo, Screen, Text, useErrorText } from "../../ui";
+import { Banner, Logo, Screen, Text, useErrorText } from "../../ui";
+import { SignInButtons, useSessionExpired } from "./SignInButtons";
 import { useReturnToCode } from "./use-awaited-code";
 import { useFacebookSignIn } from "./use-facebook-sign-in";
 import { useServerInfo } from "./use-server-info";
 
-export function WelcomeScreen({ navigation }: ScreenProps<"Welcome">) {
+export function WelcomeScreen() {
   const { t } = useTranslation();
   const errorText = useErrorText();
   const server = useServerInfo();
-  const { signIn, isOffered, isStandIn } = useFacebookSignIn();
-  const expired = useStore(useClient().session, (now) => now.status === "signedOut" && now.expired);
+  const { isStandIn } = useFacebookSignIn();
+  const expired = useSessionExpired();
   useReturnToCode();
 
-  const actions = (
-    <>
-      {isOffered && (
-        <Button
-          label={t("auth.facebook")}
-          busy={signIn.isPending}
-          onPress={() => signIn.mutate()}
-        />
-      )}
-      <Button
-        label={t("auth.email")}
-        icon={Mail}
-        variant={isOffered ? "secondary" : "primary"}
-        onPress={() => navigation.navigate("Email", { intent: expired ? "signIn" : "signUp" })}
-      />
-    </>
-  );
+  const labels = { facebook: t("auth.facebook"), email: t("auth.email") };
 
   return (
-    <Screen padded footer={actions}>
+    <Screen padded footer={<SignInButtons labels={labels} />}>
       <View style={styles.intro}>
         <Logo size={112} />
         <Text role="heading" variant="display" center maxFontSizeMultiplier={1.4}>
@@ -54,16 +34,6 @@ export function WelcomeScreen({ navigation }: ScreenProps<"Welcome">) {
           tone="warning"
           message={errorText(server.error)}
           action={{ label: t("common.retry"), onPress: () => void server.refetch() }}
-        />
-      )}
-      {signIn.error && (
-        <Banner
-          tone="danger"
-          message={
-            signIn.error instanceof NoConnection || isRefusal(signIn.error, "forbidden")
-              ? errorText(signIn.error)
-              : t("auth.facebookFailed")
-          }
         />
       )}
       {isStandIn && (

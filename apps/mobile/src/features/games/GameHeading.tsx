@@ -5,7 +5,7 @@ import { Avatar, Text } from "../../ui";
 import { PhaseChip } from "./PhaseChip";
 
 /** A title starts large, and at twice that would fill a small phone by itself. */
-const TITLE_SCALE = 1.8;
+export const TITLE_SCALE = 1.8;
 
 interface GameHeadingProps {
   game: Game;

@@ -21,6 +21,7 @@ import { useNoticesAction } from "../notices/use-notices-action";
 import { GameRow } from "./GameRow";
 import { InvitationCard } from "./invitations/InvitationCard";
 import { RefusedAnswers } from "./invitations/RefusedAnswers";
+import { LinkRequests, useLinkRequests } from "./links/LinkRequests";
 import { gameList, useAgenda, useToEntry } from "./use-agenda";
 import { type SectionName, useSections } from "./use-sections";
 
@@ -31,6 +32,7 @@ export function GamesTab() {
   const now = useServerNow();
   const { query, agenda } = useAgenda();
   const past = useInfiniteQuery(gameList(account, "past"));
+  const linkRequests = useLinkRequests();
   const toEntry = useToEntry();
   const pastEntries = itemsOf(past.data).map(toEntry);
   const { sections, unanswered, keepInPlace } = useSections(agenda, pastEntries, now);
@@ -40,7 +42,7 @@ export function GamesTab() {
 
   async function refresh() {
     setRefreshing(true);
-    await account.queries.invalidate("listGames", "listNotices");
+    await account.queries.invalidate("listGames", "listLinkRequests", "listNotices");
     setRefreshing(false);
   }
 
@@ -74,9 +76,14 @@ export function GamesTab() {
             onRefresh={refresh}
             onEndReached={() => fetchMore(past)}
             ItemSeparatorComponent={Divider}
-            ListHeaderComponent={RefusedAnswers}
+            ListHeaderComponent={
+              <>
+                <RefusedAnswers />
+                <LinkRequests {...linkRequests} />
+              </>
+            }
             ListEmptyComponent={
-              past.isPending ? null : (
+              past.isPending || linkRequests.count > 0 ? null : (
                 <EmptyState
                   icon={CalendarDays}
                   title={t("games.empty.title")}

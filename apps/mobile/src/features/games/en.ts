@@ -1,3 +1,5 @@
+import { ACTIVITY_NAMES } from "@rtgo/shared";
+
 export const games = {
   create: "Create game",
   new: "New game",
@@ -9,19 +11,7 @@ export const games = {
     declined: "Declined",
     past: "Past",
   },
-  activity: {
-    airsoft: "Airsoft",
-    paintball: "Paintball",
-    hunting: "Hunting",
-    search_and_rescue: "Search and rescue",
-    boat_fishing: "Boat fishing",
-    hiking: "Hiking",
-    group_travel: "Group travel",
-    police: "Police exercise",
-    fire: "Fire exercise",
-    military: "Military exercise",
-    other: "Other",
-  },
+  activity: ACTIVITY_NAMES,
   phase: { live: "Live", ended: "Ended", cancelled: "Cancelled", never_started: "Never started" },
   youOrganize: "You organize",
   organizedBy: "Organized by {{name}}",

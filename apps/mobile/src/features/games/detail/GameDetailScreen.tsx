@@ -6,6 +6,8 @@ import { type ScreenProps, useHeader } from "../../../navigation";
 import { EmptyState, Loaded, Screen } from "../../../ui";
 import { useReadNoticesAbout } from "../../notices/use-read-notices";
 import { useMarkSeen } from "../invitations/use-mark-seen";
+import { RequestPage } from "../links/RequestPage";
+import { useLinkRequest } from "../links/use-link-request";
 import { useToEntry } from "../use-agenda";
 import { useKnownGame } from "../use-game";
 import { GamePage } from "./GamePage";
@@ -17,6 +19,7 @@ export function GameDetailScreen({ route, navigation }: ScreenProps<"GameDetail"
   const { query, game: known } = useKnownGame(gameId);
   const gone = isRefusal(query.error, "not_found", "invalid_input") ? query.error : null;
   const game = gone ? undefined : known;
+  const asked = useLinkRequest(gameId, gone?.body.reason === "not_approved");
   const toEntry = useToEntry();
 
   const buttons = useMemo(
@@ -29,10 +32,12 @@ export function GameDetailScreen({ route, navigation }: ScreenProps<"GameDetail"
 
   // A link to another game changes this screen's parameters, and must start afresh.
   if (game) return <GamePage key={gameId} entry={toEntry(game)} rosterFailed={query.isError} />;
+  const isShutOut = gone && gone.body.reason !== "not_approved";
+  if (asked.request && !isShutOut) return <RequestPage request={asked.request} />;
   const why = gone?.body.reason === "invitation_removed" ? "withdrawn" : "missing";
   return (
     <Screen>
-      {gone ? (
+      {gone && (isShutOut || isRefusal(asked.query.error, "not_found")) ? (
         <EmptyState
           icon={Ban}
           title={t(`games.outcome.${why}.title`)}
@@ -43,7 +48,7 @@ export function GameDetailScreen({ route, navigation }: ScreenProps<"GameDetail"
           }}
         />
       ) : (
-        <Loaded query={query}>{() => null}</Loaded>
+        <Loaded query={gone ? asked.query : query}>{() => null}</Loaded>
       )}
     </Screen>
   );

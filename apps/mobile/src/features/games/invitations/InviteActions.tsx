@@ -9,6 +9,7 @@ import { formatDayTime } from "../../../format";
 import { space } from "../../../theme";
 import { Button, ButtonRow, Chip, ChipRow, Text, useErrorText, useToast } from "../../../ui";
 import { isBeforeItsDay } from "../game-time";
+import { ShareLinkButton } from "../links/ShareLinkButton";
 import type { KnownGame } from "../use-game";
 import { CalendarButton } from "./CalendarButton";
 import { InviteButton } from "./InviteButton";
@@ -69,6 +70,7 @@ export function InviteActions({ game, now }: { game: KnownGame; now: number }) {
           ))}
         </ChipRow>
       )}
+      <ShareLinkButton game={game} />
       <ButtonRow>
         {/* Until the game's day it is the screen's main button. */}
         {!isBeforeItsDay(game, now) && (
