@@ -11,7 +11,7 @@ import { Preview } from "./Preview";
 
 interface LinkOfferProps {
   token: string;
-  footer(link: HeldLink): ReactNode;
+  renderFooter(link: HeldLink): ReactNode;
   /** Goes above the game. */
   notice?: ReactNode;
   /** Goes last. */
@@ -19,7 +19,7 @@ interface LinkOfferProps {
 }
 
 /** What a link offers, and what accepting it means. */
-export function LinkOffer({ token, footer, notice, note }: LinkOfferProps) {
+export function LinkOffer({ token, renderFooter, notice, note }: LinkOfferProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { api } = useClient();
@@ -43,7 +43,7 @@ export function LinkOffer({ token, footer, notice, note }: LinkOfferProps) {
     );
   }
   return (
-    <Screen padded footer={query.data && footer({ token, gameTitle: query.data.title })}>
+    <Screen padded footer={query.data && renderFooter({ token, gameTitle: query.data.title })}>
       <Loaded query={query}>
         {({ organizerName: name, ...game }) => (
           <>

@@ -17,7 +17,9 @@ export function SignedOutLinkScreen({ route }: ScreenProps<"GameLink">) {
     <LinkOffer
       token={route.params.token}
       note={t("links.free")}
-      footer={(link) => <SignInButtons labels={labels} onChoose={() => pendingLink.keep(link)} />}
+      renderFooter={(link) => (
+        <SignInButtons labels={labels} onChoose={() => pendingLink.keep(link)} />
+      )}
     />
   );
 }
@@ -48,7 +50,7 @@ export function LinkScreen({ route, navigation }: ScreenProps<"GameLink">) {
           )}
         </>
       }
-      footer={(link) => (
+      renderFooter={(link) => (
         <Button
           label={t("links.accept")}
           variant="success"
