@@ -48,7 +48,7 @@ export function GameDetailScreen({ route, navigation }: ScreenProps<"GameDetail"
           }}
         />
       ) : (
-        <Loaded query={gone ? asked.query : query}>{() => null}</Loaded>
+        <Loaded<unknown> query={gone ? asked.query : query}>{() => null}</Loaded>
       )}
     </Screen>
   );

@@ -15,7 +15,8 @@ export function RequestPage({ request: { invitation, preview } }: { request: Lin
   const confirm = useConfirm();
   const toast = useToast();
   const errorText = useErrorText();
-  const { state, organizerName: name } = preview;
+  const { state } = preview;
+  const name = preview.organizerName ?? "";
 
   const withdrawal = useMutation({
     mutationFn: () =>
