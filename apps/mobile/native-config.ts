@@ -13,6 +13,7 @@ const PURPOSE = {
     "Continuous GPS drains the battery heavily.",
   motion: "The compass uses the motion sensors to tell which way you are facing.",
   microphone: "The microphone records the voice messages that you send to your team.",
+  calendar: "Add a game to your calendar.",
   photos: "Choose a photo for your profile.",
 };
 
@@ -32,6 +33,7 @@ const devicePlugins: Plugins = [
   ["expo-audio", { microphonePermission: PURPOSE.microphone, enableBackgroundPlayback: false }],
   // `microphonePermission: false` here would block voice messages too.
   ["expo-image-picker", { photosPermission: PURPOSE.photos, cameraPermission: false }],
+  ["expo-calendar", { calendarPermission: PURPOSE.calendar, remindersPermission: false }],
   ["expo-secure-store", { faceIDPermission: false }],
   ["react-native-maps", { androidGoogleMapsApiKey: googleMapsKey }],
 ];
@@ -88,9 +90,11 @@ export const nativeConfig = {
       "android.permission.RECEIVE_BOOT_COMPLETED",
       "android.permission.POST_NOTIFICATIONS",
     ],
-    // Libraries ask for these for step counting and advertising, which the app does not do.
+    // Libraries ask for these for step counting, advertising and reading calendars, which the app does not do.
     blockedPermissions: [
       "android.permission.ACTIVITY_RECOGNITION",
+      "android.permission.READ_CALENDAR",
+      "android.permission.WRITE_CALENDAR",
       "com.google.android.gms.permission.AD_ID",
     ],
   },

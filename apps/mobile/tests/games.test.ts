@@ -97,8 +97,9 @@ test("the organizer reminds, asks again, removes and cancels", async () => {
   await a.button("Remove").click();
   await expect(rowOf(a, bo)).toBeHidden();
 
-  await a.button("Delete game").click();
-  await a.button("Delete").click();
+  await a.button("More actions").click();
+  await a.button("Cancel game").click();
+  await a.confirm("Cancel game");
   await expect(a.text("This game was cancelled")).toBeVisible();
   await expect(a.button("Start live")).toBeHidden();
   await a.button("Back").click();

@@ -21,6 +21,7 @@ async function profileAndFriends({ call }: Rest, player: TestUser, stranger: Tes
   await call("removeFriend", { params: { id: (await call("requestFriend", other)).id } });
   const friendship = await requested();
   await call("acceptFriend", friendship);
+  await call("acceptFriends", { body: { ids: [friendship.params.id] } });
   await call("listFriends");
   await call("removeFriend", friendship);
   await call("declineFriend", await requested());

@@ -243,6 +243,7 @@ export const ROUTE_ROWS = [
     }),
   ),
   spoiling("acceptFriend", only("organizer"), ofRequest),
+  spoiling("acceptFriends", ANYONE, (w) => ({ body: { ids: [ofRequest(w).params.id] } })),
   spoiling("declineFriend", only("organizer"), ofRequest),
   spoiling("removeFriend", only("organizer"), ofRequest),
   spoiling("blockUser", ANYONE, (w) => ({ body: suitor(w) })),

@@ -7,6 +7,7 @@ export const common = {
   couldNotLoad: "Couldn’t load this",
   delete: "Delete",
   dismiss: "Dismiss",
+  cannotOpen: "Couldn’t open {{url}}",
   done: "Done",
   loading: "Loading",
   notSet: "Not set",

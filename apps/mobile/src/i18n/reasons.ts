@@ -1,6 +1,9 @@
 /** For a refusal whose `reason` says more than its code. `most` is the limit of that name. */
 export const reasons = {
   account_suspended: "This account is suspended. Contact the people who run this service.",
+  not_going:
+    "The map and the chat are for those who are going. Open the game to see or give your answer.",
+  organizerMessagesPerDay: "You can send {{most}} messages a day about one game. Try again later.",
   friends: "Your list is full: {{most}} friends and sent requests.",
   playersPerGame:
     "A game has at most {{most}} players, counting the organizer and those who declined.",

@@ -1,10 +1,13 @@
 export { keepAppFiles } from "./app-files";
 export type { Playback, VoiceRecorder } from "./audio-types";
+export { addToCalendar, canCancelCalendarEntry, removeFromCalendar } from "./calendar";
+export type { CalendarEntry } from "./calendar-entry";
 export { hasBackgroundLocation, hasPlatformMap } from "./capabilities";
 export { createCrashReporter } from "./crashlytics";
 export { createDevice } from "./device";
+export { directionsUrl } from "./directions";
 export { hasFacebookLogin, logInWithFacebook } from "./facebook";
-export { shareTextFile, toFormPart } from "./files";
+export { toFormPart } from "./files";
 export { vibrate } from "./haptics";
 export { watchHeading } from "./heading";
 export { useScreenAwake } from "./keep-awake";

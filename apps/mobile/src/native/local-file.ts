@@ -4,9 +4,3 @@ export interface LocalFile {
   name: string;
   type: string;
 }
-
-export interface TextFile {
-  name: string;
-  type: string;
-  text: string;
-}

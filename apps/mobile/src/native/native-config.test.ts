@@ -67,6 +67,12 @@ describe("a build with no keys", () => {
     expect(app.infoPlist).not.toHaveProperty("NSCameraUsageDescription");
   });
 
+  test("adds to the calendar with no access to it on Android, and none to reminders", () => {
+    expect(app.permissions.filter((name) => name.includes("CALENDAR"))).toEqual([]);
+    expect(app.infoPlist.NSCalendarsUsageDescription).toContain("game");
+    expect(app.infoPlist).not.toHaveProperty("NSRemindersUsageDescription");
+  });
+
   test("gives its own reason for each permission, and warns about the battery", () => {
     expect(app.infoPlist).toMatchObject({
       NSLocationWhenInUseUsageDescription: expect.stringContaining("live map"),

@@ -25,8 +25,9 @@ export type Routes = {
   BlockedPeople: undefined;
 
   GameDetail: { gameId: GameId };
-  GameEditor: { gameId?: GameId } | undefined;
-  InviteFriends: { gameId: GameId };
+  /** `copyOf` is the game that is being planned again. */
+  GameEditor: { gameId?: GameId; copyOf?: GameId } | undefined;
+  InviteFriends: { gameId: GameId; copyOf?: GameId };
   GameLink: { token: string };
   QrCode: { gameId: GameId };
   Notices: undefined;

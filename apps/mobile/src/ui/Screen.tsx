@@ -1,11 +1,10 @@
 import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs";
-import { useIsFocused } from "@react-navigation/native";
 import { use, useState, type ReactNode } from "react";
 import { View } from "react-native";
 import { KeyboardAwareScrollView, KeyboardStickyView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { makeStyles, space } from "../theme";
-import { useToastsClearOf } from "./toast-place";
+import { ClearOfToasts } from "./ClearOfToasts";
 
 interface ScreenProps {
   children: ReactNode;
@@ -42,18 +41,13 @@ export function Screen({ children, scroll = true, padded, footer }: ScreenProps)
             style={styles.footer}
             onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
           >
-            <ClearOfToasts height={footerHeight} />
+            <ClearOfToasts area={footerHeight} />
             {footer}
           </View>
         </KeyboardStickyView>
       ) : null}
     </View>
   );
-}
-
-function ClearOfToasts({ height }: { height: number }) {
-  useToastsClearOf(useIsFocused() ? height : 0);
-  return null;
 }
 
 const useStyles = makeStyles((colors) => ({

@@ -36,7 +36,7 @@ export function Sheet({ open, title, onClose, flush, children }: SheetProps) {
     <Portal>
       <Frame title={title} onClose={onClose}>
         <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-          <Header title={title} onClose={onClose} />
+          <DialogHeader title={title} onClose={onClose} />
           <View style={[!flush && styles.padded, { paddingBottom: insets.bottom + space.lg }]}>
             {children}
           </View>
@@ -71,7 +71,7 @@ export function ListSheet<Item extends { id: string }>({
           windowSize={3}
           ListHeaderComponent={
             <>
-              <Header {...titled} />
+              <DialogHeader {...titled} />
               {header}
             </>
           }
@@ -82,7 +82,7 @@ export function ListSheet<Item extends { id: string }>({
   );
 }
 
-function Header({ title, onClose }: Titled) {
+export function DialogHeader({ title, onClose }: Titled) {
   const { t } = useTranslation();
   const styles = useStyles();
   return (
@@ -98,7 +98,7 @@ function Header({ title, onClose }: Titled) {
 function Frame({ onClose, title, children }: Titled & { children: ReactNode }) {
   const insets = useSafeAreaInsets();
   useDismiss(onClose);
-  useToastsClearOf("sheet");
+  useToastsClearOf("body");
   return (
     <View role="dialog" aria-modal aria-label={title} style={StyleSheet.absoluteFill}>
       <BottomSheet

@@ -3,8 +3,8 @@ import type { ViewStyle } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { space } from "../theme";
 
-/** Something at the bottom of the screen that a toast must not cover. */
-type Obstacle = { height: number } | { sheet: true };
+/** What a toast must not cover: a bar at the bottom, or something that may be anywhere below the header. */
+type Obstacle = { height: number } | { body: true };
 
 /** Clears the tab bar and the live map's bar. */
 const MIN_LIFT = 76;
@@ -13,11 +13,11 @@ export const ObstaclesContext = createContext<(change: (all: Obstacle[]) => Obst
   () => {},
 );
 
-/** While mounted, keeps toasts above a bar of this height, or at the top for a sheet. */
-export function useToastsClearOf(what: number | "sheet") {
+/** While mounted, keeps toasts above a bar of this height, or off the body, at the top. */
+export function useToastsClearOf(what: number | "body") {
   const change = use(ObstaclesContext);
   useEffect(() => {
-    const own: Obstacle = what === "sheet" ? { sheet: true } : { height: what };
+    const own: Obstacle = what === "body" ? { body: true } : { height: what };
     change((all) => [...all, own]);
     return () => change((all) => all.filter((each) => each !== own));
   }, [change, what]);
@@ -27,7 +27,7 @@ export function useToastPlace() {
   const [obstacles, changeObstacles] = useState<Obstacle[]>([]);
   const insets = useSafeAreaInsets();
   const heights = obstacles.flatMap((each) => ("height" in each ? [each.height] : []));
-  const place: ViewStyle = obstacles.some((each) => "sheet" in each)
+  const place: ViewStyle = obstacles.some((each) => "body" in each)
     ? { top: insets.top + space.xs }
     : { bottom: insets.bottom + Math.max(MIN_LIFT, ...heights) + space.md };
   return { place, changeObstacles };

@@ -4,6 +4,10 @@ jest.mock("@gorhom/bottom-sheet", () => ({
   ...require("@gorhom/bottom-sheet/mock"),
 }));
 jest.mock("expo-audio", () => ({ RecordingPresets: {}, useAudioRecorder: () => null }));
+jest.mock("expo-calendar/legacy", () => ({
+  createEventInCalendarAsync: jest.fn(),
+  requestCalendarPermissionsAsync: jest.fn(async () => ({ granted: true })),
+}));
 jest.mock("expo-linking", () => {
   let link = null;
   return {

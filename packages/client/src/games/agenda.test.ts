@@ -26,7 +26,9 @@ test.each([
   ["one that they declined", entry(10, 12, { state: "declined" }), false],
 ])("whether a game with no end clashes with %s", (_, other, clashes) => {
   const own = entry(10, null, { state: "accepted" });
-  expect(clashesWith(own.game, [own, other])).toEqual(clashes ? [other.game] : []);
+  expect(clashesWith(own.game, [own, other], Date.parse(at(0)))).toEqual(
+    clashes ? [other.game] : [],
+  );
 });
 
 test("an invitation is pending until a day after its game's time, and while the game is live", () => {

@@ -2,7 +2,7 @@ import { errorSchema, gameIdSchema, invitationSchema, toIso } from "@rtgo/shared
 import { z } from "zod";
 import type { AccountScope } from "../account/scope";
 import type { Queued } from "../outbox/kinds";
-import { dropRewoundReplies } from "./rewinds";
+import { dropRefusalsOnceReinvited, dropRewoundReplies } from "./disproved";
 import { queuedStepSchema, type Step } from "./shown-invitation";
 
 const MAX_KEPT = 50;
@@ -27,6 +27,7 @@ export function createAnswerQueue(scope: AccountScope) {
   const acknowledged = keptStore("invitations/acknowledged", z.array(invitationSchema), []);
   scope.onDispose(dropRewoundReplies(scope.queryClient, acknowledged));
   const refused = keptStore("invitations/refused", z.array(refusedAnswerSchema), []);
+  scope.onDispose(dropRefusalsOnceReinvited(scope.queryClient, refused));
 
   function post({ payload: step, clientId, queuedAt }: Queued<Step>) {
     const params = { id: step.invitationId };

@@ -15,7 +15,7 @@ const replaces = (newer: Notice, older: Notice) =>
 
 /** Announces each notice once, while the app is on screen, and keeps the list of them current. */
 export function createNotices(scope: AccountScope, notifier: Notifier) {
-  const { api, clock, device, queries, report } = scope;
+  const { api, clock, device, queries, queryClient, report } = scope;
   // The server keeps this too, but the call that tells it can be lost.
   const shownIds = scope.keptStore("notices/shown", z.array(z.string()), []);
   let held: Notice[] = [];
@@ -43,7 +43,26 @@ export function createNotices(scope: AccountScope, notifier: Notifier) {
     announceHeld();
   });
 
+  /** The signal may be gone before the list is fetched again. */
+  function addToInbox(arrived: Notice[]) {
+    queryClient.setQueryData(queries.paged("listNotices").queryKey, (inbox) => {
+      const [first, ...rest] = inbox?.pages ?? [];
+      if (!inbox || !first) return undefined;
+      const known = new Set(inbox.pages.flatMap(({ items }) => items.map(({ id }) => id)));
+      const newest = first.items[0]?.createdAt ?? "";
+      const fresh = arrived.filter(
+        ({ id, kind, createdAt }) =>
+          !known.has(id) && createdAt >= newest && !SUMMARIES.includes(kind),
+      );
+      if (fresh.length === 0) return undefined;
+      const items = [...fresh.reverse(), ...first.items];
+      const unreadCount = first.unreadCount + fresh.length;
+      return { ...inbox, pages: [{ ...first, items, unreadCount }, ...rest] };
+    });
+  }
+
   function receive(notices: Notice[]) {
+    addToInbox(notices);
     const shown = new Set(shownIds.getState());
     markShown(notices.filter(({ id }) => shown.has(id)));
     for (const notice of notices.filter(({ id }) => !shown.has(id))) {

@@ -2,6 +2,7 @@ import { z } from "zod";
 import type { EndpointTable } from "../common/endpoint";
 import { pageOf, pageQuerySchema } from "../common/fields";
 import { friendshipIdSchema, userIdSchema } from "../common/ids";
+import { LIMITS } from "../common/limits";
 import { personSchema } from "../users/contract";
 
 export const friendshipSchema = z
@@ -50,6 +51,17 @@ export const friendEndpoints = {
     path: "/friends/{id}/accept",
     summary: "Accept a friend request",
     response: friendshipSchema,
+  },
+  acceptFriends: {
+    method: "post",
+    path: "/friends/accept",
+    summary:
+      "Accept several friend requests, oldest first, as far as the caller's list has room. " +
+      "Any that is no longer open is skipped. Refused only if there is room for none.",
+    access: "free",
+    rate: "invite",
+    body: z.object({ ids: z.array(friendshipIdSchema).min(1).max(LIMITS.friends) }),
+    response: z.object({ accepted: z.number(), noRoomFor: z.number() }),
   },
   declineFriend: {
     ...onFriendship,

@@ -17,6 +17,23 @@ export const planSchema = z
   .meta({ id: "Plan" });
 export type Plan = z.infer<typeof planSchema>;
 
+interface PlannedGame extends Omit<Plan, "battlefieldName" | "battlefieldCenter"> {
+  battlefield: { name: string; centerLat: number; centerLng: number } | null;
+}
+
+export function planOfGame(game: PlannedGame): Plan {
+  const { startAt, endAt, meetAt, meetingPoint, battlefieldId, battlefield } = game;
+  return {
+    startAt,
+    endAt,
+    battlefieldId,
+    battlefieldName: battlefield?.name ?? null,
+    battlefieldCenter: battlefield && { lat: battlefield.centerLat, lng: battlefield.centerLng },
+    meetAt,
+    meetingPoint,
+  };
+}
+
 /** A battlefield may be redrawn this far away and still be the same place. */
 export const MAX_BATTLEFIELD_SHIFT_M = 1000;
 

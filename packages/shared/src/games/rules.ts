@@ -45,9 +45,22 @@ export function phaseOf(game: Staged, now: number): GamePhase {
 export const expectedEnd = ({ startAt, endAt }: Timed): number =>
   endAt ? Date.parse(endAt) : Date.parse(startAt) + USUAL_LENGTH_MS;
 
+/** When a game keeps its players busy. A live one does from its real start, and until it is ended. */
+function busySpan(game: Staged & { meetAt?: string | null }, now: number) {
+  const plannedEnd = expectedEnd(game);
+  if (!game.liveStartedAt) return { from: Date.parse(arrivalOf(game)), to: plannedEnd };
+  const from = Date.parse(game.liveStartedAt);
+  const afterItsLength = from + plannedEnd - Date.parse(game.startAt);
+  const autoEnd = autoEndOf(game.liveStartedAt);
+  const to = Math.max(afterItsLength, plannedEnd <= autoEnd ? plannedEnd : 0, now + 1);
+  return { from, to: Math.min(to, autoEnd) };
+}
+
 /** One game may start at the moment when the other ends. */
-export const clash = (a: Timed, b: Timed): boolean =>
-  Date.parse(a.startAt) < expectedEnd(b) && Date.parse(b.startAt) < expectedEnd(a);
+export function clash(a: Staged, b: Staged, now: number): boolean {
+  const [one, other] = [busySpan(a, now), busySpan(b, now)];
+  return one.from < other.to && other.from < one.to;
+}
 
 export const endsAfterStart = ({ startAt, endAt }: Timed): boolean =>
   endAt === null || Date.parse(endAt) > Date.parse(startAt);

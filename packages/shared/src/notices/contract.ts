@@ -27,7 +27,10 @@ export const noticeEndpoints = {
     summary: "The caller's notices, newest first",
     access: "free",
     query: pageQuerySchema.extend({ status: z.literal("new").optional() }),
-    response: pageOf(noticeSchema),
+    response: pageOf(noticeSchema).extend({
+      /** On all pages together. */
+      unreadCount: z.number().default(0),
+    }),
     refreshOn: ["friends", "notices"],
   },
   markNoticesShown: {

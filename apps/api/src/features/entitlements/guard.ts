@@ -35,7 +35,7 @@ export async function requireGameAccess(
     throw new Refusal("forbidden", "Only the organizer starts a game");
   }
   if (!isPlayer(invitation)) {
-    throw new Refusal("forbidden", "Accept the invitation first");
+    throw new Refusal("forbidden", "Accept the invitation first", { reason: "not_going" });
   }
   if (state === "cancelled" || (state === "ended" && need !== "history")) throw gameOver(state);
   if (state === "planned" && need !== "start") {

@@ -10,8 +10,8 @@ type Parties = Pick<FriendshipRow, "requesterId" | "addresseeId">;
 export const announceRequest = (tx: Context, { requesterId, addresseeId }: Parties) =>
   sendNotice(tx, [addresseeId], { kind: "friend_request" }, { actorId: requesterId });
 
-export const announceAcceptance = (tx: Context, { requesterId, addresseeId }: Parties) =>
-  sendNotice(tx, [requesterId], { kind: "friend_accepted" }, { actorId: addresseeId });
+export const announceAcceptance = (tx: Context, addresseeId: UserId, requesterIds: UserId[]) =>
+  sendNotice(tx, requesterIds, { kind: "friend_accepted" }, { actorId: addresseeId });
 
 /** Removes what is no longer true, so that asking again and again never fills an inbox. */
 export async function retractNotices(tx: Context, userId: UserId, otherIds: UserId[]) {

@@ -1,9 +1,10 @@
 import { type Friendship, type FriendshipId, Refusal, type UserId } from "@rtgo/shared";
-import { and, eq } from "drizzle-orm";
-import { askToRefresh, type Context, currentDate } from "../../core/context";
+import { and, eq, inArray } from "drizzle-orm";
+import { askToRefresh, type Context, currentDate, inTransaction } from "../../core/context";
 import { theRow } from "../../core/db/rows";
+import { lockUsers } from "../users/lock";
 import { loadPerson } from "../users/person";
-import { roomForFriends, tooManyFriends } from "./befriend";
+import { befriend, roomForFriends, tooManyFriends } from "./befriend";
 import { toFriendship } from "./list";
 import { announceAcceptance, announceRequest, retractNotices } from "./notices";
 import { changePair, noSuchUser } from "./pair";
@@ -27,7 +28,8 @@ async function settle(tx: Context, request: FriendshipRow, state: Answer): Promi
     .where(eq(friendships.id, request.id))
     .returning();
   await retractNotices(tx, request.requesterId, [request.addresseeId]);
-  if (state === "accepted") await announceAcceptance(tx, request);
+  if (state === "accepted")
+    await announceAcceptance(tx, request.addresseeId, [request.requesterId]);
   return theRow(settled);
 }
 
@@ -86,6 +88,26 @@ export async function answerRequest(
   });
   return toFriendship(row, await loadPerson(ctx, otherId));
 }
+
+export const acceptRequests = (ctx: Context, userId: UserId, ids: FriendshipId[]) =>
+  inTransaction(ctx, async (tx) => {
+    async function stillAsking() {
+      const { id, requesterId, addresseeId, state, createdAt } = friendships;
+      const rows = await tx.db
+        .select({ requesterId })
+        .from(friendships)
+        .where(and(inArray(id, ids), eq(addresseeId, userId), eq(state, "pending")))
+        .orderBy(createdAt, id);
+      return rows.map((row) => row.requesterId);
+    }
+    await lockUsers(tx, [userId, ...(await stillAsking())]);
+    // One may have been withdrawn or blocked before the lock.
+    const asking = await stillAsking();
+    const accepted = [...(await befriend(tx, userId, asking))];
+    if (asking.length > 0 && accepted.length === 0) throw tooManyFriends();
+    await announceAcceptance(tx, userId, accepted);
+    return { accepted: accepted.length, noRoomFor: asking.length - accepted.length };
+  });
 
 export async function dropFriendship(tx: Context, friendship: FriendshipRow) {
   await tx.db.delete(friendships).where(eq(friendships.id, friendship.id));

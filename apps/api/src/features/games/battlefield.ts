@@ -2,6 +2,7 @@ import {
   type GameBattlefield,
   type BattlefieldId,
   type Plan,
+  planOfGame,
   Refusal,
   type UserId,
 } from "@rtgo/shared";
@@ -50,7 +51,7 @@ export async function planOf(ctx: Context, game: GameRow): Promise<Plan> {
   const source = game.liveStartedAt ? gameBattlefields : battlefields;
   const [battlefield] = battlefieldId
     ? await ctx.db
-        .select({ name: source.name, lat: source.centerLat, lng: source.centerLng })
+        .select({ name: source.name, centerLat: source.centerLat, centerLng: source.centerLng })
         .from(source)
         .where(
           game.liveStartedAt
@@ -58,13 +59,12 @@ export async function planOf(ctx: Context, game: GameRow): Promise<Plan> {
             : eq(battlefields.id, battlefieldId),
         )
     : [];
-  return {
+  return planOfGame({
     startAt: startAt.toISOString(),
     endAt: endAt?.toISOString() ?? null,
-    battlefieldId,
-    battlefieldName: battlefield?.name ?? null,
-    battlefieldCenter: battlefield ? { lat: battlefield.lat, lng: battlefield.lng } : null,
     meetAt: meetAt?.toISOString() ?? null,
     meetingPoint,
-  };
+    battlefieldId,
+    battlefield: battlefield ?? null,
+  });
 }

@@ -29,7 +29,7 @@ export async function listNotices(
   ctx: Context,
   userId: UserId,
   query: PageQuery & { status?: "new" },
-): Promise<Page<Notice>> {
+): Promise<Page<Notice> & { unreadCount: number }> {
   const before = readCursor(query, z.int());
   const rows = await ctx.db
     .select({ notice: notices, actor: personColumns })
@@ -54,7 +54,8 @@ export async function listNotices(
     actor: actor && toPerson(actor),
     createdAt: createdAt.toISOString(),
   }));
-  return { ...page, items };
+  const unread = and(eq(notices.userId, userId), ne(notices.status, "read"));
+  return { ...page, items, unreadCount: await ctx.db.$count(notices, unread) };
 }
 
 export async function markShown(ctx: Context, userId: UserId, ids: string[]): Promise<void> {

@@ -4,9 +4,10 @@ import {
   boundsCenter,
   boundsOf,
   type LatLng,
+  type Place,
 } from "@rtgo/shared";
 import type { TFunction } from "i18next";
-import { type MapPin, type MapShape, toLatLng } from "../../map";
+import { type MapPin, type MapShape, PIN_COLORS, toLatLng } from "../../map";
 
 export type BattlefieldLayout = Pick<Battlefield, "centerLat" | "centerLng" | "features">;
 
@@ -30,6 +31,16 @@ export const featurePin = (feature: BattlefieldFeature, t: TFunction): MapPin =>
     name: feature.name,
     category: t(`map.categories.${feature.category}`),
   }),
+});
+
+export const meetingPin = ({ label, lat, lng }: Place, t: TFunction): MapPin => ({
+  id: "meeting-point",
+  at: { lat, lng },
+  symbol: { kind: "place", category: "rally" },
+  color: PIN_COLORS.green,
+  label,
+  description: t("games.meeting.place", { place: label }),
+  highlighted: true,
 });
 
 export const featureShapes = (features: BattlefieldFeature[]): MapShape[] =>

@@ -1,2 +1,3 @@
 export { BattlefieldPreview } from "./BattlefieldPreview";
-export { battlefieldExtent, featurePin, featureShapes } from "./battlefield-scene";
+export { battlefieldExtent, featurePin, featureShapes, meetingPin } from "./battlefield-scene";
+export { useEditorCamera } from "./use-editor-camera";

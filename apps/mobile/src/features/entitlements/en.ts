@@ -6,7 +6,6 @@ export const entitlements = {
   manage: "Manage subscription",
   fixPayment: "Fix payment",
   restore: "Restore purchase",
-  cannotOpen: "Couldn’t open {{url}}",
   deletionNote:
     "Deleting your account does not cancel your subscription. Cancel it in the store first.",
   plan: "{{months}} months",

@@ -19,6 +19,7 @@ import {
 } from "../../ui";
 import { PersonSheet } from "../people/PersonSheet";
 import { RELATIONS, relationOf } from "../people/relation";
+import { AcceptAllButton } from "./AcceptAllButton";
 import { FriendRow } from "./FriendRow";
 import { LockedStatusRow, ShowOnMapRow } from "./StatusRows";
 import { useFriendStatuses } from "./use-friend-statuses";
@@ -63,6 +64,7 @@ export function FriendsTab() {
             renderSectionHeader={({ section }) => (
               <>
                 <SectionHeader title={t(`friends.sections.${section.key}`)} />
+                {section.key === "incoming" && section.data.length > 1 && <AcceptAllButton />}
                 {section.key === "accepted" && <LockedStatusRow />}
               </>
             )}

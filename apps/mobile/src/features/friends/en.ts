@@ -7,6 +7,13 @@ export const friends = {
   sections: { incoming: "Requests", outgoing: "Sent requests", accepted: "Your friends" },
   add: "Add",
   accept: "Accept",
+  acceptAll: {
+    action: "Accept all",
+    counted: "Accept all {{count}}",
+    done_one: "You have {{count}} new friend.",
+    done_other: "You have {{count}} new friends.",
+    noRoom: "Your list has no room for {{count}} more.",
+  },
   decline: "Decline",
   pending: "Pending",
   friend: "Friend",

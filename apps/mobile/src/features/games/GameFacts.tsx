@@ -1,6 +1,7 @@
 import { distanceM, type Game, isOpen, MINUTE, phaseOf } from "@rtgo/shared";
 import type { TFunction } from "i18next";
 import CalendarDays from "lucide-react-native/icons/calendar-days";
+import Flag from "lucide-react-native/icons/flag";
 import MapPin from "lucide-react-native/icons/map-pin";
 import Users from "lucide-react-native/icons/users";
 import { useTranslation } from "react-i18next";
@@ -12,6 +13,7 @@ import { ACTIVITY_ICONS } from "./activity-icons";
 import { Fact } from "./Fact";
 import { formatSpan, inGameZone } from "./game-time";
 import { PlacesFacts } from "./invitations/PlacesFacts";
+import { wordMeeting } from "./meeting-text";
 
 /** The home area is rounded to about this, so anything nearer would be false precision. */
 const HOME_AREA_M = 1500;
@@ -67,6 +69,8 @@ interface GameFactsProps {
 export function GameFacts({ game, now, on }: GameFactsProps) {
   const { t } = useTranslation();
   const inZone = inGameZone(game);
+  const meeting = wordMeeting(game, t);
+  const meetInZone = game.meetAt && inGameZone({ ...game, startAt: game.meetAt, endAt: null });
   const distance = useDistanceFromHome(game);
   return (
     <View style={styles.facts}>
@@ -75,6 +79,9 @@ export function GameFacts({ game, now, on }: GameFactsProps) {
         text={formatSpan(game)}
         more={[inZone && t("games.inZone", inZone), howSoon(game, now, t)]}
       />
+      {meeting && (
+        <Fact icon={Flag} text={meeting} more={[meetInZone && t("games.inZone", meetInZone)]} />
+      )}
       <Fact
         icon={ACTIVITY_ICONS[game.activityType]}
         text={t(`games.activity.${game.activityType}`)}

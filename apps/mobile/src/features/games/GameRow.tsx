@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import type { AgendaEntry } from "@rtgo/client";
+import { type AgendaEntry, clashesWith } from "@rtgo/client";
 import { isOpen, isPlayer, phaseOf } from "@rtgo/shared";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -10,12 +10,23 @@ import { formatSpan } from "./game-time";
 import { AnswerChips } from "./invitations/AnswerChips";
 import { WaitingChip } from "./invitations/WaitingChip";
 import { JoinButton } from "./JoinButton";
+import { wordMeeting } from "./meeting-text";
 import { PhaseChip } from "./PhaseChip";
 
-export function GameRow({ entry: { game, invitation }, now }: { entry: AgendaEntry; now: number }) {
+interface GameRowProps {
+  entry: AgendaEntry;
+  /** The games that it may clash with. */
+  agenda: AgendaEntry[];
+  now: number;
+}
+
+export function GameRow({ entry: { game, invitation }, agenda, now }: GameRowProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const phase = phaseOf(game, now);
+  const [clashing] = isOpen(phase) && isPlayer(invitation) ? clashesWith(game, agenda, now) : [];
+  const where = [formatSpan(game), game.battlefield?.name].filter(Boolean).join(" · ");
+  const meeting = isOpen(phase) && wordMeeting(game, t);
   return (
     <View testID={`game-${game.id}`}>
       <ListRow
@@ -23,7 +34,7 @@ export function GameRow({ entry: { game, invitation }, now }: { entry: AgendaEnt
         chevron
         icon={ACTIVITY_ICONS[game.activityType]}
         title={game.title}
-        subtitle={[formatSpan(game), game.battlefield?.name].filter(Boolean).join(" · ")}
+        subtitle={meeting ? `${where}\n${meeting}` : where}
         onPress={() => navigation.navigate("GameDetail", { gameId: game.id })}
       >
         <View style={styles.chips}>
@@ -31,6 +42,12 @@ export function GameRow({ entry: { game, invitation }, now }: { entry: AgendaEnt
             <PhaseChip phase={phase} />
             {!invitation && <Chip tone="accent" label={t("games.youOrganize")} />}
             {isOpen(phase) && <AnswerChips entry={{ game, invitation }} />}
+            {clashing && (
+              <Chip
+                tone="warning"
+                label={t("invitations.clash.title", { title: clashing.title })}
+              />
+            )}
             {invitation?.waiting && <WaitingChip />}
           </ChipRow>
         </View>

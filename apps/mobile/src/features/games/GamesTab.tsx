@@ -23,6 +23,7 @@ import { InvitationCard } from "./invitations/InvitationCard";
 import { RefusedAnswers } from "./invitations/RefusedAnswers";
 import { LinkRequests, useLinkRequests } from "./links/LinkRequests";
 import { gameList, useAgenda, useToEntry } from "./use-agenda";
+import { useCardsInView } from "./use-cards-in-view";
 import { type SectionName, useSections } from "./use-sections";
 
 export function GamesTab() {
@@ -36,6 +37,7 @@ export function GamesTab() {
   const toEntry = useToEntry();
   const pastEntries = itemsOf(past.data).map(toEntry);
   const { sections, unanswered, keepInPlace } = useSections(agenda, pastEntries, now);
+  const { listProps, isInView } = useCardsInView();
   const [showsDeclined, setShowsDeclined] = useState(false);
   const [refreshing, setRefreshing] = useState(false);
   const create = { label: t("games.create"), onPress: () => navigation.navigate("GameEditor") };
@@ -69,7 +71,9 @@ export function GamesTab() {
               count: data.length,
               data: key === "declined" && !showsDeclined ? [] : data,
             }))}
-            keyExtractor={({ game }) => game.id}
+            {...listProps}
+            // It is also given each section, when the rows in view change.
+            keyExtractor={(item) => item.game?.id ?? ""}
             stickySectionHeadersEnabled={false}
             contentContainerStyle={styles.content}
             refreshing={refreshing}
@@ -95,9 +99,14 @@ export function GamesTab() {
             renderSectionHeader={({ section }) => header(section)}
             renderItem={({ item, section }) =>
               section.key === "invitations" ? (
-                <InvitationCard entry={item} now={now} onAnswer={() => keepInPlace(item.game)} />
+                <InvitationCard
+                  entry={item}
+                  now={now}
+                  inView={isInView(item)}
+                  onAnswer={() => keepInPlace(item.game)}
+                />
               ) : (
-                <GameRow entry={item} now={now} />
+                <GameRow entry={item} agenda={agenda} now={now} />
               )
             }
           />

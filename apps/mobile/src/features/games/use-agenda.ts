@@ -1,25 +1,24 @@
-import { type Account, type AgendaEntry, showInvitation } from "@rtgo/client";
+import { type Account, toAgendaEntry } from "@rtgo/client";
 import type { Game } from "@rtgo/shared";
 import { useInfiniteQuery } from "@tanstack/react-query";
 import { useCallback, useMemo } from "react";
 import { useStore } from "zustand";
 import { useAccount } from "../../client-context";
 import { useWholeList } from "../../ui";
+import { useInbox } from "../notices/use-inbox";
 
 export const gameList = ({ queries }: Account, view: "open" | "past") =>
   queries.paged("listGames", { query: { view } });
 
-/** Pairs a fetched game with its invitation as this phone has answered it. */
+/** Lays over a fetched game what this phone has been told, and has answered, since. */
 export function useToEntry() {
   const { invitations } = useAccount();
   const waiting = useStore(invitations.waiting);
   const acknowledged = useStore(invitations.acknowledged);
+  const { notices } = useInbox();
   return useCallback(
-    <G extends Game>(game: G): AgendaEntry<G> => ({
-      game,
-      invitation: game.invitation && showInvitation(game.invitation, acknowledged, waiting),
-    }),
-    [acknowledged, waiting],
+    <G extends Game>(game: G) => toAgendaEntry(game, { notices, acknowledged, waiting }),
+    [notices, acknowledged, waiting],
   );
 }
 

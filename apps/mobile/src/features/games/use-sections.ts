@@ -25,10 +25,12 @@ export function useSections(agenda: AgendaEntry[], past: AgendaEntry[], now: num
     placed.add(entry.game.id);
     entries.get(answered.includes(entry.game.id) ? "invitations" : section)?.push(entry);
   }
-  entries.set(
-    "past",
-    past.filter(({ game }) => !placed.has(game.id)),
-  );
+  // With no signal, a game that was just cancelled is in the open list alone.
+  const cancelled = agenda.filter(({ game }) => game.state === "cancelled");
+  for (const entry of [...cancelled, ...past]) {
+    if (!placed.has(entry.game.id)) entries.get("past")?.push(entry);
+    placed.add(entry.game.id);
+  }
 
   return {
     unanswered,

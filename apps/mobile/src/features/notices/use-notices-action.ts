@@ -7,7 +7,7 @@ import { useInbox } from "./use-inbox";
 export function useNoticesAction() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const count = useInbox().unread.length;
+  const count = useInbox().unreadCount;
   return {
     icon: Bell,
     count,

@@ -7,9 +7,11 @@ import { useInbox } from "./use-inbox";
 /** To look at a game is to read the notices about it. */
 export function useReadNoticesAbout(gameId: GameId) {
   const { notices, report } = useAccount();
-  const newest = useInbox().unread.find((notice) => notice.gameId === gameId);
-  const dueId = useAttending() ? newest?.id : undefined;
+  const { unread, unreadCount } = useInbox();
+  const newest = unread.find((notice) => notice.gameId === gameId);
+  const mayHaveOlder = unreadCount > unread.length;
+  const due = useAttending() && (newest?.id ?? mayHaveOlder);
   useEffect(() => {
-    if (dueId) notices.markRead(gameId).catch(report);
-  }, [dueId, gameId, notices, report]);
+    if (due) notices.markRead(gameId).catch(report);
+  }, [due, gameId, notices, report]);
 }

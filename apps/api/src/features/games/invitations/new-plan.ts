@@ -1,4 +1,4 @@
-import { changedParts, meaningOf, type Plan } from "@rtgo/shared";
+import { changedParts, isOpen, meaningOf, phaseOf, type Plan } from "@rtgo/shared";
 import { eq } from "drizzle-orm";
 import type { Context } from "../../../core/context";
 import { theRow } from "../../../core/db/rows";
@@ -59,11 +59,15 @@ export async function announceNewPlan(tx: Context, game: GameRow, before: Plan, 
     updates.map(({ row }) => row),
   );
 
-  const hasNewStart = before.startAt !== after.startAt;
+  // A game that was moved into the past can't be answered, so it asks nobody.
+  const liveStartedAt = game.liveStartedAt?.toISOString() ?? null;
+  const canAnswer = isOpen(phaseOf({ ...after, state: game.state, liveStartedAt }, tx.clock.now()));
+  const hasNewStart = canAnswer && before.startAt !== after.startAt;
   const told = updates.flatMap(({ row, superseded }) => {
     const { toldOfChanges, toldOfNewStart } = meaningOf(row);
     if (!superseded || !(toldOfChanges || (toldOfNewStart && hasNewStart))) return [];
-    const change = { before: superseded, after, needsReconfirm: outdatedPlan(row) !== null };
+    const needsReconfirm = canAnswer && outdatedPlan(row) !== null;
+    const change = { before: superseded, after, needsReconfirm };
     return [{ userId: row.inviteeId, change }];
   });
   for (const group of Map.groupBy(told, ({ change }) => JSON.stringify(change)).values()) {

@@ -5,8 +5,7 @@ import { StyleSheet, View } from "react-native";
 import { useStore } from "zustand";
 import { useAccount } from "../../../client-context";
 import { space } from "../../../theme";
-import { Button, Text } from "../../../ui";
-import { useOpenUrl } from "../use-links";
+import { Button, Text, useOpenUrl } from "../../../ui";
 
 export function SmallPrint({ selling }: { selling: boolean }) {
   const { t } = useTranslation();

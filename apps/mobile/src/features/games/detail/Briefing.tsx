@@ -1,11 +1,11 @@
-import type { Game, GameId } from "@rtgo/shared";
+import type { Game } from "@rtgo/shared";
 import { useQuery } from "@tanstack/react-query";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useAccount } from "../../../client-context";
 import { SavedMapNote } from "../../../map";
 import { space } from "../../../theme";
-import { Banner, LoadingState, Text } from "../../../ui";
+import { Banner, LinkedText, LoadingState, Text } from "../../../ui";
 import { BattlefieldPreview } from "../../battlefields";
 
 /** The notes and the map of the battlefield. */
@@ -19,20 +19,24 @@ export function Briefing({ game }: { game: Game }) {
           <Text role="heading" variant="secondary" color="secondaryText" bold>
             {t("games.detail.notes")}
           </Text>
-          <Text selectable>{game.notes}</Text>
+          <LinkedText>{game.notes}</LinkedText>
         </View>
       ) : null}
-      {game.battlefield && <Preview id={game.id} />}
+      {game.battlefield && <Preview game={game} />}
       <SavedMapNote gameId={game.id} />
     </View>
   );
 }
 
-function Preview({ id }: { id: GameId }) {
+function Preview({ game: { id, meetingPoint } }: { game: Game }) {
   const { t } = useTranslation();
   const query = useQuery(useAccount().queries.one("getGameBattlefield", { params: { id } }));
   if (query.data) {
-    return query.data.battlefield && <BattlefieldPreview battlefield={query.data.battlefield} />;
+    return (
+      query.data.battlefield && (
+        <BattlefieldPreview battlefield={query.data.battlefield} meetingPoint={meetingPoint} />
+      )
+    );
   }
   if (!query.error) return <LoadingState />;
   const retry = { label: t("common.retry"), onPress: () => void query.refetch() };

@@ -1,4 +1,5 @@
 import { isRefusal } from "@rtgo/client";
+import { meaningOf } from "@rtgo/shared";
 import Ban from "lucide-react-native/icons/ban";
 import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
@@ -18,9 +19,13 @@ export function GameDetailScreen({ route, navigation }: ScreenProps<"GameDetail"
   const { gameId } = route.params;
   const { query, game: known } = useKnownGame(gameId);
   const gone = isRefusal(query.error, "not_found", "invalid_input") ? query.error : null;
-  const game = gone ? undefined : known;
-  const asked = useLinkRequest(gameId, gone?.body.reason === "not_approved");
   const toEntry = useToEntry();
+  const entry = useMemo(() => known && toEntry(known), [known, toEntry]);
+  const isWithdrawn =
+    gone?.body.reason === "invitation_removed" ||
+    Boolean(entry?.invitation && !meaningOf(entry.invitation).seesGame);
+  const game = gone || isWithdrawn ? undefined : entry?.game;
+  const asked = useLinkRequest(gameId, gone?.body.reason === "not_approved");
 
   const buttons = useMemo(
     () => game && !game.invitation && <OrganizerButtons game={game} />,
@@ -31,13 +36,13 @@ export function GameDetailScreen({ route, navigation }: ScreenProps<"GameDetail"
   useReadNoticesAbout(gameId);
 
   // A link to another game changes this screen's parameters, and must start afresh.
-  if (game) return <GamePage key={gameId} entry={toEntry(game)} rosterFailed={query.isError} />;
-  const isShutOut = gone && gone.body.reason !== "not_approved";
+  if (game && entry) return <GamePage key={gameId} entry={entry} rosterFailed={query.isError} />;
+  const isShutOut = isWithdrawn || (gone && gone.body.reason !== "not_approved");
   if (asked.request && !isShutOut) return <RequestPage request={asked.request} />;
-  const why = gone?.body.reason === "invitation_removed" ? "withdrawn" : "missing";
+  const why = isWithdrawn ? "withdrawn" : "missing";
   return (
     <Screen>
-      {gone && (isShutOut || isRefusal(asked.query.error, "not_found")) ? (
+      {isShutOut || (gone && isRefusal(asked.query.error, "not_found")) ? (
         <EmptyState
           icon={Ban}
           title={t(`games.outcome.${why}.title`)}

@@ -25,7 +25,6 @@ export function GamePage({ entry, rosterFailed }: GamePageProps) {
   const phase = phaseOf(game, now);
 
   function footer() {
-    if (phase === "ended" || phase === "cancelled") return null;
     if (!invitation) return <OrganizerFooter game={game} now={now} />;
     return phase === "live" && isPlayer(invitation) && <JoinButton game={game} />;
   }

@@ -1,15 +1,20 @@
 import type { AgendaEntry } from "@rtgo/client";
-import { isOpen, isPlayer, phaseOf } from "@rtgo/shared";
+import { destinationOf, isOpen, isPlayer, meaningOf, phaseOf } from "@rtgo/shared";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { space } from "../../../theme";
 import { AccessEndsWarning } from "../../entitlements";
+import { ClashWarning } from "../ClashWarning";
+import { DirectionsButton } from "../DirectionsButton";
 import { GameFacts } from "../GameFacts";
 import { GameHeading } from "../GameHeading";
 import { AnswerPanel } from "../invitations/AnswerPanel";
+import { CalendarButton } from "../invitations/CalendarButton";
 import { InviteActions } from "../invitations/InviteActions";
 import { RefusedAnswers } from "../invitations/RefusedAnswers";
 import type { KnownGame } from "../use-game";
+import { MessageButton } from "./MessageButton";
+import { OrganizerMessages } from "./OrganizerMessages";
 import { Outcome } from "./Outcome";
 
 interface GameSummaryProps {
@@ -25,19 +30,29 @@ export function GameSummary({ entry, now }: GameSummaryProps) {
   const open = isOpen(phase);
   const name = game.organizer?.displayName ?? t("games.deletedAccount");
   const byline = invitation ? t("games.organizedBy", { name }) : t("games.youOrganize");
+  const destination = destinationOf(game);
+  const meantToGo = !invitation || meaningOf(invitation).answer === "accepted";
   return (
     <>
       <RefusedAnswers gameId={game.id} />
       <View style={styles.summary}>
         <GameHeading game={game} now={now} byline={byline} variant="heading" />
         {!open && <Outcome entry={entry} phase={phase} />}
+        {phase === "cancelled" && meantToGo && <CalendarButton game={game} />}
         <GameFacts game={game} now={now} on="detail" />
+        {/* While the user is asked, the question has its own warning. */}
+        {open && isPlayer(invitation) && !invitation?.needsReconfirm && (
+          <ClashWarning game={game} />
+        )}
         {open &&
           (invitation ? (
             <AnswerPanel entry={entry} on="detail" />
           ) : (
             <InviteActions game={game} now={now} />
           ))}
+        {!invitation && phase === "planned" && <MessageButton game={game} />}
+        {open && destination && <DirectionsButton to={destination} />}
+        <OrganizerMessages game={game} />
         {open && isPlayer(invitation) && <AccessEndsWarning game={game} />}
       </View>
     </>

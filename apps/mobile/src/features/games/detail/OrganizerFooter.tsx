@@ -1,4 +1,5 @@
-import type { Game } from "@rtgo/shared";
+import { useNavigation } from "@react-navigation/native";
+import { type Game, phaseOf } from "@rtgo/shared";
 import { useTranslation } from "react-i18next";
 import { Button, ButtonRow } from "../../../ui";
 import { useEndGame } from "../../live";
@@ -10,7 +11,13 @@ import { StartButton } from "./StartButton";
 export function OrganizerFooter({ game, now }: { game: Game; now: number }) {
   const { t } = useTranslation();
   const endGame = useEndGame(game.id);
+  const navigation = useNavigation();
 
+  const phase = phaseOf(game, now);
+  if (phase === "ended" || phase === "cancelled") {
+    const planAgain = () => navigation.navigate("GameEditor", { copyOf: game.id });
+    return <Button label={t("games.detail.planAgain")} onPress={planAgain} />;
+  }
   if (game.state === "live") {
     return (
       <ButtonRow>

@@ -1,32 +1,41 @@
-import type { GameId } from "@rtgo/shared";
+import type { Game } from "@rtgo/shared";
 import { useTranslation } from "react-i18next";
 import { type ScreenProps, useHeader } from "../../../navigation";
-import { Loaded, Screen } from "../../../ui";
-import { useGame } from "../use-game";
+import { ForOrganizer } from "../ForOrganizer";
 import { GameForm } from "./GameForm";
 
 export function GameEditorScreen({ route, navigation }: ScreenProps<"GameEditor">) {
   const { t } = useTranslation();
-  const gameId = route.params?.gameId;
-  useHeader(t(gameId ? "games.detail.edit" : "games.new"));
+  const { gameId, copyOf } = route.params ?? {};
+  useHeader(t(gameId ? "games.detail.edit" : copyOf ? "games.detail.planAgain" : "games.new"));
+
+  function openNew({ id }: Game) {
+    navigation.replace("GameDetail", { gameId: id });
+  }
+
+  function inviteAgain({ id }: Game) {
+    navigation.reset({
+      routes: [
+        { name: "Home" },
+        { name: "GameDetail", params: { gameId: id } },
+        { name: "InviteFriends", params: { gameId: id, copyOf } },
+      ],
+    });
+  }
+
   if (gameId) {
     return (
-      <Edit
-        key={gameId}
-        gameId={gameId}
-        onSaved={() => navigation.popTo("GameDetail", { gameId })}
-      />
+      <ForOrganizer key={gameId} gameId={gameId}>
+        {(game) => (
+          <GameForm game={game} onSaved={() => navigation.popTo("GameDetail", { gameId })} />
+        )}
+      </ForOrganizer>
     );
   }
-  return <GameForm onSaved={({ id }) => navigation.replace("GameDetail", { gameId: id })} />;
-}
-
-function Edit({ gameId, onSaved }: { gameId: GameId; onSaved(): void }) {
-  const query = useGame(gameId);
-  if (query.data) return <GameForm game={query.data} onSaved={onSaved} />;
+  if (!copyOf) return <GameForm onSaved={openNew} />;
   return (
-    <Screen>
-      <Loaded query={query}>{() => null}</Loaded>
-    </Screen>
+    <ForOrganizer key={copyOf} gameId={copyOf}>
+      {(game) => <GameForm copyOf={game} onSaved={inviteAgain} />}
+    </ForOrganizer>
   );
 }

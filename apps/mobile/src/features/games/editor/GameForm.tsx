@@ -1,6 +1,6 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { changesBetween } from "@rtgo/client";
-import { changedParts, type GameDetail, NOTES_LENGTH, TITLE_LENGTH } from "@rtgo/shared";
+import { changedParts, type Game, type GameDetail, NOTES_LENGTH, TITLE_LENGTH } from "@rtgo/shared";
 import { useMutation } from "@tanstack/react-query";
 import { useState } from "react";
 import { useForm, useWatch } from "react-hook-form";
@@ -11,22 +11,29 @@ import { phoneTimeZone } from "../game-time";
 import { useKeepGame } from "../use-game";
 import { ActivityField } from "./ActivityField";
 import { BattlefieldField } from "./BattlefieldField";
-import { type Draft, draftOf, draftSchema } from "./draft";
+import { type Draft, draftForNextTime, draftOf, draftSchema } from "./draft";
+import { MeetingFields } from "./MeetingFields";
 import { PlacesFields } from "./PlacesFields";
 import { ScheduleFields } from "./ScheduleFields";
+import { useConfirmPastStart } from "./use-confirm-past-start";
 
 interface GameFormProps {
   /** The game to edit. Without it the form plans a new one. */
-  game?: GameDetail;
+  game?: Game;
+  /** The game that a new one starts as a copy of. */
+  copyOf?: Game;
   onSaved(game: GameDetail): void;
 }
 
-export function GameForm({ game, onSaved }: GameFormProps) {
+export function GameForm({ game, copyOf, onSaved }: GameFormProps) {
   const { t } = useTranslation();
   const { api, clock, device } = useAccount();
   const errorText = useErrorText();
   const keep = useKeepGame();
-  const [initial] = useState(() => draftOf(game, clock.now()));
+  const confirmPastStart = useConfirmPastStart();
+  const [initial] = useState(() =>
+    copyOf ? draftForNextTime(copyOf, clock.now()) : draftOf(game, clock.now()),
+  );
   // A Save whose answer was lost can then be repeated without making a second game.
   const [clientId] = useState(device.newId);
   const { control, handleSubmit, formState } = useForm({
@@ -55,11 +62,17 @@ export function GameForm({ game, onSaved }: GameFormProps) {
     },
   });
 
-  const [title, startAt, endAt, battlefieldId] = useWatch({
+  async function submit(draft: Draft) {
+    const keepsStart = game && draft.startAt === initial.startAt;
+    if (keepsStart || (await confirmPastStart(draft))) save.mutate(draft);
+  }
+
+  const [title, startAt, endAt, battlefieldId, meetAt, meetingPoint] = useWatch({
     control,
-    name: ["title", "startAt", "endAt", "battlefieldId"],
+    name: ["title", "startAt", "endAt", "battlefieldId", "meetAt", "meetingPoint"],
   });
-  const moved = changedParts(initial, { startAt, endAt, battlefieldId }).length > 0;
+  const plan = { startAt, endAt, battlefieldId, meetAt, meetingPoint };
+  const moved = changedParts(initial, plan).length > 0;
   const accepted = game?.othersGoing.count ?? 0;
 
   return (
@@ -71,7 +84,7 @@ export function GameForm({ game, onSaved }: GameFormProps) {
           <Button
             label={t("common.save")}
             busy={save.isPending}
-            onPress={() => handleSubmit((draft) => save.mutate(draft))()}
+            onPress={() => handleSubmit(submit)()}
           />
         </>
       }
@@ -90,8 +103,9 @@ export function GameForm({ game, onSaved }: GameFormProps) {
       <ActivityField control={control} />
       <ScheduleFields control={control} timeZone={game?.timeZone} />
       {game?.state !== "live" && (
-        <BattlefieldField control={control} current={game?.battlefield?.name} />
+        <BattlefieldField control={control} current={(game ?? copyOf)?.battlefield?.name} />
       )}
+      <MeetingFields control={control} />
       {moved && accepted > 0 && (
         <Banner tone="warning" message={t("games.form.asksAgain", { count: accepted })} />
       )}

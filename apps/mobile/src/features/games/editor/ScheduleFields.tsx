@@ -17,15 +17,16 @@ export function ScheduleFields({
   const start = useController({ control, name: "startAt" });
   const end = useController({ control, name: "endAt" });
   const deadline = useController({ control, name: "answerBy" });
+  const meeting = useController({ control, name: "meetAt" });
   const startAt = start.field.value;
   const endAt = end.field.value;
   const endProblem = endsAfterStart({ startAt, endAt }) ? "badTime" : "endBeforeStart";
 
-  /** Moving the start moves the end and the deadline with it. */
+  /** Moving the start moves the other times with it. */
   function moveStart(to: Date) {
     const shiftMs = to.getTime() - Date.parse(startAt);
     start.field.onChange(to.toISOString());
-    for (const { field } of [end, deadline]) {
+    for (const { field } of [end, deadline, meeting]) {
       if (field.value) field.onChange(new Date(Date.parse(field.value) + shiftMs).toISOString());
     }
   }

@@ -3,7 +3,7 @@ import { hasMove, isPastDeadline, meaningOf } from "@rtgo/shared";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { space } from "../../../theme";
-import { Button, ButtonRow, ChipRow, useServerNow } from "../../../ui";
+import { Button, ButtonRow, ChipRow, ClearOfToasts, useServerNow } from "../../../ui";
 import { TrialOffer } from "../../entitlements";
 import { JoinButton } from "../JoinButton";
 import { AnswerResult } from "./AnswerResult";
@@ -105,6 +105,7 @@ export function AnswerPanel({ entry: { game, invitation }, on, onAnswer }: Answe
             <WaitingChip />
           </ChipRow>
         )}
+        {asks && <ClearOfToasts area="body" />}
         {choices()}
         {plays && live && on === "card" && <JoinButton game={game} />}
         {plays && !asks && <TrialOffer />}

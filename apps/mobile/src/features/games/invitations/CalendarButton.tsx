@@ -1,30 +1,55 @@
-import type { Game } from "@rtgo/shared";
+import { arrivalOf, destinationOf, expectedEnd, type Game } from "@rtgo/shared";
 import { useMutation } from "@tanstack/react-query";
 import { useTranslation } from "react-i18next";
 import { useAccount } from "../../../client-context";
-import { shareTextFile } from "../../../native";
+import { formatCoordinates, formatDayTime } from "../../../format";
+import {
+  addToCalendar,
+  type CalendarEntry,
+  canCancelCalendarEntry,
+  removeFromCalendar,
+} from "../../../native";
 import { Button, useErrorText, useToast } from "../../../ui";
 
+/** Adds a game to the calendar, or takes a cancelled one out of it. */
 export function CalendarButton({ game }: { game: Game }) {
   const { t } = useTranslation();
   const { api } = useAccount();
   const toast = useToast();
   const errorText = useErrorText();
-  const add = useMutation({
+  const isCancelled = game.state === "cancelled";
+
+  function toEntry(): CalendarEntry {
+    const place = destinationOf(game);
+    const start = game.meetAt && t("games.calendar.start", { when: formatDayTime(game.startAt) });
+    return {
+      title: game.title,
+      startDate: new Date(arrivalOf(game)),
+      endDate: new Date(expectedEnd(game)),
+      location: place ? `${place.label} (${formatCoordinates(place)})` : "",
+      notes: [start, game.notes].filter(Boolean).join("\n"),
+      async fetchFile() {
+        const { bytes } = await api.getGameCalendar({ params: { id: game.id } });
+        return new TextDecoder().decode(bytes);
+      },
+    };
+  }
+
+  const send = useMutation({
     async mutationFn() {
-      const { bytes } = await api.getGameCalendar({ params: { id: game.id } });
-      const text = new TextDecoder().decode(bytes);
-      await shareTextFile({ name: `${game.title}.ics`, type: "text/calendar", text });
+      if (isCancelled) await removeFromCalendar(toEntry());
+      else if (!(await addToCalendar(toEntry()))) toast({ message: t("games.calendar.noAccess") });
     },
     onError: (error) => toast({ message: errorText(error) }),
   });
+  const removal = canCancelCalendarEntry ? "remove" : "openToRemove";
   return (
     <Button
-      label={t("invitations.addToCalendar")}
+      label={t(isCancelled ? `games.calendar.${removal}` : "invitations.addToCalendar")}
       variant="secondary"
       size="small"
-      busy={add.isPending}
-      onPress={() => add.mutate()}
+      busy={send.isPending}
+      onPress={() => send.mutate()}
     />
   );
 }

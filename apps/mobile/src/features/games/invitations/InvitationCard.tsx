@@ -5,6 +5,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { makeStyles, space } from "../../../theme";
 import { Pressable } from "../../../ui";
+import { DirectionsButton } from "../DirectionsButton";
 import { GameFacts } from "../GameFacts";
 import { GameHeading } from "../GameHeading";
 import { AnswerPanel } from "./AnswerPanel";
@@ -13,6 +14,7 @@ import { useMarkSeen } from "./use-mark-seen";
 interface InvitationCardProps {
   entry: AgendaEntry;
   now: number;
+  inView: boolean;
   onAnswer(): void;
 }
 
@@ -22,12 +24,12 @@ function occasionOf(invitation: Invitation | null) {
 }
 
 /** Enough to decide on, with the answer one tap away. */
-export function InvitationCard({ entry, now, onAnswer }: InvitationCardProps) {
+export function InvitationCard({ entry, now, inView, onAnswer }: InvitationCardProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const styles = useStyles();
   const { game, invitation } = entry;
-  useMarkSeen(invitation);
+  useMarkSeen(inView ? invitation : null);
   const name = game.organizer?.displayName ?? t("games.deletedAccount");
   const byline = t(`invitations.${occasionOf(invitation)}`, { name });
   return (
@@ -42,6 +44,7 @@ export function InvitationCard({ entry, now, onAnswer }: InvitationCardProps) {
       </Pressable>
       <View style={styles.answer}>
         <AnswerPanel entry={entry} on="card" onAnswer={onAnswer} />
+        {game.meetingPoint && <DirectionsButton to={game.meetingPoint} />}
       </View>
     </View>
   );
@@ -50,5 +53,5 @@ export function InvitationCard({ entry, now, onAnswer }: InvitationCardProps) {
 const useStyles = makeStyles((colors) => ({
   summary: { gap: space.sm, paddingHorizontal: space.lg, paddingVertical: space.md },
   pressed: { backgroundColor: colors.pressed },
-  answer: { paddingHorizontal: space.lg, paddingBottom: space.lg },
+  answer: { gap: space.sm, paddingHorizontal: space.lg, paddingBottom: space.lg },
 }));

@@ -1,5 +1,5 @@
-import { LIMITS, type Person, type UserId } from "@rtgo/shared";
-import { useInfiniteQuery, useQuery } from "@tanstack/react-query";
+import { hasMove, LIMITS, type Person, type UserId } from "@rtgo/shared";
+import { useInfiniteQuery } from "@tanstack/react-query";
 import Search from "lucide-react-native/icons/search";
 import Users from "lucide-react-native/icons/users";
 import { useState } from "react";
@@ -19,24 +19,37 @@ import {
   Screen,
   useWholeList,
 } from "../../../ui";
+import { ForOrganizer } from "../ForOrganizer";
 import { useGame } from "../use-game";
 import { FriendChoice } from "./FriendChoice";
 import { useInvite } from "./use-invite";
+import { useRegulars } from "./use-regulars";
 
 const ALL_FRIENDS = { query: { state: "accepted", limit: LIMITS.maxPageItems } } as const;
 
-export function InviteFriendsScreen({ route, navigation }: ScreenProps<"InviteFriends">) {
+export function InviteFriendsScreen(props: ScreenProps<"InviteFriends">) {
+  useHeader(useTranslation().t("invitations.invite.title"));
+  const { gameId } = props.route.params;
+  return (
+    <ForOrganizer gameId={gameId}>{() => <FriendPicker key={gameId} {...props} />}</ForOrganizer>
+  );
+}
+
+function FriendPicker({ route, navigation }: ScreenProps<"InviteFriends">) {
   const { t } = useTranslation();
   const { queries } = useAccount();
-  const { gameId } = route.params;
-  useHeader(t("invitations.invite.title"));
+  const { gameId, copyOf } = route.params;
   const friendList = useInfiniteQuery(queries.paged("listFriends", ALL_FRIENDS));
   const friends = useWholeList(friendList).map(({ person }) => person);
-  const lastGame = useQuery(queries.one("getLastPlayers", { params: { id: gameId } })).data;
+  const lastGame = useRegulars(gameId, copyOf);
   const participants = useGame(gameId).data?.participants ?? [];
   const states = new Map(participants.map(({ person, state }) => [person.id, state]));
   const [search, setSearch] = useState("");
-  const [chosen, setChosen] = useState(new Map<UserId, Person>());
+  const lastIds = new Set(lastGame?.userIds);
+  const regulars = friends.filter(({ id }) => lastIds.has(id) && !states.has(id));
+  const [ticked, setChosen] = useState<Map<UserId, Person>>();
+  // A game that is planned again starts with its invitees ticked.
+  const chosen = ticked ?? new Map((copyOf ? regulars : []).map((person) => [person.id, person]));
   const invite = useInvite(gameId, (everyone) =>
     everyone ? navigation.popTo("GameDetail", { gameId }) : setChosen(new Map()),
   );
@@ -50,9 +63,34 @@ export function InviteFriendsScreen({ route, navigation }: ScreenProps<"InviteFr
     setChosen(next);
   }
 
-  const lastIds = new Set(lastGame?.userIds);
-  const regulars = friends.filter(({ id }) => lastIds.has(id) && !states.has(id));
-  const hasRegulars = regulars.every(({ id }) => chosen.has(id));
+  function groupRow(people: Person[], title: string, subtitle: string) {
+    const checked = people.every(({ id }) => chosen.has(id));
+    const toggle = () => choose(people, !checked);
+    return <ChoiceRow multiple bold {...{ title, subtitle, checked }} onPress={toggle} />;
+  }
+
+  const matching = friends.filter((person) => matchesSearch(person, search));
+  const invitable = matching.filter(({ id }) => hasMove("invite", states.get(id) ?? "none"));
+  const groups = (
+    <>
+      {regulars.length > 0 &&
+        !search &&
+        groupRow(
+          regulars,
+          t(copyOf ? "invitations.invite.lastInvited" : "invitations.invite.lastGame"),
+          t("invitations.invite.regulars", {
+            title: lastGame?.title ?? "",
+            count: regulars.length,
+          }),
+        )}
+      {invitable.length > 1 &&
+        groupRow(
+          invitable,
+          t("invitations.invite.all"),
+          t("invitations.invite.allCount", { count: invitable.length }),
+        )}
+    </>
+  );
   const count = chosen.size;
 
   const footer = (friends.length > 0 || invite.problem) && (
@@ -98,24 +136,10 @@ export function InviteFriendsScreen({ route, navigation }: ScreenProps<"InviteFr
         />
       </View>
       <FlatList
-        data={friends.filter((person) => matchesSearch(person, search))}
+        data={matching}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
-        ListHeaderComponent={
-          regulars.length > 0 && !search ? (
-            <ChoiceRow
-              multiple
-              bold
-              title={t("invitations.invite.lastGame")}
-              subtitle={t("invitations.invite.regulars", {
-                title: lastGame?.title ?? "",
-                count: regulars.length,
-              })}
-              checked={hasRegulars}
-              onPress={() => choose(regulars, !hasRegulars)}
-            />
-          ) : null
-        }
+        ListHeaderComponent={groups}
         ListEmptyComponent={
           <EmptyState
             icon={Search}

@@ -1,4 +1,4 @@
-import type { Game, Plan } from "@rtgo/shared";
+import { type Game, type Plan, planOfGame } from "@rtgo/shared";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { makeStyles, radius, space } from "../../../theme";
@@ -8,18 +8,12 @@ import { describeChanges } from "../../notices/plan-changes";
 export function PlanChange({ game, accepted }: { game: Game; accepted: Plan }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { battlefield } = game;
-  const current = {
-    ...game,
-    battlefieldName: battlefield?.name ?? null,
-    battlefieldCenter: battlefield && { lat: battlefield.centerLat, lng: battlefield.centerLng },
-  };
   return (
     <View style={styles.box}>
       <Text bold color="warningText">
         {t("invitations.stillComing")}
       </Text>
-      {describeChanges(accepted, current, t).map((change) => (
+      {describeChanges(accepted, planOfGame(game), t).map((change) => (
         // A screen reader says neither the strike nor the arrow.
         <View
           key={change.part}
