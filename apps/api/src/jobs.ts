@@ -5,6 +5,7 @@ import { warnOfEndingTrials } from "./features/entitlements/trial-notice";
 import { sendDueReminders } from "./features/games/invitations/reminders";
 import { endOverdueGames } from "./features/games/lifecycle";
 import { purgePositions } from "./features/live/positions/purge";
+import { forgetSentMails } from "./features/mail/sent";
 import { forgetOldNotices } from "./features/notices/inbox";
 import { forgetOldReports } from "./features/safety/reports";
 
@@ -13,6 +14,7 @@ export const JOBS: Job[] = [
   sendDueReminders,
   warnOfEndingTrials,
   forgetOldNotices,
+  forgetSentMails,
   forgetOldReports,
   forgetExpiredSignIns,
   deleteUnusedUploads,

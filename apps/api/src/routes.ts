@@ -14,6 +14,7 @@ import { invitationRoutes } from "./features/games/invitations/routes";
 import { gameRoutes } from "./features/games/routes";
 import { linkRoutes } from "./features/links/routes";
 import { liveRoutes } from "./features/live/routes";
+import { mailRoutes } from "./features/mail/routes";
 import { mapRoutes } from "./features/map/routes";
 import { mediaRoutes } from "./features/media/routes";
 import { noticeRoutes } from "./features/notices/routes";
@@ -39,6 +40,7 @@ export const ROUTES = {
   ...invitationRoutes,
   ...linkRoutes,
   ...noticeRoutes,
+  ...mailRoutes,
   ...attachmentRoutes,
   ...safetyRoutes,
 } satisfies Handlers<Endpoints>;

@@ -19,6 +19,8 @@ import { signingSecret } from "./features/auth/secret";
 import { authenticateSockets } from "./features/auth/sockets";
 import { chooseStore, type PurchaseVerifier } from "./features/entitlements/verifier";
 import { startLive } from "./features/live/start-live";
+import { queueMail } from "./features/mail/queue";
+import { startMailSender } from "./features/mail/sender";
 import { openMapFile } from "./features/map/map-file";
 import { createPictures } from "./features/media/picture";
 import { createGazetteer } from "./features/places/gazetteer";
@@ -66,11 +68,14 @@ export async function startServer(config: Config, supplied: Supplied = {}): Prom
     passwords: supplied.passwords ?? createPasswords(),
     pictures: createPictures(),
     mailer: createMailer(config, log),
+    queueMail,
     facebook: createFacebook(config, clock, supplied.facebookAddresses),
     limiter: createRateLimiter(config, db, clock),
     publicUrl: () => config.PUBLIC_URL ?? (config.APP_MODE === "local" ? url : undefined),
     dispatch: (...event) => live.dispatch(...event),
   };
+
+  parts.defer(ctx.mailer.close);
 
   const sockets = createSockets();
   const { io } = sockets;
@@ -84,9 +89,13 @@ export async function startServer(config: Config, supplied: Supplied = {}): Prom
   parts.defer(drain);
   parts.defer(live.stop);
 
+  const mail = startMailSender(ctx, bus, io);
+  parts.defer(mail.stop);
   const scheduler = startScheduler(ctx, JOBS);
   parts.defer(scheduler.stop);
 
+  const runDueJobs = () => scheduler.runDue().then(mail.sendDue);
+
   const running = parts.move();
-  return { url, ctx, runDueJobs: scheduler.runDue, stop: () => running.disposeAsync() };
+  return { url, ctx, runDueJobs, stop: () => running.disposeAsync() };
 }

@@ -50,3 +50,22 @@ test("an open profile form keeps what another phone changed meanwhile", async ()
     expect(await ana.call("getMe")).toMatchObject({ ...elsewhere, displayName: "Falcon" }),
   );
 });
+
+test("the mail switch is saved, says when it could not be, and follows another phone", async () => {
+  const ana = await world.player("Ana");
+  const anas = await phone(ana, { path: "/account" });
+  const mails = anas.role("switch", /Mails about games/);
+  const stored = async () => (await ana.call("getMe")).wantsMail;
+  await expect(mails).toBeChecked();
+  await mails.click();
+  await eventually(async () => expect(await stored()).toBe(false));
+  await expect(mails).not.toBeChecked();
+
+  await ana.call("updateMe", { body: { wantsMail: true } });
+  await expect(mails).toBeChecked();
+  anas.setOffline(true);
+  await mails.click();
+  await expect(anas.testId("toast")).toBeVisible();
+  await expect(mails).toBeChecked();
+  expect(await stored()).toBe(true);
+});

@@ -9,6 +9,7 @@ import { gameEndpoints } from "./games/contract";
 import { invitationEndpoints } from "./invitations/contract";
 import { linkEndpoints } from "./links/contract";
 import { liveEndpoints } from "./live/endpoints";
+import { mailEndpoints } from "./mail/contract";
 import { mapEndpoints } from "./map/contract";
 import { mediaEndpoints } from "./media/contract";
 import { placeEndpoints } from "./places/contract";
@@ -33,6 +34,7 @@ export const ENDPOINTS = {
   ...invitationEndpoints,
   ...linkEndpoints,
   ...noticeEndpoints,
+  ...mailEndpoints,
   ...liveEndpoints,
   ...chatEndpoints,
 };

@@ -33,6 +33,7 @@ export * from "./live/events";
 export * from "./live/frame";
 export * from "./live/motion";
 export * from "./live/status";
+export * from "./mail/contract";
 export * from "./map/contract";
 export * from "./map/tiles";
 export * from "./media/contract";

@@ -1,6 +1,14 @@
 import { DAY, type GameId, toIso, toTestProof } from "@rtgo/shared";
-import { createRest, invitationOf, makeUser, planGame, samplePicture } from "@rtgo/testing";
+import {
+  createRest,
+  invitationOf,
+  makeUser,
+  planGame,
+  request,
+  samplePicture,
+} from "@rtgo/testing";
 import type { Rest, TestUser } from "@rtgo/testing";
+import { tokensFor } from "../mail/support";
 import { PLACE, type Scene, sent } from "./scene";
 
 async function profileAndFriends({ call }: Rest, player: TestUser, stranger: TestUser) {
@@ -88,6 +96,26 @@ async function linking({ call }: Rest, { player, teammate }: Scene) {
   await call("listLinkRequests");
 }
 
+/** A mail's links work for every status, and neither is a way into the live game. */
+async function followingMail({ send }: Rest, { server, player, gameId }: Scene) {
+  const { answer, unsubscribe } = tokensFor(server, await invitationOf(player, gameId));
+  const replies = [
+    await send("getAnswerPage", { params: { token: answer } }),
+    await send("answerFromMail", { params: { token: answer }, form: { answer: "accepted" } }),
+    await send("unsubscribe", { params: { token: unsubscribe } }),
+  ];
+  if (!replies.every(({ ok }) => ok)) throw new Error("A mail's link was refused");
+  for (const token of [answer, unsubscribe]) {
+    const { status } = await request(
+      server.url,
+      "getLiveSnapshot",
+      { params: { id: gameId } },
+      token,
+    );
+    if (status !== 401) throw new Error("A mail's link signs its holder in");
+  }
+}
+
 async function leaving({ call }: Rest, scene: Scene, ownLiveGameId: GameId) {
   const { player, socket, gameId } = scene;
   const { state } = await call("getGame", { params: { id: gameId } });
@@ -116,6 +144,7 @@ export async function useFreePaths(scene: Scene, ownLiveGameId: GameId): Promise
   await planning(noting, scene);
   await answering(noting, scene);
   await linking(noting, scene);
+  await followingMail(noting, scene);
   await leaving(noting, scene, ownLiveGameId);
 
   const lapsed = {

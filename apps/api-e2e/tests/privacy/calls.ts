@@ -35,6 +35,7 @@ const live = (w) => ({ params: { id: w.live.id } });
 const ofBattlefield = (w) => ({ params: { id: w.battlefield.id } });
 const ofInvitation = (w) => ({ params: { id: w.invitation.id } });
 const ofLink = (w) => ({ params: { token: w.link.token } });
+const ofMail = (link) => (w) => ({ params: { token: w.mailed[link] } });
 const ofRequest = (w) => ({ params: { id: w.request.id } });
 const file = (key) => (w) => ({ params: { key: w[key] } });
 const suitor = (w) => ({ userId: w.people.suitor.id });
@@ -98,6 +99,18 @@ export const ROUTE_ROWS = [
 
   open("getLinkPreview", "ok", ofLink),
   open("getLinkPage", "ok", ofLink),
+  // Whoever holds a link from a player's mail, in a live game, and whoever holds the wrong one.
+  open("getAnswerPage", "ok", ofMail("answer")),
+  open("getAnswerPage", "not_found", ofMail("unsubscribe")),
+  open("answerFromMail", "ok", (w) => ({
+    ...ofMail("answer")(w),
+    form: { answer: "accepted", version: 1 },
+  })),
+  open("getUnsubscribePage", "ok", ofMail("unsubscribe")),
+  open("unsubscribe", "ok", ofMail("unsubscribe")),
+  open("unsubscribe", "not_found", ofMail("answer")),
+  open("listLocalMail", "ok", (w) => ({ query: { to: w.people.stranger.email, limit: 50 } })),
+  open("getLocalMailbox", "ok", (w) => ({ params: { userId: w.people.stranger.id } })),
   open("getAppleAssociation", "not_found"),
   open("getAndroidAssociation", "not_found"),
 

@@ -42,7 +42,7 @@ function replaceAt(value, [key, ...rest], replacement) {
 const tryMalformed = (makeInput, paths, send) =>
   fc.assert(
     fc.asyncProperty(fc.constantFrom(...paths), malformed, async (path, value) => {
-      const inAddress = ["params", "query"].includes(path[0]);
+      const inAddress = ["params", "query", "form"].includes(path[0]);
       const text = (typeof value === "string" ? value : JSON.stringify(value))?.toWellFormed();
       const code = await send(replaceAt(makeInput(), path, inAddress ? text : value));
       expect([undefined, ...CLEAR_REFUSALS]).toContain(code);

@@ -11,6 +11,7 @@ import {
   samplePicture,
   sampleVoice,
 } from "@rtgo/testing";
+import { tokensFor } from "../mail/support";
 
 /** How each caller stands to the organizer's games. All but `free` have a subscription. */
 export const ROLES = [
@@ -118,6 +119,7 @@ export async function makeWorld(server) {
     ...(await play(server, people, games.live.id)),
     people,
     link: await organizer.call("putGameLink", { params: { id: games.live.id }, body: {} }),
+    mailed: tokensFor(server, await invitationOf(people.teammate, games.live.id)),
     now: server.clock.now(),
     invitation: await invitationOf(member, games.planned.id),
     request: await suitor.call("requestFriend", { body: { userId: organizer.id } }),

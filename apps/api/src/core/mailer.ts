@@ -1,5 +1,6 @@
 import { Refusal, SECOND } from "@rtgo/shared";
 import { createTransport, type SendMailOptions, type Transporter } from "nodemailer";
+import { encodeWord } from "nodemailer/lib/mime-funcs";
 import type { Logger } from "pino";
 import type { Config } from "./config";
 
@@ -37,6 +38,12 @@ export interface Mailer {
 /** Nodemailer lets no address weaken an option, so the opt-out is read here. */
 const needsTls = ({ hostname, searchParams }: URL) =>
   !LOOPBACK_HOST.test(hostname) && searchParams.get("requireTLS") !== "false";
+
+const ENCODED_WORD_LENGTH = 52;
+
+/** Nodemailer leaves ASCII as it is, and a mail app would then decode what looks like `=?…?=`. */
+const asPlainHeader = (text: string) =>
+  text.includes("=?") ? encodeWord(text, "B", ENCODED_WORD_LENGTH) : text;
 
 export function createMailer(config: Config, log: Logger): Mailer {
   if (config.APP_MODE === "local") {
@@ -83,6 +90,7 @@ export function createMailer(config: Config, log: Logger): Mailer {
     sendBulk: (to, { unsubscribeUrl, ...mail }) =>
       deliver(pool, to, {
         ...mail,
+        subject: asPlainHeader(mail.subject),
         list: { unsubscribe: unsubscribeUrl },
         headers: {
           "List-Unsubscribe-Post": "List-Unsubscribe=One-Click",

@@ -1,18 +1,12 @@
-import { ACTIVITY_NAMES, LINK_PAGE_PATH, LINK_SCREEN_PATH, type LinkPreview } from "@rtgo/shared";
+import { ACTIVITY_NAMES, LINK_PAGE_PATH, LINK_SCREEN_PATH } from "@rtgo/shared";
 import { html } from "hono/html";
 import type { Context } from "../../core/context";
 import { APP_NAME, renderPage } from "../../core/http/page";
 import { webAppScripts } from "../../core/http/web-app";
 import { formatGameTime } from "../games/game-time";
+import { formatHeadCount } from "../games/head-count";
 import { previewLink } from "./held-link";
 import { linkUrlOf } from "./own-link";
-
-function headCount({ going, placesLeft }: LinkPreview): string {
-  const coming = going === 0 ? "Nobody has accepted yet" : `${going} going`;
-  if (placesLeft === null) return coming;
-  if (placesLeft === 0) return `${coming} · Full, with a waiting list`;
-  return `${coming} · ${placesLeft} ${placesLeft === 1 ? "place" : "places"} left`;
-}
 
 /** What a link opens. The web app loads while it is being read. */
 export async function renderLinkPage(ctx: Context, heldToken: string): Promise<Response> {
@@ -40,7 +34,7 @@ export async function renderLinkPage(ctx: Context, heldToken: string): Promise<R
       <dt>${activity}</dt>
       <dd>${when}${game.state === "live" ? " · Live now" : ""}</dd>
       <dt>Players</dt>
-      <dd>${headCount(game)}</dd>
+      <dd>${formatHeadCount(game)}</dd>
     </dl>
     <p>
       This link is an offer of friendship: joining makes you and ${organizer} friends in the app.

@@ -5,6 +5,13 @@ import { personColumns, toPerson } from "../users/person";
 import { users } from "../users/schema";
 import { notices } from "./schema";
 
+declare module "../../core/context" {
+  interface Context {
+    /** Queues a notice's mail, if its kind has one, in the transaction that stores the notice. */
+    queueMail(tx: Context, userIds: UserId[], notice: Notice): Promise<void>;
+  }
+}
+
 interface Subject {
   gameId?: GameId;
   /** The notice is deleted with this account. */
@@ -32,7 +39,7 @@ async function dropOldest(ctx: Context, userIds: UserId[], gameId: GameId) {
   await ctx.db.delete(notices).where(and(theirs, sql`${seq} = any(array(${surplus}))`));
 }
 
-/** Stores a notice for each user, and hands it to those whose app is open. */
+/** Stores a notice for each user, hands it to those whose app is open, and queues its mail. */
 export async function sendNotice(
   ctx: Context,
   userIds: UserId[],
@@ -58,5 +65,6 @@ export async function sendNotice(
     createdAt: createdAt.toISOString(),
     status: "new",
   };
+  await ctx.queueMail(ctx, userIds, payload);
   ctx.publish("toUsers", { userIds, event: "notice", payload });
 }

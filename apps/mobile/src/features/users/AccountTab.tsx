@@ -18,6 +18,7 @@ import {
 } from "../../ui";
 import { SubscriptionSection } from "../entitlements";
 import { BackgroundLocationSection } from "./BackgroundLocationSection";
+import { MailSection } from "./MailSection";
 
 export function AccountTab() {
   const { t } = useTranslation();
@@ -53,6 +54,8 @@ export function AccountTab() {
         </ListRow>
         <Divider />
         <SubscriptionSection />
+        <Divider />
+        <MailSection />
         <Divider />
         <BackgroundLocationSection />
         <Divider />

@@ -24,6 +24,12 @@ export const users = {
     removeHome: "Remove home area",
     saved: "Profile saved",
   },
+  mail: {
+    title: "E-mail",
+    switch: "Mails about games",
+    hint: "Invitations, changes and cancellations that this app hasn’t shown you.",
+    noAddress: "An account made with Facebook has no address here, and gets no mail.",
+  },
   location: {
     title: "Location",
     background: "Background location",
