@@ -42,7 +42,7 @@ export const legal = {
       },
       {
         heading: "Who else sees it",
-        body: "Whoever runs this server holds its database. A map provider, if one is used, sees which area you look at. Crash reports, if they are on, hold errors and your user id, never a position.",
+        body: "Whoever runs this server holds its database, and their mail provider carries the mails about your games, which you can turn off under Account. A map provider, if one is used, sees which area you look at. Crash reports, if they are on, hold errors and your user id, never a position.",
       },
       {
         heading: "Deleting your account",
