@@ -26,8 +26,14 @@ const outputOf = (tool, ...args) =>
   Bun.spawnSync([join(ROOT, "node_modules/.bin", tool), ...args], { cwd: copy }).stdout.toString();
 
 test("lint or the type check refuses what Hermes lacks, wherever a phone would run it", async () => {
-  for (const file of [".oxlintrc.json", "tsconfig.base.json", "apps/mobile/tsconfig.json"]) {
-    cpSync(join(ROOT, file), join(copy, file));
+  const settings = [
+    ".oxlintrc.json",
+    "scripts/lint",
+    "tsconfig.base.json",
+    "apps/mobile/tsconfig.json",
+  ];
+  for (const file of settings) {
+    cpSync(join(ROOT, file), join(copy, file), { recursive: true });
   }
   const uses = [...LACKING, ...PRESENT];
   const source = uses.map((use, index) => `export const use${index} = ${use};\n`).join("");
