@@ -42,6 +42,7 @@ try {
   const demo = await startDemo({ url: server.url, clock: systemClock, onError });
   parts.defer(demo.stop);
   console.log(`\nOpen ${server.url} and choose "Continue with Facebook". Ctrl-C stops it.\n`);
+  console.log(`To join a game by its link, open ${demo.linkUrl}\n`);
 } catch (error) {
   // Ctrl-C also interrupts the build, which is no failure.
   if (!stopping) console.error(error instanceof StartupError ? error.message : error);

@@ -10,7 +10,7 @@ import { makeDataDir, removeFolder } from "./data-dir";
 import { createTestClock, type TestClock } from "./test-clock";
 
 /** At its real cost, the hash is more than half the work of making a user. */
-const passwords = createPasswords({ memoryCost: 8, timeCost: 1 });
+export const cheapPasswords = createPasswords({ memoryCost: 8, timeCost: 1 });
 
 export interface TestServerOptions extends Supplied {
   clock?: TestClock;
@@ -35,7 +35,11 @@ export async function startTestServer({
   const DATA_DIR = env?.DATABASE_URL || env?.DATA_DIR ? undefined : await makeDataDir();
   const settings = { APP_MODE: "local", RATE_LIMITS: "off", LOG_LEVEL: "error", DATA_DIR, ...env };
   const start = (PORT: string) =>
-    startServer(parseConfig({ ...settings, PORT }), { passwords, ...options, clock });
+    startServer(parseConfig({ ...settings, PORT }), {
+      passwords: cheapPasswords,
+      ...options,
+      clock,
+    });
   let running = await start("0");
 
   const server: TestServer = {

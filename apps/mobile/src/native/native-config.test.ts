@@ -3,6 +3,7 @@ import { execFileSync } from "node:child_process";
 import { mkdtempSync, rmSync, writeFileSync } from "node:fs";
 import { tmpdir } from "node:os";
 import { join, resolve } from "node:path";
+import { LINK_PAGE_PATH } from "@rtgo/shared";
 
 const projectRoot = resolve(__dirname, "../..");
 const OPTIONAL_PACKAGES = [
@@ -31,6 +32,10 @@ function generate(settings) {
     build: config.extra.build,
     plugins: config.plugins.map((plugin) => [plugin].flat()[0]),
     infoPlist: ios.infoPlist,
+    linkDomains: ios.entitlements["com.apple.developer.associated-domains"],
+    verifiedLinks: manifest.application[0].activity[0]["intent-filter"]
+      .filter(({ $ }) => $?.["android:autoVerify"] === "true")
+      .map(({ data }) => data[0].$),
     permissions: manifest["uses-permission"]
       .filter(({ $ }) => $["tools:node"] !== "remove")
       .map(({ $ }) => $["android:name"].replace("android.permission.", "")),
@@ -102,6 +107,7 @@ describe("a build with every key", () => {
     writeFileSync(join(folder, "android.json"), "{}");
     writeFileSync(join(folder, "ios.plist"), '<plist version="1.0"><dict></dict></plist>');
     app = generate({
+      EXPO_PUBLIC_API_URL: "https://games.example.org",
       GOOGLE_MAPS_ANDROID_KEY: "maps-key",
       FACEBOOK_APP_ID: "1234",
       FACEBOOK_CLIENT_TOKEN: "client-token",
@@ -109,6 +115,17 @@ describe("a build with every key", () => {
       GOOGLE_SERVICES_PLIST: join(folder, "ios.plist"),
     });
     rmSync(folder, { recursive: true });
+  });
+
+  test("opens its server's game links, and none of its other pages", () => {
+    expect(app.linkDomains).toEqual(["applinks:games.example.org"]);
+    expect(app.verifiedLinks).toEqual([
+      {
+        "android:scheme": "https",
+        "android:host": "games.example.org",
+        "android:pathPrefix": LINK_PAGE_PATH,
+      },
+    ]);
   });
 
   test("links Firebase and Facebook, and tells the app so", () => {

@@ -44,6 +44,7 @@ async function comingUp(api = standIn.account.api) {
 }
 
 const AS_SCRIPTED = [
+  "Boat trip on the Saône: planned, waitlisted",
   "Capture the flag: live, invited",
   "Dawn fishing on the Rhône: planned, declined",
   "Paintball league, round 2: planned, accepted",
@@ -120,6 +121,18 @@ test("teammates accept a newcomer's invitation, and play when the game starts", 
     expect(distanceM(live.positions.getState()[items[0].id], oslo)).toBeLessThan(300),
   );
   await phone.kill();
+});
+
+test("a newcomer who asks by the demo's link is approved within a minute", async () => {
+  const newcomer = await makeUser(server, "Newcomer");
+  const params = { token: demo.linkUrl.split("/").at(-1) };
+  const { id } = await newcomer.call("acceptLink", { params, body: { clientId: "first" } });
+  await server.advance(60 * SECOND);
+  await eventually(async () =>
+    expect(await newcomer.call("getInvitation", { params: { id } })).toMatchObject({
+      state: "accepted",
+    }),
+  );
 });
 
 test("starting it again at once adds nothing", async () => {

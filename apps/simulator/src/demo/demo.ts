@@ -1,13 +1,13 @@
 import { MINUTE } from "@rtgo/shared";
 import { CAST } from "./cast";
 import { startRoutine } from "./routine";
-import { keepSchedule } from "./schedule";
+import { demoLink, keepSchedule } from "./schedule";
 import type { Running, Stage } from "./stage";
 import { asStandInUser, befriend, type Team } from "./stand-in";
 import { startTeammate } from "./teammate";
 
 /** Fills a local server with simulated teammates. It settles once the first invitations are out. */
-export async function startDemo(stage: Stage): Promise<Running> {
+export async function startDemo(stage: Stage): Promise<Running & { linkUrl?: string }> {
   await using parts = new AsyncDisposableStack();
 
   const members = [];
@@ -27,6 +27,7 @@ export async function startDemo(stage: Stage): Promise<Running> {
   parts.defer(schedule.stop);
   team.falcon.connection.on("refresh", schedule.hurry);
 
+  const linkUrl = await demoLink(stage, team);
   const running = parts.move();
-  return { stop: () => running.disposeAsync() };
+  return { linkUrl, stop: () => running.disposeAsync() };
 }

@@ -9,6 +9,10 @@ export interface ScriptedGame {
   onBattlefield?: true;
   /** Days from today and the hour, in this machine's zone. A game without it is live now. */
   starts?: { inDays: number; hour: number };
+  /** The teammates take these before the stand-in user answers. */
+  places?: number;
+  /** Nobody is invited. Its link is the way in. */
+  byLink?: true;
   /** What the stand-in user has answered. */
   answer?: Answer;
   /** What the organizer did after that. */
@@ -17,6 +21,23 @@ export interface ScriptedGame {
 
 /** One invitation in each state that is worth seeing. The live game comes last, as the newest news. */
 export const GAMES: ScriptedGame[] = [
+  {
+    organizer: "heron",
+    title: "Club open day",
+    activityType: "airsoft",
+    notes: "Park by the barn. Eye protection can be borrowed.",
+    starts: { inDays: 12, hour: 10 },
+    places: 24,
+    byLink: true,
+  },
+  {
+    organizer: "badger",
+    title: "Boat trip on the Saône",
+    activityType: "boat_fishing",
+    starts: { inDays: 11, hour: 8 },
+    places: 4,
+    answer: "accepted",
+  },
   {
     organizer: "otter",
     title: "Dawn fishing on the Rhône",

@@ -1,5 +1,5 @@
 import type { Account } from "@rtgo/client";
-import { type Game, HOUR, toIso } from "@rtgo/shared";
+import { type Game, HOUR, type Invitation, meaningOf, toIso } from "@rtgo/shared";
 import { answer } from "./answer";
 import { ownBattlefield } from "./battlefield";
 import { GAMES, type ScriptedGame } from "./games";
@@ -34,14 +34,32 @@ async function inviteFriends({ api }: Account, { id }: Game) {
   return (await api.invite({ body: { gameId: id, inviteeIds } })).items;
 }
 
-async function hold(scripted: ScriptedGame, organizer: Account, user: Account, now: number) {
-  const { title, activityType, notes } = scripted;
+async function approveRequests({ api }: Account, { id }: Game) {
+  const { participants } = await api.getGame({ params: { id } });
+  const invitationIds = participants.flatMap(({ invitation }) =>
+    invitation && meaningOf(invitation).awaitsApproval ? invitation.id : [],
+  );
+  if (invitationIds.length > 0)
+    await api.approveRequests({ params: { id }, body: { invitationIds } });
+}
+
+async function takePlaces(team: Team, invitations: Invitation[]) {
+  for (const teammate of Object.values(team)) {
+    const theirs = invitations.find(({ inviteeId }) => inviteeId === teammate.userId);
+    if (theirs) await answer(teammate, theirs, "accepted");
+  }
+}
+
+async function hold(scripted: ScriptedGame, team: Team, user: Account, now: number) {
+  const { title, activityType, notes, places } = scripted;
+  const organizer = team[scripted.organizer];
   const startAt = startOf(scripted, now);
   const game = await organizer.api.createGame({
     body: {
       title,
       activityType,
       notes,
+      places,
       startAt: toIso(startAt),
       timeZone: Intl.DateTimeFormat().resolvedOptions().timeZone,
       battlefieldId: scripted.onBattlefield && (await ownBattlefield(organizer)),
@@ -49,8 +67,11 @@ async function hold(scripted: ScriptedGame, organizer: Account, user: Account, n
   });
   const params = { id: game.id };
   if (!scripted.starts) await organizer.api.startGame({ params });
+  if (scripted.byLink) return;
 
-  const own = (await inviteFriends(organizer, game)).find((each) => each.inviteeId === user.userId);
+  const invitations = await inviteFriends(organizer, game);
+  if (places) await takePlaces(team, invitations);
+  const own = invitations.find((each) => each.inviteeId === user.userId);
   if (own && scripted.answer) await answer(user, own, scripted.answer);
   if (scripted.afterwards === "cancelled") await organizer.api.deleteGame({ params });
   if (scripted.afterwards === "moved") {
@@ -67,9 +88,19 @@ export async function keepSchedule(stage: Stage, team: Team) {
     const game = await currentGame(organizer, scripted, now);
     if (!game) due.push(scripted);
     else if (game.state === "live") await inviteFriends(organizer, game);
+    else if (scripted.byLink) await approveRequests(organizer, game);
   }
   if (due.length === 0) return;
   await asStandInUser(stage, team, async (user) => {
-    for (const scripted of due) await hold(scripted, team[scripted.organizer], user, now);
+    for (const scripted of due) await hold(scripted, team, user, now);
   });
+}
+
+/** The address of the game that is joined by its link. */
+export async function demoLink(stage: Stage, team: Team): Promise<string | undefined> {
+  const scripted = GAMES.find(({ byLink }) => byLink);
+  if (!scripted) return undefined;
+  const organizer = team[scripted.organizer];
+  const game = await currentGame(organizer, scripted, stage.clock.now());
+  return game && (await organizer.api.putGameLink({ params: { id: game.id }, body: {} })).url;
 }

@@ -52,6 +52,7 @@ export function EmailScreen({ navigation, route }: ScreenProps<"Email">) {
       <EmailField
         control={control}
         name="email"
+        autoFocus
         enterKeyHint="next"
         submitBehavior="submit"
         onSubmitEditing={() => setFocus("password")}

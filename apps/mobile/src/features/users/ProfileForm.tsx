@@ -47,6 +47,7 @@ export function ProfileForm({ form, save, onSaved }: ProfileFormState & { onSave
       <FormField
         control={control}
         name="username"
+        autoFocus={!form.formState.defaultValues?.username}
         label={t("users.profile.username")}
         hint={t("users.profile.usernameHint")}
         rule={t("users.profile.usernameInvalid")}
