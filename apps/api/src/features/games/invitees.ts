@@ -24,6 +24,12 @@ export async function viewersOf(ctx: Context, game: GameRow): Promise<UserId[]> 
   return [...organizerOf(game), ...invitees];
 }
 
+/** After a change to the game itself, which also shows in the preview of those who have asked. */
+export async function announceGame(ctx: Context, game: GameRow) {
+  const invitees = await inviteesOf(ctx, game, "onRoster");
+  askToRefresh(ctx, [...organizerOf(game), ...invitees], "games", game.id);
+}
+
 /** The organizer and those concerned always hear of it, and in a small game everyone does. */
 export async function announceRoster(ctx: Context, game: GameRow, concerned: UserId[]) {
   const others = await ctx.db

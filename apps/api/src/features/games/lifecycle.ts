@@ -5,7 +5,7 @@ import type { Job } from "../../core/jobs/job";
 import { sendNotice } from "../notices/send";
 import { forEachGame, inGameTransaction, isLiveAt, lockOwnGame, requireOpen } from "./access";
 import { snapshotBattlefield } from "./battlefield";
-import { viewersOf, inviteesOf } from "./invitees";
+import { announceGame, inviteesOf, viewersOf } from "./invitees";
 import { type GameRow, games } from "./schema";
 
 type StateChange = Pick<GameRow, "state"> & Partial<GameRow>;
@@ -17,7 +17,7 @@ async function moveGame(tx: Context, game: GameRow, change: StateChange) {
     .where(eq(games.id, game.id));
   const userIds = await viewersOf(tx, game);
   tx.publish("gameStateChanged", { gameId: game.id, state: change.state, userIds });
-  askToRefresh(tx, userIds, "games", game.id);
+  await announceGame(tx, game);
 }
 
 async function tellInvitees(tx: Context, game: GameRow, kind: "game_started" | "game_cancelled") {

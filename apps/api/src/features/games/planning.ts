@@ -18,7 +18,7 @@ import { inGameTransaction, lockOwnGame, requireOpen } from "./access";
 import { planOf, requireOwnBattlefield } from "./battlefield";
 import { announceNewPlan } from "./invitations/new-plan";
 import { settleWaitlist } from "./invitations/places";
-import { viewersOf } from "./invitees";
+import { announceGame } from "./invitees";
 import { type GameRow, games } from "./schema";
 
 interface Times {
@@ -108,7 +108,7 @@ export async function revise(
   const after = await planOf(tx, revised);
   if (!Bun.deepEquals(before, after)) await announceNewPlan(tx, revised, before, after);
   if (revised.places !== game.places) await settleWaitlist(tx, revised);
-  askToRefresh(tx, await viewersOf(tx, game), "games", game.id);
+  await announceGame(tx, game);
 }
 
 export function updateGame(
