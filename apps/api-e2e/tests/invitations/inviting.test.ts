@@ -94,7 +94,9 @@ test.each([
     if (how === "block") await one.call("blockUser", { body: { userId: other.id } });
     else await unfriend(one, other);
     expect((await current()).state).toBe(to);
-    expect(await kindsAbout(bo, game.id)).toEqual(["invited"]);
+    // A block clears the blocker's notices from the other.
+    const cleared = how === "block" && one === bo;
+    expect(await kindsAbout(bo, game.id)).toEqual(cleared ? [] : ["invited"]);
   }
 });
 

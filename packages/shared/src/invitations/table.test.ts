@@ -1,5 +1,5 @@
 import { expect, test } from "bun:test";
-import { INVITATION_STATES } from "./states";
+import { INVITATION_STATES, meaningOf, stateOf, statesWhere, toWireState } from "./states";
 import { INVITATION_TABLE, obstacleTo } from "./table";
 
 const usual = {
@@ -28,7 +28,9 @@ test("without the friendship, nobody is invited and nobody comes back from decli
   expect(lostWith({ friends: false })).toEqual([
     "invite from none",
     "invite from removed",
+    "invite from withdrawn_by_link",
     "accept from declined",
+    "acceptLate from declined",
     "undo from declined",
     "askAgain from declined",
   ]);
@@ -43,4 +45,25 @@ test("asking again uses up only itself, and inviting someone who had declined", 
 test("a removed invitee learns of the removal, and not of what became of the game", () => {
   const facts = { ...usual, state: "removed", gameState: "cancelled" };
   expect(obstacleTo("accept", facts)).toBe("invitation_removed");
+});
+
+test("every state is read back from the wire as itself", () => {
+  expect(INVITATION_STATES.map((state) => stateOf(toWireState(state)))).toEqual([
+    ...INVITATION_STATES,
+  ]);
+});
+
+test("only those with a place play, and nobody is told of changes to what they can't see", () => {
+  expect(statesWhere("plays")).toEqual(["accepted"]);
+  expect(statesWhere("seesGame")).toContainValues(statesWhere("toldOfChanges"));
+  expect(statesWhere("seesGame")).toContainValues(statesWhere("toldOfNewStart"));
+});
+
+test("no move of their own shows the game to someone who came by the link", () => {
+  const unseeing = ["none", ...INVITATION_STATES.filter((state) => !meaningOf({ state }).seesGame)];
+  const ownMoves = Object.values(INVITATION_TABLE).filter(
+    ({ by, from }) => by === "invitee" && from.some((state) => unseeing.includes(state)),
+  );
+  expect(ownMoves.map(({ to }) => to)).toEqual(["requested_by_link", "withdrawn_by_link"]);
+  expect(unseeing).toContainValues(["requested_by_link", "withdrawn_by_link"]);
 });
