@@ -6,8 +6,18 @@ import {
   MINUTE,
   SERVER_EVENT_ACCESS,
   type ServerEventName,
+  toIso,
 } from "@rtgo/shared";
-import { eventually, makeLiveGame, serverForTests, setStatus } from "@rtgo/testing";
+import {
+  answerGame,
+  befriend,
+  eventually,
+  makeLiveGame,
+  makeUser,
+  serverForTests,
+  setStatus,
+} from "@rtgo/testing";
+import { holding, putLink } from "../links/support";
 import { useFreePaths } from "./free-paths";
 import { tryGatedPaths } from "./gated-paths";
 import { PLACE, playScene, type Scene, sent } from "./scene";
@@ -94,4 +104,58 @@ describe.each(CASES)("a player whose status is $title", ({ status, runsOut, acce
     expect([...heard].filter((event) => !(event in SERVER_EVENT_ACCESS))).toEqual([]);
     scene.teammateSocket.socket.close();
   });
+});
+
+async function acceptAfter({ teammate, gameId }: Scene, user, body) {
+  await teammate.call("updateGame", { params: { id: gameId }, body });
+  await befriend(teammate, user);
+  await teammate.call("invite", { body: { gameId, inviteeIds: [user.id] } });
+  return answerGame(user, gameId, "accepted");
+}
+
+const NOT_YET_PLAYING = [
+  {
+    who: "waits for a place",
+    refusal: "forbidden",
+    arrive: (scene, user) => acceptAfter(scene, user, { places: 1 }),
+  },
+  {
+    who: "answered late",
+    refusal: "forbidden",
+    arrive: (scene, user) => acceptAfter(scene, user, { answerBy: toIso(server.clock.now()) }),
+  },
+  {
+    who: "asked by the link",
+    refusal: "not_found",
+    arrive: async ({ teammate, gameId }, user) =>
+      user.call("acceptLink", holding(await putLink(teammate, gameId))),
+  },
+];
+/** These need a subscription, and no game. */
+const ACCOUNT_PATHS = ["listFriendStatuses", "uploadMedia"];
+
+describe.each(NOT_YET_PLAYING)("someone who $who", ({ refusal, arrive }) => {
+  test.each(["never", "paid"] as const)(
+    "with status %s asks for free, gets nothing of the live game, and meets no Paywall for it",
+    async (status) => {
+      const scene = await playScene(server);
+      const player = await makeUser(server, "Hopeful");
+      await setStatus(player, status);
+      await arrive(scene, player);
+      const socket = await player.connect();
+
+      const results = await tryGatedPaths({ ...scene, player, socket });
+      const ofGame = results.filter(([path]) => !ACCOUNT_PATHS.includes(path));
+      // Another's game and recordings are not known to exist.
+      const isUnknown = (path) => path === "startGame" || path === "getMedia";
+      expect(ofGame).toEqual(
+        ofGame.map(([path]) => [path, isUnknown(path) ? "not_found" : refusal]),
+      );
+
+      await makeTraffic(scene);
+      await sent(socket, "sharing:off", scene.write());
+      expect(GATED_SERVER_EVENTS.flatMap((event) => socket.received(event))).toEqual([]);
+      for (const each of [socket, scene.socket, scene.teammateSocket]) each.socket.close();
+    },
+  );
 });

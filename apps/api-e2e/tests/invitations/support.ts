@@ -1,4 +1,12 @@
-import { DAY, type GameId, toIso, type UserId } from "@rtgo/shared";
+import {
+  type Answer,
+  DAY,
+  type GameId,
+  type GameInput,
+  type Invitation,
+  toIso,
+  type UserId,
+} from "@rtgo/shared";
 import { invitationOf, makeUser, planGame, type TestServer, type TestUser } from "@rtgo/testing";
 import { sql } from "drizzle-orm";
 
@@ -65,3 +73,48 @@ export const outcomeOf = (call: Promise<unknown>): Promise<string> =>
     () => "ok",
     (error) => error.code,
   );
+
+/** Each invitee's state, or their position on the waiting list, by name. */
+export async function rosterOf(organizer: TestUser, id: GameId) {
+  const { participants } = await organizer.call("getGame", { params: { id } });
+  return Object.fromEntries(
+    participants.map(({ person, state, invitation }) => [
+      person.displayName,
+      invitation?.waitlistPosition ?? state,
+    ]),
+  );
+}
+
+/** Ana's game of two places. Bo and Cy have them, Di and Ed wait, and Fay has not answered. */
+export async function fullGame(server: TestServer, setUp = {}) {
+  const [ana, bo, cy, di, ed, fay] = await makeUsers(server, "Ana", "Bo", "Cy", "Di", "Ed", "Fay");
+  const accepted = [bo, cy, di, ed];
+  const { id } = await planGame(ana, { places: 2, accepted, invited: [fay], ...setUp });
+  const onGame = { params: { id } };
+  return {
+    ana,
+    bo,
+    cy,
+    di,
+    ed,
+    fay,
+    id,
+    onGame,
+    roster: () => rosterOf(ana, id),
+    edit: (body: Partial<GameInput>) => ana.call("updateGame", { ...onGame, body }),
+  };
+}
+
+/** Answers, and gives the way to take that answer back. */
+export async function answerUndoably(user: TestUser, gameId: GameId, answer: Answer) {
+  const { id, version } = await invitationOf(user, gameId);
+  const [params, clientId] = [{ id }, crypto.randomUUID()];
+  await user.call("answerInvitation", { params, body: { answer, version, clientId } });
+  return () => user.call("undoAnswer", { params, body: { answerClientId: clientId } });
+}
+
+export const approve = (organizer: TestUser, id: GameId, asked: Invitation[], letIn?: boolean) =>
+  organizer.call("approveRequests", {
+    params: { id },
+    body: { invitationIds: asked.map((invitation) => invitation.id), letIn },
+  });
