@@ -20,6 +20,7 @@ import {
   useWholeList,
 } from "../../../ui";
 import { ForOrganizer } from "../ForOrganizer";
+import { ShareLinkButton } from "../links/ShareLinkButton";
 import { useGame } from "../use-game";
 import { FriendChoice } from "./FriendChoice";
 import { useInvite } from "./use-invite";
@@ -42,7 +43,8 @@ function FriendPicker({ route, navigation }: ScreenProps<"InviteFriends">) {
   const friendList = useInfiniteQuery(queries.paged("listFriends", ALL_FRIENDS));
   const friends = useWholeList(friendList).map(({ person }) => person);
   const lastGame = useRegulars(gameId, copyOf);
-  const participants = useGame(gameId).data?.participants ?? [];
+  const game = useGame(gameId).data;
+  const participants = game?.participants ?? [];
   const states = new Map(participants.map(({ person, state }) => [person.id, state]));
   const [search, setSearch] = useState("");
   const lastIds = new Set(lastGame?.userIds);
@@ -123,7 +125,7 @@ function FriendPicker({ route, navigation }: ScreenProps<"InviteFriends">) {
 
   const picker = (
     <>
-      <View style={styles.search}>
+      <View style={styles.control}>
         <Field
           hideLabel
           icon={Search}
@@ -160,11 +162,16 @@ function FriendPicker({ route, navigation }: ScreenProps<"InviteFriends">) {
 
   return (
     <Screen scroll={false} footer={footer}>
+      {game && (
+        <View style={styles.control}>
+          <ShareLinkButton game={game} />
+        </View>
+      )}
       <Loaded query={friendList}>{() => (friends.length > 0 ? picker : noFriends)}</Loaded>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  search: { paddingHorizontal: space.lg, paddingVertical: space.sm },
+  control: { paddingHorizontal: space.lg, paddingVertical: space.sm },
 });

@@ -113,7 +113,7 @@ export function ShareLinkSheet({
             )
           }
         </Loaded>
-        {change.error && <Banner tone="danger" message={errorText(change.error)} />}
+        {query.data && change.error && <Banner tone="danger" message={errorText(change.error)} />}
       </View>
       {link && (
         <>
