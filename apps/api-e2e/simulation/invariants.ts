@@ -43,6 +43,10 @@ async function agreesOnTheLiveGame({ liveId }: World, { name, user, phone, devic
   if (state.phase === "locked") {
     same(`${name}'s lock`, truth instanceof Refusal && truth.code, "entitlement_required");
   }
+  if (state.phase === "waiting") {
+    const verdict = user.call("getLiveSnapshot", { params: { id: state.gameId } });
+    same(`${name}'s wait`, await verdict.catch(({ code }: Refusal) => code), "game_not_live");
+  }
   if (state.phase !== "live") {
     return same(
       `${name}'s leftovers`,
@@ -119,7 +123,10 @@ export async function checkStorage(world: World) {
   }
 
   const markers = await rowsOf(world, `select name, deleted_at from markers ${inGame}`);
-  const undone = world.players.flatMap(({ phone }) => phone.account.live.undoneMarkers.getState());
+  const undone = world.players.flatMap(({ phone: { account } }) => [
+    ...account.live.undoneMarkers.getState(),
+    ...account.live.unsentMarkers.store.getState().map(({ payload }) => payload),
+  ]);
   for (const { name } of world.placed) {
     const stored = markers.filter((row) => row.name === name);
     const notRemoved = stored.filter((row) => !row.deleted_at).length;

@@ -1,3 +1,4 @@
+import { ok } from "node:assert";
 import { NoConnection } from "@rtgo/client";
 import { DAY, destination, HOUR, MINUTE, Refusal, SECOND, toIso } from "@rtgo/shared";
 import { entitle, invitationOf, setStatus } from "@rtgo/testing";
@@ -61,6 +62,32 @@ const USER_MOVES: Record<string, Move> = {
     weight: 9,
     inApp: true,
     play: ({ liveId }, { phone }) => void phone.account.live.join(liveId).catch(shrug),
+  },
+  "arrives with no signal and joins": {
+    suits: (actor) => !inGame(actor),
+    weight: 4,
+    inApp: true,
+    async play({ liveId, plannedId, dice }, actor) {
+      actor.device.network.set(false);
+      await actor.kill();
+      await actor.launch();
+      const { live, gate } = actor.phone.account;
+      const id = dice.percent(80) ? liveId : plannedId;
+      const before = live.store.getState();
+      await live.join(id).catch(shrug);
+      const after = live.store.getState();
+      ok(gate.hasAccess() || after.phase === before.phase, `${actor.name} got in without access`);
+    },
+  },
+  "retries what was refused": {
+    suits: inGame,
+    weight: 2,
+    inApp: true,
+    async play(_, { phone }) {
+      const { live, chat } = phone.account;
+      await live.unsentMarkers.retry();
+      for (const { clientId } of chat.outgoing.getState()) await chat.retry(clientId);
+    },
   },
   leaves: { weight: 1, inApp: true, play: (_, { phone }) => phone.account.live.leave() },
   "switches sharing": {
@@ -168,7 +195,7 @@ const SERVER_MOVES: Record<string, Move> = {
   "sees the game moved": {
     weight: 2,
     play({ server, organizer, plannedId, dice }) {
-      const startAt = toIso(server.clock.now() + (3 + dice.below(9)) * DAY);
+      const startAt = toIso(server.clock.now() + dice.pick([HOUR, 2 * HOUR, 3 * DAY, 9 * DAY]));
       return organizer.call("updateGame", { params: { id: plannedId }, body: { startAt } });
     },
   },

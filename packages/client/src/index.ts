@@ -7,6 +7,7 @@ export * from "./client";
 export { changesBetween } from "./common/changes";
 export { isRefusal, isTemporary, NoConnection } from "./common/failures";
 export type { ShownMarker } from "./live/markers";
+export { AccessUnconfirmed, isNearStart } from "./live/offline-join";
 export type { OwnPlace } from "./live/own-place";
 export * from "./entitlements";
 export * from "./games";

@@ -1,8 +1,10 @@
+import { isPlayer } from "@rtgo/shared";
 import { createBattlefields } from "../battlefields/battlefields";
 import { createChat } from "../chat/chat";
 import { createGate } from "../entitlements/gate";
 import { createInvitations } from "../invitations/invitations";
 import { createLinks } from "../links/links";
+import { createKeptGames } from "../live/kept-games";
 import { createLive } from "../live/live";
 import { createMaps } from "../map/maps";
 import { createNotices } from "../notices/notices";
@@ -12,8 +14,17 @@ import type { AccountScope } from "./scope";
 
 /** Builds every feature of a signed-in account. */
 export function composeAccount(scope: AccountScope, options: ClientOptions) {
-  const live = createLive(scope);
+  const keptGames = createKeptGames(scope, ({ invitation }): boolean =>
+    invitation
+      ? invitations.isConfirmedPlayer(invitation) && isPlayer(invitations.shown(invitation))
+      : true,
+  );
+  const live = createLive(scope, {
+    game: keptGames.find,
+    accessLasts: (): boolean | undefined => gate.accessLasts(),
+  });
   const gate = createGate(scope, options.billing);
+  const invitations = createInvitations(scope, live);
   const chat = createChat(scope, live, options.recordings);
   gate.onAccessChange((has) => {
     if (has) return void live.regainAccess();
@@ -27,8 +38,9 @@ export function composeAccount(scope: AccountScope, options: ClientOptions) {
     ...scope,
     live,
     gate,
-    invitations: createInvitations(scope, live),
     links: createLinks(scope),
+    keptGames,
+    invitations,
     notices: createNotices(scope, options.notifier ?? createLocalNotifier(scope)),
     chat,
     battlefields: createBattlefields(scope),

@@ -1,5 +1,5 @@
 import { type User, type UserId, userSchema } from "@rtgo/shared";
-import type { QueryClient } from "@tanstack/react-query";
+import type { QueryClient, QueryKey } from "@tanstack/react-query";
 import type { z } from "zod";
 import type { StoreApi } from "zustand/vanilla";
 import { watchFailedReads } from "../cache/failed-reads";
@@ -32,6 +32,8 @@ export interface AccountScope {
   outbox: Outbox;
   queryClient: QueryClient;
   queries: Queries;
+  /** Names the answers that a full cache drops last, the most needed first. */
+  keepLongest(keys: () => QueryKey[]): void;
   /** This account's storage, already loaded. */
   records: Records;
   /** A store whose whole state survives a killed app. */
@@ -73,7 +75,7 @@ export function openScope(options: ScopeOptions) {
   const queryClient = createQueryClient();
   const queries = createQueries(api, queryClient);
   const refresher = createRefresher(queryClient, clock);
-  const stopPersisting = persistQueries(queryClient, records);
+  const { stop: stopPersisting, keepLongest } = persistQueries(queryClient, records);
   void records.write(PROFILE_RECORD, options.user);
   const user = createKeptStore(records, PROFILE_RECORD, userSchema, options.user);
 
@@ -113,6 +115,7 @@ export function openScope(options: ScopeOptions) {
     outbox,
     queryClient,
     queries,
+    keepLongest,
     records,
     keptStore: (name, schema, initial) => createKeptStore(records, name, schema, initial),
     report,

@@ -1,5 +1,5 @@
 import { type Endpoint, type EndpointName, ENDPOINTS } from "@rtgo/shared";
-import type { Query, QueryClient, QueryKey } from "@tanstack/react-query";
+import { hashKey, type Query, type QueryClient, type QueryKey } from "@tanstack/react-query";
 import { z } from "zod";
 import type { Records } from "../storage/records";
 import { isWithdrawn } from "./failed-reads";
@@ -28,7 +28,7 @@ function schemaOf([name, shape]: QueryKey) {
 }
 
 /** Fills the cache from storage, and stores each answer from then on, one record a query. */
-export function persistQueries(queryClient: QueryClient, records: Records): () => void {
+export function persistQueries(queryClient: QueryClient, records: Records) {
   const restored = records.names(CACHE_PREFIX).flatMap((name) => {
     const record = records.read(name, recordSchema);
     const parsed = record && schemaOf(record.key)?.safeParse(record.data);
@@ -45,6 +45,14 @@ export function persistQueries(queryClient: QueryClient, records: Records): () =
 
   const oldestFirst = new Set(restored.map(({ name }) => name));
 
+  let keptLongest = (): QueryKey[] => [];
+
+  function inOrderOfEviction() {
+    const needed = keptLongest().map((key) => CACHE_PREFIX + hashKey(key));
+    const others = [...oldestFirst].filter((name) => !needed.includes(name));
+    return [...others, ...needed.reverse().filter((name) => oldestFirst.has(name))];
+  }
+
   function forget(name: string) {
     oldestFirst.delete(name);
     void records.remove(name);
@@ -56,14 +64,15 @@ export function persistQueries(queryClient: QueryClient, records: Records): () =
     void records.write(name, { key: queryKey, updatedAt: state.dataUpdatedAt, data: state.data });
     if (records.sizeOf(name) > MAX_CHARACTERS) return forget(name);
     let total = [...oldestFirst].reduce((sum, each) => sum + records.sizeOf(each), 0);
-    for (const oldest of oldestFirst) {
+    if (total <= MAX_CHARACTERS) return;
+    for (const oldest of inOrderOfEviction()) {
       if (total <= MAX_CHARACTERS) break;
       total -= records.sizeOf(oldest);
       forget(oldest);
     }
   }
 
-  return queryClient.getQueryCache().subscribe((event) => {
+  const stop = queryClient.getQueryCache().subscribe((event) => {
     const name = CACHE_PREFIX + event.query.queryHash;
     if (event.type === "removed") return forget(name);
     if (event.type !== "updated") return;
@@ -71,4 +80,5 @@ export function persistQueries(queryClient: QueryClient, records: Records): () =
     if (action.type === "success" && schemaOf(query.queryKey)) keep(name, query);
     if (action.type === "error" && isWithdrawn(action.error)) forget(name);
   });
+  return { stop, keepLongest: (keys: () => QueryKey[]) => void (keptLongest = keys) };
 }

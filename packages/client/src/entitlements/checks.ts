@@ -32,6 +32,7 @@ export function startChecks(
   async function checkNow() {
     if (closed) return;
     lastCheckAt = clock.now();
+    knownAccess.noteTime();
     planNext();
     await checkout.activate();
     await knownAccess.learn(scope.api.getEntitlement);

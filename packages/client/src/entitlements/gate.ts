@@ -41,6 +41,8 @@ export function createGate(scope: AccountScope, storeBilling?: Billing) {
     /** The last result, or undefined before the first. */
     hasAccess: (): boolean | undefined => knownAccess.store.getState().entitlement?.active,
 
+    accessLasts: knownAccess.accessLasts,
+
     onAccessChange: (listener: (hasAccess: boolean) => void) =>
       knownAccess.store.subscribe(({ entitlement }, before) => {
         if (entitlement && entitlement.active !== before.entitlement?.active) {

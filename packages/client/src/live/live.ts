@@ -2,11 +2,14 @@ import { autoEndOf, type GameId, gameIdSchema, type LiveSnapshot, Refusal } from
 import { z } from "zod";
 import type { AccountScope } from "../account/scope";
 import { createHooks } from "../common/hooks";
+import { isRefusal } from "../common/failures";
 import { createFeed } from "./feed";
+import { createJoining, type Kept } from "./joining";
 import { createMarkers } from "./markers";
 import { createOwnPlace } from "./own-place";
 import { createSharing } from "./sharing";
 import {
+  followsGame,
   IDLE,
   interruptionOf,
   isJoined,
@@ -24,10 +27,11 @@ const MAX_REMEMBERED_GAMES = 20;
 const playedIn = (state: LiveState) => (state.phase === "live" ? state.gameId : null);
 const sharedWith = (state: LiveState) =>
   state.phase === "live" && state.wantsSharing ? state.gameId : null;
-const autoEndAt = (state: LiveState) => autoEndOf(isJoined(state) ? state.liveStartedAt : null);
+const autoEndAt = (state: LiveState) =>
+  state.phase === "waiting" ? state.until : autoEndOf(isJoined(state) ? state.liveStartedAt : null);
 
 /** The one game that this phone has joined. It goes on with no screen, and after a cold start. */
-export function createLive(scope: AccountScope) {
+export function createLive(scope: AccountScope, kept: Kept) {
   const { clock, connection, device, report, userId } = scope;
   const store = scope.keptStore("live/game", liveStateSchema, IDLE);
   const state = store.getState;
@@ -47,14 +51,28 @@ export function createLive(scope: AccountScope) {
     },
   });
   const feed = createFeed(scope, {
-    target: () => (isJoined(state()) ? state().gameId : null),
+    target: () => (followsGame(state()) && !hasWaitedTooLong() ? state().gameId : null),
     onSnapshot: enterGame,
     onSubscribed: (gameId) => void joined.run(gameId),
     handleRefusal,
   });
+  const joining = createJoining(scope, {
+    ...feed,
+    kept,
+    handleRefusal,
+    wantsSharing: (gameId) => !sharingOffIn.getState().includes(gameId),
+    onOpened(event, players) {
+      if (playedIn(state()) === event.gameId) return;
+      stopSharingBy(event);
+      for (const player of players) team.add(player);
+      void askPermissionOnce();
+    },
+  });
+  const hasWaitedTooLong = () => state().phase === "waiting" && clock.now() >= autoEndAt(state());
   let applied = Promise.resolve();
   let cancelAutoEnd = () => {};
   let latestChoice = 0;
+  let isAsking = false;
   let disposed = false;
 
   function forgetTeam() {
@@ -67,6 +85,7 @@ export function createLive(scope: AccountScope) {
     const after = nextState(before, event);
     if (after === before || disposed) return;
     store.setState(after, true);
+    joining.note(after);
 
     const left = playedIn(before);
     if (left && left !== playedIn(after)) {
@@ -96,6 +115,8 @@ export function createLive(scope: AccountScope) {
   }
 
   function handleRefusal(gameId: GameId, error: unknown) {
+    const isEarly = isRefusal(error, "game_not_live") && state().phase === "waiting";
+    if (isEarly) return true;
     const type = error instanceof Refusal && interruptionOf(error);
     if (type) dispatch({ type, gameId });
     return Boolean(type);
@@ -103,6 +124,7 @@ export function createLive(scope: AccountScope) {
 
   // The server is asked first, since it may be the phone's clock that is wrong.
   async function endIfOverdue() {
+    if (hasWaitedTooLong()) return dispatch({ type: "left" });
     const isOverdue = () => clock.now() >= autoEndAt(state());
     if (isOverdue()) await feed.sync();
     const { gameId } = state();
@@ -112,13 +134,25 @@ export function createLive(scope: AccountScope) {
 
   function watchAutoEnd() {
     cancelAutoEnd();
-    if (!isJoined(state()) || disposed) return;
+    if (!followsGame(state()) || disposed) return;
     cancelAutoEnd = clock.after(autoEndAt(state()) - clock.now(), () => void endIfOverdue());
   }
 
   async function askPermission() {
     await device.location.askForeground();
     await sharing.update();
+  }
+
+  /** The map opens behind the system's question. */
+  async function askPermissionOnce() {
+    await applied;
+    const needsPlace = sharedWith(state()) || state().phase === "waiting";
+    if (isAsking || !needsPlace || sharing.store.getState().permission?.foreground !== "unasked")
+      return;
+    isAsking = true;
+    askPermission()
+      .catch(report)
+      .finally(() => (isAsking = false));
   }
 
   function rememberSharing(gameId: GameId, on: boolean) {
@@ -159,6 +193,8 @@ export function createLive(scope: AccountScope) {
   const regainAccess = async () => void (state().phase === "locked" && (await feed.sync()));
   connection.on("refresh", ({ topic, gameId }) => {
     if (topic === "entitlement") void regainAccess();
+    const mayHaveStarted = topic === "games" && state().phase === "waiting";
+    if (mayHaveStarted && device.foreground.current()) void feed.sync();
     if (topic === "erasure" && gameId === playedIn(state())) void feed.sync();
   });
 
@@ -186,27 +222,26 @@ export function createLive(scope: AccountScope) {
     markers: markers.shown,
     /** Marker changes that the server refused. Whoever shows them empties it. */
     undoneMarkers: markers.undone,
+    /** Marker changes in this game that were refused for want of access. */
+    unsentMarkers: markers.unsent,
     sharing: sharing.store,
     ownPlace: createOwnPlace(scope, () => sharing.store.getState().on),
     /** Runs each time the socket has entered the game's room. Events before it were missed. */
     onJoined: joined.add,
 
     /**
-     * Starts sharing, unless it was turned off there, and leaves any other game. Throws a `Refusal` or `NoConnection`, except for
-     * the game that is already joined, which opens with no signal.
+     * Starts sharing, unless it was turned off there, and leaves any other game. Throws a `Refusal`,
+     * or `NoConnection` for a game that can't be opened from what the phone has kept.
      * `mayShare` is asked before sharing starts, and a no joins with it off.
      */
     async join(gameId: GameId, mayShare?: () => Promise<boolean>) {
       const choice = ++latestChoice;
-      const isBack = isJoined(state()) && state().gameId === gameId;
+      const isBack = followsGame(state()) && state().gameId === gameId;
       const startsSharing = !isBack && !sharingOffIn.getState().includes(gameId);
       if (startsSharing && mayShare && !(await mayShare())) rememberSharing(gameId, false);
-      if (playedIn(state()) !== gameId) await feed.enter(gameId, () => choice === latestChoice);
-      await applied;
-      // The map opens behind the system's question.
-      if (sharing.store.getState().permission?.foreground === "unasked" && sharedWith(state())) {
-        askPermission().catch(report);
-      }
+      const isWanted = () => choice === latestChoice;
+      if (playedIn(state()) !== gameId) await joining.join(gameId, isWanted);
+      await askPermissionOnce();
     },
     /** Stops sharing and forgets the game, or an `over` notice. The invitation stays as it is. */
     leave,

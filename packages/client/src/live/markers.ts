@@ -57,6 +57,8 @@ const undoneSchema = z.object({
   error: errorSchema,
 });
 
+const heldSchema = z.object({ clientId: z.string(), payload: changeSchema });
+
 const keyOf = (marker: Pick<LiveMarker, "creatorId" | "clientId">) =>
   `${marker.creatorId}/${marker.clientId}`;
 
@@ -65,6 +67,8 @@ export function createMarkers(scope: AccountScope, liveGameId: () => GameId | nu
   const { connection, userId } = scope;
   const confirmed = scope.keptStore("live/markers", z.array(liveMarkerSchema), []);
   const undone = scope.keptStore("live/undone", z.array(undoneSchema), []);
+  // Refused for want of access, and kept until the user sends them again or gives them up.
+  const held = scope.keptStore("live/held", z.array(heldSchema), []);
   const shown = createStore<readonly ShownMarker[]>(() => []);
   // A late ack or a reordered event must not bring a removed marker back.
   const removed = new Set<string>();
@@ -102,7 +106,39 @@ export function createMarkers(scope: AccountScope, liveGameId: () => GameId | nu
           if (!isGoneAlready) throw error;
         });
       forget(key);
+    } else if (held.getState().some((each) => each.payload.key === key)) {
+      // Its "add" may have arrived before access ran out.
+      hold({ clientId, payload });
     }
+  }
+
+  function hold({ clientId, payload }: z.infer<typeof heldSchema>) {
+    const others = held.getState().filter((each) => each.payload.key !== payload.key);
+    held.setState([...others, { clientId, payload }], true);
+  }
+
+  const idOf = (key: string) =>
+    confirmed.getState().find((each) => keyOf(each) === key)?.id ?? null;
+
+  function reset(markers: LiveMarker[]) {
+    confirmed.setState(
+      markers.filter((marker) => !removed.has(keyOf(marker))),
+      true,
+    );
+    if (!liveGameId()) return;
+    const isStillToDo = ({ gameId, action, key }: Change) =>
+      gameId === liveGameId() && (action === "remove") === Boolean(idOf(key));
+    held.setState((changes) => changes.filter(({ payload }) => isStillToDo(payload)), true);
+  }
+
+  async function retryHeld() {
+    const queued = held.getState().map(({ clientId, payload }) => {
+      const again =
+        payload.action === "add" ? payload : { ...payload, markerId: idOf(payload.key) };
+      return queue.add(again, clientId);
+    });
+    held.setState([], true);
+    await Promise.all(queued);
   }
 
   const queue = scope.outbox.register({
@@ -110,8 +146,11 @@ export function createMarkers(scope: AccountScope, liveGameId: () => GameId | nu
     schema: changeSchema,
     send,
     replaces: (newer, older) => newer.key === older.key,
-    onRefused: ({ payload: { action, name } }, { body: error }) =>
-      undone.setState((earlier) => [...earlier, { action, name, error }], true),
+    onRefused(item, { body: error }) {
+      if (error.code === "entitlement_required") return hold(item);
+      const { action, name } = item.payload;
+      undone.setState((earlier) => [...earlier, { action, name, error }], true);
+    },
   });
 
   function show() {
@@ -150,18 +189,15 @@ export function createMarkers(scope: AccountScope, liveGameId: () => GameId | nu
     shown,
     undone,
     receive,
-    reset: (markers: LiveMarker[]) =>
-      confirmed.setState(
-        markers.filter((marker) => !removed.has(keyOf(marker))),
-        true,
-      ),
+    reset,
+    unsent: { store: held, retry: retryHeld, discard: () => held.setState([], true) },
     add: (draft: MarkerDraft) => add(draft),
     /** Answers the way to undo it. */
     async remove(key: string) {
       const gameId = liveGameId();
       const marker = shown.getState().find((each) => each.key === key);
       if (!gameId || !marker) return undefined;
-      const markerId = confirmed.getState().find((each) => keyOf(each) === key)?.id ?? null;
+      const markerId = idOf(key);
       await queue.add({ action: "remove", gameId, key, name: marker.name, markerId });
       return () => add({ ...marker, restores: markerId ?? undefined }, marker.creatorId);
     },

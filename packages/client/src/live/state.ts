@@ -9,8 +9,12 @@ const joinedSchema = z.object({
   wantsSharing: z.boolean(),
 });
 
+const waitingSchema = joinedSchema.omit({ liveStartedAt: true }).extend({ until: z.number() });
+
 export const liveStateSchema = z.discriminatedUnion("phase", [
   z.object({ phase: z.literal("idle"), gameId: z.null() }),
+  /** Opened with no signal near the start. Nothing is recorded until the server admits the player. */
+  waitingSchema.extend({ phase: z.literal("waiting") }),
   joinedSchema.extend({ phase: z.literal("live") }),
   /** Access ran out. The game resumes when it returns. */
   joinedSchema.extend({ phase: z.literal("locked") }),
@@ -25,11 +29,15 @@ export type Interruption = "ended" | "removed" | "accessLost";
 
 export type LiveEvent =
   | ({ type: "joined" } & z.infer<typeof joinedSchema>)
+  | ({ type: "arrived" } & z.infer<typeof waitingSchema>)
   | { type: Interruption; gameId: GameId }
   | { type: "sharingChosen"; on: boolean }
   | { type: "left" };
 
 export const isJoined = (state: LiveState) => state.phase === "live" || state.phase === "locked";
+
+/** Whether the phone is in a game or waits to be, and so asks the server about it. */
+export const followsGame = (state: LiveState) => isJoined(state) || state.phase === "waiting";
 
 /** The whole life of a live game on the phone. An event that doesn't apply changes nothing. */
 export function nextState(state: LiveState, event: LiveEvent): LiveState {
@@ -41,14 +49,20 @@ export function nextState(state: LiveState, event: LiveEvent): LiveState {
       }
       return { phase: "live", gameId, organizerId, liveStartedAt, wantsSharing };
     }
+    case "arrived": {
+      const { gameId, organizerId, until, wantsSharing } = event;
+      if (isJoined(state) && state.gameId === gameId) return state;
+      return { phase: "waiting", gameId, organizerId, until, wantsSharing };
+    }
     case "sharingChosen":
-      return isJoined(state) ? { ...state, wantsSharing: event.on } : state;
+      return followsGame(state) ? { ...state, wantsSharing: event.on } : state;
     case "accessLost":
+      if (state.phase === "waiting" && state.gameId === event.gameId) return IDLE;
       if (state.phase !== "live" || state.gameId !== event.gameId) return state;
       return { ...state, phase: "locked" };
     case "ended":
     case "removed":
-      if (!isJoined(state) || state.gameId !== event.gameId) return state;
+      if (!followsGame(state) || state.gameId !== event.gameId) return state;
       return { phase: "over", gameId: event.gameId, why: event.type };
     case "left":
       return IDLE;

@@ -3,7 +3,7 @@ import type { QueryClient } from "@tanstack/react-query";
 
 interface Listeners {
   onGames(games: Game[]): void;
-  onBattlefield(gameId: GameId, battlefield: GameBattlefield | null): void;
+  onBattlefield?(gameId: GameId, battlefield: GameBattlefield | null): void;
 }
 
 /** Tells of each game and battlefield that the app fetches, at the cost of no call of its own. */
@@ -13,7 +13,7 @@ export const watchGames = (queryClient: QueryClient, { onGames, onBattlefield }:
     const [name, shape, input] = event.query.queryKey;
     const { data } = event.query.state;
     if (name === "getGame") onGames([data]);
-    if (name === "getGameBattlefield") onBattlefield(input.params.id, data.battlefield);
+    if (name === "getGameBattlefield") onBattlefield?.(input.params.id, data.battlefield);
     if (name === "listGames") {
       const pages: Page<Game>[] = shape === "paged" ? data.pages : [data];
       onGames(pages.flatMap(({ items }) => items));

@@ -50,7 +50,8 @@ export function Delivery({ message }: { message: OutgoingMessage }) {
             {t("chat.notSent")}
           </Text>
         </View>
-        {failure !== "unavailable" && (
+        {/* Chat opens only with access, so a refusal for want of it no longer holds. */}
+        {failure !== "unavailable" && failure !== "entitlement_required" && (
           <Text variant="caption" color="mutedText">
             {unreachable
               ? t("chat.unreachable")

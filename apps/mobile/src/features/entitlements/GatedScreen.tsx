@@ -1,6 +1,6 @@
 import { useIsFocused, useNavigation } from "@react-navigation/native";
 import { isRefusal, mayBuy } from "@rtgo/client";
-import type { GameId } from "@rtgo/shared";
+import { type GameId, gameIdSchema } from "@rtgo/shared";
 import { useQuery } from "@tanstack/react-query";
 import CircleOff from "lucide-react-native/icons/circle-off";
 import Lock from "lucide-react-native/icons/lock";
@@ -24,7 +24,22 @@ export function GatedScreen({ intent, children }: { intent: GameIntent; children
   const active = useEntitlement()?.active;
   if (active && !hadAccess) setHadAccess(true);
   useEffect(() => void gate.check(), [gate]);
+  if (!gameIdSchema.safeParse(intent.gameId).success) return <BrokenLink />;
   return locked ? <LockedScreen intent={intent} lostHere={hadAccess} /> : children;
+}
+
+function BrokenLink() {
+  const { t } = useTranslation();
+  const errorText = useErrorText();
+  return (
+    <Screen>
+      <EmptyState
+        icon={CircleOff}
+        title={t("entitlements.lost.cannotOpen")}
+        message={errorText({ code: "not_found" })}
+      />
+    </Screen>
+  );
 }
 
 /** Why the game could not be entered even with access, if the server knows of a reason. */

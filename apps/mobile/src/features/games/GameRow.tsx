@@ -12,6 +12,7 @@ import { WaitingChip } from "./invitations/WaitingChip";
 import { JoinButton } from "./JoinButton";
 import { wordMeeting } from "./meeting-text";
 import { PhaseChip } from "./PhaseChip";
+import { useMayJoin } from "./use-may-join";
 
 interface GameRowProps {
   entry: AgendaEntry;
@@ -27,6 +28,7 @@ export function GameRow({ entry: { game, invitation }, agenda, now }: GameRowPro
   const [clashing] = isOpen(phase) && isPlayer(invitation) ? clashesWith(game, agenda, now) : [];
   const where = [formatSpan(game), game.battlefield?.name].filter(Boolean).join(" · ");
   const meeting = isOpen(phase) && wordMeeting(game, t);
+  const mayJoin = useMayJoin(game, now);
   return (
     <View testID={`game-${game.id}`}>
       <ListRow
@@ -52,7 +54,7 @@ export function GameRow({ entry: { game, invitation }, agenda, now }: GameRowPro
           </ChipRow>
         </View>
       </ListRow>
-      {phase === "live" && isPlayer(invitation) && (
+      {mayJoin && isPlayer(invitation) && (
         <View style={styles.join}>
           <JoinButton game={game} />
         </View>

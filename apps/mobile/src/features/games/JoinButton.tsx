@@ -12,7 +12,7 @@ export function JoinButton({ game }: { game: Game }) {
   const locked = useLocked();
   return (
     <Button
-      label={t("games.join")}
+      label={t(game.state === "live" ? "games.join" : "live.waiting.open")}
       variant="success"
       icon={locked ? Lock : Radio}
       accessibilityHint={locked ? t("entitlements.locked") : undefined}

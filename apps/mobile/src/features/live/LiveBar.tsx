@@ -19,6 +19,7 @@ import { useStopSharing } from "./use-stop-sharing";
 
 interface LiveBarProps {
   gameId: GameId;
+  waiting: boolean;
   teamSize: number;
   compassOn: boolean;
   onOpen(sheet: OpenSheet): void;
@@ -27,6 +28,7 @@ interface LiveBarProps {
 
 export const LiveBar = memo(function LiveBar({
   gameId,
+  waiting,
   teamSize,
   compassOn,
   onOpen,
@@ -49,6 +51,14 @@ export const LiveBar = memo(function LiveBar({
     if (!live.sharing.getState().on) toast({ message: t("live.location.viewOnlyMessage") });
   }
 
+  const compass = {
+    icon: Compass,
+    label: t("live.compass"),
+    fill: compassOn ? "accent" : undefined,
+    onPress: compassOn ? onCloseCompass : () => onOpen({ kind: "targets" }),
+  } as const;
+  if (waiting) return <MapBar buttons={[compass]} />;
+
   return (
     <MapBar
       buttons={[
@@ -64,12 +74,7 @@ export const LiveBar = memo(function LiveBar({
           onPress: () =>
             gate({ to: "chat", gameId }, () => navigation.navigate("Chat", { gameId })),
         },
-        {
-          icon: Compass,
-          label: t("live.compass"),
-          fill: compassOn ? "accent" : undefined,
-          onPress: compassOn ? onCloseCompass : () => onOpen({ kind: "targets" }),
-        },
+        compass,
         {
           icon: sharing ? Radio : RadioOff,
           label: t(sharing ? "live.sharing.on" : "live.sharing.off"),

@@ -12,7 +12,7 @@ import type { LiveCamera } from "./live-camera";
 
 interface LiveButtonsProps {
   view: LiveCamera;
-  onAddMarker(at: LatLng): void;
+  onAddMarker?(at: LatLng): void;
 }
 
 const SLOW_FIX_MS = SECOND;
@@ -32,20 +32,29 @@ export const LiveButtons = memo(function LiveButtons({ view, onAddMarker }: Live
     else toast({ message: t(denied ? "live.location.needed" : "live.location.unknown") });
   }
 
+  const hasMovingPin = () =>
+    live.store.getState().phase === "waiting"
+      ? live.ownPlace.store.getState().fix
+      : live.sharing.getState().on && live.positions.getState()[userId];
+
   function toggleFollowing() {
     if (followingMe) view.release();
-    else if (live.sharing.getState().on && live.positions.getState()[userId]) view.follow(userId);
+    else if (hasMovingPin()) view.follow(userId);
     else withOwnPlace((center) => view.move({ center })).catch(report);
   }
 
   // For those who can't long-press: in mittens, or with a screen reader.
-  const markHere = () => withOwnPlace(onAddMarker).catch(report);
+  const markHere = onAddMarker && {
+    icon: MapPinPlus,
+    label: t("live.marker.add"),
+    onPress: () => withOwnPlace(onAddMarker).catch(report),
+  };
 
   return (
     <MapButtons
       onCamera={view.move}
       actions={[
-        { icon: MapPinPlus, label: t("live.marker.add"), onPress: markHere },
+        ...(markHere ? [markHere] : []),
         {
           icon: LocateFixed,
           label: t("live.followMe"),

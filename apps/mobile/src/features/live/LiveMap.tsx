@@ -14,6 +14,7 @@ import { LiveSheet, type OpenSheet, type Target } from "./LiveSheet";
 import { LocationBanner } from "./LocationBanner";
 import { OtherPhoneBanner } from "./OtherPhoneBanner";
 import { isPlaced } from "./team";
+import { UnsentMarkersBanner } from "./UnsentMarkersBanner";
 import { useBackgroundAsk } from "./use-background-ask";
 import { useCompassAim } from "./use-compass-aim";
 import { useLiveCamera } from "./use-live-camera";
@@ -21,8 +22,16 @@ import { useGameGround } from "./use-game-ground";
 import { SPOT_PIN_ID, useLiveScene } from "./use-live-scene";
 import { useOwnPlace } from "./use-own-place";
 import { useTeam } from "./use-team";
+import { WaitingBanner } from "./WaitingBanner";
 
-export function LiveMap({ gameId, organizerId }: { gameId: GameId; organizerId: UserId }) {
+interface LiveMapProps {
+  gameId: GameId;
+  organizerId: UserId;
+  /** Before the server has admitted the player: only the battlefield, their place and the compass. */
+  waiting: boolean;
+}
+
+export function LiveMap({ gameId, organizerId, waiting }: LiveMapProps) {
   const gate = useGate();
   useScreenAwake(useIsFocused());
   useBackgroundAsk();
@@ -30,7 +39,7 @@ export function LiveMap({ gameId, organizerId }: { gameId: GameId; organizerId: 
   const [target, setTarget] = useState<Target>();
 
   const { features, ground } = useGameGround(gameId);
-  const { team, now } = useTeam();
+  const { team, now } = useTeam(waiting);
   const placed = team.filter(isPlaced);
   const view = useLiveCamera(placed, ground);
   const camera = useStore(view.store, (state) => state.camera);
@@ -41,13 +50,17 @@ export function LiveMap({ gameId, organizerId }: { gameId: GameId; organizerId: 
 
   // The screen renders on every frame of positions. With these kept, its buttons don't.
   const closeCompass = useCallback(() => setTarget(undefined), []);
-  const chooseSpot = useCallback((at: LatLng) => {
-    vibrate("tap");
-    setSheet({ kind: "newMarker", at });
-  }, []);
+  const chooseSpot = useCallback(
+    (at: LatLng) => {
+      vibrate("tap");
+      if (waiting) setTarget({ spot: at });
+      else setSheet({ kind: "newMarker", at });
+    },
+    [waiting],
+  );
 
   const aim = useCompassAim(target, { placed, places, now }, closeCompass);
-  const own = useOwnPlace(Boolean(sheet ?? aim));
+  const own = useOwnPlace(waiting || Boolean(sheet ?? aim));
 
   function pointCompass(at: Target) {
     setSheet(undefined);
@@ -56,6 +69,7 @@ export function LiveMap({ gameId, organizerId }: { gameId: GameId; organizerId: 
 
   return (
     <>
+      {waiting ? <WaitingBanner /> : <UnsentMarkersBanner gameId={gameId} />}
       <LocationBanner />
       <OtherPhoneBanner me={team.find(({ isMe }) => isMe)} />
       {/* Above the map, where no toast covers it. */}
@@ -74,10 +88,11 @@ export function LiveMap({ gameId, organizerId }: { gameId: GameId; organizerId: 
           pinId === SPOT_PIN_ID && spot ? chooseSpot(spot) : setSheet({ kind: "pin", pinId })
         }
       >
-        <LiveButtons view={view} onAddMarker={chooseSpot} />
+        <LiveButtons view={view} onAddMarker={waiting ? undefined : chooseSpot} />
       </SceneMap>
       <LiveBar
         gameId={gameId}
+        waiting={waiting}
         teamSize={team.length}
         compassOn={Boolean(aim)}
         onOpen={setSheet}

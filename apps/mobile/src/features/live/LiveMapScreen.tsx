@@ -1,8 +1,9 @@
 import { useIsFocused, useNavigation } from "@react-navigation/native";
-import { isRefusal } from "@rtgo/client";
+import { AccessUnconfirmed, isRefusal, NoConnection } from "@rtgo/client";
 import type { GameId } from "@rtgo/shared";
 import { useMutation, useQuery } from "@tanstack/react-query";
 import CircleStop from "lucide-react-native/icons/circle-stop";
+import WifiOff from "lucide-react-native/icons/wifi-off";
 import { useEffect, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useStore } from "zustand";
@@ -40,7 +41,7 @@ function Joining({ gameId }: { gameId: GameId }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const errorText = useErrorText();
-  const { live, report } = useAccount();
+  const { live, connection, report } = useAccount();
   const state = useStore(live.store, (now) => (now.gameId === gameId ? now : undefined));
   const consent = useSharingConsent(gameId);
   const {
@@ -49,6 +50,11 @@ function Joining({ gameId }: { gameId: GameId }) {
     isSuccess,
   } = useMutation({ mutationFn: (id: GameId) => live.join(id, consent.beforeJoining) });
   useEffect(() => join(gameId), [join, gameId]);
+  const lacksSignal = error instanceof NoConnection;
+  useEffect(
+    () => (lacksSignal ? connection.onConnected(() => join(gameId)) : undefined),
+    [lacksSignal, connection, join, gameId],
+  );
 
   // Once the ending has been seen here, no strip needs to tell it again.
   const [ending, setEnding] = useState<"ended" | "removed">();
@@ -62,7 +68,10 @@ function Joining({ gameId }: { gameId: GameId }) {
     label: t("live.over.back"),
     onPress: () => navigation.navigate("Home", { screen: "Games" }, { pop: true }),
   };
-  if (state?.phase === "live") return <LiveMap gameId={gameId} organizerId={state.organizerId} />;
+  if (state?.phase === "live" || state?.phase === "waiting") {
+    const waiting = state.phase === "waiting";
+    return <LiveMap gameId={gameId} organizerId={state.organizerId} waiting={waiting} />;
+  }
   if (ending) {
     const message = t("live.over.sharingStopped");
     return (
@@ -78,6 +87,16 @@ function Joining({ gameId }: { gameId: GameId }) {
     isRefusal(error, "game_over", "game_not_live", "not_found", "forbidden", "invitation_removed")
   ) {
     return <EmptyState icon={CircleStop} title={errorText(error)} action={toGames} />;
+  }
+  if (error instanceof AccessUnconfirmed) {
+    return (
+      <EmptyState
+        icon={WifiOff}
+        title={t("live.unconfirmed.title")}
+        message={t("live.unconfirmed.message")}
+        action={{ label: t("common.retry"), onPress: () => join(gameId) }}
+      />
+    );
   }
   if (error) return <ErrorState error={error} onRetry={() => join(gameId)} />;
   if (!isSuccess || state) return <LoadingState />;

@@ -1,5 +1,6 @@
 import { NavigationContainerRefContext, useNavigation } from "@react-navigation/native";
 import CircleStop from "lucide-react-native/icons/circle-stop";
+import Clock from "lucide-react-native/icons/clock";
 import Radio from "lucide-react-native/icons/radio";
 import { use, useCallback, useSyncExternalStore } from "react";
 import { useTranslation } from "react-i18next";
@@ -34,6 +35,17 @@ export function LiveStrip() {
         icon={CircleStop}
         message={t("live.over.strip", { why: t(`live.over.${state.why}`) })}
         action={{ label: t("common.dismiss"), onPress: () => live.leave().catch(report) }}
+      />
+    );
+  }
+  if (state.phase === "waiting" && !onLiveMap) {
+    return (
+      <Strip
+        fill="accent"
+        icon={Clock}
+        message={t("live.waiting.strip")}
+        onPress={() => navigation.navigate("LiveMap", { gameId: state.gameId }, { pop: true })}
+        action={{ label: t("live.sharing.stop"), onPress: () => live.leave().catch(report) }}
       />
     );
   }

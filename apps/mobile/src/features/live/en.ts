@@ -13,6 +13,18 @@ export const live = {
   followMe: "Follow my position",
   join: "Join live",
   notJoined: "You’ve left this live map",
+  waiting: {
+    open: "Open the map",
+    noSignal: "No signal to join yet",
+    notStarted: "The game hasn’t started yet",
+    message: "Nothing is recorded or shared. The app joins by itself when it can.",
+    strip: "Waiting to join the game",
+  },
+  unconfirmed: {
+    title: "Your access needs checking",
+    message:
+      "It has run out since this phone last had signal. If it was renewed, the game opens as soon as you have signal.",
+  },
   sharing: {
     on: "Sharing on",
     off: "Sharing off",
@@ -94,6 +106,10 @@ export const live = {
     undo: "Undo",
     placedBy: "Placed by {{name}}",
     placedByYou: "Placed by you",
+    unsent: "Not sent: {{names}}",
+    unsentRemoval: "removing “{{name}}”",
+    unsentMarker: "“{{name}}”",
+    discard: "Discard",
     undone: {
       add: "“{{name}}” wasn’t placed. {{reason}}",
       remove: "“{{name}}” wasn’t removed. {{reason}}",

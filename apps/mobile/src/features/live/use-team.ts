@@ -1,12 +1,39 @@
-import { SECOND } from "@rtgo/shared";
+import { type Player, type Position, SECOND, toIso } from "@rtgo/shared";
 import { useMemo, useState } from "react";
 import { useStore } from "zustand";
-import { useAccount } from "../../client-context";
+import { useAccount, useMe } from "../../client-context";
 import { useServerNow } from "../../ui";
 import { createTeamReader } from "./team";
 
-/** Everyone in the joined game, by name. */
-export function useTeam() {
+/** The user as a team of one, on this screen alone. */
+function useAlone(waiting: boolean) {
+  const { live } = useAccount();
+  const me = useMe();
+  const gameId = useStore(live.store, (game) => (waiting ? game.gameId : null));
+  const fix = useStore(live.ownPlace.store, (place) => (waiting ? place.fix : null));
+  return useMemo(() => {
+    if (!gameId) return undefined;
+    const players: Player[] = [{ ...me, username: me.username ?? "", seat: null }];
+    if (!fix) return { players, positions: {} };
+    const at = toIso(fix.recordedAt);
+    const position: Position = {
+      ...fix,
+      gameId,
+      userId: me.id,
+      speedMps: null,
+      headingDeg: null,
+      batteryPct: null,
+      charging: false,
+      sharing: true,
+      recordedAt: at,
+      heardAt: at,
+    };
+    return { players, positions: { [me.id]: position } };
+  }, [gameId, me, fix]);
+}
+
+/** Everyone in the joined game, by name. While `waiting` that is the user, where the GPS says. */
+export function useTeam(waiting: boolean) {
   const { live, userId } = useAccount();
   const byId = useStore(live.players);
   const positions = useStore(live.positions);
@@ -18,5 +45,6 @@ export function useTeam() {
       .filter((player) => player !== undefined)
       .sort((a, b) => compare(a.displayName, b.displayName));
   }, [byId]);
-  return { team: readTeam(players, positions, now), now };
+  const alone = useAlone(waiting);
+  return { team: readTeam(alone?.players ?? players, alone?.positions ?? positions, now), now };
 }

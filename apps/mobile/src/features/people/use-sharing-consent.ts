@@ -1,3 +1,4 @@
+import { isNearStart } from "@rtgo/client";
 import type { Game, GameId } from "@rtgo/shared";
 import { useQueryClient } from "@tanstack/react-query";
 import { useTranslation } from "react-i18next";
@@ -7,13 +8,14 @@ import { useConfirm } from "../../ui";
 /** Both give whether sharing may start, and ask the user if the game holds someone they blocked. */
 export function useSharingConsent(gameId: GameId) {
   const { t } = useTranslation();
-  const { queries } = useAccount();
+  const { queries, keptGames, clock } = useAccount();
   const queryClient = useQueryClient();
   const confirm = useConfirm();
   const gameQuery = queries.one("getGame", { params: { id: gameId } });
 
   async function ask(game: Game | undefined) {
-    if (game?.state !== "live" || game.blockedPlayers.length === 0) return true;
+    const mayBeLive = game && (game.state === "live" || isNearStart(game, clock.now()));
+    if (!mayBeLive || game.blockedPlayers.length === 0) return true;
     const names = game.blockedPlayers.map(({ displayName }) => displayName).join(", ");
     return confirm({
       title: t("friends.sharingConsent.title"),
@@ -24,7 +26,7 @@ export function useSharingConsent(gameId: GameId) {
   }
 
   return {
-    beforeJoining: async () => ask(await queryClient.fetchQuery({ ...gameQuery, staleTime: 0 })),
+    beforeJoining: async () => ask(await keptGames.fetchOrFind(gameId)),
     /** Goes by the kept copy of the game, so that it needs no signal. */
     beforeResuming: () => ask(queryClient.getQueryData(gameQuery.queryKey)),
   };

@@ -8,6 +8,7 @@ import { Banner, LoadingState, Screen, useServerNow } from "../../../ui";
 import { Roster } from "../invitations/Roster";
 import { JoinButton } from "../JoinButton";
 import type { KnownGame } from "../use-game";
+import { useMayJoin } from "../use-may-join";
 import { Briefing } from "./Briefing";
 import { GameSummary } from "./GameSummary";
 import { OrganizerFooter } from "./OrganizerFooter";
@@ -23,10 +24,11 @@ export function GamePage({ entry, rosterFailed }: GamePageProps) {
   const { game, invitation } = entry;
   const now = useServerNow();
   const phase = phaseOf(game, now);
+  const mayJoin = useMayJoin(game, now);
 
   function footer() {
     if (!invitation) return <OrganizerFooter game={game} now={now} />;
-    return phase === "live" && isPlayer(invitation) && <JoinButton game={game} />;
+    return mayJoin && isPlayer(invitation) && <JoinButton game={game} />;
   }
 
   const retry = { label: t("common.retry"), onPress: () => void queries.invalidate("getGame") };

@@ -6,12 +6,14 @@ import { useEndGame } from "../../live";
 import { isBeforeItsDay } from "../game-time";
 import { InviteButton } from "../invitations/InviteButton";
 import { JoinButton } from "../JoinButton";
+import { useMayJoin } from "../use-may-join";
 import { StartButton } from "./StartButton";
 
 export function OrganizerFooter({ game, now }: { game: Game; now: number }) {
   const { t } = useTranslation();
   const endGame = useEndGame(game.id);
   const navigation = useNavigation();
+  const mayJoin = useMayJoin(game, now);
 
   const phase = phaseOf(game, now);
   if (phase === "ended" || phase === "cancelled") {
@@ -23,6 +25,14 @@ export function OrganizerFooter({ game, now }: { game: Game; now: number }) {
       <ButtonRow>
         <JoinButton game={game} />
         <Button label={t("games.end")} variant="secondary" onPress={endGame} />
+      </ButtonRow>
+    );
+  }
+  if (mayJoin) {
+    return (
+      <ButtonRow>
+        <JoinButton game={game} />
+        <StartButton game={game} variant="secondary" />
       </ButtonRow>
     );
   }

@@ -1,0 +1,21 @@
+import Clock from "lucide-react-native/icons/clock";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+import { useStore } from "zustand";
+import { useAccount } from "../../client-context";
+import { Banner } from "../../ui";
+
+export function WaitingBanner() {
+  const { t } = useTranslation();
+  const online = useStore(useAccount().connection.store, ({ status }) => status === "online");
+  return (
+    <Banner
+      icon={Clock}
+      title={t(online ? "live.waiting.notStarted" : "live.waiting.noSignal")}
+      message={t("live.waiting.message")}
+      style={styles.banner}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ banner: { borderRadius: 0 } });

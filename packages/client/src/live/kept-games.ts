@@ -1,0 +1,117 @@
+import {
+  type Game,
+  type GameDetail,
+  type GameId,
+  HOUR,
+  isOpen,
+  type Page,
+  phaseOf,
+  SECOND,
+  shareRuns,
+} from "@rtgo/shared";
+import type { QueryKey } from "@tanstack/react-query";
+import type { AccountScope } from "../account/scope";
+import { isWithdrawn } from "../cache/failed-reads";
+import { isTemporary } from "../common/failures";
+import { watchGames } from "../map/watch-games";
+
+/** Its players are missing until the game itself has been fetched. */
+export type KeptGame = Game & Partial<GameDetail>;
+
+/** How long a weak signal may hold up a join, before the phone goes by what it has kept. */
+export const JOIN_PATIENCE_MS = 3 * SECOND;
+
+const MAX_KEPT_GAMES = 10;
+/** A battlefield can be redrawn until the start, with no change to the game. */
+const REFETCH_AFTER_MS = HOUR;
+
+/**
+ * Keeps in the cache what the user's next games need to open with no signal: each game, its
+ * players and its battlefield. `plays` says whether the user is going.
+ */
+export function createKeptGames(scope: AccountScope, plays: (game: Game) => boolean) {
+  const { clock, queries, queryClient } = scope;
+  const listKey = queries.paged("listGames", { query: { view: "open" } }).queryKey;
+  const gameQuery = (id: GameId) => queries.one("getGame", { params: { id } });
+  const battlefieldQuery = (id: GameId) => queries.one("getGameBattlefield", { params: { id } });
+  const fetched = new Map<GameId, { plan: string; at: number }>();
+
+  /** The newest copy of each game. One that a newer list leaves out is no longer the user's. */
+  function cachedGames(): KeptGame[] {
+    const list = queryClient.getQueryState(listKey);
+    const pages: Page<Game>[] = list?.data?.pages ?? [];
+    const isWholeList = pages.at(-1)?.nextCursor === null;
+    const games = new Map<GameId, KeptGame>();
+    for (const game of pages.flatMap(({ items }) => items)) games.set(game.id, game);
+    for (const { state, queryKey } of queryClient
+      .getQueryCache()
+      .findAll({ queryKey: ["getGame"] })) {
+      const detail = state.data as GameDetail | undefined;
+      if (isWithdrawn(state.error) && state.errorUpdatedAt >= (list?.dataUpdatedAt ?? 0)) {
+        games.delete((queryKey[2] as { params: { id: GameId } }).params.id);
+      }
+      if (!detail) continue;
+      const listed = games.get(detail.id);
+      if (state.dataUpdatedAt >= (list?.dataUpdatedAt ?? 0)) games.set(detail.id, detail);
+      else if (listed || !isWholeList) games.set(detail.id, { ...detail, ...listed });
+    }
+    return [...games.values()];
+  }
+
+  const goingTo = () =>
+    cachedGames().filter((game) => isOpen(phaseOf(game, clock.now())) && plays(game));
+
+  const nextGames = () =>
+    goingTo()
+      .sort((a, b) => (a.liveStartedAt ?? a.startAt).localeCompare(b.liveStartedAt ?? b.startAt))
+      .slice(0, MAX_KEPT_GAMES);
+
+  async function fetchParts({ id, state, battlefieldId, battlefield, participants }: KeptGame) {
+    const plan = JSON.stringify([state, battlefieldId, battlefield]);
+    const last = fetched.get(id);
+    const isOld = state === "planned" && clock.now() - (last?.at ?? 0) > REFETCH_AFTER_MS;
+    if (last?.plan === plan && !isOld) return;
+    await queryClient.fetchQuery({ ...battlefieldQuery(id), staleTime: 0 });
+    if (!participants) await queryClient.fetchQuery(gameQuery(id));
+    fetched.set(id, { plan, at: clock.now() });
+  }
+
+  const sync = scope.retryWhileOnline(
+    shareRuns(async () => {
+      for (const game of nextGames()) {
+        await fetchParts(game).catch((error: unknown) => {
+          if (!isWithdrawn(error)) throw error;
+        });
+      }
+    }),
+  );
+
+  scope.onDispose(watchGames(queryClient, { onGames: () => void sync() }));
+  scope.keepLongest((): QueryKey[] => [
+    listKey,
+    ...nextGames().flatMap(({ id }) => [gameQuery(id).queryKey, battlefieldQuery(id).queryKey]),
+  ]);
+
+  const find = (gameId: GameId) => goingTo().find(({ id }) => id === gameId);
+
+  return {
+    /** A game that is not over and that the user is going to, as it was last heard of. */
+    find,
+
+    /** The server's copy of a game, or the kept one if that does not come soon. */
+    fetchOrFind(gameId: GameId): Promise<KeptGame> {
+      const kept = find(gameId);
+      if (kept && scope.connection.store.getState().status === "offline") {
+        return Promise.resolve(kept);
+      }
+      const fresh = queryClient.fetchQuery({ ...gameQuery(gameId), staleTime: 0 });
+      if (!kept) return fresh;
+      return new Promise((resolve, reject) => {
+        const cancel = clock.after(JOIN_PATIENCE_MS, () => resolve(kept));
+        fresh
+          .then(resolve, (error: unknown) => (isTemporary(error) ? resolve(kept) : reject(error)))
+          .finally(cancel);
+      });
+    },
+  };
+}
