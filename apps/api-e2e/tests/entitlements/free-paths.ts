@@ -9,6 +9,7 @@ import {
 } from "@rtgo/testing";
 import type { Rest, TestUser } from "@rtgo/testing";
 import { tokensFor } from "../mail/support";
+import { holding } from "../links/support";
 import { PLACE, type Scene, sent } from "./scene";
 
 async function profileAndFriends({ call }: Rest, player: TestUser, stranger: TestUser) {
@@ -84,7 +85,9 @@ async function answering({ call }: Rest, { player, teammate }: Scene) {
 /** Sharing a link, and asking by one. */
 async function linking({ call }: Rest, { player, teammate }: Scene) {
   const own = { params: { id: (await planGame(player)).id } };
-  await call("putGameLink", { ...own, body: {} });
+  const link = await call("putGameLink", { ...own, body: {} });
+  const request = await teammate.call("acceptLink", holding(link));
+  await call("approveRequests", { ...own, body: { invitationIds: [request.id] } });
   await call("getGameLink", own);
   await call("deleteGameLink", own);
 

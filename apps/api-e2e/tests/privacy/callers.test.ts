@@ -11,13 +11,15 @@ beforeAll(async () => void (shared = await makeWorld(server)));
 const worldFor = (row) => (row.spoils ? makeWorld(server) : shared);
 
 const PLAYERS = ["member", "organizer"];
+const VIEWERS = ["invited", "declined", "late", "waiting", "free", ...PLAYERS];
 const MAY_LEARN = {
   livePosition: PLAYERS,
   publicMessage: PLAYERS,
   markerName: PLAYERS,
   privateMessage: ["member"],
   declineReason: ["declined", "organizer"],
-  gameNotes: ["invited", "declined", "free", ...PLAYERS],
+  gameNotes: VIEWERS,
+  placeName: VIEWERS,
   homeArea: [],
 };
 
@@ -30,6 +32,11 @@ function leaksIn(text, role, { people }) {
   const addresses = Object.keys(people).filter(
     (name) => name !== role && told.includes(people[name].email),
   );
+  if (told.includes(people.free.username) && !VIEWERS.includes(role))
+    secrets.push("a player's name");
+  if (told.includes(people.asked.username) && !["asked", "organizer"].includes(role)) {
+    secrets.push("the name of one who asked");
+  }
   return [...secrets, ...addresses.map((name) => `${name}'s address`)].map(
     (what) => `${role} got ${what}`,
   );

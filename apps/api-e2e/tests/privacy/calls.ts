@@ -14,6 +14,8 @@ const only = (...roles) => ({
 const invitees = (outcome) => ({
   invited: outcome,
   declined: outcome,
+  late: outcome,
+  waiting: outcome,
   free: outcome,
   member: outcome,
 });
@@ -175,6 +177,7 @@ export const ROUTE_ROWS = [
   row("updateBattlefield", only("organizer"), (w) => ({ ...ofBattlefield(w), body: drawing })),
 
   row("listGames", ANYONE, page),
+  row("listGames", ANYONE, () => ({ query: { view: "open" } })),
   row("createGame", ANYONE, (w) => ({ body: { ...gameFields(w), clientId: crypto.randomUUID() } })),
   row("createGame", only("organizer"), (w) => ({
     body: { ...gameFields(w), battlefieldId: w.battlefield.id },
@@ -196,6 +199,7 @@ export const ROUTE_ROWS = [
 
   row("listInvitations", ANYONE, page),
   row("getInvitation", only("member", "organizer"), ofInvitation),
+  row("getInvitation", only("asked", "organizer"), (w) => ({ params: { id: w.asking.id } })),
   row("markInvitationsSeen", ANYONE, (w) => ({ body: { ids: [w.invitation.id] } })),
   row("answerInvitation", { ...only("member"), organizer: "forbidden" }, (w) => ({
     ...ofInvitation(w),
@@ -223,7 +227,7 @@ export const ROUTE_ROWS = [
   })),
   row("deleteGameLink", ORGANIZER, planned),
   row("getLinkedGame", ANYONE, ofLink),
-  row("getLinkRequest", all("not_found"), live),
+  row("getLinkRequest", only("asked"), live),
   row("listLinkRequests", ANYONE, page),
   row("listNotices", ANYONE, page),
   row("markNoticesShown", ANYONE, () => ({ body: { ids: [crypto.randomUUID()] } })),
@@ -232,6 +236,10 @@ export const ROUTE_ROWS = [
   spoiling("updateGame", ORGANIZER, (w) => ({ ...planned(w), body: gameFields(w) })),
   spoiling("invite", ORGANIZER, (w) => ({
     body: { gameId: w.planned.id, inviteeIds: [w.people.friend.id] },
+  })),
+  spoiling("approveRequests", ORGANIZER, (w) => ({
+    ...planned(w),
+    body: { invitationIds: [w.asking.id], letIn: false },
   })),
   spoiling("removeInvitee", { ...only("organizer"), member: "forbidden" }, ofInvitation),
   spoiling(

@@ -1,3 +1,4 @@
+import { toIso } from "@rtgo/shared";
 import {
   accepted,
   answerGame,
@@ -11,9 +12,13 @@ import {
   samplePicture,
   sampleVoice,
 } from "@rtgo/testing";
+import { holding, putLink } from "../links/support";
 import { tokensFor } from "../mail/support";
 
-/** How each caller stands to the organizer's games. All but `free` have a subscription. */
+/**
+ * How each caller stands to the organizer's games: `asked` by the link, `late` after the deadline,
+ * and `waiting` for a place. All but `free` have a subscription.
+ */
 export const ROLES = [
   "stranger",
   "friend",
@@ -21,6 +26,9 @@ export const ROLES = [
   "declined",
   "removed",
   "blocked",
+  "asked",
+  "late",
+  "waiting",
   "free",
   "member",
   "organizer",
@@ -44,6 +52,7 @@ export const SECRETS = {
   privateMessage: "between the two of us",
   markerName: "hidden cache",
   gameNotes: "gate code 4711",
+  placeName: "Hangman's quarry",
 };
 
 async function castPeople(server) {
@@ -61,15 +70,17 @@ async function planGames({
   declined,
   removed,
   blocked,
+  late,
+  waiting,
   free,
   member,
   teammate,
 }) {
   const battlefield = await organizer.call("createBattlefield", {
-    body: { name: "Quarry", centerLat: 45.76, centerLng: 4.84, features: [FEATURE] },
+    body: { name: SECRETS.placeName, centerLat: 45.76, centerLng: 4.84, features: [FEATURE] },
   });
   const setUp = {
-    invited: [invited, declined],
+    invited: [invited, declined, late, waiting],
     accepted: [removed, blocked, free, member, teammate],
     battlefieldId: battlefield.id,
     notes: SECRETS.gameNotes,
@@ -82,6 +93,15 @@ async function planGames({
   }
   await organizer.call("blockUser", { body: { userId: blocked.id } });
   return { battlefield, planned, live };
+}
+
+async function queueUp(server, { organizer, asked, late, waiting }, id) {
+  const edit = (body) => organizer.call("updateGame", { params: { id }, body });
+  await edit({ places: 3 });
+  await answerGame(waiting, id, "accepted");
+  await edit({ answerBy: toIso(server.clock.now()) });
+  await answerGame(late, id, "accepted");
+  return asked.call("acceptLink", holding(await putLink(organizer, id)));
 }
 
 async function play(server, { teammate, member }, gameId) {
@@ -114,8 +134,10 @@ export async function makeWorld(server) {
   await befriend(organizer, friend);
   await befriend(member, people.teammate);
   const games = await planGames(people);
+  await queueUp(server, people, games.live.id);
   return {
     ...games,
+    asking: await queueUp(server, people, games.planned.id),
     ...(await play(server, people, games.live.id)),
     people,
     link: await organizer.call("putGameLink", { params: { id: games.live.id }, body: {} }),
