@@ -86,8 +86,8 @@ async function answering({ call }: Rest, { player, teammate }: Scene) {
 async function linking({ call }: Rest, { player, teammate }: Scene) {
   const own = { params: { id: (await planGame(player)).id } };
   const link = await call("putGameLink", { ...own, body: {} });
-  const request = await teammate.call("acceptLink", holding(link));
-  await call("approveRequests", { ...own, body: { invitationIds: [request.id] } });
+  const asked = await teammate.call("acceptLink", holding(link));
+  await call("approveRequests", { ...own, body: { invitationIds: [asked.id] } });
   await call("getGameLink", own);
   await call("deleteGameLink", own);
 
