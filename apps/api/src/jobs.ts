@@ -1,6 +1,8 @@
 import type { Job } from "./core/jobs/job";
 import { deleteUnusedUploads } from "./features/attachments/jobs";
 import { forgetExpiredSignIns } from "./features/auth/jobs";
+import { warnOfMissingAccess } from "./features/entitlements/access-notice";
+import { retryAcknowledgements } from "./features/entitlements/acknowledgement";
 import { warnOfEndingTrials } from "./features/entitlements/trial-notice";
 import { sendDueReminders } from "./features/games/invitations/reminders";
 import { endOverdueGames } from "./features/games/lifecycle";
@@ -13,6 +15,8 @@ export const JOBS: Job[] = [
   endOverdueGames,
   sendDueReminders,
   warnOfEndingTrials,
+  warnOfMissingAccess,
+  retryAcknowledgements,
   forgetOldNotices,
   forgetSentMails,
   forgetOldReports,

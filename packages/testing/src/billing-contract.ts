@@ -17,7 +17,7 @@ export interface StoreUnderTest {
 export function describeBillingContract(name: string, open: () => Promise<StoreUnderTest>) {
   async function buy({ billing }: StoreUnderTest, ...args: Parameters<Billing["purchase"]>) {
     const result = await billing.purchase(...args);
-    if (result.outcome === "cancelled") throw new Error("The purchase was cancelled");
+    if (result.outcome !== "purchased") throw new Error(`The purchase is ${result.outcome}`);
     return result;
   }
   const verify = async ({ verifier }: StoreUnderTest, { proof }: { proof: string }) =>
@@ -41,9 +41,8 @@ export function describeBillingContract(name: string, open: () => Promise<StoreU
 
     test.each([...PLAN_IDS])("buying %s yields a proof of a trial of that plan", async (plan) => {
       const store = await open();
-      const { outcome, receipt } = await buy(store, plan);
+      const { receipt } = await buy(store, plan);
       const purchase = await verify(store, receipt);
-      expect(outcome).toBe("purchased");
       expect(purchase).toMatchObject({ id: receipt.purchaseId, plan, state: "trial" });
       expect(purchase.expiresAt).toBeGreaterThan(purchase.updatedAt);
     });
@@ -76,18 +75,22 @@ export function describeBillingContract(name: string, open: () => Promise<StoreU
       expect(await store.billing.getEntitlement()).toBeNull();
     });
 
-    test("a purchase that awaits approval is verified as pending", async () => {
+    test("a purchase that awaits approval has no receipt, or one that is verified as pending", async () => {
       const store = await open();
       await store.nextPurchase("pending");
-      const { outcome, receipt } = await buy(store, "p3m");
-      expect([outcome, (await verify(store, receipt)).state]).toEqual(["pending", "pending"]);
+      const result = await store.billing.purchase("p3m");
+      if (result.outcome !== "pending") throw new Error(`The purchase is ${result.outcome}`);
+      if (result.receipt) expect((await verify(store, result.receipt)).state).toBe("pending");
+      else expect(await store.billing.getEntitlement()).toBeNull();
     });
 
-    test("an expired purchase is restored as expired, with a later update time", async () => {
+    test("an expired purchase is verified as expired, with a later update time", async () => {
       const store = await open();
-      const before = await verify(store, (await buy(store, "p3m")).receipt);
+      const { receipt } = await buy(store, "p3m");
+      const before = await verify(store, receipt);
       await store.expire();
-      const after = await verify(store, (await store.billing.restore()) ?? { proof: "" });
+      // Google Play lists no expired purchase on the phone.
+      const after = await verify(store, (await store.billing.restore()) ?? receipt);
       expect(after).toMatchObject({ id: before.id, state: "expired" });
       expect(after.updatedAt).toBeGreaterThan(before.updatedAt);
     });

@@ -14,6 +14,7 @@ export * from "./raw-socket";
 export * from "./rest";
 export * from "./sample-files";
 export * from "./server-process";
+export * from "./store-contract";
 export * from "./suites";
 export * from "./test-clock";
 export * from "./test-phone";

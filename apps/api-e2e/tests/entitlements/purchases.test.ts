@@ -93,6 +93,48 @@ describeOnBothDatabases(
       expect(await applyStoreUpdate(server.ctx, sell().current())).toBe(false);
     });
 
+    test("an acknowledgement that fails is tried again until it succeeds, and then no more", async () => {
+      const user = await makeUser(server);
+      const purchase = sell({ accountToken: user.id });
+      purchase.setMood("down");
+      await applyStoreUpdate(server.ctx, purchase.current());
+      expect([(await entitlementOf(user)).active, purchase.timesAcknowledged()]).toEqual([true, 0]);
+      purchase.setMood();
+      await server.advance(HOUR);
+      await server.advance(HOUR);
+      expect(purchase.timesAcknowledged()).toBe(1);
+    });
+
+    test("a proof and its notification at once make one purchase", async () => {
+      const user = await makeUser(server);
+      const purchase = sell({ accountToken: user.id });
+      const notify = () => applyStoreUpdate(server.ctx, purchase.current());
+      await Promise.all([notify(), purchase.redeem(user), notify()]);
+      expect(await entitlementOf(user)).toMatchObject({ active: true, purchaseId: purchase.id });
+    });
+
+    test("a purchase that names no buyer goes to the holder of the one that it replaces", async () => {
+      const { user, purchase: old } = await subscriber({ expiresAt: clock.now() + 9 * DAY });
+      const next = sell({ plan: "p6m", replaces: old.id });
+      await applyStoreUpdate(server.ctx, next.current());
+      await applyStoreUpdate(server.ctx, old.change({ state: "paid" }));
+      expect(await entitlementOf(user)).toMatchObject({ plan: "p6m", purchaseId: next.id });
+    });
+
+    test("a change of plan that is never paid for leaves the old purchase working", async () => {
+      const { user, purchase: old } = await subscriber();
+      const next = sell({ state: "pending", replaces: old.id });
+      await next.redeem(user);
+      await applyStoreUpdate(server.ctx, next.change({ state: "expired" }));
+      expect(await entitlementOf(user)).toMatchObject({ active: true, purchaseId: old.id });
+    });
+
+    test("a purchase on hold is not hidden by later news of one that has ended", async () => {
+      const { user } = await subscriber({ state: "on_hold" });
+      await sell({ state: "refunded", updatedAt: clock.now() + MINUTE }).redeem(user);
+      expect((await entitlementOf(user)).status).toBe("on_hold");
+    });
+
     test("a trial stays used after expiry, but not after a purchase that was never approved", async () => {
       for (const [state, trialUsed, status] of [
         ["trial", true, "expired"],

@@ -8,7 +8,13 @@ export function createStandInStore(clock: Clock) {
   const moods = new Map<string, "down" | "silent">();
   const asked: string[] = [];
 
+  const acknowledged: string[] = [];
+
   const verifier: PurchaseVerifier = {
+    async acknowledge({ id }) {
+      if (moods.has(id)) throw new Error("The store is down");
+      acknowledged.push(id);
+    },
     async verify(proof) {
       asked.push(proof);
       if (moods.get(proof) === "down") throw new Error("The store is down");
@@ -32,6 +38,7 @@ export function createStandInStore(clock: Clock) {
       id,
       current: () => known.get(id)!,
       timesAsked: () => asked.filter((proof) => proof === id).length,
+      timesAcknowledged: () => acknowledged.filter((each) => each === id).length,
       redeem: (user: TestUser) => user.call("submitProof", { body: { proof: id } }),
       setMood: (mood?: "down" | "silent") => (mood ? moods.set(id, mood) : moods.delete(id)),
       /** Changes it at the store, and tells nobody. */

@@ -121,6 +121,9 @@ export const ROUTE_ROWS = [
     params: { username: me.username },
     body: { until: toIso(w.now + 1e9) },
   })),
+  row("grantAccessToAll", OPERATOR, (w) => ({ body: { until: toIso(w.now + 1e9) } })),
+  row("revokeAccessFromAll", OPERATOR),
+  row("listAccess", OPERATOR, page),
   row("suspendUser", OPERATOR, (w, me) => ({
     params: { username: me.username },
     body: { note: "Spam" },

@@ -31,6 +31,7 @@ export interface BusEvents {
   /** Someone's invitation became, or stopped being, accepted. */
   membershipChanged: { gameId: GameId; userId: UserId; member: boolean };
   entitlementChanged: { userId: UserId };
+  grantToAllChanged: Record<string, never>;
   profileChanged: { userId: UserId };
   sessionsEnded: { userId: UserId; sessionIds: string[] };
   accountDeleted: { userId: UserId };

@@ -1,6 +1,6 @@
-import { DAY, type Entitlement, monthsAfter, toIso } from "@rtgo/shared";
+import { type AccessList, DAY, type Entitlement, LIMITS, monthsAfter, toIso } from "@rtgo/shared";
 import { z } from "zod";
-import { readArguments } from "./arguments";
+import { readUsersOrAll, refuseArguments } from "./arguments";
 import type { Command } from "./command";
 import { UsageError } from "./errors";
 
@@ -30,12 +30,19 @@ function describe(username: string, { active, status, expiresAt }: Entitlement):
   return `${username} has access until ${expiresAt}${source}.`;
 }
 
+const describeGrantToAll = (until: string) =>
+  `Every account has access until ${until}, later ones too.`;
+
 export const grant: Command = {
-  usage: "<username>... [--months N | --days N | --until YYYY-MM-DD]",
+  usage: "<username>... | --all [--months N | --days N | --until YYYY-MM-DD]",
   summary: `Give access without a purchase, for ${USUAL_MONTHS} months unless told otherwise`,
   async *run(args, call) {
-    const { usernames, values } = readArguments(args, Object.keys(SPANS));
+    const { all, usernames, values } = readUsersOrAll(args, Object.keys(SPANS));
     const body = { until: toIso(endOf(values)) };
+    if (all) {
+      await call("grantAccessToAll", { body });
+      yield describeGrantToAll(body.until);
+    }
     for (const username of usernames) {
       yield describe(username, await call("grantAccess", { params: { username }, body }));
     }
@@ -43,11 +50,41 @@ export const grant: Command = {
 };
 
 export const revoke: Command = {
-  usage: "<username>...",
+  usage: "<username>... | --all",
   summary: "End granted access now, also in a game that is under way",
   async *run(args, call) {
-    for (const username of readArguments(args).usernames) {
+    const { all, usernames } = readUsersOrAll(args);
+    if (all) {
+      await call("revokeAccessFromAll", {});
+      yield "The grant to all has ended. Purchases and single grants are as they were.";
+    }
+    for (const username of usernames) {
       yield describe(username, await call("revokeAccess", { params: { username } }));
     }
+  },
+};
+
+function describeSources({ username, userId, sources }: AccessList["items"][number]): string {
+  const each = sources.map(({ status, until }) =>
+    status === "granted" ? `grant until ${until}` : `subscription (${status}) until ${until}`,
+  );
+  return `${username ?? userId}: ${each.join(", ")}`;
+}
+
+export const access: Command = {
+  usage: "",
+  summary: "List who has access, from what and until when",
+  async *run(args, call) {
+    refuseArguments(args);
+    const lines: string[] = [];
+    let page: AccessList | undefined;
+    do {
+      const query = { cursor: page?.nextCursor, limit: LIMITS.maxPageItems };
+      page = await call("listAccess", { query });
+      lines.push(...page.items.map(describeSources));
+    } while (page.nextCursor);
+    if (page.allUntil) yield describeGrantToAll(page.allUntil);
+    else if (lines.length === 0) yield "Nobody has access.";
+    yield* lines.toSorted(new Intl.Collator("en").compare);
   },
 };

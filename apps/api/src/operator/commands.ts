@@ -1,6 +1,13 @@
-import { grant, revoke } from "./access-commands";
+import { access, grant, revoke } from "./access-commands";
 import type { Command } from "./command";
 import { reports } from "./report-command";
 import { suspend, unsuspend } from "./suspension-commands";
 
-export const COMMANDS: Record<string, Command> = { grant, revoke, reports, suspend, unsuspend };
+export const COMMANDS: Record<string, Command> = {
+  grant,
+  revoke,
+  access,
+  reports,
+  suspend,
+  unsuspend,
+};

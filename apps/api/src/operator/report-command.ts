@@ -1,6 +1,6 @@
 import { LIMITS, type Person, type Report } from "@rtgo/shared";
+import { refuseArguments } from "./arguments";
 import type { Command } from "./command";
-import { UsageError } from "./errors";
 
 /** A user's text could otherwise move the terminal's cursor, or pass for another report. */
 const onOneLine = (text: string) => text.replace(/[\p{Cc}\p{Bidi_Control}]+/gu, " ");
@@ -19,7 +19,7 @@ export const reports: Command = {
   usage: "",
   summary: "List what users have reported, newest first",
   async *run(args, call) {
-    if (args.length > 0) throw new UsageError("This command takes no arguments.");
+    refuseArguments(args);
     let cursor: string | undefined;
     do {
       const page = await call("listReports", { query: { cursor, limit: LIMITS.maxPageItems } });

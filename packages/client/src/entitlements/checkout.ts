@@ -6,27 +6,38 @@ import { backoffMs } from "../common/backoff";
 import { isTemporary } from "../common/failures";
 import type { Billing, Receipt } from "./billing";
 import type { KnownAccess } from "./known-access";
-import { mayBuy } from "./offer";
+import { mayBuy, purchaseGivesAccess } from "./offer";
+import { watchOutsidePurchases } from "./outside-purchases";
+import { createSubmitReceipt } from "./submit-receipt";
 
 type Errand = "purchase" | "restore";
 
 /**
  * idle → atStore → activating → settled, or refused. From atStore also back to idle (cancelled),
- * to failed, and to nothingFound. Only atStore and activating bar another errand.
+ * to failed, to nothingFound and to awaitingApproval. Only atStore and activating bar another errand.
  */
 export type CheckoutState =
   | { step: "idle" | "nothingFound" }
+  /** The store has nothing to hand over yet, and won't say if the purchase is declined. */
+  | { step: "awaitingApproval" }
   | { step: "atStore" | "failed"; errand: Errand }
   /** `delayed` once the server could not be reached. The proof is kept, and sent again. */
   | { step: "activating"; errand: Errand; delayed: boolean }
-  /** The server took the proof. Without `active`, the entitlement's status says why. */
+  /** The server took the proof. `active` is of the purchase, whatever grant is beside it. */
   | { step: "settled"; errand: Errand; active: boolean }
   | { step: "refused"; code: ErrorCode };
 
 const keptSchema = z.object({
   /** The store was opened for this account, and may have charged without our hearing of it. */
   mayHavePaid: z.boolean(),
-  unsent: z.object({ proof: z.string(), errand: z.enum(["purchase", "restore"]) }).nullable(),
+  unsent: z
+    .object({
+      proof: z.string(),
+      purchaseId: z.string().default(""),
+      accountToken: z.string().optional(),
+      errand: z.enum(["purchase", "restore"]),
+    })
+    .nullable(),
 });
 
 export type Checkout = ReturnType<typeof createCheckout>;
@@ -52,19 +63,24 @@ export function createCheckout(scope: AccountScope, billing: Billing, knownAcces
     cancelRetry();
   });
 
-  async function submit(proof: string): Promise<Entitlement> {
-    const entitlement = await knownAccess.learn(() => scope.api.submitProof({ body: { proof } }));
-    lastSentProof = proof;
+  const submitReceipt = createSubmitReceipt(scope, billing, knownAccess);
+  async function submit(receipt: Receipt): Promise<Entitlement> {
+    const entitlement = await submitReceipt(receipt);
+    lastSentProof = receipt.proof;
+    if (store.getState().step === "awaitingApproval" && !mayBuy(entitlement)) {
+      kept.setState({ mayHavePaid: false });
+      moveTo({ step: "idle" });
+    }
     return entitlement;
   }
 
   async function sendKept() {
     const { unsent } = kept.getState();
     if (!unsent) return;
-    const { proof, errand } = unsent;
+    const { errand, ...receipt } = unsent;
     cancelRetry();
     try {
-      const { active } = await submit(proof);
+      const active = purchaseGivesAccess(await submit(receipt));
       moveTo({ step: "settled", errand, active });
     } catch (error) {
       if (!(error instanceof Refusal) || isTemporary(error)) {
@@ -79,8 +95,8 @@ export function createCheckout(scope: AccountScope, billing: Billing, knownAcces
 
   const activate = () => (sending ??= sendKept().finally(() => (sending = null)));
 
-  async function keepAndSend({ proof }: Receipt, errand: Errand) {
-    kept.setState({ mayHavePaid: false, unsent: { proof, errand } });
+  async function keepAndSend(receipt: Receipt, errand: Errand) {
+    kept.setState({ mayHavePaid: false, unsent: { ...receipt, errand } });
     moveTo({ step: "activating", errand, delayed: false });
     await scope.records.stored();
     await activate();
@@ -95,6 +111,7 @@ export function createCheckout(scope: AccountScope, billing: Billing, knownAcces
   }
 
   if (leftOver) void activate();
+  watchOutsidePurchases(scope, billing, submit);
 
   return {
     store,
@@ -106,8 +123,11 @@ export function createCheckout(scope: AccountScope, billing: Billing, knownAcces
         if (!mayBuy(entitlement)) return { step: "idle" };
         kept.setState({ mayHavePaid: true });
         await scope.records.stored();
-        const result = await billing.purchase(planId, { withTrial: !entitlement?.trialUsed });
-        if (result.outcome !== "cancelled") return result.receipt;
+        const result = await billing.purchase(planId, {
+          withTrial: !entitlement?.trialUsed,
+          accountToken: scope.userId,
+        });
+        if (result.outcome !== "cancelled") return result.receipt ?? { step: "awaitingApproval" };
         kept.setState({ mayHavePaid: false });
         return { step: "idle" };
       }),
@@ -126,11 +146,14 @@ export function createCheckout(scope: AccountScope, billing: Billing, knownAcces
       const { entitlement } = knownAccess.store.getState();
       if (receipt.purchaseId !== entitlement?.purchaseId) {
         if (kept.getState().mayHavePaid) await keepAndSend(receipt, "purchase");
+        else if (receipt.accountToken === scope.userId && receipt.proof !== lastSentProof) {
+          await submit(receipt);
+        }
         return;
       }
       // Some stores keep one proof through every change, so without access it is always sent.
-      if (entitlement.active && receipt.proof === lastSentProof) return;
-      const { renews } = await submit(receipt.proof);
+      if (purchaseGivesAccess(entitlement) && receipt.proof === lastSentProof) return;
+      const { renews } = await submit(receipt);
       if (renews) kept.setState({ mayHavePaid: false });
     },
   };

@@ -14,6 +14,13 @@ test("plans are sold only to someone with no subscription at the store", () => {
   expect(mayBuy(having({ status: "granted", renews: true }))).toBe(false);
 });
 
+test("a grant beside a purchase changes nothing about what may be sold", () => {
+  for (const status of ENTITLEMENT_STATUSES) {
+    const granted = having({ status: "granted", besideGrant: { status, expiresAt: null } });
+    expect(mayBuy(granted)).toBe(mayBuy(having({ status })));
+  }
+});
+
 test("the first charge follows the trial, and is today once the trial is used", () => {
   expect(offerOf(plan, having({}), now)).toMatchObject({
     pricePerMonth: 2.5,
@@ -33,4 +40,13 @@ test.each([
 ] as const)("access until %s (renews: %p) and a game from 10 to 16: %p", (end, renews, lapse) => {
   const game = { startAt: "2027-03-14T10:00:00Z", endAt: "2027-03-14T16:00:00Z" };
   expect(lapseAround(having({ renews, expiresAt: `2027-03-14T${end}:00Z` }), game)).toBe(lapse);
+});
+
+test.each([
+  ["2027-03-10T12:00:00Z", "during"],
+  ["2027-03-12T12:00:00Z", null],
+] as const)("access until %s and a game that was started four days early: %p", (end, lapse) => {
+  const game = { startAt: "2027-03-14T10:00:00Z", endAt: null };
+  const started = { ...game, liveStartedAt: "2027-03-10T10:00:00Z" };
+  expect(lapseAround(having({ expiresAt: end }), started)).toBe(lapse);
 });

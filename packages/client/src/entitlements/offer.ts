@@ -1,11 +1,22 @@
-import { type Entitlement, type EntitlementStatus, expectedEnd, monthsAfter } from "@rtgo/shared";
+import {
+  type Entitlement,
+  type EntitlementStatus,
+  autoEndOf,
+  expectedEnd,
+  isSubscribed,
+  monthsAfter,
+} from "@rtgo/shared";
 import type { Plan } from "./billing";
 
-const WITHOUT_SUBSCRIPTION: EntitlementStatus[] = ["never", "granted", "expired", "refunded"];
+/** The status of the user's own purchase, which a grant would otherwise hide. */
+export const purchaseStatusOf = ({ status, besideGrant }: Entitlement): EntitlementStatus =>
+  status === "granted" ? (besideGrant?.status ?? "never") : status;
 
-/** In every other status a subscription exists at the store, and buying would pay for it twice. */
+export const purchaseGivesAccess = ({ active, status, besideGrant }: Entitlement): boolean =>
+  status === "granted" ? Boolean(besideGrant?.expiresAt) : active;
+
 export const mayBuy = (entitlement: Entitlement | null): boolean =>
-  !entitlement || (WITHOUT_SUBSCRIPTION.includes(entitlement.status) && !entitlement.renews);
+  !entitlement || (!isSubscribed(purchaseStatusOf(entitlement)) && !entitlement.renews);
 
 export interface PlanOffer extends Plan {
   pricePerMonth: number;
@@ -26,6 +37,7 @@ export function offerOf(plan: Plan, entitlement: Entitlement | null, now: number
 export interface GameTimes {
   startAt: string;
   endAt: string | null;
+  liveStartedAt?: string | null;
 }
 
 /** Whether access that nothing will renew ends before a game, or while it may be running. */
@@ -35,6 +47,11 @@ export function lapseAround(
 ): "before" | "during" | null {
   if (!active || renews || !expiresAt) return null;
   const lapsesAt = Date.parse(expiresAt);
+  if (game.liveStartedAt) {
+    // It may have been started days early, and then ends by itself long before its planned end.
+    const endsAt = Math.min(expectedEnd(game), autoEndOf(game.liveStartedAt));
+    return lapsesAt < endsAt ? "during" : null;
+  }
   if (lapsesAt <= Date.parse(game.startAt)) return "before";
   return lapsesAt < expectedEnd(game) ? "during" : null;
 }

@@ -20,6 +20,12 @@ export const STORE_STATE_NAMES = Object.keys(STORE_STATES) as StoreState[];
 export const ENTITLEMENT_STATUSES = ["never", "granted", ...STORE_STATE_NAMES] as const;
 export type EntitlementStatus = (typeof ENTITLEMENT_STATUSES)[number];
 
+const WITHOUT_SUBSCRIPTION: EntitlementStatus[] = ["never", "granted", "expired", "refunded"];
+
+/** Whether a subscription exists at the store, working or not. To buy would pay for it twice. */
+export const isSubscribed = (status: EntitlementStatus): boolean =>
+  !WITHOUT_SUBSCRIPTION.includes(status);
+
 /** Times are epoch milliseconds. */
 interface EntitlementFacts {
   purchase: { state: StoreState; expiresAt: number } | null;

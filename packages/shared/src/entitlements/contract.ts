@@ -1,6 +1,6 @@
 import { z } from "zod";
 import type { EndpointTable } from "../common/endpoint";
-import { instantSchema } from "../common/fields";
+import { instantSchema, pageOf, pageQuerySchema } from "../common/fields";
 import { userIdSchema } from "../common/ids";
 import { ENTITLEMENT_STATUSES } from "./access";
 import { PLAN_IDS } from "./plans";
@@ -19,6 +19,10 @@ export const entitlementSchema = z
     renews: z.boolean(),
     trialUsed: z.boolean(),
     purchaseId: z.string().nullable(),
+    /** With the status `granted`, how the user's own purchase stands, if there is one. */
+    besideGrant: z
+      .object({ status: z.enum(ENTITLEMENT_STATUSES), expiresAt: z.string().nullable() })
+      .optional(),
     checkedAt: z.string(),
   })
   .meta({ id: "Entitlement" });
@@ -32,6 +36,19 @@ const saleTermsSchema = z.object({
   privacyUrl: z.string().nullable(),
 });
 export type SaleTerms = z.infer<typeof saleTermsSchema>;
+
+const accessListSchema = pageOf(
+  z.object({
+    userId: userIdSchema,
+    username: z.string().nullable(),
+    /** Their own grant, their purchase, or both. */
+    sources: z.array(z.object({ status: z.enum(ENTITLEMENT_STATUSES), until: z.string() })),
+  }),
+).extend({
+  /** The end of the grant to all, while there is one. */
+  allUntil: z.string().nullable(),
+});
+export type AccessList = z.infer<typeof accessListSchema>;
 
 export const entitlementEndpoints = {
   getEntitlement: {
@@ -94,6 +111,27 @@ export const entitlementEndpoints = {
     access: "operator",
     params: usernameParams,
     response: entitlementSchema,
+  },
+  grantAccessToAll: {
+    method: "put",
+    path: "/operator/grant-to-all",
+    summary: "Give every account access until a time, later accounts too",
+    access: "operator",
+    body: z.object({ until: instantSchema }),
+  },
+  revokeAccessFromAll: {
+    method: "delete",
+    path: "/operator/grant-to-all",
+    summary: "End the grant to all now. Purchases and single grants are left alone.",
+    access: "operator",
+  },
+  listAccess: {
+    method: "get",
+    path: "/operator/access",
+    summary: "Who has access, from what and until when",
+    access: "operator",
+    query: pageQuerySchema,
+    response: accessListSchema,
   },
   getLocalOperatorToken: {
     method: "post",

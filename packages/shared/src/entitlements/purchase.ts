@@ -3,17 +3,22 @@ import { STORE_STATE_NAMES, STORE_STATES } from "./access";
 import { monthsAfter, PLAN_IDS, PLAN_TERMS } from "./plans";
 
 const epochMs = z.number().int().min(0).max(Date.UTC(2200, 0));
+const purchaseId = z.string().regex(/^[ -~]{1,1000}$/);
 
 /** A subscription as its store describes it. Times are epoch milliseconds by the store's clock. */
 export const storePurchaseSchema = z.object({
   /** The same through every renewal. */
-  id: z.string().regex(/^[ -~]{1,1000}$/),
+  id: purchaseId,
   plan: z.enum(PLAN_IDS),
   state: z.enum(STORE_STATE_NAMES),
   /** The end of the trial, the paid period or the grace period. */
   expiresAt: epochMs,
   /** When the store said this. Of two descriptions, the later one holds. */
   updatedAt: epochMs,
+  /** The one that `Billing.purchase` was given, as the store recorded it. */
+  accountToken: z.string().optional(),
+  /** The purchase that this one takes the place of. That one never grants again. */
+  replaces: purchaseId.optional(),
 });
 export type StorePurchase = z.infer<typeof storePurchaseSchema>;
 

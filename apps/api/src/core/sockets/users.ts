@@ -17,6 +17,7 @@ export function informUsers(bus: Bus, io: SocketServer) {
   bus.subscribe("gameStateChanged", ({ userIds, ...change }) =>
     send(userIds, "game:state", change),
   );
+  bus.subscribe("grantToAllChanged", () => void io.emit("refresh", { topic: "entitlement" }));
   bus.subscribe("eventsMissed", () => {
     for (const topic of MISSED_TOPICS) io.emit("refresh", { topic });
   });

@@ -1,56 +1,95 @@
 import {
   accessAt,
   type Entitlement,
+  isSubscribed,
   Refusal,
   STORE_STATES,
   toIso,
   type UserId,
 } from "@rtgo/shared";
-import { desc, eq } from "drizzle-orm";
-import type { Context } from "../../core/context";
+import { desc, eq, gt, inArray } from "drizzle-orm";
+import { type Context, currentDate } from "../../core/context";
 import { users } from "../users/schema";
 import { askAboutRenewal, honouredUntil, mayHaveRenewed } from "./renewal";
-import { grants, type PurchaseRow, purchases } from "./schema";
+import { grants, grantToAll, type PurchaseRow, purchases } from "./schema";
 
-const accessEnd = (row: PurchaseRow, now: number) =>
-  STORE_STATES[row.state].access && honouredUntil(row) > now ? honouredUntil(row) : 0;
+const verdictOn = (row: PurchaseRow, now: number) =>
+  accessAt(
+    { purchase: { state: row.state, expiresAt: honouredUntil(row) }, grantedUntil: null },
+    now,
+  );
 
-async function readAccess(ctx: Context, userId: UserId) {
-  const rows = await ctx.db
-    .select({ purchase: purchases, grantedUntil: grants.until })
+/** Of several purchases: the longest, or else one that can be resumed, or else the last heard of. */
+function mainOf(held: PurchaseRow[], now: number): PurchaseRow | undefined {
+  const rank = (row: PurchaseRow) => {
+    const { until, status } = verdictOn(row, now);
+    return until ?? Number(isSubscribed(status));
+  };
+  return held.toSorted((a, b) => rank(b) - rank(a))[0];
+}
+
+const readSources = (ctx: Context, userIds: UserId[]) =>
+  ctx.db
+    .select({ userId: users.id, purchase: purchases, own: grants.until, all: grantToAll.until })
     .from(users)
     .leftJoin(purchases, eq(purchases.userId, users.id))
     .leftJoin(grants, eq(grants.userId, users.id))
-    .where(eq(users.id, userId))
+    .leftJoin(grantToAll, gt(grantToAll.until, currentDate(ctx)))
+    .where(inArray(users.id, userIds))
     .orderBy(desc(purchases.updatedAt));
-  const now = ctx.clock.now();
+
+function accessFrom(rows: Awaited<ReturnType<typeof readSources>>, now: number) {
   const held = rows.flatMap(({ purchase }) => purchase ?? []);
-  // Of several purchases the one that lasts longest counts, or else the one last heard of.
-  const [main] = held.toSorted((a, b) => accessEnd(b, now) - accessEnd(a, now));
-  const grantedUntil = rows[0]?.grantedUntil?.getTime() ?? null;
+  const main = mainOf(held, now);
+  const ownGrantUntil = rows[0]?.own?.getTime() ?? null;
+  const grantedUntil = Math.max(ownGrantUntil ?? 0, rows[0]?.all?.getTime() ?? 0) || null;
   const purchase = main ? { state: main.state, expiresAt: honouredUntil(main) } : null;
-  return { now, held, main, grantedUntil, ...accessAt({ purchase, grantedUntil }, now) };
+  return {
+    ...accessAt({ purchase, grantedUntil }, now),
+    now,
+    held,
+    main,
+    ownGrantUntil,
+    /** What the main purchase would give with no grant beside it. */
+    bought: main && verdictOn(main, now),
+    renews: held.some((row) => STORE_STATES[row.state].renews && verdictOn(row, now).until),
+  };
 }
 
-/** What the user has now. The store is asked before a purchase is taken to have run out. */
-async function currentAccess(ctx: Context, userId: UserId) {
-  const access = await readAccess(ctx, userId);
-  const overdue = access.held.filter((row) => mayHaveRenewed(row, access.now));
-  if (overdue.length === 0) return access;
-  await Promise.all(overdue.map((row) => askAboutRenewal(ctx, row)));
-  return readAccess(ctx, userId);
+export type UserAccess = ReturnType<typeof accessFrom>;
+
+/** What these users have now. The store is asked before a purchase is taken to have run out. */
+export async function loadAccess(
+  ctx: Context,
+  userIds: UserId[],
+): Promise<(userId: UserId) => UserAccess> {
+  let rows = await readSources(ctx, userIds);
+  let now = ctx.clock.now();
+  const overdue = rows.flatMap(({ purchase }) =>
+    purchase && mayHaveRenewed(purchase, now) ? purchase : [],
+  );
+  if (overdue.length > 0) {
+    await Promise.all(overdue.map((row) => askAboutRenewal(ctx, row)));
+    rows = await readSources(ctx, userIds);
+    now = ctx.clock.now();
+  }
+  const byUser = Map.groupBy(rows, ({ userId }) => userId);
+  return (userId) => accessFrom(byUser.get(userId) ?? [], now);
 }
+
+const accessOf = async (ctx: Context, userId: UserId) => (await loadAccess(ctx, [userId]))(userId);
 
 /** Refuses a user without access. Otherwise says when to ask again, in epoch milliseconds. */
 export async function requireEntitlement(ctx: Context, userId: UserId): Promise<number> {
-  const { until } = await currentAccess(ctx, userId);
+  const { until } = await accessOf(ctx, userId);
   if (until === null) throw new Refusal("entitlement_required", "This needs a subscription");
   return until;
 }
 
 export async function describeEntitlement(ctx: Context, userId: UserId): Promise<Entitlement> {
-  const { now, held, main, grantedUntil, status, until } = await currentAccess(ctx, userId);
-  const pastEnds = [main?.expiresAt.getTime(), grantedUntil].flatMap((end) =>
+  const access = await accessOf(ctx, userId);
+  const { now, held, main, bought, ownGrantUntil, status, until, renews } = access;
+  const pastEnds = [main?.expiresAt.getTime(), ownGrantUntil].flatMap((end) =>
     end && end <= now ? end : [],
   );
   const expiresAt = until ?? (pastEnds.length > 0 ? Math.max(...pastEnds) : null);
@@ -61,9 +100,13 @@ export async function describeEntitlement(ctx: Context, userId: UserId): Promise
     plan: main?.plan ?? null,
     inTrial: status === "trial",
     expiresAt: expiresAt === null ? null : toIso(expiresAt),
-    renews: held.some((row) => STORE_STATES[row.state].renews && accessEnd(row, now) > 0),
+    renews,
     trialUsed: held.some((row) => row.state !== "pending"),
     purchaseId: main?.id ?? null,
+    besideGrant:
+      status === "granted" && bought
+        ? { status: bought.status, expiresAt: bought.until === null ? null : toIso(bought.until) }
+        : undefined,
     checkedAt: toIso(now),
   };
 }

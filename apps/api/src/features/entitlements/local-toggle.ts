@@ -4,7 +4,7 @@ import { type Context, inTransaction } from "../../core/context";
 import { users } from "../users/schema";
 import { announceChange } from "./announce";
 import { grantUntil } from "./grants";
-import { claimPurchase } from "./purchases";
+import { savePurchase } from "./save-purchase";
 import { grants, purchases } from "./schema";
 
 /** Puts a user in any status, whatever they had. With no proof behind it, it never renews. */
@@ -28,10 +28,9 @@ export const replaceEntitlement = (
     if (status === "never") return announceChange(tx, userId);
     if (status === "granted") return grantUntil(tx, userId, new Date(expiresAt));
     const id = `toggle:${userId}`;
-    await claimPurchase(
+    await savePurchase(
       tx,
-      userId,
       { id, plan: "p12m", state: status, expiresAt, updatedAt: now },
-      null,
+      { broughtBy: userId },
     );
   });

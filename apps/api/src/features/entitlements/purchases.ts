@@ -1,77 +1,38 @@
 import { Refusal, type StorePurchase, type UserId } from "@rtgo/shared";
-import { and, eq, lt } from "drizzle-orm";
+import { eq } from "drizzle-orm";
 import { type Context, inTransaction } from "../../core/context";
-import { theRow } from "../../core/db/rows";
-import { announceChange } from "./announce";
+import { acknowledgeWaiting } from "./acknowledgement";
+import { type PurchaseSource, savePurchase } from "./save-purchase";
 import { purchases } from "./schema";
 
-const toColumns = ({ plan, state, expiresAt, updatedAt }: StorePurchase) => ({
-  plan,
-  state,
-  expiresAt: new Date(expiresAt),
-  updatedAt: new Date(updatedAt),
-});
-
-/**
- * The one way in for what a store says later: a renewal, a failed payment, a refund. It answers
- * false, and changes nothing, for a repeat, an older update, or a purchase that no account holds.
- */
-export async function applyStoreUpdate(ctx: Context, update: StorePurchase): Promise<boolean> {
-  const next = toColumns(update);
-  const outdated = and(eq(purchases.id, update.id), lt(purchases.updatedAt, next.updatedAt));
-  const owner = { userId: purchases.userId };
-
-  return inTransaction(ctx, async (tx) => {
-    // A purchase that was never approved must not use up the trial.
-    const [unapproved] =
-      update.state === "expired"
-        ? await tx.db
-            .delete(purchases)
-            .where(and(outdated, eq(purchases.state, "pending")))
-            .returning(owner)
-        : [];
-    const [changed] = unapproved
-      ? [unapproved]
-      : await tx.db.update(purchases).set(next).where(outdated).returning(owner);
-
-    if (changed) announceChange(tx, changed.userId);
-    return changed !== undefined;
-  });
+async function saveAndAcknowledge(ctx: Context, purchase: StorePurchase, source: PurchaseSource) {
+  const saved = await inTransaction(ctx, (tx) => savePurchase(tx, purchase, source));
+  await acknowledgeWaiting(ctx, eq(purchases.id, purchase.id));
+  return saved;
 }
 
-/** Ties a purchase to the first account that brings it. */
-export const claimPurchase = (
+/**
+ * The one way in for what a store says by itself: a purchase, a renewal, a failed payment, a refund.
+ * It answers false for a repeat, an older update, or a purchase whose account can't be told. With
+ * `proof`, the store can be asked about a purchase that no phone has brought.
+ */
+export const applyStoreUpdate = async (
   ctx: Context,
-  userId: UserId,
-  purchase: StorePurchase,
-  proof: string | null,
-) =>
-  inTransaction(ctx, async (tx) => {
-    const added = await tx.db
-      .insert(purchases)
-      .values({ id: purchase.id, userId, proof, ...toColumns(purchase) })
-      .onConflictDoNothing()
-      .returning({ id: purchases.id });
-    if (added.length > 0) return announceChange(tx, userId);
-
-    const named = eq(purchases.id, purchase.id);
-    const held = theRow(await tx.db.select().from(purchases).where(named).for("update"));
-    if (held.userId !== userId) {
-      throw new Refusal("purchase_taken", "This purchase unlocks another account");
-    }
-    if (await applyStoreUpdate(tx, purchase)) {
-      await tx.db.update(purchases).set({ proof }).where(named);
-    }
-  });
+  update: StorePurchase,
+  proof?: string,
+): Promise<boolean> => (await saveAndAcknowledge(ctx, update, { proof })).changed;
 
 export async function redeemProof(ctx: Context, userId: UserId, proof: string): Promise<void> {
   if (!ctx.store) {
     throw new Refusal("purchases_unavailable", "Purchases aren't available on this server");
   }
-  const purchase = await ctx.store.verify(proof).catch((err) => {
+  const purchase = await ctx.store.verify(proof, { accountToken: userId }).catch((err) => {
     ctx.log.warn({ err }, "the store did not answer");
     throw new Refusal("unavailable", "The store can't be reached. Try again.");
   });
   if (!purchase) throw new Refusal("proof_rejected", "The store does not know this purchase");
-  await claimPurchase(ctx, userId, purchase, proof);
+  const { ownerId } = await saveAndAcknowledge(ctx, purchase, { proof, broughtBy: userId });
+  if (ownerId !== userId) {
+    throw new Refusal("purchase_taken", "This purchase unlocks another account");
+  }
 }

@@ -26,11 +26,14 @@ export function honouredUntil(row: PurchaseRow): number {
   return inDoubt ? Math.min(nextAskAt(row), expiresAt + LEEWAY_MS) : expiresAt;
 }
 
-export async function askAboutRenewal(ctx: Context, { id, proof }: PurchaseRow): Promise<void> {
+export async function askAboutRenewal(
+  ctx: Context,
+  { id, proof, userId }: PurchaseRow,
+): Promise<void> {
   const answer =
     proof === null
       ? null
-      : await ctx.store?.verify(proof).catch((err) => {
+      : await ctx.store?.verify(proof, { accountToken: userId }).catch((err) => {
           ctx.log.warn({ err }, "the store did not answer");
         });
   if (answer) await applyStoreUpdate(ctx, answer);

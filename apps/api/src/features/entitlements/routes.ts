@@ -1,10 +1,20 @@
 import { type entitlementEndpoints, Refusal } from "@rtgo/shared";
+import type { Context } from "../../core/context";
 import type { Handlers } from "../../core/http/handlers";
 import { userNamed } from "../users/load";
 import { describeEntitlement } from "./access";
-import { endGrant, grantUntil } from "./grants";
+import { listAccess } from "./access-list";
+import { endGrant, grantUntil, setGrantToAll } from "./grants";
 import { replaceEntitlement } from "./local-toggle";
 import { redeemProof } from "./purchases";
+
+function futureEnd(ctx: Context, body: { until: string }): Date {
+  const until = new Date(body.until);
+  if (until.getTime() <= ctx.clock.now()) {
+    throw new Refusal("invalid_input", "until: Use a time in the future", { field: "until" });
+  }
+  return until;
+}
 
 export const entitlementRoutes: Handlers<typeof entitlementEndpoints> = {
   getEntitlement: ({ ctx, userId }) => describeEntitlement(ctx, userId),
@@ -28,10 +38,7 @@ export const entitlementRoutes: Handlers<typeof entitlementEndpoints> = {
   },
 
   async grantAccess({ ctx, params, body }) {
-    const until = new Date(body.until);
-    if (until.getTime() <= ctx.clock.now()) {
-      throw new Refusal("invalid_input", "until: Use a time in the future", { field: "until" });
-    }
+    const until = futureEnd(ctx, body);
     const userId = await userNamed(ctx, params.username);
     await grantUntil(ctx, userId, until);
     return describeEntitlement(ctx, userId);
@@ -42,6 +49,10 @@ export const entitlementRoutes: Handlers<typeof entitlementEndpoints> = {
     await endGrant(ctx, userId);
     return describeEntitlement(ctx, userId);
   },
+
+  grantAccessToAll: ({ ctx, body }) => setGrantToAll(ctx, futureEnd(ctx, body)),
+  revokeAccessFromAll: ({ ctx }) => setGrantToAll(ctx, null),
+  listAccess: ({ ctx, query }) => listAccess(ctx, query),
 
   getLocalOperatorToken: async ({ ctx }) => ({ token: await ctx.tokens.signOperator() }),
 };

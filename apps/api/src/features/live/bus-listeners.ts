@@ -28,6 +28,11 @@ export function subscribeLive(
     stops.pauseIfLapsed(userId);
   });
 
+  bus.subscribe("grantToAllChanged", () => {
+    passes.recheck({});
+    stops.pauseIfLapsed();
+  });
+
   bus.subscribe("gameStateChanged", ({ gameId, state }) => {
     if (state === "live") return;
     feeds.evict(gameId);

@@ -6,7 +6,7 @@ import {
   type PageQuery,
   type UserId,
 } from "@rtgo/shared";
-import { and, desc, eq, inArray, lt, ne, sql } from "drizzle-orm";
+import { and, type Column, desc, eq, inArray, lt, ne, sql } from "drizzle-orm";
 import { z } from "zod";
 import type { Context } from "../../core/context";
 import { readCursor, toPage } from "../../core/db/paging";
@@ -18,7 +18,7 @@ import { notices } from "./schema";
 const KEPT_FOR_MS = 90 * DAY;
 
 /** SQL: a user's notices of one kind about one game. */
-export const noticesOfKind = (userId: UserId, gameId: GameId, kind: Notice["kind"]) =>
+export const noticesOfKind = (userId: UserId | Column, gameId: GameId, kind: Notice["kind"]) =>
   and(
     eq(notices.gameId, gameId),
     eq(notices.userId, userId),

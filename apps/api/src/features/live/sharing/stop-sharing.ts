@@ -3,7 +3,7 @@ import { and, eq, sql } from "drizzle-orm";
 import type { Context } from "../../../core/context";
 import { isDatabaseUnavailable } from "../../../core/db/errors";
 import { createRunningWork } from "../../../core/running-work";
-import { requireEntitlement } from "../../entitlements/access";
+import { loadAccess } from "../../entitlements/access";
 import { games } from "../../games/schema";
 import type { PositionIntake } from "../positions/intake";
 import { seats } from "../schema";
@@ -39,18 +39,19 @@ export function createSharingStops(ctx: Context, intake: PositionIntake) {
     });
   }
 
-  async function pauseIfLapsed(userId: UserId) {
+  async function pauseIfLapsed(userId?: UserId) {
     const sharing = await ctx.db
-      .select({ gameId: seats.gameId })
+      .select({ gameId: seats.gameId, userId: seats.userId })
       .from(seats)
       .innerJoin(games, and(eq(games.id, seats.gameId), eq(games.state, "live")))
-      .where(and(eq(seats.userId, userId), sql`(${seats.newest}->'sharing')::boolean`));
+      .where(and(userId && eq(seats.userId, userId), sql`(${seats.newest}->'sharing')::boolean`));
     if (sharing.length === 0) return;
-    try {
-      await requireEntitlement(ctx, userId);
-    } catch (error) {
-      if (!isLapse(error)) throw error;
-      for (const { gameId } of sharing) await stop(gameId, userId, "pause");
+    const accessOf = await loadAccess(
+      ctx,
+      sharing.map((seat) => seat.userId),
+    );
+    for (const seat of sharing) {
+      if (accessOf(seat.userId).until === null) await stop(seat.gameId, seat.userId, "pause");
     }
   }
 
@@ -59,8 +60,8 @@ export function createSharingStops(ctx: Context, intake: PositionIntake) {
     pause: (gameId: GameId, userId: UserId) => inBackground(() => stop(gameId, userId, "pause")),
     /** For a player who left, so that their old place does not come back with them. */
     hide: (gameId: GameId, userId: UserId) => inBackground(() => stop(gameId, userId, "hide")),
-    /** For a player whose pass no server holds, as after a restart. */
-    pauseIfLapsed: (userId: UserId) => inBackground(() => pauseIfLapsed(userId)),
+    /** For a player whose pass no server holds, as after a restart. With no id, for everyone. */
+    pauseIfLapsed: (userId?: UserId) => inBackground(() => pauseIfLapsed(userId)),
     close() {
       closed = true;
       return running.settled();
