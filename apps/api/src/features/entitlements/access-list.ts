@@ -14,7 +14,12 @@ export async function listAccess(ctx: Context, query: PageQuery): Promise<Access
   const rows = await ctx.db
     .select({ userId: users.id, username: users.username })
     .from(users)
-    .where(and(or(hasRowIn(grants), hasRowIn(purchases)), after && gt(users.id, after)))
+    .where(
+      and(
+        or(hasRowIn(grants), hasRowIn(purchases)),
+        after === undefined ? undefined : gt(users.id, after),
+      ),
+    )
     .orderBy(users.id)
     .limit(query.limit + 1);
   const page = toPage(rows, query, ({ userId }) => userId);
