@@ -1,3 +1,6 @@
+import { createLocalBilling, createSimulatedDevice } from "@rtgo/client";
+import { systemClock } from "@rtgo/shared";
+import { request } from "@rtgo/testing/scenes";
 import { fireEvent } from "@testing-library/react-native/pure";
 import {
   liveGameWithGuest,
@@ -351,4 +354,107 @@ test("Account and the Paywall explain every status", async () => {
     await expect(p.button(wayOn)).toBeVisible();
     await p.restart("/home/account");
   }
+});
+
+test("Join live works with a Paywall left lower in the stack, which then does nothing", async () => {
+  const [ana, bo] = [await world.player("Ana Reyes"), await world.player("Bo Lindqvist")];
+  await ana.setEntitlement(true);
+  const own = await world.game(bo, { title: "Own game" });
+  const game = await world.game(ana, { accepted: [bo] });
+  await bo.call("markNoticesRead", { body: {} });
+  const p = await phone(bo, { path: `/game/${own.id}` });
+  await p.button("Start live").click();
+  await expect(p.button("Start free trial")).toBeVisible();
+  await ana.call("startGame", { params: { id: game.id } });
+  await p.button(/^Open$/).click();
+  await expect(
+    p.text("This game is live. Start a free trial to join your team on the map."),
+  ).toBeVisible();
+  await p.button("Join live").click();
+  await expectPaywall(p, JOIN);
+  await startTrial(p);
+  await expect(map(p)).toBeVisible();
+
+  await p.button("Back").click();
+  await p.button("Back").click();
+  await expect(p.button("Start live")).toBeVisible();
+  await expect(p.role("alertdialog")).toHaveCount(0);
+});
+
+test("buying for a game that was cancelled meanwhile says so, and asks nothing", async () => {
+  const [ana, bo] = [await world.player("Ana Reyes"), await world.player("Bo Lindqvist")];
+  const game = await world.game(ana, { accepted: [bo] });
+  const p = await phone(ana, { path: `/game/${game.id}` });
+  await p.button("Start live").click();
+  await expect(p.button("Start free trial")).toBeVisible();
+  await ana.call("deleteGame", { params: { id: game.id } });
+  await startTrial(p);
+  await expect(p.text("This game was cancelled in the meantime.")).toBeVisible();
+  await expect(p.role("alertdialog")).toHaveCount(0);
+});
+
+test("a game that was started early gives no warning to someone whose access outlasts it", async () => {
+  const { bo, game } = await liveGameWithGuest(world);
+  const endIn = (ms: number) => {
+    const expiresAt = new Date(Date.now() + ms).toISOString();
+    return bo.call("setLocalEntitlement", { body: { status: "cancelled", expiresAt } });
+  };
+  await endIn(600_000);
+  const p = await phone(bo, { path: `/game/${game.id}` });
+  await expect(p.text("Your access ends during this game")).toBeVisible();
+  await endIn(2 * 86_400_000);
+  await expect(p.text(/^Your access ends/)).toHaveCount(0);
+});
+
+test("a purchase shows beside a grant, and nothing is sold over one that needs fixing", async () => {
+  const { ana, p } = await onPaywall();
+  await startTrial(p);
+  await expect(p.text("You’re subscribed.")).toBeVisible();
+  const { token } = await ana.call("getLocalOperatorToken");
+  const grant = { params: { username: ana.username }, body: { until: "2100-01-01T00:00:00Z" } };
+  await request(process.env.TEST_SERVER_URL, "grantAccess", grant, token);
+  await expect(p.text("Access granted")).toBeVisible();
+  await expect(p.text(/€8\.99 is charged then/)).toBeVisible();
+
+  await createLocalBilling(p.device, p.clock).setState("on_hold");
+  await p.restart("/home/account");
+  await expect(p.text("On hold · 3-month plan")).toBeVisible();
+  await expect(p.button("See plans")).toHaveCount(0);
+  await p.restart("/subscribe");
+  await expect(p.text("Access granted")).toBeVisible();
+  await expect(p.button("Fix payment")).toBeVisible();
+  await expect(p.role("radio")).toHaveCount(0);
+  await p.button("Restore purchase").click();
+  await expect(p.text("That subscription is not active")).toBeVisible();
+});
+
+test("Account restores a purchase, or says that there is none", async () => {
+  const p = await phone(await world.player("Ana Reyes"), { path: "/home/account" });
+  await p.button("Restore purchase").click();
+  await expect(p.text("Nothing to restore")).toBeVisible();
+  await createLocalBilling(p.device, p.clock).setState("paid");
+  await p.button("Restore purchase").click();
+  await expect(p.text("Subscription restored.")).toBeVisible();
+  await expect(p.text("Subscribed · 12-month plan")).toBeVisible();
+  await expect(p.text("Nothing to restore")).toHaveCount(0);
+});
+
+test("a purchase that waits with no receipt says so, and its approval closes the Paywall", async () => {
+  const device = createSimulatedDevice();
+  const store = createLocalBilling(device, systemClock);
+  let tellApp;
+  const billing = {
+    ...store,
+    purchase: async () => ({ outcome: "pending" }) as const,
+    onPurchase: (listener) => ((tellApp = listener), () => {}),
+  };
+  intercept("getSaleTerms", () =>
+    Response.json({ store: "real", termsUrl: null, privacyUrl: null }),
+  );
+  const p = await phone(await world.player("Ana Reyes"), { path: "/subscribe", device, billing });
+  await startTrial(p);
+  await expect(p.text("Waiting for approval")).toBeVisible();
+  tellApp(await store.setState("trial"));
+  await expect(heading(p, TITLE)).toHaveCount(0);
+  await expect(p.text("Waiting for approval")).toHaveCount(0);
 });

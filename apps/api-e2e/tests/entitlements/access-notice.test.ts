@@ -2,6 +2,7 @@ import { expect, test } from "bun:test";
 import { DAY, HOUR, MINUTE, toIso } from "@rtgo/shared";
 import { answerGame, entitle, makeUser, planGame, serverForTests } from "@rtgo/testing";
 import type { TestUser } from "@rtgo/testing";
+import { mailsOf } from "../mail/support";
 
 const server = serverForTests();
 const warnings = async (user: TestUser) =>
@@ -77,4 +78,17 @@ test("nobody is told about a game that was cancelled", async () => {
   await organizer.call("deleteGame", { params: { id } });
   await server.advance(6 * DAY);
   expect(await warnings(player)).toEqual([]);
+});
+
+test("the notice goes by mail once, with the way to get access", async () => {
+  const player = await makeUser(server);
+  await planGame(await organizerWithAccess(), { accepted: [player] });
+  await server.advance(5 * DAY);
+  await server.advance(HOUR);
+  expect(await mailsOf(server, player, HOUR)).toMatchObject([
+    {
+      subject: "You’ll need access to play: Sunday skirmish",
+      text: expect.stringContaining("subscri"),
+    },
+  ]);
 });

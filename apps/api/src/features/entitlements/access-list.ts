@@ -1,4 +1,4 @@
-import { type AccessList, type PageQuery, toIso, userIdSchema } from "@rtgo/shared";
+import { type AccessList, type PageQuery, toIso, type UserId, userIdSchema } from "@rtgo/shared";
 import { and, eq, exists, gt, or } from "drizzle-orm";
 import { type Context, currentDate } from "../../core/context";
 import { readCursor, toPage } from "../../core/db/paging";
@@ -8,7 +8,7 @@ import { grants, grantToAll, purchases } from "./schema";
 
 /** For the operator. A page leaves out those whose access has ended, so it may be short. */
 export async function listAccess(ctx: Context, query: PageQuery): Promise<AccessList> {
-  const after = readCursor(query, userIdSchema);
+  const after = readCursor<UserId>(query, userIdSchema);
   const hasRowIn = (table: typeof grants | typeof purchases) =>
     exists(ctx.db.select({ id: table.userId }).from(table).where(eq(table.userId, users.id)));
   const rows = await ctx.db

@@ -1,3 +1,4 @@
+import { purchaseStatusOf } from "@rtgo/client";
 import Hourglass from "lucide-react-native/icons/hourglass";
 import { useTranslation } from "react-i18next";
 import { useStore } from "zustand";
@@ -11,7 +12,8 @@ export function CheckoutBanner() {
   const { checkout } = useAccount().gate;
   const state = useStore(checkout.store);
   const errorText = useErrorText();
-  const expired = useEntitlement()?.status === "expired";
+  const entitlement = useEntitlement();
+  const expired = entitlement && purchaseStatusOf(entitlement) === "expired";
 
   switch (state.step) {
     case "activating":
@@ -22,6 +24,10 @@ export function CheckoutBanner() {
           message={t("activatingWhy")}
           action={{ label: t("retryNow"), onPress: () => void checkout.activate() }}
         />
+      );
+    case "awaitingApproval":
+      return (
+        <Banner icon={Hourglass} title={t("awaitingApproval")} message={t("awaitingApprovalWhy")} />
       );
     case "failed":
       return state.errand === "purchase" ? (

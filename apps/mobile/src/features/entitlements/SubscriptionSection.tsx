@@ -1,7 +1,9 @@
 import { useNavigation } from "@react-navigation/native";
 import { mayBuy } from "@rtgo/client";
 import { PLAN_TERMS } from "@rtgo/shared";
+import type { LucideIcon } from "lucide-react-native";
 import BadgeCheck from "lucide-react-native/icons/badge-check";
+import CreditCard from "lucide-react-native/icons/credit-card";
 import ExternalLink from "lucide-react-native/icons/external-link";
 import FlaskConical from "lucide-react-native/icons/flask-conical";
 import Lock from "lucide-react-native/icons/lock";
@@ -10,9 +12,10 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useStore } from "zustand";
 import { useAccount } from "../../client-context";
-import { space } from "../../theme";
+import { space, type Tone } from "../../theme";
 import { Banner, ListRow, SectionHeader, Text } from "../../ui";
 import { CheckoutBanner } from "./CheckoutBanner";
+import { RestoreRow } from "./RestoreRow";
 import { useEntitlement, useShop, useTestStore } from "./use-entitlement";
 import { useOpenStore } from "./use-links";
 import { STATUS_TONES, useStatusText } from "./use-status-text";
@@ -25,24 +28,24 @@ export function SubscriptionSection() {
   const openStore = useOpenStore();
   const entitlement = useEntitlement();
   const shop = useShop().data;
-  const { title, detail, storeLabel } = useStatusText(entitlement, shop?.plans);
+  const { title, detail, besideGrant, storeLabel } = useStatusText(entitlement, shop?.plans);
   const activating = useStore(gate.checkout.store, ({ step }) => step === "activating");
   const { status, plan, active } = entitlement ?? {};
   const tone = status && STATUS_TONES[status];
   const hasTestStore = useTestStore() !== null;
   const canBuy = mayBuy(entitlement);
-  const heading =
-    plan && !canBuy && status !== "granted"
-      ? t("entitlements.statusWithPlan", { status: title, months: PLAN_TERMS[plan].months })
-      : title;
+  const withPlan = (name: string) =>
+    plan && !canBuy
+      ? t("entitlements.statusWithPlan", { status: name, months: PLAN_TERMS[plan].months })
+      : name;
 
-  function statusRows() {
-    if (!activating && tone !== "warning") {
-      return <ListRow bold icon={active ? BadgeCheck : Lock} title={heading} subtitle={detail} />;
+  function statusRow(row: { title: string; detail: string; tone?: Tone }, icon: LucideIcon) {
+    if (row.tone !== "warning") {
+      return <ListRow bold icon={icon} title={row.title} subtitle={row.detail} />;
     }
     return (
       <View style={styles.inset}>
-        {activating ? <CheckoutBanner /> : <Banner tone={tone} title={heading} message={detail} />}
+        <Banner tone={row.tone} title={row.title} message={row.detail} />
       </View>
     );
   }
@@ -50,7 +53,17 @@ export function SubscriptionSection() {
   return (
     <View>
       <SectionHeader title={t("entitlements.title")} />
-      {statusRows()}
+      {activating ? (
+        <View style={styles.inset}>
+          <CheckoutBanner />
+        </View>
+      ) : (
+        statusRow(
+          { title: status === "granted" ? title : withPlan(title), detail, tone },
+          active ? BadgeCheck : Lock,
+        )
+      )}
+      {besideGrant && statusRow({ ...besideGrant, title: withPlan(besideGrant.title) }, CreditCard)}
       {canBuy && !activating && (
         <ListRow
           chevron
@@ -60,6 +73,7 @@ export function SubscriptionSection() {
         />
       )}
       {plan && <ListRow chevron icon={ExternalLink} title={storeLabel} onPress={openStore} />}
+      <RestoreRow />
       {hasTestStore && (
         <ListRow
           chevron

@@ -6,6 +6,7 @@ import { Banner } from "../../ui";
 import { useEntitlement, useLocked, useShop } from "./use-entitlement";
 
 interface TrialOfferProps {
+  live: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -14,18 +15,21 @@ export function TrialOffer(props: TrialOfferProps) {
   return useLocked() ? <Offer {...props} /> : null;
 }
 
-function Offer({ style }: TrialOfferProps) {
+function Offer({ live, style }: TrialOfferProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const plans = useShop().data?.plans;
   const hasTrial =
     useEntitlement()?.status === "never" && plans?.some(({ trialMonths }) => trialMonths > 0);
+  const [trial, plain] = live
+    ? (["liveTrial", "livePlain"] as const)
+    : (["trial", "plain"] as const);
   return (
     <Banner
       icon={Lock}
       style={style}
       title={t("entitlements.trialOffer.title")}
-      message={t(hasTrial ? "entitlements.trialOffer.trial" : "entitlements.trialOffer.plain")}
+      message={t(`entitlements.trialOffer.${hasTrial ? trial : plain}`)}
       action={{
         label: t(hasTrial ? "entitlements.trialOffer.action" : "entitlements.seePlans"),
         onPress: () => navigation.navigate("Paywall"),

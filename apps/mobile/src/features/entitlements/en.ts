@@ -61,6 +61,10 @@ export const entitlements = {
     activating: "Activating",
     activatingWhy:
       "Your purchase is safe on this phone. It unlocks as soon as the server answers, even if you close the app. You won’t pay again.",
+    awaitingApproval: "Waiting for approval",
+    awaitingApprovalWhy:
+      "Access starts by itself once it is approved. Asking again won’t charge twice.",
+    restoring: "Asking the store…",
     retryNow: "Try now",
     nothingFound: "Nothing to restore",
     nothingFoundWhy: "This phone’s store account has no subscription to this app.",
@@ -113,6 +117,8 @@ export const entitlements = {
 
   resume: {
     ended: "This game has ended in the meantime.",
+    cancelled: "This game was cancelled in the meantime.",
+    gone: "This game is no longer there.",
   },
 
   lost: {
@@ -136,6 +142,8 @@ export const entitlements = {
     trial:
       "Your place is kept either way. Start a free trial before the game, while you have signal.",
     plain: "Your place is kept either way. Get access before the game, while you have signal.",
+    liveTrial: "This game is live. Start a free trial to join your team on the map.",
+    livePlain: "This game is live. Get access to join your team on the map.",
     action: "Try it free",
   },
 

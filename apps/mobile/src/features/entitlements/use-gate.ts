@@ -1,4 +1,4 @@
-import { NavigationContainerRefContext } from "@react-navigation/native";
+import { CommonActions, NavigationContainerRefContext } from "@react-navigation/native";
 import { isRefusal, NoConnection } from "@rtgo/client";
 import { use, useCallback } from "react";
 import { useTranslation } from "react-i18next";
@@ -6,17 +6,23 @@ import { useAccount } from "../../client-context";
 import { useErrorText, useToast } from "../../ui";
 import type { Intent } from "./intent";
 
-/** Opens the Paywall and settles when it closes: false at once if it was open already. */
+/** Opens the Paywall and settles when it closes: false at once if it is on screen already. */
 function usePaywallVisit() {
   const root = use(NavigationContainerRefContext);
   return useCallback(
     ({ to }: Intent) =>
       new Promise<boolean>((resolve) => {
-        const isOpen = () => root?.getRootState()?.routes.some(({ name }) => name === "Paywall");
-        if (!root || isOpen()) return resolve(false);
+        const state = root?.getRootState();
+        if (!root || !state || state.routes.at(-1)?.name === "Paywall") return resolve(false);
+        // One that was left lower in the stack goes, and with it what it was opened for.
+        const routes = state.routes.filter(({ name }) => name !== "Paywall");
+        if (routes.length < state.routes.length) {
+          root.dispatch(CommonActions.reset({ ...state, routes, index: routes.length - 1 }));
+        }
         root.navigate("Paywall", { to });
+        const opened = root.getRootState()?.routes.at(-1);
         const stop = root.addListener("state", () => {
-          if (isOpen()) return;
+          if (root.getRootState()?.routes.some(({ key }) => key === opened?.key)) return;
           stop();
           resolve(true);
         });
@@ -32,14 +38,16 @@ function useStillWanted() {
   const toast = useToast();
   return useCallback(
     async ({ to, gameId }: Intent) => {
-      // Start live asks by itself, and chat can be read after a game.
-      if (!gameId || to === "start" || to === "chat") return true;
-      const hasEnded = await api.getLiveSnapshot({ params: { id: gameId } }).then(
-        () => false,
-        (error) => isRefusal(error, "game_over"),
+      if (!gameId) return true;
+      const state = await api.getGame({ params: { id: gameId } }).then(
+        (game) => game.state,
+        (error) => (isRefusal(error, "not_found") ? "gone" : null),
       );
-      if (hasEnded) toast({ message: t("entitlements.resume.ended") });
-      return !hasEnded;
+      // Chat can be read after a game.
+      const isOver =
+        state === "gone" || state === "cancelled" || (state === "ended" && to !== "chat");
+      if (isOver) toast({ message: t(`entitlements.resume.${state}`) });
+      return !isOver;
     },
     [api, t, toast],
   );

@@ -1,5 +1,5 @@
-import type { Plan } from "@rtgo/client";
-import type { Entitlement, EntitlementStatus } from "@rtgo/shared";
+import { type Plan, purchaseStatusOf } from "@rtgo/client";
+import { type Entitlement, type EntitlementStatus, isSubscribed } from "@rtgo/shared";
 import { useTranslation } from "react-i18next";
 import { formatDate } from "../../format";
 import type { Tone } from "../../theme";
@@ -21,22 +21,32 @@ export const STATUS_TONES: Record<EntitlementStatus, Tone> = {
 /** What Account and the Paywall say of an entitlement. With `plans`, a trial names its price. */
 export function useStatusText(entitlement: Entitlement | null, plans?: Plan[] | null) {
   const { t } = useTranslation();
-  const status = entitlement?.status ?? "unknown";
-  const date = entitlement?.expiresAt ? formatDate(entitlement.expiresAt) : "";
   const price = plans?.find(({ id }) => id === entitlement?.plan)?.price.text;
 
-  function detail() {
-    if (status === "trial" && price) return t("entitlements.status.trial.priced", { date, price });
-    if (status === "expired" && date) return t("entitlements.status.expired.dated", { date });
-    return t(`entitlements.status.${status}.detail`, { date });
+  function describe(status: EntitlementStatus | "unknown", expiresAt?: string | null) {
+    const date = expiresAt ? formatDate(expiresAt) : "";
+    const title = t(`entitlements.status.${status}.title`);
+    if (status === "trial" && price) {
+      return { title, detail: t("entitlements.status.trial.priced", { date, price }) };
+    }
+    if (status === "expired" && date) {
+      return { title, detail: t("entitlements.status.expired.dated", { date }) };
+    }
+    return { title, detail: t(`entitlements.status.${status}.detail`, { date }) };
   }
 
+  const beside = entitlement?.status === "granted" ? entitlement.besideGrant : undefined;
+  const purchaseStatus = entitlement && purchaseStatusOf(entitlement);
   return {
-    title: t(`entitlements.status.${status}.title`),
-    detail: detail(),
+    ...describe(entitlement?.status ?? "unknown", entitlement?.expiresAt),
+    /** The subscription that goes on beside a grant, and may charge or need fixing. */
+    besideGrant:
+      beside && isSubscribed(beside.status)
+        ? { ...describe(beside.status, beside.expiresAt), tone: STATUS_TONES[beside.status] }
+        : null,
     /** What to call the way to the store. */
     storeLabel: t(
-      status === "grace" || status === "on_hold"
+      purchaseStatus === "grace" || purchaseStatus === "on_hold"
         ? "entitlements.fixPayment"
         : "entitlements.manage",
     ),

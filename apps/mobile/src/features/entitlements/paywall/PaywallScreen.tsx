@@ -1,4 +1,4 @@
-import { mayBuy, offerOf, type CheckoutState } from "@rtgo/client";
+import { mayBuy, offerOf, purchaseStatusOf, type CheckoutState } from "@rtgo/client";
 import type { PlanId } from "@rtgo/shared";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -36,7 +36,7 @@ export function PaywallScreen({ route }: ScreenProps<"Paywall">) {
   const entitlement = useEntitlement();
   const checkout = useStore(gate.checkout.store);
   const shop = useShop();
-  const { title, detail, storeLabel } = useStatusText(entitlement, shop.data?.plans);
+  const { title, detail, besideGrant, storeLabel } = useStatusText(entitlement, shop.data?.plans);
   const openStore = useOpenStore();
   const [chosenId, choose] = useState<PlanId>();
   useCloseOnAccess();
@@ -50,11 +50,12 @@ export function PaywallScreen({ route }: ScreenProps<"Paywall">) {
   const offers = shop.data?.plans?.map((plan) => offerOf(plan, entitlement, clock.now())) ?? [];
   const chosen = offers.find(({ id }) => id === chosenId) ?? offers[0];
   const isNewcomer = selling && status === "never";
+  const isPending = entitlement && purchaseStatusOf(entitlement) === "pending";
   const news = hasNews(checkout);
 
   const footer = selling
     ? chosen && <BuyButton offer={chosen} />
-    : !awaitsServer && status !== "pending" && <Button label={storeLabel} onPress={openStore} />;
+    : !awaitsServer && !isPending && <Button label={storeLabel} onPress={openStore} />;
 
   return (
     <Screen
@@ -77,6 +78,9 @@ export function PaywallScreen({ route }: ScreenProps<"Paywall">) {
       {awaitsServer && <CheckoutBanner />}
       {status !== "never" && !awaitsServer && (
         <Banner tone={STATUS_TONES[status]} title={title} message={detail} />
+      )}
+      {besideGrant && !awaitsServer && (
+        <Banner tone={besideGrant.tone} title={besideGrant.title} message={besideGrant.detail} />
       )}
       {(isNewcomer || !selling) && <Benefits />}
       {selling &&

@@ -108,7 +108,7 @@ export function AnswerPanel({ entry: { game, invitation }, on, onAnswer }: Answe
         {asks && <ClearOfToasts area="body" />}
         {choices()}
         {plays && live && on === "card" && <JoinButton game={game} />}
-        {plays && !asks && <TrialOffer />}
+        {plays && !asks && <TrialOffer live={live} />}
       </View>
     </View>
   );
