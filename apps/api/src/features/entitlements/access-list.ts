@@ -1,5 +1,6 @@
-import { type AccessList, type PageQuery, toIso, type UserId, userIdSchema } from "@rtgo/shared";
-import { and, eq, exists, gt, or } from "drizzle-orm";
+import { type AccessList, type PageQuery, toIso } from "@rtgo/shared";
+import { and, eq, exists, gt, or, sql } from "drizzle-orm";
+import { z } from "zod";
 import { type Context, currentDate } from "../../core/context";
 import { readCursor, toPage } from "../../core/db/paging";
 import { users } from "../users/schema";
@@ -8,7 +9,7 @@ import { grants, grantToAll, purchases } from "./schema";
 
 /** For the operator. A page leaves out those whose access has ended, so it may be short. */
 export async function listAccess(ctx: Context, query: PageQuery): Promise<AccessList> {
-  const after = readCursor<UserId>(query, userIdSchema);
+  const after = readCursor(query, z.guid());
   const hasRowIn = (table: typeof grants | typeof purchases) =>
     exists(ctx.db.select({ id: table.userId }).from(table).where(eq(table.userId, users.id)));
   const rows = await ctx.db
@@ -17,7 +18,7 @@ export async function listAccess(ctx: Context, query: PageQuery): Promise<Access
     .where(
       and(
         or(hasRowIn(grants), hasRowIn(purchases)),
-        after === undefined ? undefined : gt(users.id, after),
+        after ? sql`${users.id} > ${after}` : undefined,
       ),
     )
     .orderBy(users.id)
