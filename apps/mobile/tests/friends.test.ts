@@ -144,3 +144,16 @@ test("a friend's status is locked without a subscription, and shown with one", a
   await anas.button("Join them on the live map").click();
   await expect(anas.testId(`pin-player-${ben.id}`)).toBeVisible();
 });
+
+test("Accept all takes every request in one tap", async () => {
+  const [ana, ...others] = await Promise.all(
+    ["Ana", "Bo", "Cy", "Di"].map((name) => world.player(name)),
+  );
+  for (const other of others) await other.call("requestFriend", { body: { userId: ana.id } });
+  await ana.call("markNoticesRead", { body: {} });
+  const a = await phone(ana);
+  await a.tab("Friends").click();
+  await a.button("Accept all 3").click();
+  await expect(a.text("You have 3 new friends.")).toBeVisible();
+  await expect(a.role("heading", "Requests")).toBeHidden();
+});

@@ -25,6 +25,36 @@ describeOnBothDatabases("friend requests", (server) => {
     expect(JSON.stringify(await listOf(ana))).not.toContain(ben.email);
   });
 
+  test("one call accepts several, and skips what is withdrawn, sent or someone else's", async () => {
+    const [[ana, ben], [cy, dee], [eli, fay]] = [await pair(), await pair(), await pair()];
+    const requests = [
+      await ask(ben, ana),
+      await ask(cy, ana),
+      await ask(dee, ana),
+      await ask(ana, eli),
+      await ask(eli, fay),
+    ];
+    await dee.call("removeFriend", { params: requests[2] });
+    const acceptAll = () =>
+      ana.call("acceptFriends", { body: { ids: requests.map(({ id }) => id) } });
+
+    expect(
+      (await Promise.all([acceptAll(), acceptAll()])).map(({ accepted }) => accepted).sort(),
+    ).toEqual([0, 2]);
+    expect((await listOf(ana)).map(({ state }) => state)).toEqual([
+      "pending",
+      "accepted",
+      "accepted",
+    ]);
+    expect(await listOf(fay)).toMatchObject([{ state: "pending" }]);
+    expect(await Promise.all([ana, ben, cy, dee].map(noticesOf))).toEqual([
+      [],
+      ["friend_accepted"],
+      ["friend_accepted"],
+      [],
+    ]);
+  });
+
   test("a repeated request or answer changes nothing", async () => {
     const [ana, ben] = await pair();
     const params = await ask(ana, ben);
@@ -89,6 +119,9 @@ describeOnBothDatabases("friend requests", (server) => {
     const full = { status: 409, code: "limit_reached", reason: "friends" };
     expect(await ana.refusal("requestFriend", { body: { userId: cy.id } })).toMatchObject(full);
     expect(await ana.refusal("acceptFriend", { params: await ask(dee, ana) })).toMatchObject(full);
+
+    const ids = [(await ask(dee, ana)).id];
+    expect(await ana.refusal("acceptFriends", { body: { ids } })).toMatchObject(full);
 
     const seen = [];
     let cursor: string | undefined;

@@ -101,7 +101,12 @@ describeOnBothDatabases("planning a game", (server) => {
   });
 
   test("the calendar file keeps its id when the game moves, and a title stays text in it", async () => {
-    const game = await planGame(ana, { ...fields, title: "A; b,\nEND:VEVENT", accepted: [bo] });
+    const game = await planGame(ana, {
+      ...fields,
+      title: "A; b,\nEND:VEVENT",
+      notes: "Hat\nEND:VEVENT",
+      accepted: [bo],
+    });
     const params = { id: game.id };
     const lines = async () =>
       (await (await bo.send("getGameCalendar", { params })).text()).split("\r\n");
@@ -110,7 +115,8 @@ describeOnBothDatabases("planning a game", (server) => {
       "SEQUENCE:0",
       "DTSTART:20400325T003000Z",
       "DTEND:20400325T033000Z",
-      String.raw`SUMMARY:A\; b\,\nEND:VEVENT`,
+      String.raw`SUMMARY:A\; b\, END:VEVENT`,
+      String.raw`DESCRIPTION:Hat\nEND:VEVENT`,
     ]);
     await ana.call("updateGame", { params, body: { startAt: "2040-04-01T08:00:00Z" } });
     expect(await lines()).toContainValues([

@@ -1,6 +1,6 @@
-import { expect, test } from "bun:test";
+import { describe, expect, test } from "bun:test";
 import { HOUR, toIso } from "@rtgo/shared";
-import { clashesWith, sectionOf } from "./agenda";
+import { clashesWith, sectionOf, toAgendaEntry } from "./agenda";
 
 const at = (hour) => toIso(Date.UTC(2030, 0, 1) + hour * HOUR);
 const entry = (start, end, invitation, more = {}) => ({
@@ -44,4 +44,67 @@ test("an invitation is pending until a day after its game's time, and while the 
   ]);
   const late = entry(10, null, invited, { state: "live", liveStartedAt: at(30) });
   expect([53.9, 54].map((hour) => sectionAt(hour, late))).toEqual(["invitations", null]);
+});
+
+test.each([
+  ["an hour early, with a game just before its time", 9, 9.2, entry(9.5, 10), true],
+  ["an hour early, with a game in its last planned hour", 9, 9.2, entry(11.5, 13), true],
+  ["days early, with a game now", -70, -70, entry(-69, null), true],
+  ["days early, with a game at its old time", -70, -70, entry(10, 12), false],
+  ["past its end, with a game now", 10, 15, entry(14.5, 16), true],
+])("whether a game that is live %s clashes", (_, since, now, other, clashes) => {
+  const live = entry(10, 12, null, { state: "live", liveStartedAt: at(since) });
+  expect(clashesWith(other.game, [live], Date.parse(at(now))).length > 0).toBe(clashes);
+});
+
+test("a game is busy from its meeting time, and a cancelled one not at all", () => {
+  const clashes = (more) =>
+    clashesWith(entry(8, 9.75).game, [entry(10, 12, null, more)], Date.parse(at(0))).length;
+  expect([{}, { meetAt: at(9.5) }, { meetAt: at(9.5), state: "cancelled" }].map(clashes)).toEqual([
+    0, 1, 0,
+  ]);
+});
+
+describe("a cached game and the notices about it", () => {
+  const cached = (state) => ({
+    ...entry(10, 12).game,
+    id: "game",
+    battlefieldId: null,
+    invitation: { id: "own", state, version: 1, updatedAt: at(2), acceptedPlan: null },
+  });
+  const notice = (hour, kind, more = {}) => ({
+    gameId: "game",
+    kind,
+    createdAt: at(hour),
+    ...more,
+  });
+  const show = (game, ...oldestFirst) =>
+    toAgendaEntry(game, { notices: oldestFirst.reverse(), acknowledged: [], waiting: [] });
+
+  test.each([
+    ["accepted", [notice(3, "invitation_withdrawn")], "removed"],
+    ["invited", [notice(1, "invitation_withdrawn")], "invited"],
+    ["accepted", [notice(3, "invitation_withdrawn"), notice(4, "invited")], "invited"],
+    ["accepted", [notice(3, "invitation_withdrawn", { gameId: "other" })], "accepted"],
+    ["waitlisted", [notice(3, "place_given")], "accepted"],
+    ["declined", [notice(1, "place_given")], "declined"],
+    ["requested", [notice(3, "request_refused")], "removed"],
+  ])("%s, then %j, shows as %s", (state, notices, shown) => {
+    expect(show(cached(state), ...notices).invitation.state).toBe(shown);
+  });
+
+  test("a cancellation always wins", () => {
+    expect(show(cached("invited"), notice(1, "game_cancelled")).game.state).toBe("cancelled");
+  });
+
+  test("a new plan is shown and asked about, unless the copy already has it", () => {
+    const after = { startAt: at(11), endAt: at(12), battlefieldId: null, battlefieldName: null };
+    const moved = notice(3, "game_changed", { after, needsReconfirm: true });
+    expect(show(cached("accepted"), moved)).toMatchObject({
+      game: { startAt: at(11) },
+      invitation: { needsReconfirm: true, acceptedPlan: { startAt: at(10) } },
+    });
+    const fresh = { ...cached("accepted"), startAt: at(11) };
+    expect(show(fresh, moved).game).toEqual(fresh);
+  });
 });

@@ -10,6 +10,7 @@ import { useStore } from "zustand";
 import { useAccount } from "../../client-context";
 import { Button, EmptyState, LoadingState, Screen, useErrorText } from "../../ui";
 import type { Intent } from "./intent";
+import { useAnswerFirst } from "./use-answer-first";
 import { useEntitlement, useLocked } from "./use-entitlement";
 import { useGate } from "./use-gate";
 import { useStatusText } from "./use-status-text";
@@ -20,6 +21,7 @@ type GameIntent = Intent & { gameId: GameId };
 export function GatedScreen({ intent, children }: { intent: GameIntent; children: ReactNode }) {
   const { gate } = useAccount();
   const locked = useLocked();
+  useAnswerFirst(intent.gameId);
   const [hadAccess, setHadAccess] = useState(false);
   const active = useEntitlement()?.active;
   if (active && !hadAccess) setHadAccess(true);
