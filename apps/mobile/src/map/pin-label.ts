@@ -19,17 +19,14 @@ const LETTER_WIDTHS: [RegExp, number][] = [
 ];
 const widthOf = (letter: string) => LETTER_WIDTHS.find(([kind]) => kind.test(letter))?.[1] ?? 7;
 
+const tagWidth = (letters: string[]) =>
+  Math.ceil(letters.reduce((total, letter) => total + widthOf(letter), 2 * TAG.padding));
+
 function tagOf(whole: string, tone?: PinChip["tone"]): Tag {
-  let text = "";
-  let width = 2 * TAG.padding;
-  for (const letter of whole) {
-    if (width > TAG.maxWidth - 2 * widthOf("…")) {
-      return { text: `${text.trimEnd()}…`, width: Math.ceil(width + widthOf("…")), tone };
-    }
-    text += letter;
-    width += widthOf(letter);
-  }
-  return { text, width: Math.ceil(width), tone };
+  const letters = Array.from(whole);
+  // The last letter becomes an ellipsis, which then eats the ones before it.
+  while (tagWidth(letters) > TAG.maxWidth) letters.splice(-2, 2, "…");
+  return { text: letters.join(""), width: tagWidth(letters), tone };
 }
 
 export const rowWidth = (row: Tag[]) =>

@@ -35,8 +35,8 @@ const SYSTEM_FONTS =
   '-apple-system,BlinkMacSystemFont,"Segoe UI",Roboto,Helvetica,Arial,sans-serif';
 const BASELINE = 4;
 const GLYPH_GRID = 24;
-/** Every picture is copied to the GPU with each frame of positions, so none is made finer. */
-export const IMAGE_RATIO = 2;
+/** Every picture is copied to the GPU with each frame of positions, so none is finer than 2. */
+export const IMAGE_RATIO = Math.min(2, Math.ceil(devicePixelRatio));
 
 function pathOf({ node }: LucideIconData): Path2D {
   const path = new Path2D();
