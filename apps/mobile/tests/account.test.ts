@@ -53,7 +53,7 @@ test("an open profile form keeps what another phone changed meanwhile", async ()
 
 test("the mail switch is saved, says when it could not be, and follows another phone", async () => {
   const ana = await world.player("Ana");
-  const anas = await phone(ana, { path: "/account" });
+  const anas = await phone(ana, { path: "/home/account" });
   const mails = anas.role("switch", /Mails about games/);
   const stored = async () => (await ana.call("getMe")).wantsMail;
   await expect(mails).toBeChecked();

@@ -7,6 +7,8 @@ import {
   type TestServer,
 } from "@rtgo/testing";
 
+export const PUBLIC_URL = "https://games.example.org";
+
 export const productionSettings = async (postgres: TestPostgres, SMTP_URL: string) => ({
   APP_MODE: undefined,
   RATE_LIMITS: undefined,
@@ -14,6 +16,7 @@ export const productionSettings = async (postgres: TestPostgres, SMTP_URL: strin
   HOST: "127.0.0.1",
   DATABASE_URL: await postgres.createDatabase(),
   AUTH_SECRET: crypto.randomUUID(),
+  PUBLIC_URL,
   SMTP_URL,
   MAIL_FROM: "Outdoor <codes@example.org>",
 });

@@ -1,6 +1,6 @@
 import { expect, test } from "bun:test";
 import { DAY, HOUR, MINUTE, SECOND, toIso } from "@rtgo/shared";
-import { answerGame, invitationOf, planGame, serverForTests } from "@rtgo/testing";
+import { answerGame, entitle, invitationOf, planGame, serverForTests } from "@rtgo/testing";
 import { invitedGame, makeUsers } from "../invitations/support";
 import { tablesHolding } from "../privacy/tables-holding";
 import { mailsOf, subjectsOf } from "./support";
@@ -156,6 +156,20 @@ test("someone who only asked by the link is mailed no more than its preview", as
   expect([mail.subject, more]).toEqual([CANCELLED, []]);
   expect(mail.text).not.toMatch(/North gate|Code 77|\/r\//);
   expect(await subjectsOf(server, ana)).toEqual([]);
+});
+
+test("a player who will have no access is mailed once, unless they get it first", async () => {
+  const [ana, bo, cy] = await makeUsers(server, "Ana", "Bo", "Cy");
+  await planGame(ana, { accepted: [bo, cy], startAt: toIso(server.clock.now() + 3 * DAY) });
+  const { socket } = await cy.connect();
+  await server.advance(DAY + MINUTE);
+  await entitle(cy);
+  await server.advance(MINUTE);
+  expect(await subjectsOf(server, bo, HOUR)).toEqual([
+    "You’ll need access to play: Sunday skirmish",
+  ]);
+  expect(await subjectsOf(server, cy)).toEqual([]);
+  socket.close();
 });
 
 test("an organizer causes 10 mails a day to one person, and then only an accepted game's cancellation", async () => {

@@ -11,12 +11,10 @@ import {
   startTestServer,
 } from "@rtgo/testing";
 import { Client } from "pg";
-import { productionSettings } from "../auth/production";
+import { productionSettings, PUBLIC_URL } from "../auth/production";
 import { query } from "../cluster/support";
 import { addFriends } from "../invitations/support";
 import { answerLinkIn, PROMPTLY, unsubscribeLinkIn } from "./support";
-
-const PUBLIC_URL = "https://games.example.org";
 
 describeWithPostgres("mail about games, in production", (postgres) => {
   const running = [];
@@ -26,7 +24,7 @@ describeWithPostgres("mail about games, in production", (postgres) => {
 
   async function production(count = 1, more = {}, supplied = {}) {
     const mailbox = await startMailbox();
-    const env = { ...(await productionSettings(postgres, mailbox.url)), PUBLIC_URL, ...more };
+    const env = { ...(await productionSettings(postgres, mailbox.url)), ...more };
     const clock = createTestClock();
     const servers = [];
     while (servers.length < count) servers.push(await startTestServer({ env, clock, ...supplied }));

@@ -135,6 +135,14 @@ test("a newcomer who asks by the demo's link is approved within a minute", async
   );
 });
 
+test("the stand-in user has mail to show", async () => {
+  await server.advance(10 * SECOND);
+  const { items } = await standIn.account.api.listLocalMail({
+    query: { to: "demo_player@facebook.invalid" },
+  });
+  expect(items.map(({ subject }) => subject)).toContain("Invitation: Ridge hike");
+});
+
 test("starting it again at once adds nothing", async () => {
   await demo.stop();
   demo = await startDemo(stage());

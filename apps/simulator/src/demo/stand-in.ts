@@ -17,6 +17,8 @@ export async function befriend(requester: Account, addressee: Account) {
  */
 export async function asStandInUser(stage: Stage, team: Team, act: (user: Account) => unknown) {
   const { client, account } = await openPhone(stage, asStandIn);
+  // With no app connected, the user is mailed at once, and so the demo has mail to show.
+  account.connection.close();
   try {
     if (!account.user.getState().username) {
       await account.api.updateMe({ body: { username: "demo_player", ...NEAR_LYON } });

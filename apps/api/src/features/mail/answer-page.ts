@@ -50,15 +50,19 @@ const button = (value: Answer, label: string) =>
     ${label}
   </button>`;
 
+/** Taking back a yes asks first, also since its button lies where Accept was just tapped. */
 function declineButton(game: Game, row: InvitationRow) {
-  const { answer: said, holdsPlace, awaitsAnswer } = meaningOf(row);
+  const { answer: said, holdsPlace } = meaningOf(row);
   if (said === "declined") return null;
-  if (!holdsPlace || game.placesLeft !== 0)
-    return button("declined", awaitsAnswer ? "Decline" : "Can’t go");
+  if (said === null) return button("declined", "Decline");
+  const warning = holdsPlace
+    ? game.placesLeft === 0 &&
+      "The game is full. If you give up your place, you may not get it back."
+    : "You will lose your turn.";
   return html`<details>
     <summary class="button secondary">Can’t go</summary>
-    <p>The game is full. If you give up your place, you may not get it back.</p>
-    ${button("declined", "Give up my place")}
+    <p>${warning || "The organizer will be told."}</p>
+    ${button("declined", holdsPlace ? "Give up my place" : "Stop waiting")}
   </details>`;
 }
 
