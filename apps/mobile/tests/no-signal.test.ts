@@ -29,10 +29,10 @@ test("a wait for the start shows on every screen, and can be stopped", async () 
   await p.client().session.getState().account.gate.check();
   p.setOffline(true);
   await p.button("Open the map").click();
-  await expect(p.text("No signal to join yet")).toBeVisible();
+  await expect(p.text(/^No signal. Nothing is recorded/)).toBeVisible();
   await expect(p.button("Place a marker")).toHaveCount(0);
   p.setOffline(false);
-  await expect(p.text("The game hasn’t started yet")).toBeVisible();
+  await expect(p.text(/^Not started. Nothing is recorded/)).toBeVisible();
   await p.restart("/");
   await expect(p.text("Waiting to join the game")).toBeVisible();
   await p.button("Stop").click();

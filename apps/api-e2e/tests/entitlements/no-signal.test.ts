@@ -82,6 +82,16 @@ test("a live game opens from a cold start, and what is done there arrives with t
   });
 });
 
+test("a late answer from before the start does not hide that the game is live", async () => {
+  const { bo, id, params, arrive } = await accepted({ live: true });
+  const { queries, queryClient, keptGames } = bo.account;
+  const before = { ...keptGames.find(id), state: "planned", liveStartedAt: null };
+  queryClient.setQueryData(queries.one("getGame", { params }).queryKey, before);
+  await arrive();
+  await bo.account.live.join(id);
+  expect(bo.state().phase).toBe("live");
+});
+
 test("on a silent link the game opens without waiting for the call to time out", async () => {
   const { bo, id, clock } = await accepted({ live: true });
   await bo.account.gate.check();

@@ -39,8 +39,9 @@ async function pointAtThePit(bos: Phone) {
 
 test("a payer opens a live game from a cold start with no signal", async ({ world, phone }) => {
   const { ana, bo, bos, params } = await arriveWithNoSignal({ world, phone }, { live: true });
-  await doubleTap(bos.button("Join live"));
+  await doubleTap(bos.button("Join live"), { gapMs: 120 });
   await expect(pinOf(bos, bo)).toBeVisible();
+  await expect(bos.button("Sharing on")).toBeVisible();
   await pointAtThePit(bos);
   await bos.screenshot("no-signal-live");
 
@@ -55,8 +56,8 @@ test("near the start the map opens with nothing recorded, and joins by itself", 
   phone,
 }) => {
   const { ana, bo, bos, params } = await arriveWithNoSignal({ world, phone }, { live: false });
-  await doubleTap(bos.button("Open the map"));
-  await expect(bos.text("Nothing is recorded or shared")).toBeVisible();
+  await doubleTap(bos.button("Open the map"), { gapMs: 120 });
+  await expect(bos.text("Nothing is recorded")).toBeVisible();
   await expect(pinOf(bos, bo)).toBeVisible();
   await bos.screenshot("no-signal-waiting");
   await pointAtThePit(bos);

@@ -1,2 +1,2 @@
 /** A phone app has its files, and its store updates them. */
-export async function keepAppFiles(_options: { mayRestart: boolean }) {}
+export async function keepAppFiles(_isInGame: () => boolean) {}

@@ -5,7 +5,7 @@ import type { Routes, ScreenProps, TabRoutes } from "./routes";
 type Screens = {
   [Name in keyof Routes]?: {
     component: ComponentType<ScreenProps<Name>>;
-    /** The link that opens it, such as `game/:gameId`. It must not start like a REST path. */
+    /** The link that opens it, such as `game/:gameId`. Its first part must be in `APP_PATHS`. */
     path?: string;
     /** Other links that open it. */
     alias?: string[];

@@ -6,7 +6,7 @@ import { AccountContext, useServices } from "../client-context";
 import { keepAppFiles } from "../native";
 import { forgetIncomingLink } from "../navigation/incoming-link";
 import { Navigation } from "../navigation/Navigation";
-import { LoadingState, Screen } from "../ui";
+import { LoadingState, loadSheets, Screen } from "../ui";
 
 /** Picks the screens for the session's state. Nothing on screen outlives an account. */
 export function Session() {
@@ -27,8 +27,9 @@ export function Session() {
   const isUp = status !== "loading";
   useEffect(() => {
     if (!isUp) return;
-    const phase = session.getState().account?.live.store.getState().phase ?? "idle";
-    keepAppFiles({ mayRestart: phase === "idle" }).catch(crashReporter.report);
+    void loadSheets();
+    const isInGame = () => Boolean(session.getState().account?.live.store.getState().gameId);
+    keepAppFiles(isInGame).catch(crashReporter.report);
   }, [isUp, session, crashReporter]);
 
   if (account) return <SignedIn key={account.userId} account={account} />;

@@ -3,7 +3,7 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useTheme } from "../theme";
-import { DialogHeader } from "./Sheet";
+import { DialogHeader } from "./DialogHeader";
 import { useToastsClearOf } from "./toast-place";
 import { useDismiss } from "./use-dismiss";
 

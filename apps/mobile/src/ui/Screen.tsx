@@ -1,9 +1,9 @@
 import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs";
 import { use, useState, type ReactNode } from "react";
 import { View } from "react-native";
-import { KeyboardAwareScrollView, KeyboardStickyView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { makeStyles, space } from "../theme";
+import { KeyboardAwareScrollView, KeyboardStickyView } from "./keyboard";
 import { ClearOfToasts } from "./ClearOfToasts";
 
 interface ScreenProps {

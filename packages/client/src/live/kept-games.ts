@@ -52,7 +52,10 @@ export function createKeptGames(scope: AccountScope, plays: (game: Game) => bool
       }
       if (!detail) continue;
       const listed = games.get(detail.id);
-      if (state.dataUpdatedAt >= (list?.dataUpdatedAt ?? 0)) games.set(detail.id, detail);
+      // Answers can overtake each other, and a game never goes back to being planned.
+      const isOvertaken = detail.state === "planned" && listed?.state === "live";
+      const isNewer = state.dataUpdatedAt >= (list?.dataUpdatedAt ?? 0) && !isOvertaken;
+      if (isNewer) games.set(detail.id, detail);
       else if (listed || !isWholeList) games.set(detail.id, { ...detail, ...listed });
     }
     return [...games.values()];

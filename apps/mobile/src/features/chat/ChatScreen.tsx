@@ -4,10 +4,16 @@ import MessageSquareLock from "lucide-react-native/icons/message-square-lock";
 import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
-import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { useAccount } from "../../client-context";
 import { type ScreenProps, useHeader } from "../../navigation";
-import { ListRow, Screen, Sheet, useConfirm, useUnsavedGuard } from "../../ui";
+import {
+  KeyboardAvoidingView,
+  ListRow,
+  Screen,
+  Sheet,
+  useConfirm,
+  useUnsavedGuard,
+} from "../../ui";
 import { GatedScreen } from "../entitlements";
 import { PersonSheet } from "../people";
 import { ClosedBanner } from "./ClosedBanner";

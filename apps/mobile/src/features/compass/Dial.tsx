@@ -1,8 +1,7 @@
 import { shortestTurnTo } from "@rtgo/shared";
-import { type ReactNode, useEffect, useRef } from "react";
+import { type ReactNode, useEffect, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, Text, View } from "react-native";
-import Animated, { useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated";
+import { Animated, Platform, StyleSheet, Text, View } from "react-native";
 import Svg, { Line, Path } from "react-native-svg";
 import { makeStyles, radius, useTheme } from "../../theme";
 
@@ -12,12 +11,14 @@ const TURN_MS = 180;
 
 function Turned({ toDeg, children }: { toDeg: number; children: ReactNode }) {
   const wound = useRef(toDeg);
-  const angle = useSharedValue(toDeg);
+  const [angle] = useState(() => new Animated.Value(toDeg));
   useEffect(() => {
     wound.current = shortestTurnTo(wound.current, toDeg);
-    angle.set(withTiming(wound.current, { duration: TURN_MS }));
+    const useNativeDriver = Platform.OS !== "web";
+    Animated.timing(angle, { toValue: wound.current, duration: TURN_MS, useNativeDriver }).start();
   }, [angle, toDeg]);
-  const turn = useAnimatedStyle(() => ({ transform: [{ rotate: `${angle.get()}deg` }] }));
+  const rotate = angle.interpolate({ inputRange: [0, 360], outputRange: ["0deg", "360deg"] });
+  const turn = { transform: [{ rotate }] };
   return <Animated.View style={[StyleSheet.absoluteFill, turn]}>{children}</Animated.View>;
 }
 

@@ -69,7 +69,8 @@ export function LiveMap({ gameId, organizerId, waiting }: LiveMapProps) {
 
   return (
     <>
-      {waiting ? <WaitingBanner /> : <UnsentMarkersBanner gameId={gameId} />}
+      {/* With large text, a banner and the compass together would leave no map. */}
+      {!aim && (waiting ? <WaitingBanner /> : <UnsentMarkersBanner gameId={gameId} />)}
       <LocationBanner />
       <OtherPhoneBanner me={team.find(({ isMe }) => isMe)} />
       {/* Above the map, where no toast covers it. */}

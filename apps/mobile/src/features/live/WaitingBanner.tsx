@@ -11,8 +11,7 @@ export function WaitingBanner() {
   return (
     <Banner
       icon={Clock}
-      title={t(online ? "live.waiting.notStarted" : "live.waiting.noSignal")}
-      message={t("live.waiting.message")}
+      message={t(online ? "live.waiting.notStarted" : "live.waiting.noSignal")}
       style={styles.banner}
     />
   );

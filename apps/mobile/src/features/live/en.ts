@@ -15,9 +15,8 @@ export const live = {
   notJoined: "You’ve left this live map",
   waiting: {
     open: "Open the map",
-    noSignal: "No signal to join yet",
-    notStarted: "The game hasn’t started yet",
-    message: "Nothing is recorded or shared. The app joins by itself when it can.",
+    noSignal: "No signal. Nothing is recorded yet. You’ll join automatically.",
+    notStarted: "Not started. Nothing is recorded yet. You’ll join automatically.",
     strip: "Waiting to join the game",
   },
   unconfirmed: {
