@@ -5,6 +5,7 @@ export { createQueryClient } from "./cache/query-client";
 export * from "./chat";
 export * from "./client";
 export { changesBetween } from "./common/changes";
+export { compareNames } from "./common/compare-names";
 export { isRefusal, isTemporary, NoConnection } from "./common/failures";
 export type { ShownMarker } from "./live/markers";
 export { AccessUnconfirmed, isNearStart } from "./live/offline-join";

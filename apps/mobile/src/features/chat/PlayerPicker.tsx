@@ -1,3 +1,4 @@
+import { compareNames } from "@rtgo/client";
 import type { Person } from "@rtgo/shared";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -15,7 +16,7 @@ export function PlayerPicker(props: { players: Person[]; onChoose(player: Person
   const [typed, setTyped] = useState("");
   const found = players
     .filter((player) => matchesSearch(player, typed))
-    .sort((a, b) => a.displayName.localeCompare(b.displayName));
+    .sort((a, b) => compareNames(a.displayName, b.displayName));
   const hidden = found.length - MAX_SHOWN;
 
   return (

@@ -1,3 +1,4 @@
+import { compareNames } from "@rtgo/client";
 import { type Player, type Position, SECOND, toIso } from "@rtgo/shared";
 import { useMemo, useState } from "react";
 import { useStore } from "zustand";
@@ -40,10 +41,9 @@ export function useTeam(waiting: boolean) {
   const now = useServerNow(SECOND);
   const [readTeam] = useState(() => createTeamReader(userId));
   const players = useMemo(() => {
-    const { compare } = new Intl.Collator();
     return Object.values(byId)
       .filter((player) => player !== undefined)
-      .sort((a, b) => compare(a.displayName, b.displayName));
+      .sort((a, b) => compareNames(a.displayName, b.displayName));
   }, [byId]);
   const alone = useAlone(waiting);
   return { team: readTeam(alone?.players ?? players, alone?.positions ?? positions, now), now };

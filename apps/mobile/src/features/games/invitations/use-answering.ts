@@ -8,6 +8,9 @@ import { useAccount } from "../../../client-context";
 import { vibrate } from "../../../native";
 import { useConfirm, useToast } from "../../../ui";
 import { useJoin } from "../use-join";
+import { resultOf } from "./AnswerResult";
+
+type Outcome = ReturnType<typeof resultOf> | "undone";
 
 const DOUBLE_TAP_MS = 400;
 
@@ -28,13 +31,17 @@ export function useAnswering(game: Game, onAnswer?: () => void) {
     return () => clearTimeout(timer);
   }, [settling]);
 
-  function announce(outcome: Answer | "asking" | "undone") {
+  function tell(outcome: Outcome, position: number | null = null) {
+    const result = t(`invitations.result.${outcome}`, { position: position ?? "" });
+    AccessibilityInfo.announceForAccessibility(t("invitations.result.spoken", { result, title }));
+    vibrate(outcome === "accepted" ? "success" : "tap");
+  }
+
+  function announce(outcome: Outcome) {
     setSettling(true);
     // The notice that asked would cover the result on a small phone.
     toast(null);
-    const result = t(`invitations.result.${outcome}`);
-    AccessibilityInfo.announceForAccessibility(t("invitations.result.spoken", { result, title }));
-    vibrate(outcome === "accepted" ? "success" : "tap");
+    tell(outcome);
   }
 
   const holdsPlace = () =>
@@ -43,8 +50,13 @@ export function useAnswering(game: Game, onAnswer?: () => void) {
   async function answer(given: Answer, reason?: string) {
     if (!invitation) return;
     onAnswer?.();
-    announce(given === "accepted" && !holdsPlace() && mayGetNoPlace(game) ? "asking" : given);
+    const asks = given === "accepted" && !holdsPlace() && mayGetNoPlace(game);
+    announce(asks ? "asking" : given);
     await invitations.answer({ ...game, invitation }, given, reason);
+    if (!asks || (await invitations.deliver(id)) === "waiting") return;
+
+    const settled = invitations.shown(invitation);
+    if (meaningOf(settled).answer === given) tell(resultOf(settled), settled.waitlistPosition);
   }
 
   /** Asks first in a full game, where the place is gone at once. */
