@@ -1,4 +1,5 @@
 import { SECOND, type SignedIn, type User } from "@rtgo/shared";
+import { CancelledError } from "@tanstack/react-query";
 import pLimit from "p-limit";
 import { createStore, type StoreApi } from "zustand/vanilla";
 import type { Account } from "./account/account";
@@ -51,6 +52,8 @@ export function createClient(options: ClientOptions): Client {
   function report(error: unknown) {
     const isExpected =
       error instanceof NoConnection ||
+      // A newer fetch has taken its place.
+      error instanceof CancelledError ||
       isRefusal(error, "unauthenticated", "unavailable", "rate_limited");
     if (!isExpected) options.onError(error);
   }

@@ -12,7 +12,7 @@ import {
   meetingPin,
 } from "./battlefield-scene";
 
-const PADDING = { top: 16, right: 32, bottom: 28, left: 32 };
+const PADDING = { top: 28, right: 32, bottom: 28, left: 32 };
 
 /** To show a meeting point that is farther away would shrink the battlefield to a dot. */
 const MAX_MEETING_DISTANCE_M = 3000;

@@ -1,4 +1,4 @@
-import type { Game } from "@rtgo/shared";
+import { destinationOf, type Game, isOpen } from "@rtgo/shared";
 import { useQuery } from "@tanstack/react-query";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -7,13 +7,19 @@ import { SavedMapNote } from "../../../map";
 import { space } from "../../../theme";
 import { Banner, LinkedText, LoadingState, Text } from "../../../ui";
 import { BattlefieldPreview } from "../../battlefields";
+import { DirectionsButton } from "../DirectionsButton";
+import type { KnownGame } from "../use-game";
+import { OrganizerMessages } from "./OrganizerMessages";
 
-/** The notes and the map of the battlefield. */
-export function Briefing({ game }: { game: Game }) {
+/** The way there, the organizer's messages and notes, and the map of the battlefield. */
+export function Briefing({ game }: { game: KnownGame }) {
   const { t } = useTranslation();
-  if (!game.notes && !game.battlefield && !game.meetingPoint) return null;
+  const destination = destinationOf(game);
+  if (!game.notes && !destination && !game.organizerMessages?.length) return null;
   return (
     <View style={styles.briefing}>
+      {destination && isOpen(game.state) && <DirectionsButton to={destination} />}
+      <OrganizerMessages game={game} />
       {game.notes ? (
         <View style={styles.notes}>
           <Text role="heading" variant="secondary" color="secondaryText" bold>

@@ -1,11 +1,10 @@
 import type { AgendaEntry } from "@rtgo/client";
-import { destinationOf, isOpen, isPlayer, meaningOf, phaseOf } from "@rtgo/shared";
+import { isOpen, isPlayer, meaningOf, phaseOf } from "@rtgo/shared";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { space } from "../../../theme";
 import { AccessEndsWarning } from "../../entitlements";
 import { ClashWarning } from "../ClashWarning";
-import { DirectionsButton } from "../DirectionsButton";
 import { GameFacts } from "../GameFacts";
 import { GameHeading } from "../GameHeading";
 import { AnswerPanel } from "../invitations/AnswerPanel";
@@ -14,7 +13,6 @@ import { InviteActions } from "../invitations/InviteActions";
 import { RefusedAnswers } from "../invitations/RefusedAnswers";
 import type { KnownGame } from "../use-game";
 import { MessageButton } from "./MessageButton";
-import { OrganizerMessages } from "./OrganizerMessages";
 import { Outcome } from "./Outcome";
 
 interface GameSummaryProps {
@@ -30,7 +28,6 @@ export function GameSummary({ entry, now }: GameSummaryProps) {
   const open = isOpen(phase);
   const name = game.organizer?.displayName ?? t("games.deletedAccount");
   const byline = invitation ? t("games.organizedBy", { name }) : t("games.youOrganize");
-  const destination = destinationOf(game);
   const meantToGo = !invitation || meaningOf(invitation).answer === "accepted";
   return (
     <>
@@ -51,8 +48,6 @@ export function GameSummary({ entry, now }: GameSummaryProps) {
             <InviteActions game={game} now={now} />
           ))}
         {!invitation && phase === "planned" && <MessageButton game={game} />}
-        {open && destination && <DirectionsButton to={destination} />}
-        <OrganizerMessages game={game} />
         {open && isPlayer(invitation) && <AccessEndsWarning game={game} />}
       </View>
     </>
