@@ -70,6 +70,7 @@ export function AnswerPanel({ entry: { game, invitation }, on, onAnswer }: Answe
           {accept}
           <Button
             label={t("invitations.decline")}
+            style={styles.asTallAsRow}
             variant="secondary"
             onPress={() => answering.decline()}
           />
@@ -114,4 +115,8 @@ export function AnswerPanel({ entry: { game, invitation }, on, onAnswer }: Answe
   );
 }
 
-const styles = StyleSheet.create({ parts: { gap: space.sm }, settling: { pointerEvents: "none" } });
+const styles = StyleSheet.create({
+  parts: { gap: space.sm },
+  asTallAsRow: { flexGrow: 1 },
+  settling: { pointerEvents: "none" },
+});

@@ -31,7 +31,7 @@ export const invitations = {
   places: {
     left_one: "{{count}} place left",
     left_other: "{{left}} of {{count}} places left",
-    full_one: "Full: its {{count}} place is taken",
+    full_one: "Full: the only place is taken",
     full_other: "Full: all {{count}} places are taken",
     fullChip: "Full",
     waiting: "{{count}} on the waiting list",
