@@ -82,6 +82,17 @@ test("a live game opens from a cold start, and what is done there arrives with t
   });
 });
 
+test("the notice of the start is enough to know that the game is live", async () => {
+  const { ana, bo, id, params, arrive } = await accepted();
+  const { queries, queryClient, keptGames } = bo.account;
+  await queryClient.fetchInfiniteQuery(queries.paged("listNotices"));
+  await ana.call("startGame", { params });
+  await eventually(() => expect(keptGames.find(id).state).toBe("live"));
+  await arrive();
+  await bo.account.live.join(id);
+  expect(bo.state().phase).toBe("live");
+});
+
 test("a late answer from before the start does not hide that the game is live", async () => {
   const { bo, id, params, arrive } = await accepted({ live: true });
   const { queries, queryClient, keptGames } = bo.account;

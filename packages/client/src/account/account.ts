@@ -1,4 +1,3 @@
-import { isPlayer } from "@rtgo/shared";
 import { createBattlefields } from "../battlefields/battlefields";
 import { createChat } from "../chat/chat";
 import { createGate } from "../entitlements/gate";
@@ -14,17 +13,16 @@ import type { AccountScope } from "./scope";
 
 /** Builds every feature of a signed-in account. */
 export function composeAccount(scope: AccountScope, options: ClientOptions) {
-  const keptGames = createKeptGames(scope, ({ invitation }): boolean =>
-    invitation
-      ? invitations.isConfirmedPlayer(invitation) && isPlayer(invitations.shown(invitation))
-      : true,
-  );
+  const keptGames = createKeptGames(scope, () => ({
+    acknowledged: invitations.acknowledged.getState(),
+    waiting: invitations.waiting.getState(),
+  }));
   const live = createLive(scope, {
     game: keptGames.find,
     accessLasts: (): boolean | undefined => gate.accessLasts(),
   });
   const gate = createGate(scope, options.billing);
-  const invitations = createInvitations(scope, live);
+  const invitations: ReturnType<typeof createInvitations> = createInvitations(scope, live);
   const chat = createChat(scope, live, options.recordings);
   gate.onAccessChange((has) => {
     if (has) return void live.regainAccess();

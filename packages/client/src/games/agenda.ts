@@ -24,7 +24,7 @@ export interface AgendaEntry<G extends Game = Game> {
   invitation: ShownInvitation | null;
 }
 
-interface PhoneKnowledge {
+export interface PhoneKnowledge {
   /** Newest first. */
   notices: readonly Notice[];
   acknowledged: readonly Invitation[];

@@ -4,6 +4,7 @@ import {
   type GameId,
   HOUR,
   isOpen,
+  isPlayer,
   type Page,
   phaseOf,
   SECOND,
@@ -13,10 +14,14 @@ import type { QueryKey } from "@tanstack/react-query";
 import type { AccountScope } from "../account/scope";
 import { isWithdrawn } from "../cache/failed-reads";
 import { isTemporary } from "../common/failures";
+import { type PhoneKnowledge, toAgendaEntry } from "../games/agenda";
+import { lastHeard } from "../invitations/shown-invitation";
 import { watchGames } from "../map/watch-games";
 
 /** Its players are missing until the game itself has been fetched. */
 export type KeptGame = Game & Partial<GameDetail>;
+
+type Answers = Omit<PhoneKnowledge, "notices">;
 
 /** How long a weak signal may hold up a join, before the phone goes by what it has kept. */
 export const JOIN_PATIENCE_MS = 3 * SECOND;
@@ -27,11 +32,12 @@ const REFETCH_AFTER_MS = HOUR;
 
 /**
  * Keeps in the cache what the user's next games need to open with no signal: each game, its
- * players and its battlefield. `plays` says whether the user is going.
+ * players and its battlefield.
  */
-export function createKeptGames(scope: AccountScope, plays: (game: Game) => boolean) {
+export function createKeptGames(scope: AccountScope, getAnswers: () => Answers) {
   const { clock, queries, queryClient } = scope;
   const listKey = queries.paged("listGames", { query: { view: "open" } }).queryKey;
+  const inboxKey = queries.paged("listNotices").queryKey;
   const gameQuery = (id: GameId) => queries.one("getGame", { params: { id } });
   const battlefieldQuery = (id: GameId) => queries.one("getGameBattlefield", { params: { id } });
   const fetched = new Map<GameId, { plan: string; at: number }>();
@@ -61,8 +67,17 @@ export function createKeptGames(scope: AccountScope, plays: (game: Game) => bool
     return [...games.values()];
   }
 
-  const goingTo = () =>
-    cachedGames().filter((game) => isOpen(phaseOf(game, clock.now())) && plays(game));
+  /** The server counts the user as a player, and no unsent answer says otherwise. */
+  function goingTo(): KeptGame[] {
+    const answers = getAnswers();
+    const notices = queryClient.getQueryData(inboxKey)?.pages.flatMap(({ items }) => items) ?? [];
+    return cachedGames().flatMap((cached) => {
+      const { game, invitation } = toAgendaEntry(cached, { ...answers, notices });
+      const heard = game.invitation && lastHeard(game.invitation, answers.acknowledged);
+      const isGoing = isPlayer(heard) && isPlayer(invitation);
+      return isGoing && isOpen(phaseOf(game, clock.now())) ? [game] : [];
+    });
+  }
 
   const nextGames = () =>
     goingTo()
@@ -92,6 +107,7 @@ export function createKeptGames(scope: AccountScope, plays: (game: Game) => bool
   scope.onDispose(watchGames(queryClient, { onGames: () => void sync() }));
   scope.keepLongest((): QueryKey[] => [
     listKey,
+    inboxKey,
     ...nextGames().flatMap(({ id }) => [gameQuery(id).queryKey, battlefieldQuery(id).queryKey]),
   ]);
 
