@@ -12,6 +12,19 @@ export type TileLoader = (set: TileSet, tile: Tile) => Promise<TileBytes | strin
 
 let mapCount = 0;
 
+/** Not `refreshTiles`, after which MapLibre draws a failed raster tile that has no picture, and throws. */
+function replaceSource(map: MapLibre, id: string) {
+  const { sources, layers } = map.getStyle();
+  const source = sources[id];
+  if (!source) return;
+  const own = layers
+    .map((layer, index) => ({ layer, nextId: layers[index + 1]?.id }))
+    .filter(({ layer }) => "source" in layer && layer.source === id);
+  for (const { layer } of own) map.removeLayer(layer.id);
+  map.removeSource(id).addSource(id, source);
+  for (const { layer, nextId } of own.reverse()) map.addLayer(layer, nextId);
+}
+
 /** Has the map ask the app for its tiles, since the app has the saved ones and the sign-in. */
 export function connectTiles(map: MapLibre, loadTile: TileLoader) {
   const protocol = `ground${mapCount++}`;
@@ -35,7 +48,7 @@ export function connectTiles(map: MapLibre, loadTile: TileLoader) {
   return {
     urlOf: (set: TileSet) => `${protocol}://${set}/{z}/{x}/{y}`,
     retryFailed() {
-      for (const id of failedSources) if (map.getSource(id)) map.refreshTiles(id);
+      for (const id of failedSources) if (map.getSource(id)) replaceSource(map, id);
       failedSources.clear();
     },
   };
