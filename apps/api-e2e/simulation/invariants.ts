@@ -1,6 +1,13 @@
 import { deepStrictEqual, ok } from "node:assert";
-import { type ChatMessage, type Fix, type GameDetail, type Position, Refusal } from "@rtgo/shared";
-import { eventually } from "@rtgo/testing";
+import {
+  type ChatMessage,
+  clientIdOfPacked,
+  type GameDetail,
+  type Position,
+  type Reading,
+  Refusal,
+} from "@rtgo/shared";
+import { eventually, fixesSentIn } from "@rtgo/testing";
 import type { Actor } from "./actor";
 import type { World } from "./world";
 
@@ -102,12 +109,12 @@ export async function checkAgreement(world: World) {
   for (const player of world.players) showsNobodyWhoStopped(world, player);
 }
 
-function acknowledgedFixes({ link }: Actor): Fix[] {
-  return link.log.flatMap(({ question, body }) => {
-    if (!question?.includes('"fixes"') || !body.includes('"ok":true')) return [];
-    const asked = JSON.parse(question);
-    const refused = JSON.parse(body).refused.map(({ index }: { index: number }) => index);
-    return (asked.payload ?? asked).fixes.filter((_: Fix, at: number) => !refused.includes(at));
+function acknowledgedFixes({ link }: Actor): Reading[] {
+  return link.log.flatMap((crossing) => {
+    if (!crossing.isAnswer || !crossing.body.includes('"ok":true')) return [];
+    const { refused = [] } = JSON.parse(crossing.body);
+    const isRefused = (at: number) => refused.some(({ index }: { index: number }) => index === at);
+    return fixesSentIn(crossing).filter((_, at) => !isRefused(at));
   });
 }
 
@@ -143,8 +150,7 @@ export async function checkStorage(world: World) {
     );
     const stored = new Set<string>(rows.map((row) => row.client_id));
     const missing = acknowledgedFixes(player).filter(
-      ({ clientId, recordedAt }) =>
-        !stored.has(clientId) && Date.parse(recordedAt) >= rows[0].erased,
+      (fix) => !stored.has(clientIdOfPacked(fix)) && fix.recordedAt >= rows[0].erased,
     );
     same(`${player.name}'s acknowledged fixes that are not stored`, missing, []);
   }

@@ -41,7 +41,7 @@ const LOCKED_RETRY_MS = 3 * SECOND;
 
 export function createClient(options: ClientOptions): Client {
   const { baseUrl, device, clock, timeoutMs = DEFAULT_TIMEOUT_MS } = options;
-  const http = createHttp({ baseUrl, network: device.network, timeoutMs });
+  const http = createHttp({ baseUrl, device, timeoutMs });
   const api = createApi(http);
   const pendingSignOuts = createPendingSignOuts(options, api, report);
   const pendingLink = createPendingLink(options, report);

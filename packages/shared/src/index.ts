@@ -32,6 +32,8 @@ export * from "./live/endpoints";
 export * from "./live/events";
 export * from "./live/frame";
 export * from "./live/motion";
+export * from "./live/packed-fixes";
+export type { Reading } from "./live/reading";
 export * from "./live/status";
 export * from "./mail/contract";
 export * from "./map/contract";

@@ -1,4 +1,4 @@
-import type { Clock } from "@rtgo/shared";
+import { type Clock, type Reading, unpackFixes } from "@rtgo/shared";
 import type { ServerWebSocket } from "bun";
 
 /** A REST call or its answer, or a socket event or its ack. */
@@ -29,6 +29,8 @@ interface FaultyLink {
   log: Crossing[];
   /** Socket traffic and REST bodies, without TCP, TLS and HTTP headers. */
   traffic: Record<Crossing["to"], { messages: number; bytes: number }>;
+  /** While this is false, a new socket is silent from the start, and stays so. */
+  answersHandshakes: boolean;
   cutSockets(): void;
   /** Closes the sockets that have gone silent, as the heartbeat would within 45 s. */
   cutSilentSockets(): void;
@@ -43,6 +45,14 @@ interface Pipe {
   asked: Map<string, Crossing>;
   /** Keeps each direction in order, as TCP does. */
   turns: Record<Crossing["to"], Promise<void>>;
+}
+
+/** The fixes that a phone sent in a crossing, or in its question, by socket or by REST. */
+export function fixesSentIn({ name, body, question = body }: Crossing): Reading[] {
+  if (name !== "fixes" && name !== "POST /live/events") return [];
+  const sent = JSON.parse(question);
+  const packed = name === "fixes" ? sent : sent.event === "fixes" && sent.payload;
+  return packed ? unpackFixes(packed).fixes : [];
 }
 
 const EVENT_OR_ACK = /^4([23])(\d*)(\[.*)$/s;
@@ -131,7 +141,12 @@ export function startFaultyLink(server: { url: string; clock: Clock }): FaultyLi
     fetch(request, self) {
       const { pathname, search } = new URL(request.url);
       const turns = { server: Promise.resolve(), phone: Promise.resolve() };
-      const data = { path: pathname + search, silent: false, asked: new Map(), turns };
+      const data = {
+        path: pathname + search,
+        silent: !link.answersHandshakes,
+        asked: new Map(),
+        turns,
+      };
       if (self.upgrade(request, { data })) return undefined;
       return relayCall(request).catch(() => lose("cut", request));
     },
@@ -156,6 +171,7 @@ export function startFaultyLink(server: { url: string; clock: Clock }): FaultyLi
     clock: server.clock,
     decide: () => "pass",
     once: (fate, matches) => new Promise((done) => planned.push({ fate, matches, done })),
+    answersHandshakes: true,
     log: [],
     traffic: { server: { messages: 0, bytes: 0 }, phone: { messages: 0, bytes: 0 } },
     cutSockets: () => sockets.forEach((phone) => phone.terminate()),

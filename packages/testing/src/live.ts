@@ -4,6 +4,8 @@ import {
   type Clock,
   decodePositionFrame,
   type GameId,
+  packFixes,
+  type Reading,
   toIso,
 } from "@rtgo/shared";
 import { eventually } from "./eventually";
@@ -36,6 +38,18 @@ export const fixAt = (recordedAt: number, fields: object = {}) => ({
   ...fields,
 });
 
+/** The payload of a `fixes` event, with the values of `fixAt` where none are given. */
+export const packedAt = (gameId: GameId, recordedAt: number, ...fixes: Partial<Reading>[]) =>
+  packFixes({
+    gameId,
+    takeOver: false,
+    fixes: (fixes.length > 0 ? fixes : [{}]).map((fix) => ({
+      ...fixAt(recordedAt),
+      recordedAt,
+      ...fix,
+    })),
+  });
+
 export type RawPlayer = Awaited<ReturnType<typeof connectPlayer>>;
 
 /** A raw socket, with each event of one game a short call. It has not joined yet. */
@@ -56,7 +70,7 @@ export async function connectPlayer(host: Host, user: TestUser, gameId: GameId) 
       send("chat:send", { channel: "public", kind: "text", text, ...fields }),
     mark: (name: string, fields: object = {}) =>
       send("marker:add", { name, category: "rally", lat: 45.7, lng: 4.8, ...fields }),
-    snapshot: () => user.call("getLiveSnapshot", { params: { id: gameId } }),
+    snapshot: () => user.call("getLiveSnapshot", { params: { id: gameId }, query: {} }),
     /** Every position that frames have brought. */
     seen,
     heard: () => raw.received("chat").map(({ text }) => text),

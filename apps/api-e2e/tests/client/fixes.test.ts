@@ -1,6 +1,6 @@
 import { expect, test } from "bun:test";
 import { DAY, HOUR, MINUTE, playerStatus, SECOND } from "@rtgo/shared";
-import { createTestClock, eventually, serverForTests } from "@rtgo/testing";
+import { createTestClock, eventually, fixesSentIn, serverForTests } from "@rtgo/testing";
 import { storedFixes } from "../live/stored";
 import { fieldOn, north } from "./field";
 
@@ -118,14 +118,17 @@ test("after 720 fixes with no signal the present goes first, and each is stored 
   await bo.launch();
   await eventually(() => ana.account.api.getMe());
 
-  const lostAck = bo.link.once("cut", { name: "position:batch", isAnswer: true });
+  const lostAck = bo.link.once("cut", { name: "fixes", isAnswer: true });
   const sentBefore = bo.link.log.length;
   bo.device.network.set(true);
   await lostAck;
   await eventually(() => expect(bo.account.outbox.size()).toBe(0));
 
-  const first = bo.link.log.slice(sentBefore).find(({ body }) => body.includes("recordedAt"));
-  expect(first.body.match(/"lat":[\d.]+/g)).toEqual([`"lat":${+north(5040).lat.toFixed(6)}`]);
+  const first = bo.link.log
+    .slice(sentBefore)
+    .map(fixesSentIn)
+    .find(({ length }) => length > 0);
+  expect(first.map(({ lat }) => lat)).toEqual([+north(5040).lat.toFixed(6)]);
   await seen(ana, bo, at(5040));
   expect(await storedFixes(server, bo.user)).toHaveLength(720);
 });

@@ -124,9 +124,11 @@ describeWithPostgres("the relay", (postgres) => {
 
       west.link.decide = (statement) => (statement.startsWith("listen") ? "cut" : "pass");
       void west.link.once(fault, /^select 1$/);
+      const UNAVAILABLE = { error: { code: "unavailable" } };
       await eventually(async () =>
-        expect(await bo.move()).toMatchObject({ error: { code: "unavailable" } }),
+        expect(await bo.sendEvent("game:join")).toMatchObject(UNAVAILABLE),
       );
+      expect(await bo.move()).toMatchObject(UNAVAILABLE);
       await setStatus(cy, "refunded");
       accepted(await ana.say("Missed"));
       accepted(await ana.move({ lat: 45.761 }));
@@ -162,29 +164,63 @@ describeWithPostgres("the relay", (postgres) => {
     await unlistened;
   });
 
-  test.each([
-    { servers: 1, channels: [] },
-    { servers: 2, channels: ["game"] },
-  ])("with $servers server(s), positions go to the channels $channels", async (expected) => {
+  test("a server whose LISTEN connection is silent sends a removed player nothing new after 2 s", async () => {
+    const { west, ana, bo, cy, gameId } = await startPair();
+    const neighbour = await connectPlayer(west, cy, gameId);
+    await neighbour.join();
+    await west.link.once("silence", /^select 1$/);
+    await ana.call("removeInvitee", { params: { id: (await invitationOf(bo, gameId)).id } });
+
+    await eventually(async () => accepted(await neighbour.say("Secret", { clientId: "secret" })));
+    await bo.waitFor("player:left");
+    await bo.settle();
+    expect(bo.heard()).toEqual([]);
+  });
+
+  test("a position stored before word of a new follower came reaches that follower", async () => {
     const databaseUrl = await postgres.createDatabase();
     const east = await startOn(databaseUrl);
-    if (expected.servers > 1) await startOn(databaseUrl, east.clock);
+    const west = await startOn(databaseUrl, east.clock);
     const { ana, bo, gameId } = await makeTeam(east);
-    const listener = parts.adopt(new Client(databaseUrl), (each) => each.end());
-    const heardOn: string[] = [];
-    const marked = new Promise<void>((resolve) =>
-      listener.on("notification", ({ channel, payload }) => {
-        if (payload?.includes("seatsChanged")) heardOn.push(channel === "rtgo" ? "all" : "game");
-        if (payload?.includes("the end")) resolve();
-      }),
-    );
-    await listener.connect();
-    await listener.query(`listen rtgo; listen "rtgo ${gameId}"`);
-
-    await bo.move();
-    await ana.sees({ lat: 45.76 });
-    east.ctx.publish("sessionsEnded", { userId: bo.id, sessionIds: ["the end"] });
-    await marked;
-    expect(heardOn).toEqual([...expected.channels]);
+    accepted(await ana.move());
+    const far = await connectPlayer(west, bo, gameId);
+    await far.join();
+    // The snapshot has it too, but nothing tells whether it was read in time.
+    await far.sees({ lat: 45.76 });
   });
+
+  test.each([
+    { followsThere: false, channels: [] },
+    { followsThere: true, channels: ["game"] },
+  ])(
+    "with a phone on the other server: $followsThere, positions go to $channels",
+    async (expected) => {
+      const databaseUrl = await postgres.createDatabase();
+      const east = await startOn(databaseUrl);
+      const west = await startOn(databaseUrl, east.clock);
+      const { ana, bo, gameId } = await makeTeam(east);
+      if (expected.followsThere) {
+        const far = await connectPlayer(west, ana, gameId);
+        await far.join();
+        accepted(await far.say("Here"));
+        await bo.waitFor("chat");
+      }
+      const listener = parts.adopt(new Client(databaseUrl), (each) => each.end());
+      const heardOn: string[] = [];
+      const marked = new Promise<void>((resolve) =>
+        listener.on("notification", ({ channel, payload }) => {
+          if (payload?.includes("seatsChanged")) heardOn.push(channel === "rtgo" ? "all" : "game");
+          if (payload?.includes("the end")) resolve();
+        }),
+      );
+      await listener.connect();
+      await listener.query(`listen rtgo; listen "rtgo ${gameId}"`);
+
+      await bo.move();
+      await ana.sees({ lat: 45.76 });
+      east.ctx.publish("sessionsEnded", { userId: bo.id, sessionIds: ["the end"] });
+      await marked;
+      expect(heardOn).toEqual([...expected.channels]);
+    },
+  );
 });

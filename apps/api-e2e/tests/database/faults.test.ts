@@ -11,6 +11,7 @@ import {
   makeTeam,
   makeUser,
   planGame,
+  setStatus,
   spawnServer,
   startFaultyDatabase,
   startPhone,
@@ -198,5 +199,17 @@ describeWithPostgres("a server whose database is in trouble", (postgres) => {
 
     expect(await server.stop()).toBe(0);
     expect(await lost).toMatchObject({ error: { code: "unavailable" } });
+  });
+
+  test("a pause that the database was not there for is made when it is back", async () => {
+    const { database, server } = await start();
+    const { ana, bo } = await makeTeam(server);
+    accepted(await bo.move());
+    await ana.sees({ sharing: true });
+
+    const failures = [1, 2].map(() => database.once("cut", /from "seats" .*for update/));
+    await setStatus(bo, "refunded");
+    await Promise.all(failures);
+    await ana.sees({ sharing: false });
   });
 });

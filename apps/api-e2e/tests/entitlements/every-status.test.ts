@@ -4,7 +4,7 @@ import {
   ENTITLEMENT_STATUSES,
   type EntitlementStatus,
   MINUTE,
-  SERVER_EVENT_ACCESS,
+  SERVER_EVENTS,
   type ServerEventName,
   toIso,
 } from "@rtgo/shared";
@@ -48,8 +48,8 @@ const CASES = ENTITLEMENT_STATUSES.flatMap((status) => [
 const FREE_CALLS = Object.entries(ENDPOINTS)
   .filter(([, { access }]) => access === "free")
   .map(([name]) => name);
-const GATED_SERVER_EVENTS = (Object.keys(SERVER_EVENT_ACCESS) as ServerEventName[]).filter(
-  (event) => SERVER_EVENT_ACCESS[event] !== "free",
+const GATED_SERVER_EVENTS = (Object.keys(SERVER_EVENTS) as ServerEventName[]).filter(
+  (event) => SERVER_EVENTS[event].access !== "free",
 );
 
 /** The teammate does one thing of each kind that the team is sent, and hears it back. */
@@ -101,7 +101,7 @@ describe.each(CASES)("a player whose status is $title", ({ status, runsOut, acce
       FREE_CALLS.filter((name) => !called.has(name)),
       "missing from free-paths.ts",
     ).toEqual([]);
-    expect([...heard].filter((event) => !(event in SERVER_EVENT_ACCESS))).toEqual([]);
+    expect([...heard].filter((event) => !(event in SERVER_EVENTS))).toEqual([]);
     scene.teammateSocket.socket.close();
   });
 });

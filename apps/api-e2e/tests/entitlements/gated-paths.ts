@@ -1,5 +1,5 @@
 import type { ClientEventName, EndpointName } from "@rtgo/shared";
-import { type RawInput, sampleVoice } from "@rtgo/testing";
+import { packedAt, type RawInput, sampleVoice } from "@rtgo/testing";
 import type { Scene } from "./scene";
 
 /** For each gated event, payloads that succeed with access. Each is sent by socket and by REST. */
@@ -7,6 +7,7 @@ export const GATED_EVENTS = {
   "game:join": ({ gameId }, by) => (by === "socket" ? [{ gameId }] : []),
   position: (scene) => [scene.fix()],
   "position:batch": (scene) => [{ ...scene.write(), fixes: [scene.fix()] }],
+  fixes: (scene) => [packedAt(scene.gameId, Date.parse(scene.fix().recordedAt))],
   "marker:add": (scene) => [scene.marker()],
   "marker:remove": (scene, by) => [{ ...scene.write(), markerId: scene.marked[by] }],
   "chat:send": (scene, by) => [
@@ -14,7 +15,7 @@ export const GATED_EVENTS = {
     { ...scene.text("Flank left"), channel: "private", recipientId: scene.teammate.id },
     ...(by === "socket" ? [scene.voice(scene.ownVoiceKey)] : []),
   ],
-} satisfies Partial<Record<ClientEventName, (scene: Scene, by: "socket" | "rest") => object[]>>;
+} satisfies Partial<Record<ClientEventName, (scene: Scene, by: "socket" | "rest") => unknown[]>>;
 
 /** For each gated call, inputs that succeed with access. `deliverEvent` carries the events above. */
 export const GATED_CALLS = {

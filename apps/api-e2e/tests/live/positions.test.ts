@@ -1,6 +1,13 @@
 import { expect, test } from "bun:test";
 import { DAY, destination, MINUTE, playerStatus, SECOND, toIso } from "@rtgo/shared";
-import { accepted, connectPlayer, describeOnBothDatabases, fixAt, makeTeam } from "@rtgo/testing";
+import {
+  accepted,
+  connectPlayer,
+  describeOnBothDatabases,
+  fixAt,
+  makeTeam,
+  packedAt,
+} from "@rtgo/testing";
 import { sql } from "drizzle-orm";
 import { rowsOf, storedFixes } from "./stored";
 
@@ -21,6 +28,23 @@ describeOnBothDatabases(
       const { players, positions } = await ana.join();
       expect(players).toHaveLength(3);
       expect(positions).toMatchObject([{ userId: bo.id, gameId, ...LYON, sharing: true }]);
+    });
+
+    test("packed fixes are stored once, and a bad one fails alone", async () => {
+      const { ana, bo, gameId } = await makeTeam(server);
+      const now = server.clock.now();
+      const sound = packedAt(gameId, now, { recordedAt: now - SECOND }, { lat: 45.760123 });
+      expect(await bo.emit("fixes", sound)).toEqual({ ok: true });
+      await ana.sees({ lat: 45.76012, speedMps: 1.4, recordedAt: now });
+      expect(
+        await bo.emit("fixes", packedAt(gameId, now, { lat: 0, lng: 0 }, { lat: 45.760123 })),
+      ).toMatchObject({
+        refused: [{ index: 0, error: { reason: "zero_coordinates" } }],
+      });
+      expect(await storedFixes(server, bo)).toHaveLength(2);
+      expect(await bo.emit("fixes", sound.slice(0, -1))).toMatchObject({
+        error: { code: "invalid_input" },
+      });
     });
 
     test("fixes at the usual pace wait for the game's beat, and all arrive", async () => {

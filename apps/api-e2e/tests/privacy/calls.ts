@@ -1,5 +1,5 @@
 import { toIso } from "@rtgo/shared";
-import { fixAt, samplePicture, sampleVoice } from "@rtgo/testing";
+import { fixAt, packedAt, samplePicture, sampleVoice } from "@rtgo/testing";
 import { FEATURE, ROLES } from "./world";
 
 // One row or more for each route and event: a well-formed call, and what each caller is told.
@@ -62,6 +62,7 @@ export const EVENT_ROWS = [
   row("game:leave", ANYONE, inGame),
   row("position", PLAYERS, (w) => ({ ...inGame(w), ...fixAt(w.now) })),
   row("position:batch", PLAYERS, (w) => ({ ...inGame(w), fixes: [fixAt(w.now)] })),
+  row("fixes", PLAYERS, (w) => packedAt(w.live.id, w.now)),
   row("marker:add", PLAYERS, (w) => ({
     ...inGame(w),
     name: "Van",

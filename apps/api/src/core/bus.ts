@@ -41,8 +41,8 @@ export interface BusEvents {
   seatsChanged: { gameId: GameId; changes: SeatChange[] };
   markerChanged: LiveMarker;
   messageSent: ChatMessage;
-  /** The relay tells its own server whether it can hear the others. */
-  relayChanged: { listening: boolean };
+  /** A server has begun to follow a game whose `seatsChanged` the relay had been sending to nobody. */
+  seatsMissed: { gameId: GameId };
   /** The relay tells its own server that events from `since` on may not have reached it. */
   eventsMissed: { since: number };
 }
@@ -60,6 +60,7 @@ export function gameOf(event: BusEvent): GameId | undefined {
   switch (event.topic) {
     case "playerSeated":
     case "seatsChanged":
+    case "seatsMissed":
     case "markerChanged":
     case "messageSent":
       return event.payload.gameId;
@@ -77,6 +78,7 @@ export interface GameFollowing {
 /** The way to the other servers. */
 export interface Relay extends GameFollowing {
   send(event: BusEvent): void;
+  isUpToDate: Bus["isUpToDate"];
   /** Every server is told if the transaction commits, this one too, even if the reply is lost. */
   sendWithCommit: PublishWithCommit;
 }
@@ -85,6 +87,8 @@ export interface Bus extends GameFollowing {
   /** Tells this server's listeners at once, and the other servers' through the relay. */
   publish: Publish;
   publishWithCommit: PublishWithCommit;
+  /** Whether this server has heard all but the last two seconds. If not, what it keeps may be wrong. */
+  isUpToDate(): boolean | Promise<boolean>;
   /** Tells this server's listeners alone. */
   deliver(event: BusEvent): void;
   subscribe<T extends Topic>(topic: T, listener: Listener<T>): void;
@@ -109,6 +113,7 @@ export function createBus(log: Logger): Bus {
     },
     publishWithCommit: async (tx, events) =>
       relay ? relay.sendWithCommit(tx, events) : () => events.forEach(deliver),
+    isUpToDate: () => relay?.isUpToDate() ?? true,
     follow: async (gameId) => relay?.follow(gameId),
     unfollow: (gameId) => relay?.unfollow(gameId),
     subscribe<T extends Topic>(topic: T, listener: Listener<T>) {

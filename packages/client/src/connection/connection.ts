@@ -3,12 +3,14 @@ import {
   type AckResult,
   type ClientEventName,
   type ClientPayload,
+  type ClientToServer,
   type Clock,
   type ErrorBody,
   type ServerEventName,
   type ServerPayloads,
+  type ServerToClient,
 } from "@rtgo/shared";
-import { io } from "socket.io-client";
+import { io, type Socket } from "socket.io-client";
 import { createStore, type StoreApi } from "zustand/vanilla";
 import { backoffMs } from "../common/backoff";
 import { NoConnection, toRefusal } from "../common/failures";
@@ -39,6 +41,8 @@ export interface Connection {
   deliver: Send;
   /** Tries now instead of at the end of the wait. */
   retry(): void;
+  /** The link is known to be back, so a try that began while it was silent is given up for a new one. */
+  reconnect(): void;
   close(): void;
 }
 
@@ -69,7 +73,7 @@ export function createConnection(options: ConnectionOptions): Connection {
   let cancelTimer = () => {};
 
   // Socket.IO's own reconnection gives up after a refused handshake, so one loop here does it all.
-  const socket = io(options.baseUrl, {
+  const socket: Socket<ServerToClient, ClientToServer> = io(options.baseUrl, {
     transports: ["websocket"],
     autoConnect: false,
     reconnection: false,
@@ -116,7 +120,7 @@ export function createConnection(options: ConnectionOptions): Connection {
   });
   socket.on("connect_error", (error: Error & { data?: ErrorBody }) => drop(error.data));
   socket.on("disconnect", (reason) => {
-    // The server hangs up when the token runs out, which is no outage.
+    // The server hangs up when the session ends. The next handshake finds that out.
     if (reason !== "io server disconnect" || phase !== "trying") return drop();
     phase = "waiting";
     store.setState({ status: "connecting" });
@@ -131,7 +135,7 @@ export function createConnection(options: ConnectionOptions): Connection {
   const emit: Send = async (event, payload) => {
     if (!socket.connected) throw new NoConnection();
     const attempt = attempts;
-    const ack: Ack<typeof event> = await socket
+    const ack: Ack<typeof event> = await (socket as Socket)
       .timeout(timeoutMs)
       .emitWithAck(event, payload)
       .catch(() => {
@@ -143,21 +147,35 @@ export function createConnection(options: ConnectionOptions): Connection {
     return readAck(ack);
   };
 
+  /** A call that began on a silent link would hold up its queue long after the link is back. */
+  function unlessConnected<T>(call: Promise<T>): Promise<T | undefined> {
+    return new Promise((resolve, reject) => {
+      const giveUp = () => resolve(undefined);
+      socket.once("connect", giveUp);
+      void call.then(resolve, reject).finally(() => socket.off("connect", giveUp));
+    });
+  }
+
   return {
     store,
     on(event, listener) {
-      socket.on<string>(event, listener);
-      return () => socket.off<string>(event, listener);
+      socket.on(event, listener as never);
+      return () => socket.off(event, listener as never);
     },
     onConnected: connected.add,
     emit,
     async deliver(event, payload) {
       if (socket.connected) return emit(event, payload);
-      const ack = await api.deliverEvent({ body: { event, payload } });
+      const ack = await unlessConnected(api.deliverEvent({ body: { event, payload } }));
+      if (!ack) return emit(event, payload);
       connect();
       return readAck(ack as Ack<typeof event>);
     },
     retry: connect,
+    reconnect() {
+      if (!socket.connected) drop();
+      connect();
+    },
     close() {
       phase = "closed";
       cancelTimer();

@@ -1,9 +1,18 @@
-import type { GameId, LiveSnapshot, ServerEventName, ServerPayloads } from "@rtgo/shared";
+import {
+  type GameId,
+  type LiveSnapshot,
+  type ServerEventName,
+  type ServerPayloads,
+  shareRuns,
+  SNAPSHOT_LISTS,
+} from "@rtgo/shared";
 import type { AccountScope } from "../account/scope";
+import { startLinkProbe } from "./link-probe";
 
 interface FeedOptions {
   /** The game to follow, if any. */
   target(): GameId | null;
+  /** The lists that it has `leftOut` stay as the phone has them. */
   onSnapshot(gameId: GameId, snapshot: LiveSnapshot): void;
   onSubscribed(gameId: GameId): void;
   /** Returns whether the failure meant that the player is out of the game. */
@@ -15,6 +24,7 @@ export function createFeed(scope: AccountScope, options: FeedOptions) {
   const { connection, api, clock, device } = scope;
   // An event can be handled before the snapshot that it follows, so it is applied again after it.
   const replays = new Set<(() => void)[]>();
+  let missing: LiveSnapshot["leftOut"];
 
   const canSubscribe = () =>
     connection.store.getState().status === "online" && device.foreground.current();
@@ -24,35 +34,62 @@ export function createFeed(scope: AccountScope, options: FeedOptions) {
   }
 
   /** Takes a snapshot, and applies it if it is still wanted by then. */
-  async function enter(gameId: GameId, isWanted: () => boolean) {
-    const subscribing = canSubscribe();
+  async function load(gameId: GameId, isWanted: () => boolean, take: () => Promise<LiveSnapshot>) {
     const replay: (() => void)[] = [];
     replays.add(replay);
     try {
-      const snapshot = await clock.setBy(() =>
-        subscribing
-          ? connection.emit("game:join", { gameId })
-          : api.getLiveSnapshot({ params: { id: gameId } }),
-      );
-      if (!isWanted()) return;
+      const snapshot = await take();
+      if (!isWanted()) return undefined;
       options.onSnapshot(gameId, snapshot);
       for (const apply of replay) apply();
+      return snapshot;
     } finally {
       replays.delete(replay);
     }
+  }
+
+  /** Does it for the game that is followed, and again after a temporary failure. */
+  const forTarget = (work: (gameId: GameId, isWanted: () => boolean) => Promise<unknown>) =>
+    scope.retryWhileOnline(async () => {
+      const gameId = options.target();
+      if (!gameId) return;
+      await work(gameId, () => options.target() === gameId).catch((error) => {
+        if (!options.handleRefusal(gameId, error)) throw error;
+      });
+    });
+
+  /** Long lists come over REST, which compresses them and waits for as long as bytes arrive. */
+  const loadMissing = shareRuns(
+    forTarget(async (gameId, isWanted) => {
+      if (!missing?.length || !device.foreground.current()) return;
+      await load(gameId, isWanted, async () => ({
+        ...(await api.getLiveSnapshot({ params: { id: gameId } })),
+        leftOut: SNAPSHOT_LISTS.filter((list) => !missing?.includes(list)),
+      }));
+    }),
+  );
+
+  /** Settles with a brief snapshot. What that leaves out follows. */
+  async function enter(gameId: GameId, isWanted: () => boolean) {
+    const subscribing = canSubscribe();
+    const brief = await load(gameId, isWanted, () =>
+      clock.setBy(() =>
+        subscribing
+          ? connection.emit("game:join", { gameId, brief: true })
+          : api.getLiveSnapshot({ params: { id: gameId }, query: { brief: "true" } }),
+      ),
+    );
+    if (!brief) return;
+    missing = brief.leftOut;
+    void loadMissing();
     if (subscribing && !device.foreground.current()) unsubscribe(gameId);
     else if (subscribing) options.onSubscribed(gameId);
     else if (canSubscribe()) void sync();
   }
 
-  const sync = scope.retryWhileOnline(async () => {
-    const gameId = options.target();
-    if (!gameId) return;
-    await enter(gameId, () => options.target() === gameId).catch((error) => {
-      if (!options.handleRefusal(gameId, error)) throw error;
-    });
-  });
+  const sync = forTarget(enter);
 
+  startLinkProbe(scope, () => options.target() !== null);
   connection.onConnected(() => canSubscribe() && sync());
   scope.onDispose(
     device.foreground.onChange((onScreen) => {

@@ -109,7 +109,7 @@ export function createLive(scope: AccountScope, kept: Kept) {
     const wantsSharing = !sharingOffIn.getState().includes(gameId);
     stopSharingBy({ type: "joined", gameId, organizerId, liveStartedAt, wantsSharing });
     team.reset(snapshot);
-    markers.reset(snapshot.markers);
+    if (!snapshot.leftOut?.includes("markers")) markers.reset(snapshot.markers);
     const own = sharing.ownPosition();
     if (own) team.move([own]);
   }

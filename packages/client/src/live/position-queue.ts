@@ -3,7 +3,9 @@ import {
   fixSchema,
   type GameId,
   gameIdSchema,
+  instantSchema,
   LIMITS,
+  packFixes,
   type Refusal,
   toIso,
 } from "@rtgo/shared";
@@ -11,7 +13,14 @@ import { z } from "zod";
 import type { AccountScope } from "../account/scope";
 import type { Queued } from "../outbox/kinds";
 
-const queuedFixSchema = fixSchema.omit({ clientId: true }).extend({ gameId: gameIdSchema });
+const queuedFixSchema = fixSchema.omit({ clientId: true }).extend({
+  gameId: gameIdSchema,
+  speedMps: z.number().nullable(),
+  headingDeg: z.number().nullable(),
+  batteryPct: z.number().nullable(),
+  /** Release 1.0.0 stored it as text. */
+  recordedAt: z.union([z.number(), instantSchema.transform(Date.parse)]),
+});
 export type QueuedFix = z.infer<typeof queuedFixSchema>;
 
 /** Fourteen hours on the move with no signal, in about half of what Android lets an app store. */
@@ -35,13 +44,9 @@ export function createPositionQueue({ outbox, connection }: AccountScope, listen
     const [first] = items;
     if (!first) return;
     const { gameId } = first.payload;
-    const takeOver = takingOver === gameId || undefined;
-    const { refused } = await connection.deliver("position:batch", {
-      gameId,
-      clientId: first.clientId,
-      takeOver,
-      fixes: items.map(({ clientId, payload }) => ({ ...payload, clientId, gameId: undefined })),
-    });
+    const takeOver = takingOver === gameId;
+    const packed = packFixes({ gameId, takeOver, fixes: items.map(({ payload }) => payload) });
+    const { refused = [] } = await connection.deliver("fixes", packed);
     if (takeOver && refused.length < items.length) takingOver = null;
     listeners.onVerdict(gameId, refused.at(-1)?.error ?? null);
   }

@@ -80,13 +80,18 @@ export function createSharing(scope: AccountScope, options: SharingOptions) {
       headingDeg: fix.headingDeg === null ? null : rounded(fix.headingDeg, 0),
       batteryPct: knownOrNull(battery.batteryPct),
       charging: battery.charging,
-      recordedAt: toIso(fix.recordedAt),
+      recordedAt: fix.recordedAt,
       sharing: true,
     }) satisfies QueuedFix;
 
   function showOwn(fix: TrackedFix) {
     if (!gameId) return;
-    own = { ...describe(fix, gameId), userId, heardAt: toIso(clock.now()) };
+    own = {
+      ...describe(fix, gameId),
+      userId,
+      recordedAt: toIso(fix.recordedAt),
+      heardAt: toIso(clock.now()),
+    };
     options.onOwnPosition(own);
   }
 

@@ -81,7 +81,8 @@ export function createTeam({ records, clock, keptStore, device, onDispose }: Acc
       positions.setState(without(positions.getState(), userId), true);
       save();
     },
-    reset(snapshot: Pick<LiveSnapshot, "players" | "positions">) {
+    reset(snapshot: Pick<LiveSnapshot, "players" | "positions" | "leftOut">) {
+      if (snapshot.leftOut?.includes("team")) return;
       players.setState(Object.fromEntries(snapshot.players.map((each) => [each.id, each])), true);
       positions.setState(
         Object.fromEntries(snapshot.positions.map((each) => [each.userId, each])),

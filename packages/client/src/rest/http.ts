@@ -2,7 +2,7 @@ import { type CallParts, type Endpoint, type ErrorBody, fillPath, Refusal } from
 import axios, { type AxiosResponse } from "axios";
 import { NoConnection, toRefusal } from "../common/failures";
 import { isWorthTrying } from "../connection/network";
-import type { NetworkSignal } from "../ports";
+import type { Device } from "../ports";
 
 export interface DownloadedFile {
   bytes: Uint8Array<ArrayBuffer>;
@@ -13,14 +13,33 @@ export type Http = (endpoint: Endpoint, parts: CallParts, token?: string) => Pro
 
 interface HttpOptions {
   baseUrl: string;
-  network: NetworkSignal;
+  device: Pick<Device, "network" | "foreground">;
+  /** How long a call may go with no byte sent or received. */
   timeoutMs: number;
 }
 
-/** Files are slow on a weak signal, and a sign-in waits its turn when a whole venue signs in. */
+/** A file can pause long in the system's buffers, and a sign-in waits its turn when a whole venue signs in. */
 function timeoutFactor({ upload, response, rate }: Endpoint): number {
   if (upload || response === "file") return 8;
   return rate === "signIn" ? 4 : 1;
+}
+
+/** Aborts a transfer that has made no progress for `timeoutMs`. */
+function watchProgress(timeoutMs: number) {
+  const stalled = new AbortController();
+  let timer = setTimeout(() => stalled.abort(), timeoutMs);
+  let stopped = false;
+  return {
+    signal: stalled.signal,
+    onProgress() {
+      clearTimeout(timer);
+      if (!stopped) timer = setTimeout(() => stalled.abort(), timeoutMs);
+    },
+    stop() {
+      stopped = true;
+      clearTimeout(timer);
+    },
+  };
 }
 
 function toForm(file: Blob): FormData {
@@ -44,7 +63,7 @@ function readAnswer(endpoint: Endpoint, { status, data, headers }: AxiosResponse
   throw new NoConnection();
 }
 
-export function createHttp({ baseUrl, network, timeoutMs }: HttpOptions): Http {
+export function createHttp({ baseUrl, device, timeoutMs }: HttpOptions): Http {
   // XHR comes first because Expo's fetch can't upload a file by its uri.
   const transport = axios.create({
     baseURL: baseUrl,
@@ -53,8 +72,10 @@ export function createHttp({ baseUrl, network, timeoutMs }: HttpOptions): Http {
   });
 
   return async (endpoint, { params, query, body, file }, token) => {
-    if (!isWorthTrying(network)) throw new NoConnection();
+    if (!isWorthTrying(device.network)) throw new NoConnection();
     const isDownload = endpoint.response === "file";
+    const waitMs = timeoutMs * timeoutFactor(endpoint);
+    const { signal, onProgress, stop } = watchProgress(waitMs);
     const response = await transport
       .request({
         method: endpoint.method,
@@ -67,8 +88,13 @@ export function createHttp({ baseUrl, network, timeoutMs }: HttpOptions): Http {
           ...(file && { "Content-Type": "multipart/form-data" }),
         },
         responseType: isDownload ? "arraybuffer" : undefined,
-        timeout: timeoutMs * timeoutFactor(endpoint),
+        signal,
+        onUploadProgress: onProgress,
+        onDownloadProgress: onProgress,
+        // A backgrounded app's timers stand still, so there the system's own must end the call.
+        timeout: device.foreground.current() ? undefined : waitMs,
       })
+      .finally(stop)
       .catch(() => {
         // The cause is dropped because it holds the token and the body.
         throw new NoConnection();

@@ -59,6 +59,9 @@ export const playerSchema = personSchema.extend({
 });
 export type Player = z.infer<typeof playerSchema>;
 
+/** `team` is the players and their positions. */
+export const SNAPSHOT_LISTS = ["team", "markers"] as const;
+
 export const liveSnapshotSchema = z.object({
   serverTime: z.string(),
   organizerId: userIdSchema,
@@ -67,5 +70,7 @@ export const liveSnapshotSchema = z.object({
   players: z.array(playerSchema),
   positions: z.array(positionSchema),
   markers: z.array(liveMarkerSchema),
+  /** Of a brief snapshot: the lists that were too long, and are empty. */
+  leftOut: z.array(z.enum(SNAPSHOT_LISTS)).optional(),
 });
 export type LiveSnapshot = z.infer<typeof liveSnapshotSchema>;

@@ -21,6 +21,7 @@ export const liveEndpoints = {
     summary: "The players, the newest position of each, and the markers",
     access: "gated:live",
     params: gameParamsSchema,
+    query: z.object({ brief: z.literal("true").optional() }),
     response: liveSnapshotSchema,
     refreshOn: ["erasure"],
   },

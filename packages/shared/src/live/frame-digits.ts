@@ -7,7 +7,11 @@ const ALPHABET = Array.from({ length: 95 }, (_, index) => String.fromCharCode(32
 const BASE = ALPHABET.length / 2;
 const MAX_DIGITS = 9;
 
-export const malformedFrame = (why: string) => new Error(`Malformed position frame: ${why}`);
+const DIGIT_OF_CODE = Array.from({ length: 128 }, (_, code) =>
+  ALPHABET.indexOf(String.fromCharCode(code)),
+);
+
+export const malformed = (why: string) => new Error(`Malformed positions: ${why}`);
 
 /** Writes a whole number of zero or more, lowest digit first. Small numbers are short. */
 export function writeUnsigned(value: number): string {
@@ -22,19 +26,21 @@ export function writeUnsigned(value: number): string {
 export const writeSigned = (value: number): string =>
   writeUnsigned(value < 0 ? -2 * value - 1 : 2 * value);
 
+export type DigitReader = ReturnType<typeof createDigitReader>;
+
 export function createDigitReader(text: string) {
   let at = 0;
 
   function unsigned(): number {
     let value = 0;
-    for (let place = 0; place < MAX_DIGITS; place++) {
-      if (at >= text.length) throw malformedFrame("it ends in the middle of a position");
-      const digit = ALPHABET.indexOf(text.charAt(at++));
-      if (digit < 0) throw malformedFrame("it holds a character that is no digit");
-      value += (digit % BASE) * BASE ** place;
+    for (let place = 0, weight = 1; place < MAX_DIGITS; place++, weight *= BASE) {
+      if (at >= text.length) throw malformed("it ends in the middle of a position");
+      const digit = DIGIT_OF_CODE[text.charCodeAt(at++)] ?? -1;
+      if (digit < 0) throw malformed("it holds a character that is no digit");
+      value += (digit % BASE) * weight;
       if (digit < BASE) return value;
     }
-    throw malformedFrame("a number is too long");
+    throw malformed("a number is too long");
   }
 
   return {

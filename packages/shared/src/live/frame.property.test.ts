@@ -61,7 +61,7 @@ test("damaged input gives possible positions or a clear error", () => {
       try {
         ({ positions } = decodePositionFrame(input));
       } catch (error) {
-        return String(error).startsWith("Error: Malformed position frame: ");
+        return String(error).startsWith("Error: Malformed positions: ");
       }
       return positions.every(({ lat, recordedAt }) => Math.abs(lat) <= 90 && recordedAt >= 0);
     }),

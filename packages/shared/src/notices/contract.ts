@@ -6,7 +6,7 @@ import { LIMITS } from "../common/limits";
 import { personSchema } from "../users/contract";
 import { noticeContentSchema } from "./kinds";
 
-const noticeSchema = z
+export const noticeSchema = z
   .object({
     id: z.string(),
     gameId: gameIdSchema.nullable(),

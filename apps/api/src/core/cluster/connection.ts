@@ -6,6 +6,10 @@ import { createPacketReader, type Packet } from "./packets";
 const CHECK_EVERY_MS = SECOND;
 /** Counted in checks and not in time, so that a busy server does not blame its database. */
 const MAX_UNANSWERED_CHECKS = 3;
+/** With no other query for this long, a check asks whether the connection still answers. */
+const MAX_QUIET_MS = 3 * SECOND;
+/** With the second that a fix waits for its frame, a removed player is out within 3 s. */
+const UP_TO_DATE_MS = 1.75 * SECOND;
 const CONNECT_TIMEOUT_MS = 5 * SECOND;
 const MIN_RETRY_MS = 50;
 const MAX_RETRY_MS = SECOND;
@@ -21,6 +25,8 @@ interface Callbacks {
 
 interface Session {
   query(text: string, values?: unknown[]): Promise<void>;
+  /** Asks PostgreSQL unless it has just answered. It delivers notifications before any answer. */
+  isUpToDate(): boolean | Promise<boolean>;
   end(): void;
 }
 
@@ -41,6 +47,7 @@ function openSession(
   const inTurn = pLimit(1);
   const read = createPacketReader();
   let answeredAt = systemClock.elapsed();
+  let heardUpTo = -Infinity;
   let unansweredChecks = 0;
   let checks: Timer | undefined;
   let ended = false;
@@ -63,14 +70,24 @@ function openSession(
   const query: Session["query"] = (text, values) =>
     inTurn(async () => {
       if (ended) return;
+      const askedAt = systemClock.elapsed();
       await client.query(text, values);
+      heardUpTo = askedAt;
       answeredAt = systemClock.elapsed();
       unansweredChecks = 0;
     }).catch(fail);
 
+  let pinging: Promise<boolean> | undefined;
+  const ping = () =>
+    (pinging ??= query("select 1").then(() => {
+      pinging = undefined;
+      return !ended;
+    }));
+
   function check() {
-    if (inTurn.activeCount === 0) void query("select 1");
-    else if (++unansweredChecks >= MAX_UNANSWERED_CHECKS) fail(new Error("No answer"));
+    if (inTurn.activeCount > 0) {
+      if (++unansweredChecks >= MAX_UNANSWERED_CHECKS) fail(new Error("No answer"));
+    } else if (systemClock.elapsed() - answeredAt >= MAX_QUIET_MS) void ping();
   }
 
   client.on("error", fail).on("notification", ({ payload = "" }) => {
@@ -82,7 +99,9 @@ function openSession(
     if (!ended) checks = setInterval(check, CHECK_EVERY_MS);
   }).catch(fail);
 
-  return { query, end };
+  const isUpToDate = () => systemClock.elapsed() - heardUpTo < UP_TO_DATE_MS || ping();
+
+  return { query, isUpToDate, end };
 }
 
 /** The relay's own connection to PostgreSQL, which is opened again for as long as it is lost. */
@@ -90,11 +109,13 @@ export function keepConnected(connectionString: string, on: Callbacks) {
   let session: Session | undefined;
   let retryMs = MIN_RETRY_MS;
   let cancelRetry: (() => void) | undefined;
+  let listening = false;
   let closed = false;
 
   async function connect() {
     const opened = openSession(connectionString, on.packet, (error, silentMs) => {
       session = undefined;
+      listening = false;
       if (closed) return;
       on.lost(error, silentMs);
       cancelRetry = systemClock.after(retryMs, () => void connect());
@@ -104,6 +125,7 @@ export function keepConnected(connectionString: string, on: Callbacks) {
     await opened.query(on.channels().map(listenTo).join(""));
     if (session !== opened || closed) return;
     retryMs = MIN_RETRY_MS;
+    listening = true;
     on.connected();
   }
   void connect();
@@ -111,6 +133,7 @@ export function keepConnected(connectionString: string, on: Callbacks) {
   return {
     /** Never throws. A query that does not run is covered by `lost` and the next `connected`. */
     query: async (text: string, values?: unknown[]) => session?.query(text, values),
+    isUpToDate: () => listening && (session?.isUpToDate() ?? false),
     async close() {
       closed = true;
       cancelRetry?.();

@@ -1,10 +1,11 @@
-import { type Clock, MINUTE, systemClock } from "@rtgo/shared";
+import { type Clock, type GameId, MINUTE, systemClock } from "@rtgo/shared";
 import { type SQL, sql } from "drizzle-orm";
 import { PgDialect } from "drizzle-orm/pg-core";
 import type { Logger } from "pino";
 import { type Bus, type BusEvent, gameOf, type Relay } from "../bus";
 import { keepConnected, listenTo, unlistenTo } from "./connection";
 import { type Packet, toParts } from "./packets";
+import { createPeers } from "./peers";
 
 /** Covers slow commits, and servers whose clocks differ. */
 const CATCH_UP_MARGIN_MS = MINUTE;
@@ -14,9 +15,12 @@ const MAX_COMMIT_MS = 10 * MINUTE;
 const COMMON_CHANNEL = "rtgo";
 const channelOf = (gameId?: string) => (gameId ? `rtgo ${gameId}` : COMMON_CHANNEL);
 
-/** `lostMs` is how long the sender was cut off, and so may have failed to send. */
-type Greeting = { greeting: "hello" | "here" | "goodbye"; lostMs?: number };
-type Message = BusEvent | Greeting;
+/** What a server says of itself. `lostMs` is how long it was cut off, and so may have failed to send. */
+type PeerMessage =
+  | { says: "hello" | "here" | "following"; gameIds: GameId[]; lostMs?: number }
+  | { says: "unfollowing"; gameId: GameId }
+  | { says: "goodbye" };
+type Message = BusEvent | PeerMessage;
 
 interface Numbered {
   id: number;
@@ -49,8 +53,8 @@ export async function startRelay({ databaseUrl, bus, clock, log }: RelayOptions)
   const self = crypto.randomUUID();
   const dialect = new PgDialect();
   const firstConnected = Promise.withResolvers<void>();
-  const peers = new Set<string>();
-  const gameChannels = new Set<string>();
+  const peers = createPeers();
+  const followed = new Set<GameId>();
   /** This server's events that wait for their commit's reply or notification, whichever is first. */
   const uncommitted = new Map<number, { event: BusEvent; sentAt: number }>();
   let unsent: Numbered[] = [];
@@ -90,39 +94,41 @@ export async function startRelay({ databaseUrl, bus, clock, log }: RelayOptions)
     if (from === self) return deliverCommitted(id);
     const message = JSON.parse(json) as Message;
     if ("topic" in message) return bus.deliver(message);
-    if (message.greeting === "goodbye") peers.delete(from);
-    else peers.add(from);
-    if (message.greeting === "hello") send({ greeting: "here" });
+    if (message.says === "unfollowing") return peers.unfollow(from, message.gameId);
+    if (message.says !== "following") peers.forget(from);
+    if (message.says === "goodbye") return;
+    for (const gameId of peers.follow(from, message.gameIds)) {
+      send({ topic: "seatsMissed", payload: { gameId } });
+    }
+    if (message.says === "hello") send({ says: "here", gameIds: [...followed] });
     if (message.lostMs !== undefined) catchUp(message.lostMs);
   }
 
   const connection = keepConnected(databaseUrl, {
-    channels: () => [COMMON_CHANNEL, ...gameChannels],
+    channels: () => [COMMON_CHANNEL, ...Array.from(followed, channelOf)],
     packet: receive,
     connected() {
       const lostMs = lostAt === undefined ? undefined : systemClock.elapsed() - lostAt;
       lostAt = undefined;
-      send({ greeting: "hello", lostMs });
+      send({ says: "hello", gameIds: [...followed], lostMs });
       if (lostMs !== undefined) {
         log.info("the relay between servers is connected again");
         catchUp(lostMs);
       }
-      bus.deliver({ topic: "relayChanged", payload: { listening: true } });
       firstConnected.resolve();
     },
     lost(err, silentMs) {
       if (lostAt !== undefined) return;
       lostAt = systemClock.elapsed() - silentMs;
       log.warn({ err }, "the relay between servers lost its connection");
-      bus.deliver({ topic: "relayChanged", payload: { listening: false } });
     },
   });
 
   const relay: Relay = {
     send(event) {
-      // Spares a lone server a statement on every beat.
-      if (peers.size > 0 || !gameOf(event)) send(event);
+      if (event.topic !== "seatsChanged" || peers.want(event.payload.gameId)) send(event);
     },
+    isUpToDate: connection.isUpToDate,
     async sendWithCommit(tx, events) {
       forgetRolledBack();
       const sentAt = systemClock.elapsed();
@@ -132,11 +138,13 @@ export async function startRelay({ databaseUrl, bus, clock, log }: RelayOptions)
       return () => numbered.forEach(({ id }) => deliverCommitted(id));
     },
     follow(gameId) {
-      gameChannels.add(channelOf(gameId));
+      followed.add(gameId);
+      send({ says: "following", gameIds: [gameId] });
       return connection.query(listenTo(channelOf(gameId)));
     },
     unfollow(gameId) {
-      gameChannels.delete(channelOf(gameId));
+      followed.delete(gameId);
+      send({ says: "unfollowing", gameId });
       void connection.query(unlistenTo(channelOf(gameId)));
     },
   };
@@ -144,7 +152,7 @@ export async function startRelay({ databaseUrl, bus, clock, log }: RelayOptions)
 
   await firstConnected.promise;
   return function stop() {
-    send({ greeting: "goodbye" });
+    send({ says: "goodbye" });
     flush();
     return connection.close();
   };

@@ -1,6 +1,7 @@
-import { LIMITS, SECOND, type ServerEventName, systemClock } from "@rtgo/shared";
+import { LIMITS, SECOND, systemClock } from "@rtgo/shared";
 import { type BunWebSocket, Server as Engine, type WebSocketData } from "@socket.io/bun-engine";
 import { Server } from "socket.io";
+import type { Receiver } from "./emit";
 import { createInbox } from "./inbox";
 import type { PlayerSocket, SocketServer } from "./types";
 
@@ -14,7 +15,7 @@ const EVENT_PREFIX = "42";
 export interface Rooms {
   join(socket: PlayerSocket, room: string): void;
   leave(socket: PlayerSocket, room: string): void;
-  send(room: string, event: ServerEventName, payload: unknown): void;
+  to(room: string): Receiver;
 }
 
 export type Sockets = ReturnType<typeof createSockets>;
@@ -37,7 +38,9 @@ export function createSockets() {
   const rooms: Rooms = {
     join: ({ conn }, room) => void wires.get(conn.transport)?.subscribe(room),
     leave: ({ conn }, room) => void wires.get(conn.transport)?.unsubscribe(room),
-    send: (room, ...event) => void http?.publish(room, EVENT_PREFIX + JSON.stringify(event)),
+    to: (room) => ({
+      emit: (...event) => http?.publish(room, EVENT_PREFIX + JSON.stringify(event)),
+    }),
   };
 
   const inbox = createInbox(systemClock);

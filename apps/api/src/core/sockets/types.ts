@@ -1,5 +1,5 @@
-import type { GameId } from "@rtgo/shared";
-import type { DefaultEventsMap, Server, Socket } from "socket.io";
+import type { ClientToServer, GameId } from "@rtgo/shared";
+import type { Server, Socket } from "socket.io";
 import type { Caller } from "../tokens";
 
 interface SocketData extends Caller {
@@ -7,7 +7,8 @@ interface SocketData extends Caller {
   gameIds: Set<GameId>;
 }
 
-type Events = DefaultEventsMap;
+/** So that a bare `emit` does not compile. Events leave through `emitTo`, which parses them. */
+type NoEvents = Record<never, never>;
 
-export type SocketServer = Server<Events, Events, Events, SocketData>;
-export type PlayerSocket = Socket<Events, Events, Events, SocketData>;
+export type SocketServer = Server<ClientToServer, NoEvents, NoEvents, SocketData>;
+export type PlayerSocket = Socket<ClientToServer, NoEvents, NoEvents, SocketData>;

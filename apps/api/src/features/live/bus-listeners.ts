@@ -1,4 +1,5 @@
 import type { Bus } from "../../core/bus";
+import { emitTo } from "../../core/sockets/emit";
 import type { SocketServer } from "../../core/sockets/types";
 import { userRoom } from "../../core/sockets/users";
 import type { Feeds } from "./broadcast/feeds";
@@ -14,6 +15,10 @@ export function subscribeLive(
   stops: SharingStops,
 ) {
   bus.subscribe("seatsChanged", ({ gameId, changes }) => feeds.of(gameId)?.frames.add(changes));
+  bus.subscribe("seatsMissed", ({ gameId }) => {
+    const feed = feeds.of(gameId);
+    return feed && feeds.keepUp(feed, feed.rereadSeats());
+  });
   bus.subscribe("playerSeated", ({ gameId, player }) => feeds.of(gameId)?.showPlayer(player));
   bus.subscribe("markerChanged", (marker) =>
     feeds.of(marker.gameId)?.followers.send("marker", marker),
@@ -47,7 +52,7 @@ export function subscribeLive(
     stops.hide(gameId, userId);
     feed?.dropPlayer(userId);
     // Also to a phone that is in a pocket, and sends without following the game.
-    io.to(userRoom(userId)).emit("player:left", { gameId, userId });
+    emitTo(io.to(userRoom(userId)), "player:left", { gameId, userId });
     return undefined;
   });
 

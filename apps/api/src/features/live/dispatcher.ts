@@ -2,6 +2,7 @@ import {
   type Ack,
   type AckResult,
   CLIENT_EVENTS,
+  type ClientEvent,
   type ClientEventName,
   type GameId,
   invalidInput,
@@ -9,6 +10,7 @@ import {
 } from "@rtgo/shared";
 import pLimit, { type LimitFunction } from "p-limit";
 import type { z } from "zod";
+import type { Bus } from "../../core/bus";
 import type { Context } from "../../core/context";
 import { toRefusal } from "../../core/http/refusals";
 import type { AllowanceName } from "../../core/rate-limit/allowances";
@@ -36,7 +38,7 @@ export type EventHandlers = {
     origin: Origin,
     payload: z.output<Events[Name]["payload"]>,
     pass: Events[Name]["access"] extends "free" ? undefined : Pass,
-  ) => Promise<object extends AckResult<Name> ? void : AckResult<Name>>;
+  ) => Promise<Events[Name] extends { ack: unknown } ? AckResult<Name> : void>;
 };
 
 type AnyHandler = (origin: Origin, payload: unknown, pass?: Pass) => Promise<object | void>;
@@ -51,8 +53,6 @@ export type Dispatch = (
 interface Dispatcher {
   dispatch: Dispatch;
   listenerFor(socket: PlayerSocket): (event: unknown, ...args: unknown[]) => void;
-  /** While this is false, a kept pass may be out of date, and so gated events are put off. */
-  trustPasses(trusted: boolean): void;
   drain(): Promise<void>;
 }
 
@@ -62,6 +62,7 @@ const ALLOWANCE: Record<ClientEventName, AllowanceName> = {
   "sharing:off": "write",
   position: "position",
   "position:batch": "positionBatch",
+  fixes: "positionBatch",
   "marker:add": "write",
   "marker:remove": "write",
   "chat:send": "write",
@@ -71,7 +72,7 @@ const isEventName = (event: unknown): event is ClientEventName =>
   typeof event === "string" && Object.hasOwn(CLIENT_EVENTS, event);
 
 /** Fixes carry their own order, and wait for a commit that nothing else should wait for. */
-const keepsOrder = (event: ClientEventName) => event !== "position" && event !== "position:batch";
+const UNORDERED = new Set<ClientEventName>(["position", "position:batch", "fixes"]);
 
 function clientIdOf(payload: unknown): string | undefined {
   const clientId = (payload as { clientId?: unknown } | null | undefined)?.clientId;
@@ -82,20 +83,25 @@ const unavailable = () => new Refusal("unavailable", "The server is not ready. T
 
 export function createDispatcher(
   ctx: Context,
+  bus: Bus,
   passes: Passes,
   handlers: EventHandlers,
 ): Dispatcher {
   const queues = new WeakMap<PlayerSocket, LimitFunction>();
   let underWay = 0;
-  let trusted = true;
   let drained: PromiseWithResolvers<void> | undefined;
 
   async function handle(origin: Origin, event: ClientEventName, payload: { gameId: GameId }) {
-    const handler = handlers[event] as AnyHandler;
-    if (CLIENT_EVENTS[event].access === "free") return handler(origin, payload);
-    if (!trusted) throw unavailable();
-    const obtain = event === "game:join" ? passes.obtainFresh : passes.obtain;
-    return handler(origin, payload, await obtain(origin.userId, payload.gameId));
+    const { access, ack }: ClientEvent = CLIENT_EVENTS[event];
+    let pass: Pass | undefined;
+    if (access !== "free") {
+      if (!(await bus.isUpToDate())) throw unavailable();
+      const obtain = event === "game:join" ? passes.obtainFresh : passes.obtain;
+      pass = await obtain(origin.userId, payload.gameId);
+    }
+    const result = await (handlers[event] as AnyHandler)(origin, payload, pass);
+    // Parsing drops every field that the ack does not name.
+    return ack?.parse(result);
   }
 
   async function answer(origin: Origin, event: unknown, sent: unknown) {
@@ -106,7 +112,7 @@ export function createDispatcher(
     }
     const { data, error } = CLIENT_EVENTS[event].payload.safeParse(sent);
     if (error) throw invalidInput(error);
-    if (!origin.socket || !keepsOrder(event)) return handle(origin, event, data);
+    if (!origin.socket || UNORDERED.has(event)) return handle(origin, event, data);
     const oneAtATime = queues.getOrInsertComputed(origin.socket, () => pLimit(1));
     return oneAtATime(() => handle(origin, event, data));
   }
@@ -126,7 +132,6 @@ export function createDispatcher(
 
   return {
     dispatch,
-    trustPasses: (next) => void (trusted = next),
     listenerFor(socket) {
       const { userId, sessionId } = socket.data;
       const origin = { userId, sessionId, socket };

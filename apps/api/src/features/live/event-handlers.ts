@@ -1,22 +1,58 @@
-import { type ErrorBody, type Fix, fixSchema, invalidInput, Refusal, toIso } from "@rtgo/shared";
+import {
+  clientIdOfPacked,
+  type Fix,
+  fixSchema,
+  invalidInput,
+  knownOrNull,
+  Refusal,
+  toIso,
+} from "@rtgo/shared";
 import type { Context } from "../../core/context";
 import type { AllowanceName } from "../../core/rate-limit/allowances";
 import { sendMessage } from "../chat/send";
 import type { Feeds } from "./broadcast/feeds";
+import { toBrief } from "./broadcast/snapshot";
 import type { EventHandlers } from "./dispatcher";
 import { addMarker, removeMarker } from "./markers";
 import type { Pass, Passes } from "./passes/passes";
 import type { PositionIntake } from "./positions/intake";
+import type { SentFix } from "./positions/store-fixes";
 import { turnSharingOff } from "./sharing/sharing";
 
 /** Counts what `store` keeps against the player's allowance for the day. */
-const charged = <T>(
-  ctx: Context,
-  pass: Pass,
-  name: AllowanceName,
-  store: () => Promise<T>,
-  uses = 1,
-) => ctx.limiter.spendOn([{ name, subject: pass.userId, uses }], store);
+const charged = <T>(ctx: Context, pass: Pass, name: AllowanceName, store: () => Promise<T>) =>
+  ctx.limiter.spendOn([{ name, subject: pass.userId }], store);
+
+function fromJson(fix: Fix): SentFix {
+  const {
+    clientId,
+    lat,
+    lng,
+    accuracyM,
+    speedMps = null,
+    headingDeg = null,
+    charging,
+    sharing,
+  } = fix;
+  const battery = knownOrNull(fix.batteryPct);
+  const batteryPct = battery === null ? null : Math.round(battery);
+  const recordedAt = Date.parse(fix.recordedAt);
+  const reading = {
+    lat,
+    lng,
+    accuracyM,
+    speedMps,
+    headingDeg,
+    batteryPct,
+    charging,
+    sharing,
+    recordedAt,
+  };
+  return { clientId, reading };
+}
+
+const listRefused = (faults: (Refusal | undefined)[]) =>
+  faults.flatMap((fault, index) => (fault ? [{ index, error: fault.body }] : []));
 
 export const createEventHandlers = (
   ctx: Context,
@@ -24,13 +60,13 @@ export const createEventHandlers = (
   feeds: Feeds,
   intake: PositionIntake,
 ): EventHandlers => ({
-  async "game:join"({ socket, userId }, { gameId }, pass) {
+  async "game:join"({ socket, userId }, { gameId, brief }, pass) {
     if (!socket) throw new Refusal("invalid_input", "event: Needs a socket", { field: "event" });
     const snapshot = await feeds.follow(socket, gameId, async () => {
       await passes.obtain(userId, gameId);
       pass.assertNotLost();
     });
-    return { ...snapshot, serverTime: toIso(ctx.clock.now()) };
+    return { ...(brief ? toBrief(snapshot) : snapshot), serverTime: toIso(ctx.clock.now()) };
   },
 
   async "game:leave"({ socket }, { gameId }) {
@@ -40,37 +76,25 @@ export const createEventHandlers = (
   "sharing:off": (caller, sent) => turnSharingOff(ctx, caller, sent),
 
   async position({ sessionId }, { takeOver, ...fix }, pass) {
-    const [fault] = await charged(ctx, pass, "fixesPerDay", () =>
-      intake.receive(pass, { sessionId, takeOver }, [fix]),
-    );
+    const [fault] = await intake.receive(pass, { sessionId, takeOver }, [fromJson(fix)]);
     if (fault) throw fault;
   },
 
   async "position:batch"({ sessionId }, { fixes, takeOver }, pass) {
-    const refused: { index: number; error: ErrorBody }[] = [];
-    const parsed: { index: number; fix: Fix }[] = [];
-    for (const [index, sent] of fixes.entries()) {
-      const { data, error } = fixSchema.safeParse(sent);
-      if (error) refused.push({ index, error: invalidInput(error).body });
-      else parsed.push({ index, fix: data });
-    }
-    const faults = await charged(
-      ctx,
-      pass,
-      "fixesPerDay",
-      () =>
-        intake.receive(
-          pass,
-          { sessionId, takeOver },
-          parsed.map(({ fix }) => fix),
-        ),
-      parsed.length,
-    );
-    for (const [at, { index }] of parsed.entries()) {
-      const fault = faults[at];
-      if (fault) refused.push({ index, error: fault.body });
-    }
-    return { refused: refused.sort((a, b) => a.index - b.index) };
+    const parsed = fixes.map((sent) => fixSchema.safeParse(sent));
+    const wellFormed = parsed.flatMap(({ data }) => (data ? [fromJson(data)] : []));
+    const faults = await intake.receive(pass, { sessionId, takeOver }, wellFormed);
+    return {
+      refused: listRefused(
+        parsed.map(({ error }) => (error ? invalidInput(error) : faults.shift())),
+      ),
+    };
+  },
+
+  async fixes({ sessionId }, { fixes, takeOver }, pass) {
+    const sent = fixes.map((reading) => ({ clientId: clientIdOfPacked(reading), reading }));
+    const faults = await intake.receive(pass, { sessionId, takeOver }, sent);
+    return faults.some(Boolean) ? { refused: listRefused(faults) } : {};
   },
 
   "marker:add": async (_, placed, pass) => ({

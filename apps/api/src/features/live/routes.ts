@@ -1,11 +1,14 @@
 import type { liveEndpoints } from "@rtgo/shared";
 import type { Handlers } from "../../core/http/handlers";
-import { readSnapshot } from "./broadcast/snapshot";
+import { readSnapshot, toBrief } from "./broadcast/snapshot";
 import { listFriendStatuses } from "./friend-status";
 
 export const liveRoutes: Handlers<typeof liveEndpoints> = {
   listFriendStatuses: ({ ctx, userId, query }) => listFriendStatuses(ctx, userId, query),
-  getLiveSnapshot: ({ ctx, params }) => readSnapshot(ctx, params.id),
+  async getLiveSnapshot({ ctx, params, query }) {
+    const snapshot = await readSnapshot(ctx, params.id);
+    return query.brief ? toBrief(snapshot) : snapshot;
+  },
   deliverEvent: ({ ctx, userId, sessionId, body }) =>
     ctx.dispatch({ userId, sessionId }, body.event, body.payload),
 };

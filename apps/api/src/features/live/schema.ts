@@ -1,4 +1,4 @@
-import { CATEGORIES, type MarkerId, type SeatPosition } from "@rtgo/shared";
+import { CATEGORIES, type MarkerId, type Reading } from "@rtgo/shared";
 import {
   boolean,
   doublePrecision,
@@ -15,9 +15,6 @@ import {
 import { instant } from "../../core/db/columns";
 import { gameColumn } from "../games/schema";
 import { userColumn } from "../users/schema";
-
-/** A fix that passed its checks, with its speed worked out. */
-export type Reading = Omit<SeatPosition, "seat" | "heardAt">;
 
 /** One player of one game, with what the map shows of them. */
 export const seats = pgTable(

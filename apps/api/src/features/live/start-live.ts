@@ -22,10 +22,14 @@ export function startLive(ctx: Context, bus: Bus, { io, rooms }: Sockets): Live 
   const intake = createPositionIntake(ctx, () => io.sockets.sockets.size);
   const stops = createSharingStops(ctx, intake);
   const passes = createPasses(ctx, createPassWatcher(ctx, feeds, stops));
-  const dispatcher = createDispatcher(ctx, passes, createEventHandlers(ctx, passes, feeds, intake));
+  const dispatcher = createDispatcher(
+    ctx,
+    bus,
+    passes,
+    createEventHandlers(ctx, passes, feeds, intake),
+  );
   subscribeLive(bus, io, passes, feeds, stops);
   bus.subscribe("sharingPhoneChanged", (player) => passes.recheck(player));
-  bus.subscribe("relayChanged", ({ listening }) => dispatcher.trustPasses(listening));
 
   io.on("connection", (socket: PlayerSocket) => {
     socket.onAny(dispatcher.listenerFor(socket));

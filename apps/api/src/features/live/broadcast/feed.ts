@@ -45,7 +45,10 @@ export function createFeed(ctx: Context, rooms: Rooms, gameId: GameId, listening
     return read;
   });
 
+  const rereadSeats = async () => frames.add(await readSeatChanges(ctx, gameId));
+
   return {
+    rereadSeats,
     followers,
     frames,
     chat,
@@ -68,7 +71,7 @@ export function createFeed(ctx: Context, rooms: Rooms, gameId: GameId, listening
         before.delete(player.id);
       }
       for (const userId of before.keys()) dropPlayer(userId);
-      frames.add(await readSeatChanges(ctx, gameId));
+      await rereadSeats();
       const changed = await readMarkersChangedSince(ctx, gameId, since);
       for (const marker of changed) followers.send("marker", marker);
       await chat.catchUp();

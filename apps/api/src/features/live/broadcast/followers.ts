@@ -1,4 +1,5 @@
 import type { GameId, ServerEventName, ServerPayloads, UserId } from "@rtgo/shared";
+import { emitTo } from "../../../core/sockets/emit";
 import type { Rooms } from "../../../core/sockets/server";
 import type { PlayerSocket } from "../../../core/sockets/types";
 
@@ -7,7 +8,7 @@ type Hold = "joining" | "recheck";
 
 interface Withheld {
   holds: Set<Hold>;
-  events: [ServerEventName, unknown][];
+  events: [ServerEventName, ServerPayloads[ServerEventName]][];
 }
 
 const MAX_WITHHELD = 2000;
@@ -15,12 +16,17 @@ const MAX_WITHHELD = 2000;
 /** This server's sockets that follow one game. A socket on hold gets its events late, or never. */
 export function createFollowers(rooms: Rooms, gameId: GameId) {
   const room = `game:${gameId}`;
+  const everyone = rooms.to(room);
   const sockets = new Set<PlayerSocket>();
   const onHold = new Map<PlayerSocket, Withheld>();
 
-  function withhold(socket: PlayerSocket, event: ServerEventName, payload: unknown) {
+  function withhold<Name extends ServerEventName>(
+    socket: PlayerSocket,
+    event: Name,
+    payload: ServerPayloads[Name],
+  ) {
     const { events } = onHold.get(socket) ?? {};
-    if (!events) socket.emit(event, payload);
+    if (!events) emitTo(socket, event, payload);
     // The phone reconnects, and takes a snapshot.
     else if (events.push([event, payload]) > MAX_WITHHELD) socket.conn.close();
   }
@@ -53,11 +59,11 @@ export function createFollowers(rooms: Rooms, gameId: GameId) {
       if (!withheld?.holds.delete(hold) || withheld.holds.size > 0) return;
       onHold.delete(socket);
       rooms.join(socket, room);
-      for (const [event, payload] of withheld.events) socket.emit(event, payload);
+      for (const [event, payload] of withheld.events) emitTo(socket, event, payload);
     },
 
     send<Name extends ServerEventName>(event: Name, payload: ServerPayloads[Name]) {
-      rooms.send(room, event, payload);
+      emitTo(everyone, event, payload);
       for (const socket of onHold.keys()) withhold(socket, event, payload);
     },
 

@@ -2,6 +2,7 @@ import {
   type GameId,
   type LiveSnapshot,
   type Position,
+  type Reading,
   Refusal,
   toIso,
   type UserId,
@@ -11,7 +12,24 @@ import type { Context } from "../../../core/context";
 import { games } from "../../games/schema";
 import { readMarkers } from "../markers";
 import { readRoster } from "../roster";
-import type { Reading } from "../schema";
+
+/** With these, a brief snapshot is at most about 45 kB: three seconds at 128 kbit/s. */
+const MAX_BRIEF_PLAYERS = 70;
+const MAX_BRIEF_MARKERS = 40;
+
+export function toBrief(whole: LiveSnapshot): LiveSnapshot {
+  const brief = { ...whole, leftOut: [] as NonNullable<LiveSnapshot["leftOut"]> };
+  if (whole.players.length > MAX_BRIEF_PLAYERS) {
+    brief.players = [];
+    brief.positions = [];
+    brief.leftOut.push("team");
+  }
+  if (whole.markers.length > MAX_BRIEF_MARKERS) {
+    brief.markers = [];
+    brief.leftOut.push("markers");
+  }
+  return brief;
+}
 
 export const toPosition = (
   gameId: GameId,

@@ -1,5 +1,6 @@
 import { Refusal } from "@rtgo/shared";
 import type { Context } from "../../../core/context";
+import { emitTo } from "../../../core/sockets/emit";
 import type { Feeds } from "../broadcast/feeds";
 import { isLapse, type SharingStops } from "../sharing/stop-sharing";
 import type { Pass, PassWatcher } from "./passes";
@@ -27,7 +28,7 @@ export function createPassWatcher(ctx: Context, feeds: Feeds, stops: SharingStop
         return;
       }
       if (error.code === "game_over") {
-        for (const socket of sockets) socket.emit("game:state", { gameId, state: "ended" });
+        for (const socket of sockets) emitTo(socket, "game:state", { gameId, state: "ended" });
         return;
       }
       if (isLapse(error)) {
@@ -36,7 +37,7 @@ export function createPassWatcher(ctx: Context, feeds: Feeds, stops: SharingStop
         stops.pause(gameId, userId);
         return;
       }
-      for (const socket of sockets) socket.emit("player:left", { gameId, userId });
+      for (const socket of sockets) emitTo(socket, "player:left", { gameId, userId });
       stops.hide(gameId, userId);
     },
   };

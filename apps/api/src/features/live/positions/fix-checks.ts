@@ -1,4 +1,4 @@
-import { type Fix, HOUR, isNullIsland, Refusal, SECOND } from "@rtgo/shared";
+import { type Reading, HOUR, isNullIsland, Refusal, SECOND } from "@rtgo/shared";
 
 /** A phone corrects its clock from the server's, but over a slow link only roughly. */
 const CLOCK_ERROR_MS = 15 * SECOND;
@@ -9,16 +9,15 @@ const WORST_ACCURACY_M = 40_000_000;
 const FASTEST_MPS = 1000;
 
 interface Circumstances {
-  recordedAt: number;
   now: number;
   liveStartedAt: number;
 }
 
 interface FixCheck {
   reason: string;
-  field: keyof Fix;
+  field: keyof Reading;
   message: string;
-  fails(fix: Fix, circumstances: Circumstances): boolean;
+  fails(fix: Reading, circumstances: Circumstances): boolean;
 }
 
 const FIX_CHECKS: FixCheck[] = [
@@ -32,13 +31,13 @@ const FIX_CHECKS: FixCheck[] = [
     reason: "in_the_future",
     field: "recordedAt",
     message: "Dated in the future",
-    fails: (_, { recordedAt, now }) => recordedAt > now + CLOCK_ERROR_MS,
+    fails: ({ recordedAt }, { now }) => recordedAt > now + CLOCK_ERROR_MS,
   },
   {
     reason: "before_the_game",
     field: "recordedAt",
     message: "Dated more than 2 hours before the game started",
-    fails: (_, { recordedAt, liveStartedAt }) => recordedAt < liveStartedAt - BEFORE_START_MS,
+    fails: ({ recordedAt }, { liveStartedAt }) => recordedAt < liveStartedAt - BEFORE_START_MS,
   },
   {
     reason: "impossible_accuracy",
@@ -55,7 +54,7 @@ const FIX_CHECKS: FixCheck[] = [
 ];
 
 /** The refusal of the first check that the fix fails, if any. */
-export function faultOf(fix: Fix, circumstances: Circumstances): Refusal | undefined {
+export function faultOf(fix: Reading, circumstances: Circumstances): Refusal | undefined {
   const check = FIX_CHECKS.find(({ fails }) => fails(fix, circumstances));
   if (!check) return undefined;
   const { reason, field, message } = check;

@@ -1,8 +1,7 @@
 import {
-  type Fix,
   followTrack,
   type GameId,
-  knownOrNull,
+  type Reading,
   type Refusal,
   SECOND,
   type Track,
@@ -11,13 +10,12 @@ import {
 import type { Context } from "../../../core/context";
 import { sqlStateOf } from "../../../core/db/errors";
 import type { Pass } from "../passes/passes";
-import type { Reading } from "../schema";
 import { eraseTrail } from "../sharing/sharing";
 import { claimSeat, otherPhoneRefusal, type SendingPhone } from "../sharing/sharing-phone";
 import { faultOf } from "./fix-checks";
 import { createGroupCommit } from "./group-commit";
 import { publishSeatChanges, type Seat, takeSeat } from "./seats";
-import { type CheckedFix, type Report, storeFixes } from "./store-fixes";
+import { type Report, type SentFix, prepareStoreFixes } from "./store-fixes";
 
 /** A game's fixes are committed together once a beat, and go out as one frame. */
 const BEAT_MS = SECOND;
@@ -31,18 +29,13 @@ const HURRIED_WITHIN_MS = 2 * SECOND;
 
 export interface PositionIntake {
   /** Settles after the commit, with the refusal of each fix that failed a check. */
-  receive(pass: Pass, phone: SendingPhone, fixes: Fix[]): Promise<(Refusal | undefined)[]>;
+  receive(pass: Pass, phone: SendingPhone, fixes: SentFix[]): Promise<(Refusal | undefined)[]>;
   /** Settles once what this player has sent so far is committed, or has failed. */
   committed(userId: UserId): Promise<unknown>;
   flush(): Promise<void>;
 }
 
 type TrackedSeat = Omit<Seat, "newest"> & { track: Track<Reading> };
-
-interface DatedFix {
-  fix: Fix;
-  recordedAt: number;
-}
 
 interface Sender {
   access: Pass["access"];
@@ -59,37 +52,28 @@ function nextBeat(gameId: GameId, now: number, phones: number): number {
 /** Bad data, a broken constraint or a deadlock, and not a lost connection. */
 const blamesAnItem = (error: unknown) => /^(22|23|40)/.test(sqlStateOf(error) ?? "");
 
-function toReading(fix: Fix, recordedAt: number): Reading {
-  const { lat, lng, accuracyM, speedMps = null, headingDeg = null, charging, sharing } = fix;
-  const battery = knownOrNull(fix.batteryPct);
-  const batteryPct = battery === null ? null : Math.round(battery);
-  return { lat, lng, accuracyM, speedMps, headingDeg, batteryPct, charging, sharing, recordedAt };
-}
-
 /** Gives each fix its motion, and moves the track on. A backlog is followed by itself. */
-function follow(seat: TrackedSeat, dated: DatedFix[]): CheckedFix[] {
+function follow(seat: TrackedSeat, sent: SentFix[]): SentFix[] {
   let backlog: Track<Reading> = {};
-  return dated
-    .toSorted((a, b) => a.recordedAt - b.recordedAt)
-    .map(({ fix: sent, recordedAt }) => {
-      const isPast = recordedAt < (seat.track.believed?.recordedAt ?? 0);
-      const { fix, ...track } = followTrack(
-        isPast ? backlog : seat.track,
-        toReading(sent, recordedAt),
-      );
+  return sent
+    .toSorted((a, b) => a.reading.recordedAt - b.reading.recordedAt)
+    .map(({ clientId, reading }) => {
+      const isPast = reading.recordedAt < (seat.track.believed?.recordedAt ?? 0);
+      const track = followTrack(isPast ? backlog : seat.track, reading);
       if (isPast) backlog = track;
       else seat.track = track;
-      return { ...fix, clientId: sent.clientId };
+      return { clientId, reading: track.fix };
     });
 }
 
 export function createPositionIntake(ctx: Context, countPhones: () => number): PositionIntake {
   const senders = new WeakMap<Pass, Sender>();
   const uncommitted = new Set<{ userId: UserId; commit: Promise<void> }>();
+  const storeFixes = prepareStoreFixes(ctx.db);
   const commits = createGroupCommit<Report>({
     clock: ctx.clock,
     blamesAnItem,
-    commit: async (reports) => publishSeatChanges(ctx, await storeFixes(ctx.db, reports)),
+    commit: async (reports) => publishSeatChanges(ctx, await storeFixes(reports)),
   });
 
   /** The seat is read again whenever the pass was checked again, as when another phone took over. */
@@ -108,7 +92,7 @@ export function createPositionIntake(ctx: Context, countPhones: () => number): P
   }
 
   /** Answers a refusal if another of the player's phones is sharing. */
-  async function store(pass: Pass, phone: SendingPhone, dated: DatedFix[], heardAt: number) {
+  async function store(pass: Pass, phone: SendingPhone, sent: SentFix[], heardAt: number) {
     const sender = senderOf(pass, phone.sessionId);
     const seat = await sender.seat;
     const isNewPhone = seat.sharedBy !== phone.sessionId;
@@ -117,10 +101,10 @@ export function createPositionIntake(ctx: Context, countPhones: () => number): P
       seat.track = {};
     }
     pass.assertNotLost();
-    const hurried = isNewPhone || dated.length > 1 || heardAt - sender.heardAt < HURRIED_WITHIN_MS;
+    const hurried = isNewPhone || sent.length > 1 || heardAt - sender.heardAt < HURRIED_WITHIN_MS;
     sender.heardAt = heardAt;
 
-    const fixes = follow(seat, dated);
+    const fixes = follow(seat, sent);
     const report = { seatId: seat.id, heardAt, fixes, newest: seat.track.believed };
     const dueAt = hurried ? heardAt : nextBeat(pass.gameId, heardAt, countPhones());
     const commit = commits.add(report, fixes.length, dueAt);
@@ -131,7 +115,7 @@ export function createPositionIntake(ctx: Context, countPhones: () => number): P
     } finally {
       uncommitted.delete(waiting);
     }
-    const paused = fixes.findLast(({ sharing }) => !sharing);
+    const paused = fixes.findLast(({ reading }) => !reading.sharing)?.reading;
     if (paused) await eraseTrail(ctx, pass.gameId, pass.userId, paused.recordedAt);
     return undefined;
   }
@@ -145,12 +129,11 @@ export function createPositionIntake(ctx: Context, countPhones: () => number): P
     async receive(pass, phone, fixes) {
       const now = ctx.clock.now();
       const liveStartedAt = pass.access.liveStartedAt?.getTime() ?? now;
-      const dated = fixes.map((fix) => ({ fix, recordedAt: Date.parse(fix.recordedAt) }));
-      const faults = dated.map(({ fix, recordedAt }) =>
-        faultOf(fix, { recordedAt, now, liveStartedAt }),
-      );
-      const sound = dated.filter((_, index) => !faults[index]);
-      const refusal = sound.length > 0 ? await store(pass, phone, sound, now) : undefined;
+      const faults = fixes.map(({ reading }) => faultOf(reading, { now, liveStartedAt }));
+      const sound = fixes.filter((_, index) => !faults[index]);
+      if (sound.length === 0) return faults;
+      const charge = { name: "fixesPerDay", subject: pass.userId, uses: sound.length } as const;
+      const refusal = await ctx.limiter.spendOn([charge], () => store(pass, phone, sound, now));
       return faults.map((fault) => fault ?? refusal);
     },
   };

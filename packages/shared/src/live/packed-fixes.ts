@@ -1,0 +1,77 @@
+import { z } from "zod";
+import type { GameId } from "../common/ids";
+import { LIMITS } from "../common/limits";
+import { createDigitReader, malformed, writeSigned, writeUnsigned } from "./frame-digits";
+import { readMeasures, type Reading, writeMeasures } from "./reading";
+
+export interface PackedFixes {
+  gameId: GameId;
+  /** Moves sharing to this phone from another of the same account. */
+  takeOver: boolean;
+  fixes: Reading[];
+}
+
+/** A step is about 11 cm. */
+const STEPS_PER_DEGREE = 1_000_000;
+const STEPS_PER_MPS = 100;
+/** A game's id is written as four numbers of this many hexadecimal digits. */
+const ID_PART_LENGTH = 8;
+const ID_PARTS = [0, 1, 2, 3];
+
+/** The payload of the `fixes` event. One fix takes about 50 characters, and each more about 15. */
+export function packFixes({ gameId, takeOver, fixes }: PackedFixes): string {
+  const hex = gameId.replaceAll("-", "");
+  let text = "";
+  for (const part of ID_PARTS) {
+    text += writeUnsigned(
+      parseInt(hex.slice(part * ID_PART_LENGTH, (part + 1) * ID_PART_LENGTH), 16),
+    );
+  }
+  text += writeUnsigned(Number(takeOver));
+  let before = { lat: 0, lng: 0, time: 0 };
+  for (const fix of fixes) {
+    const lat = Math.round(fix.lat * STEPS_PER_DEGREE);
+    const lng = Math.round(fix.lng * STEPS_PER_DEGREE);
+    const time = Math.floor(fix.recordedAt);
+    text +=
+      writeSigned(lat - before.lat) +
+      writeSigned(lng - before.lng) +
+      writeSigned(time - before.time) +
+      writeMeasures(fix, STEPS_PER_MPS);
+    before = { lat, lng, time };
+  }
+  return text;
+}
+
+export function unpackFixes(text: string): PackedFixes {
+  const read = createDigitReader(text);
+  let hex = "";
+  for (const _ of ID_PARTS) hex += read.unsigned().toString(16).padStart(ID_PART_LENGTH, "0");
+  if (hex.length > ID_PARTS.length * ID_PART_LENGTH) throw malformed("it names no game");
+  const gameId = hex.replace(/^(.{8})(.{4})(.{4})(.{4})/, "$1-$2-$3-$4-") as GameId;
+  const takeOver = read.unsigned() === 1;
+  const fixes: Reading[] = [];
+  const sum = { lat: 0, lng: 0, time: 0 };
+  do {
+    if (fixes.length === LIMITS.fixesPerBatch) {
+      throw malformed(`it holds more than ${LIMITS.fixesPerBatch} fixes`);
+    }
+    const lat = (sum.lat += read.signed()) / STEPS_PER_DEGREE;
+    const lng = (sum.lng += read.signed()) / STEPS_PER_DEGREE;
+    const recordedAt = (sum.time += read.signed());
+    fixes.push(readMeasures(read, { lat, lng, recordedAt }, STEPS_PER_MPS));
+  } while (read.hasMore());
+  return { gameId, takeOver, fixes };
+}
+
+export const packedFixesSchema = z.string().transform((input, { issues }) => {
+  try {
+    return unpackFixes(input);
+  } catch (error) {
+    issues.push({ code: "custom", message: (error as Error).message, input });
+    return z.NEVER;
+  }
+});
+
+/** A packed fix has no `clientId`. It is stored once for its player and its time. */
+export const clientIdOfPacked = ({ recordedAt }: Reading): string => `@${recordedAt.toString(36)}`;
