@@ -19,33 +19,37 @@ export interface Report {
 
 /**
  * Updating the seats first locks them, so the insert sees a sharing-off that committed meanwhile.
- * Rows come as one JSON text, which PostgreSQL reads faster than a list of values. The ids come
- * through a subquery, since the planner would otherwise read every seat on every beat.
+ * Everything is looked up by seat in one JSON object, and not joined: PostgreSQL keeps the plan,
+ * and a join that suits one game would be quadratic for a hundred. The subqueries run once, and keep
+ * the planner from reading every seat on every beat.
  */
 function prepareStatement(db: Db) {
-  const { placeholder } = sql;
+  const sent = db
+    .$with("sent", {})
+    .as(sql`select (select ${sql.placeholder("bySeat")}::text::jsonb) as by_seat`);
+  const offered = sql`(by_seat #> array[seats.id::text, 'newest'])`;
   const moved = db.$with("moved", {}).as(sql`
     update seats set
       newest = case
-        when to_timestamp((latest.newest->'recordedAt')::float8 / 1000) < seats.erased_before
-          or latest.newest->'recordedAt' < seats.newest->'recordedAt' then seats.newest
-        else latest.newest end,
-      heard_at = greatest(seats.heard_at, to_timestamp(latest.heard / 1000)),
+        when to_timestamp((${offered}->'recordedAt')::float8 / 1000) < seats.erased_before
+          or ${offered}->'recordedAt' < seats.newest->'recordedAt' then seats.newest
+        else ${offered} end,
+      heard_at = greatest(seats.heard_at,
+        to_timestamp((by_seat #> array[seats.id::text, 'heardAt'])::float8 / 1000)),
       version = seats.version + 1
-    from json_to_recordset(${placeholder("latest")}::text::json) as latest(id int, heard float8, newest jsonb)
-    where seats.id = latest.id and seats.id = any((select ${placeholder("seatIds")}::int[])::int[])
-    returning seats.*`);
+    from sent
+    where seats.id = any((select ${sql.placeholder("seatIds")}::int[])::int[])
+    returning seats.*, by_seat #> array[seats.id::text, 'fixes'] as fixes`);
   const stored = db.$with("stored", {}).as(sql`
     insert into positions (seat_id, client_id, recorded_at, lat, lng, accuracy_m, speed_mps,
       heading_deg, battery_pct, charging)
-    select moved.id, fix.c, to_timestamp(fix.t / 1000), fix.y, fix.x, fix.a, fix.s, fix.h, fix.b, fix.p
-    from json_to_recordset(${placeholder("fixes")}::text::json) as fix(id int, c text, t float8, y float8,
-      x float8, a float8, s float8, h float8, b smallint, p boolean)
-    join moved on moved.id = fix.id
-    where moved.erased_before is null or to_timestamp(fix.t / 1000) >= moved.erased_before
+    select moved.id, c, to_timestamp(t / 1000), y, x, a, s, h, b, p
+    from moved, jsonb_to_recordset(moved.fixes) as fix(c text, t float8, y float8, x float8,
+      a float8, s float8, h float8, b smallint, p boolean)
+    where moved.erased_before is null or to_timestamp(t / 1000) >= moved.erased_before
     on conflict do nothing`);
   return db
-    .with(moved, stored)
+    .with(sent, moved, stored)
     .select({
       gameId: sql<GameId>`game_id`,
       seat: sql<number>`seat`,
@@ -58,39 +62,39 @@ function prepareStatement(db: Db) {
     .prepare("store_fixes");
 }
 
-function latestOfEachSeat(reports: Report[]) {
-  const latest = new Map<number, { id: number; heard: number; newest: Reading }>();
-  for (const { seatId, heardAt, newest: offered } of reports) {
-    const held = latest.get(seatId)?.newest;
-    const newest = offered && offered.recordedAt >= (held?.recordedAt ?? 0) ? offered : held;
-    if (newest) latest.set(seatId, { id: seatId, heard: heardAt, newest });
-  }
-  return [...latest.values()];
-}
+const toRow = ({ clientId, reading }: SentFix) => ({
+  c: clientId,
+  t: reading.recordedAt,
+  y: reading.lat,
+  x: reading.lng,
+  a: reading.accuracyM,
+  s: reading.speedMps,
+  h: reading.headingDeg,
+  b: reading.batteryPct,
+  p: reading.charging,
+});
 
-const toRows = ({ seatId, fixes }: Report) =>
-  fixes.map(({ clientId, reading: fix }) => ({
-    id: seatId,
-    c: clientId,
-    t: fix.recordedAt,
-    y: fix.lat,
-    x: fix.lng,
-    a: fix.accuracyM,
-    s: fix.speedMps,
-    h: fix.headingDeg,
-    b: fix.batteryPct,
-    p: fix.charging,
-  }));
+function groupBySeat(reports: Report[]) {
+  const bySeat = new Map<number, { heardAt: number; newest: Reading; fixes: object[] }>();
+  for (const { seatId, heardAt, fixes, newest: offered } of reports) {
+    const held = bySeat.get(seatId);
+    const isNewest = offered && offered.recordedAt >= (held?.newest.recordedAt ?? 0);
+    const newest = isNewest ? offered : held?.newest;
+    const rows = held?.fixes ?? [];
+    for (const fix of fixes) rows.push(toRow(fix));
+    if (newest) bySeat.set(seatId, { heardAt, newest, fixes: rows });
+  }
+  return bySeat;
+}
 
 /** Stores each fix once, in one statement, and answers what the map now shows of their senders. */
 export function prepareStoreFixes(db: Db) {
   const statement = prepareStatement(db);
   return async (reports: Report[]): Promise<SeatChange[]> => {
-    const latest = latestOfEachSeat(reports);
+    const bySeat = groupBySeat(reports);
     const rows = await statement.execute({
-      seatIds: latest.map(({ id }) => id),
-      latest: JSON.stringify(latest),
-      fixes: JSON.stringify(reports.flatMap(toRows)),
+      seatIds: [...bySeat.keys()],
+      bySeat: JSON.stringify(Object.fromEntries(bySeat)),
     });
     return rows.map(({ gameId, version, seat, newest, heardAt }) => ({
       gameId,
