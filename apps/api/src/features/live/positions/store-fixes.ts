@@ -20,13 +20,13 @@ export interface Report {
 /**
  * Updating the seats first locks them, so the insert sees a sharing-off that committed meanwhile.
  * Everything is looked up by seat in one JSON object, and not joined: PostgreSQL keeps the plan,
- * and a join that suits one game would be quadratic for a hundred. The subqueries run once, and keep
- * the planner from reading every seat on every beat.
+ * and a join that suits one game would be quadratic for a hundred. `offset 0` has the JSON parsed
+ * once, and the subquery of ids keeps the planner from reading every seat on every beat.
  */
 function prepareStatement(db: Db) {
   const sent = db
     .$with("sent", {})
-    .as(sql`select (select ${sql.placeholder("bySeat")}::text::jsonb) as by_seat`);
+    .as(sql`select ${sql.placeholder("bySeat")}::text::jsonb as by_seat offset 0`);
   const offered = sql`(by_seat #> array[seats.id::text, 'newest'])`;
   const moved = db.$with("moved", {}).as(sql`
     update seats set
