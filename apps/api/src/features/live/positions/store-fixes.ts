@@ -18,12 +18,17 @@ export interface Report {
 }
 
 /**
- * Updating the seats first locks them, so the insert sees a sharing-off that committed meanwhile.
- * Everything is looked up by seat in one JSON object, and not joined: PostgreSQL keeps the plan,
- * and a join that suits one game would be quadratic for a hundred. `offset 0` has the JSON parsed
- * once, and the subquery of ids keeps the planner from reading every seat on every beat.
+ * For one game, planning costs more than storing. For many, a plan kept from when the table was
+ * small would compare every seat with every id.
  */
-function prepareStatement(db: Db) {
+const MAX_SEATS_FOR_KEPT_PLAN = 30;
+
+/**
+ * Updating the seats first locks them, so the insert sees a sharing-off that committed meanwhile.
+ * Fixes are looked up by seat in one JSON object, since the planner can make a join quadratic.
+ * `offset 0` has it parsed once, and the subquery of ids keeps every seat from being read.
+ */
+function buildStatement(db: Db) {
   const sent = db
     .$with("sent", {})
     .as(sql`select ${sql.placeholder("bySeat")}::text::jsonb as by_seat offset 0`);
@@ -58,8 +63,7 @@ function prepareStatement(db: Db) {
       heardAt: sql<number>`date_part('epoch', heard_at) * 1000`,
     })
     .from(sql`moved`)
-    .where(sql`newest is not null`)
-    .prepare("store_fixes");
+    .where(sql`newest is not null`);
 }
 
 const toRow = ({ clientId, reading }: SentFix) => ({
@@ -89,9 +93,11 @@ function groupBySeat(reports: Report[]) {
 
 /** Stores each fix once, in one statement, and answers what the map now shows of their senders. */
 export function prepareStoreFixes(db: Db) {
-  const statement = prepareStatement(db);
+  const plannedOnce = buildStatement(db).prepare("store_fixes");
+  const plannedEachTime = buildStatement(db).prepare("");
   return async (reports: Report[]): Promise<SeatChange[]> => {
     const bySeat = groupBySeat(reports);
+    const statement = bySeat.size <= MAX_SEATS_FOR_KEPT_PLAN ? plannedOnce : plannedEachTime;
     const rows = await statement.execute({
       seatIds: [...bySeat.keys()],
       bySeat: JSON.stringify(Object.fromEntries(bySeat)),
