@@ -59,7 +59,7 @@ test("the mail switch is saved, says when it could not be, and follows another p
   await expect(mails).toBeChecked();
   await mails.click();
   await eventually(async () => expect(await stored()).toBe(false));
-  await expect(mails).not.toBeChecked();
+  await expect(mails).toBeUnchecked();
 
   await ana.call("updateMe", { body: { wantsMail: true } });
   await expect(mails).toBeChecked();

@@ -32,6 +32,7 @@ function expectOnScreen(locator: Locator) {
     toBeDisabled: inState("disabled", true),
     toBeSelected: inState("selected", true),
     toBeChecked: inState("checked", true),
+    toBeUnchecked: inState("checked", false),
     toContainText: (part: Pattern) =>
       until(`contain ${part}`, only(textOf), (text) => contains(text, part)),
     /** A list gives the text of each match. */
