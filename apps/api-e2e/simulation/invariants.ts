@@ -3,9 +3,10 @@ import {
   type ChatMessage,
   clientIdOfPacked,
   type GameDetail,
-  type Position,
+  type LivePosition,
   type Reading,
   Refusal,
+  toLivePosition,
 } from "@rtgo/shared";
 import { eventually, fixesSentIn } from "@rtgo/testing";
 import type { Actor } from "./actor";
@@ -71,12 +72,16 @@ async function agreesOnTheLiveGame({ liveId }: World, { name, user, phone, devic
     truth.players.map(({ id }) => id).sort(),
   );
 
-  const others = (positions: Position[]) =>
+  const others = (positions: LivePosition[]) =>
     positions
       .filter(({ userId }) => userId !== user.id)
       .map(({ userId, recordedAt, sharing }) => `${userId} ${recordedAt} ${sharing}`)
       .sort();
-  same(`${name}'s map`, others(Object.values(live.positions.getState())), others(truth.positions));
+  same(
+    `${name}'s map`,
+    others(Object.values(live.positions.getState())),
+    others(truth.positions.map(toLivePosition)),
+  );
 
   const texts = (messages: ChatMessage[]) => messages.map(({ text }) => text).sort();
   const { items } = await user.call("listMessages", { params });

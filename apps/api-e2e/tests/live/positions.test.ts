@@ -1,5 +1,13 @@
 import { expect, test } from "bun:test";
-import { DAY, destination, MINUTE, playerStatus, SECOND, toIso } from "@rtgo/shared";
+import {
+  DAY,
+  destination,
+  MINUTE,
+  playerStatus,
+  SECOND,
+  toIso,
+  toLivePosition,
+} from "@rtgo/shared";
 import {
   accepted,
   connectPlayer,
@@ -134,7 +142,7 @@ describeOnBothDatabases(
       await bo.move({ speedMps: 0, ...ago(5 * SECOND) });
       await bo.move({ ...destination(LYON, 0, 800), accuracyM: 3000, speedMps: null });
       const [position] = (await ana.snapshot()).positions;
-      const status = playerStatus(position!, server.clock.now());
+      const status = playerStatus(toLivePosition(position!), server.clock.now());
       expect(status).toMatchObject({ imprecise: true, moving: false });
     });
 
@@ -148,7 +156,7 @@ describeOnBothDatabases(
       const { positions, serverTime } = await (await connectPlayer(server, ana, gameId)).join();
       const statusOf = ({ id }: { id: string }) =>
         playerStatus(
-          positions.find(({ userId }) => userId === id)!,
+          toLivePosition(positions.find(({ userId }) => userId === id)!),
           Date.parse(serverTime),
         );
       expect(statusOf(cy).presence).toBe("lost");

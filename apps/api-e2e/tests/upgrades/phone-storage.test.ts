@@ -36,7 +36,10 @@ test.each(readdirSync(SAMPLES))(
 
     expect(live.store.getState()).toMatchObject({ phase: "live", wantsSharing: true });
     expect(live.players.getState()[organizerId].displayName).toBe("Bo");
-    expect(live.positions.getState()[organizerId].lat).toBe(45.77);
+    expect(live.positions.getState()[organizerId]).toMatchObject({
+      lat: 45.77,
+      recordedAt: expect.any(Number),
+    });
     expect(live.markers.getState()).toMatchObject([
       { name: "Base", waiting: false },
       { name: "Bridge", waiting: true },

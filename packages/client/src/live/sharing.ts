@@ -4,10 +4,9 @@ import {
   gameIdSchema,
   knownOrNull,
   OTHER_PHONE,
-  type Position,
+  type LivePosition,
   type Refusal,
   SECOND,
-  toIso,
 } from "@rtgo/shared";
 import { createStore } from "zustand/vanilla";
 import type { AccountScope } from "../account/scope";
@@ -29,7 +28,7 @@ interface SharingState {
 interface SharingOptions {
   /** The game to share with, if any. */
   target(): GameId | null;
-  onOwnPosition(position: Position): void;
+  onOwnPosition(position: LivePosition): void;
   onRefused(gameId: GameId, refusal: Refusal): void;
   /** Another phone of the account is the one that shares with this game. */
   onOtherPhone(gameId: GameId): void;
@@ -67,7 +66,7 @@ export function createSharing(scope: AccountScope, options: SharingOptions) {
   showPauseWaiting();
   let battery = UNKNOWN_BATTERY;
   let gameId: GameId | null = null;
-  let own: Position | null = null;
+  let own: LivePosition | null = null;
 
   // Ten centimetres is finer than any phone's GPS, and every digit is stored and sent.
   const describe = (fix: TrackedFix, inGame: GameId) =>
@@ -89,8 +88,7 @@ export function createSharing(scope: AccountScope, options: SharingOptions) {
     own = {
       ...describe(fix, gameId),
       userId,
-      recordedAt: toIso(fix.recordedAt),
-      heardAt: toIso(clock.now()),
+      heardAt: clock.now(),
     };
     options.onOwnPosition(own);
   }

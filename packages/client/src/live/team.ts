@@ -2,14 +2,15 @@ import {
   decodePositionFrame,
   type GameId,
   gameTagOf,
-  toIso,
+  livePositionSchema,
   type LiveSnapshot,
   MINUTE,
   type Player,
   playerSchema,
-  type Position,
+  type LivePosition,
   positionSchema,
   SECOND,
+  toLivePosition,
   type UserId,
 } from "@rtgo/shared";
 import { z } from "zod";
@@ -22,14 +23,17 @@ type ByUser<T> = Readonly<Partial<Record<UserId, T>>>;
 const POSITIONS_RECORD = "live/positions";
 const SAVE_INTERVAL_MS = 30 * SECOND;
 
+/** Release 1.0.0 stored the times as text. */
+const storedSchema = z.union([livePositionSchema, positionSchema.transform(toLivePosition)]);
+
 const without = <T>(entries: ByUser<T>, userId: UserId): ByUser<T> =>
   Object.fromEntries(Object.entries(entries).filter(([id]) => id !== userId));
 
 /** Who is in the game, and where. It is stored, so that the map opens with no signal. */
 export function createTeam({ records, clock, keptStore, device, onDispose }: AccountScope) {
   const players = keptStore<ByUser<Player>>("live/players", z.record(z.string(), playerSchema), {});
-  const positions = createStore<ByUser<Position>>(
-    () => records.read(POSITIONS_RECORD, z.record(z.string(), positionSchema)) ?? {},
+  const positions = createStore<ByUser<LivePosition>>(
+    () => records.read(POSITIONS_RECORD, z.record(z.string(), storedSchema)) ?? {},
   );
   let savedAt = -Infinity;
 
@@ -39,14 +43,14 @@ export function createTeam({ records, clock, keptStore, device, onDispose }: Acc
   }
   onDispose(device.foreground.onChange((onScreen) => onScreen || save()));
 
-  function move(incoming: Position[]) {
-    const changed: Record<string, Position> = {};
+  function move(incoming: LivePosition[]) {
+    const changed: Record<string, LivePosition> = {};
     // A fix that a wrong clock put in the future must not pin its marker.
     const believableUntil = clock.now() + MINUTE;
     for (const position of incoming) {
       const shown = changed[position.userId] ?? positions.getState()[position.userId];
-      const shownAt = shown ? Date.parse(shown.recordedAt) : 0;
-      const isOlder = Date.parse(position.recordedAt) < shownAt && shownAt < believableUntil;
+      const shownAt = shown?.recordedAt ?? 0;
+      const isOlder = position.recordedAt < shownAt && shownAt < believableUntil;
       if (!isOlder || !position.sharing) changed[position.userId] = position;
     }
     positions.setState(changed);
@@ -66,10 +70,9 @@ export function createTeam({ records, clock, keptStore, device, onDispose }: Acc
     readFrame(gameId: GameId, text: string) {
       const frame = decodePositionFrame(text);
       const seated = frame.gameTag === gameTagOf(gameId) ? frame.positions : [];
-      return seated.flatMap(({ seat, recordedAt, heardAt, ...rest }): Position[] => {
+      return seated.flatMap(({ seat, ...position }): LivePosition[] => {
         const userId = seats.get(seat);
-        const times = { recordedAt: toIso(recordedAt), heardAt: toIso(heardAt) };
-        return userId ? [{ ...rest, ...times, userId, gameId }] : [];
+        return userId ? [{ ...position, userId, gameId }] : [];
       });
     },
     players,
@@ -85,7 +88,7 @@ export function createTeam({ records, clock, keptStore, device, onDispose }: Acc
       if (snapshot.leftOut?.includes("team")) return;
       players.setState(Object.fromEntries(snapshot.players.map((each) => [each.id, each])), true);
       positions.setState(
-        Object.fromEntries(snapshot.positions.map((each) => [each.userId, each])),
+        Object.fromEntries(snapshot.positions.map((each) => [each.userId, toLivePosition(each)])),
         true,
       );
       save();

@@ -37,6 +37,19 @@ export const positionSchema = z
   .meta({ id: "Position" });
 export type Position = z.infer<typeof positionSchema>;
 
+/** The same as the phone holds it, with times in epoch milliseconds. */
+export const livePositionSchema = positionSchema.extend({
+  recordedAt: z.number(),
+  heardAt: z.number(),
+});
+export type LivePosition = z.infer<typeof livePositionSchema>;
+
+export const toLivePosition = (position: Position): LivePosition => ({
+  ...position,
+  recordedAt: Date.parse(position.recordedAt),
+  heardAt: Date.parse(position.heardAt),
+});
+
 export const liveMarkerSchema = z
   .object({
     id: markerIdSchema,

@@ -1,13 +1,12 @@
 import { expect, test } from "bun:test";
-import { toIso } from "../common/time";
 import { playerStatus } from "./status";
 
 const now = Date.UTC(2027, 2, 14, 10);
 const statusOf = ({ fixS = 0, heardS = fixS, ...rest }) =>
   playerStatus(
     {
-      recordedAt: toIso(now - fixS * 1000),
-      heardAt: toIso(now - heardS * 1000),
+      recordedAt: now - fixS * 1000,
+      heardAt: now - heardS * 1000,
       sharing: true,
       speedMps: 1.4,
       batteryPct: 80,

@@ -1,5 +1,5 @@
 import { MINUTE } from "../common/time";
-import type { Position } from "./contract";
+import type { LivePosition } from "./contract";
 import { IMPRECISE_ABOVE_M, isMoving } from "./motion";
 
 const STALE_AFTER_MS = MINUTE;
@@ -20,14 +20,14 @@ export interface PlayerStatus {
 }
 
 type Facts = Pick<
-  Position,
+  LivePosition,
   "recordedAt" | "heardAt" | "sharing" | "speedMps" | "batteryPct" | "accuracyM"
 >;
 
 /** A phone is lost when it is silent, and stale when its fix is old. `now` is the server's time. */
 export function playerStatus(position: Facts, now: number): PlayerStatus {
-  const fixAgeMs = Math.max(0, now - Date.parse(position.recordedAt));
-  const heardAgeMs = Math.max(0, now - Date.parse(position.heardAt));
+  const fixAgeMs = Math.max(0, now - position.recordedAt);
+  const heardAgeMs = Math.max(0, now - position.heardAt);
   let presence: Presence = "current";
   if (!position.sharing) presence = "paused";
   else if (heardAgeMs > LOST_AFTER_MS) presence = "lost";

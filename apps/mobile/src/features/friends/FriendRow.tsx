@@ -1,4 +1,4 @@
-import type { Friendship, Position } from "@rtgo/shared";
+import type { Friendship, LivePosition } from "@rtgo/shared";
 import { useTranslation } from "react-i18next";
 import { useAccount } from "../../client-context";
 import { ButtonRow, Chip, ChipRow } from "../../ui";
@@ -10,7 +10,7 @@ import { PersonRow } from "./PersonRow";
 interface FriendRowProps {
   friendship: Friendship;
   /** Known only of a friend who is in a live game with the user. */
-  position?: Position;
+  position?: LivePosition;
   onPress(): void;
 }
 

@@ -1,4 +1,4 @@
-import { distanceM, playerStatus, type Position, SECOND } from "@rtgo/shared";
+import { distanceM, playerStatus, type LivePosition, SECOND } from "@rtgo/shared";
 import Battery from "lucide-react-native/icons/battery-medium";
 import Gauge from "lucide-react-native/icons/gauge";
 import MapPin from "lucide-react-native/icons/map-pin";
@@ -10,7 +10,7 @@ import { Chip, useServerNow } from "../../ui";
 import { PresenceChips } from "../live";
 
 /** Movement, speed, battery and location, as chips. */
-export function FriendStatus({ position }: { position: Position }) {
+export function FriendStatus({ position }: { position: LivePosition }) {
   const { t } = useTranslation();
   const { live, userId } = useAccount();
   const own = useStore(live.positions, (positions) => positions[userId]);

@@ -1,6 +1,6 @@
 import { useIsFocused } from "@react-navigation/native";
 import { isRefusal } from "@rtgo/client";
-import { LIMITS, type Position, SECOND, type UserId } from "@rtgo/shared";
+import { LIMITS, type LivePosition, SECOND, toLivePosition, type UserId } from "@rtgo/shared";
 import { useQuery } from "@tanstack/react-query";
 import { useEffect, useSyncExternalStore } from "react";
 import { useAccount } from "../../client-context";
@@ -10,7 +10,7 @@ const WHILE_PLAYING_MS = 5 * SECOND;
 const OTHERWISE_MS = 30 * SECOND;
 
 /** The friends who are in a live game with the user. It asks only while the tab is on screen. */
-export function useFriendStatuses(): Map<UserId, Position> {
+export function useFriendStatuses(): Map<UserId, LivePosition> {
   const { queries, gate, device } = useAccount();
   const isLocked = useLocked();
   const isFocused = useIsFocused();
@@ -29,5 +29,5 @@ export function useFriendStatuses(): Map<UserId, Position> {
   }, [error, gate]);
 
   const positions = isLocked ? [] : (data?.items ?? []);
-  return new Map(positions.map((position) => [position.userId, position]));
+  return new Map(positions.map((position) => [position.userId, toLivePosition(position)]));
 }

@@ -1,4 +1,4 @@
-import { distanceM, type LatLng, type Position } from "@rtgo/shared";
+import { distanceM, type LatLng, type LivePosition } from "@rtgo/shared";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { formatDistance, formatRelative, formatSpeed } from "../../format";
@@ -6,7 +6,7 @@ import { makeStyles, radius, space, useLargeText } from "../../theme";
 import { Text } from "../../ui";
 
 interface PlayerFactsProps {
-  position: Position;
+  position: LivePosition;
   from: LatLng | undefined;
   now: number;
 }
@@ -27,7 +27,7 @@ export function PlayerFacts({ position, from, now }: PlayerFactsProps) {
       batteryPct !== null &&
         t(charging ? "live.player.charging" : "live.player.percent", { percent: batteryPct }),
     ],
-    ["updated", formatRelative(Math.min(Date.parse(position.recordedAt), now - 1), now)],
+    ["updated", formatRelative(Math.min(position.recordedAt, now - 1), now)],
     ["accuracy", t("live.player.within", { distance: formatDistance(accuracyM) })],
     ["distance", from && formatDistance(distanceM(from, position))],
   ] as const;

@@ -21,9 +21,7 @@ export function PlayerSheet({ teammate, organizerId, now, from, ...on }: PlayerS
   const { t } = useTranslation();
   const { player, position, isMe } = teammate;
   const hasNoGps =
-    isPlaced(teammate) &&
-    teammate.presence === "stale" &&
-    now - Date.parse(teammate.position.heardAt) < MINUTE;
+    isPlaced(teammate) && teammate.presence === "stale" && now - teammate.position.heardAt < MINUTE;
   return (
     <Sheet open title={player.displayName} onClose={on.onClose}>
       <ChipRow>

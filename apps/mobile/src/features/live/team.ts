@@ -1,7 +1,13 @@
-import { type Player, playerStatus, type Position, type Presence, type UserId } from "@rtgo/shared";
+import {
+  type Player,
+  playerStatus,
+  type LivePosition,
+  type Presence,
+  type UserId,
+} from "@rtgo/shared";
 
 type Placed = {
-  position: Position;
+  position: LivePosition;
   presence: Presence;
   moving: boolean;
   lowBattery: boolean;
@@ -21,7 +27,7 @@ export const isPlaced = (teammate: Teammate): teammate is PlacedTeammate =>
 export function createTeamReader(myId: UserId) {
   const known = new WeakMap<Player, Teammate>();
 
-  function read(player: Player, position: Position | undefined, now: number): Teammate {
+  function read(player: Player, position: LivePosition | undefined, now: number): Teammate {
     const before = known.get(player);
     const who = { id: player.id, player, isMe: player.id === myId };
     if (!position) return before && !isPlaced(before) ? before : { ...who, position };
@@ -30,7 +36,7 @@ export function createTeamReader(myId: UserId) {
     return { ...who, position, presence, moving, lowBattery, imprecise };
   }
 
-  return (players: Player[], positions: Partial<Record<UserId, Position>>, now: number) =>
+  return (players: Player[], positions: Partial<Record<UserId, LivePosition>>, now: number) =>
     players.map((player) => {
       const teammate = read(player, positions[player.id], now);
       known.set(player, teammate);

@@ -18,7 +18,7 @@ interface Pointable {
 /** Why a player may not be where their pin is. */
 function warningAbout(teammate: PlacedTeammate, now: number, t: TFunction) {
   const { presence, imprecise, position } = teammate;
-  const age = formatRelative(Math.min(Date.parse(position.recordedAt), now - 1), now);
+  const age = formatRelative(Math.min(position.recordedAt, now - 1), now);
   const distance = formatDistance(position.accuracyM);
   const warnings = [
     presence !== "current" && t("live.aim.old", { state: t(`live.player.${presence}`), age }),

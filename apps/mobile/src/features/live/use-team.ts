@@ -1,5 +1,5 @@
 import { compareNames } from "@rtgo/client";
-import { type Player, type Position, SECOND, toIso } from "@rtgo/shared";
+import { type Player, type LivePosition, SECOND } from "@rtgo/shared";
 import { useMemo, useState } from "react";
 import { useStore } from "zustand";
 import { useAccount, useMe } from "../../client-context";
@@ -16,8 +16,7 @@ function useAlone(waiting: boolean) {
     if (!gameId) return undefined;
     const players: Player[] = [{ ...me, username: me.username ?? "", seat: null }];
     if (!fix) return { players, positions: {} };
-    const at = toIso(fix.recordedAt);
-    const position: Position = {
+    const position: LivePosition = {
       ...fix,
       gameId,
       userId: me.id,
@@ -26,8 +25,7 @@ function useAlone(waiting: boolean) {
       batteryPct: null,
       charging: false,
       sharing: true,
-      recordedAt: at,
-      heardAt: at,
+      heardAt: fix.recordedAt,
     };
     return { players, positions: { [me.id]: position } };
   }, [gameId, me, fix]);
