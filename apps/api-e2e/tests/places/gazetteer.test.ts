@@ -43,3 +43,10 @@ test("text that names no town finds nothing", async () => {
   for (const typed of ["%", ".*", "zzzzqq", "lyon zzzz", "77300"])
     expect(await search(typed)).toEqual([]);
 });
+
+test("typed coordinates give that one point, or a refusal that names the cause", async () => {
+  expect(await search("48°24'N 2°42'W")).toEqual([
+    { label: "48.40000, -2.70000", lat: 48.4, lng: -2.7 },
+  ]);
+  await expect(search("120.5, 45.2")).rejects.toThrow("A latitude is at most 90");
+});

@@ -11,7 +11,8 @@ export const placeEndpoints = {
   searchPlaces: {
     method: "get",
     path: "/places",
-    summary: "The towns that best match a name, from GeoNames (CC BY 4.0)",
+    summary:
+      "The point of typed coordinates, or the towns that best match, from GeoNames (CC BY 4.0)",
     access: "free",
     rate: "search",
     query: z.object({ q: typedLine(1, 200) }),
