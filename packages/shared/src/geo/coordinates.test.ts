@@ -63,7 +63,7 @@ test.each([
 
 test("each format is written as it is read out", () => {
   const written = COORDINATE_FORMATS.map((format) =>
-    formatCoordinates({ lat: 48.392104, lng: 2.631204 }, format),
+    formatCoordinates(parseCoordinates("31UDP7269859947"), format),
   );
   expect(written).toEqual([
     "48.39210, 2.63120",

@@ -1,5 +1,4 @@
-/// <reference path="./mgrs-build.d.ts" />
-import { forward } from "mgrs/dist/mgrs.js";
+import { forward } from "./mgrs";
 import type { LatLng } from "./sphere";
 
 export const COORDINATE_FORMATS = ["decimal", "minutes", "mgrs"] as const;

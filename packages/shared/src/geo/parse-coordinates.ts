@@ -1,5 +1,4 @@
-/// <reference path="./mgrs-build.d.ts" />
-import { forward, inverse, toPoint } from "mgrs/dist/mgrs.js";
+import { forward, inverse, toPoint } from "./mgrs";
 import { isOnMgrsGrid } from "./format-coordinates";
 import { type LatLng, wrapLng } from "./sphere";
 
