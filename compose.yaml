@@ -3,12 +3,14 @@ services:
   server:
     build: .
     restart: unless-stopped
-    stop_grace_period: 20s
+    stop_grace_period: 30s
     env_file: .env
     environment:
       DATABASE_URL: postgres://outdoor:${POSTGRES_PASSWORD:?set it in .env}@database/outdoor
       PUBLIC_URL: https://${DOMAIN:?set it in .env}
       TRUSTED_PROXIES: 1
+    volumes:
+      - ./maps:/maps:ro
     depends_on:
       database:
         condition: service_healthy
