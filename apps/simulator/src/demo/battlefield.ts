@@ -4,6 +4,10 @@ import { type Offset, shifted } from "./offset";
 
 const NAME = "Miribel woods";
 
+const BASE_CAMP: Offset = [-60, -205];
+
+export const MEETING_POINT = { label: "Base camp", ...shifted(DEMO_SITE, BASE_CAMP) };
+
 const coords = (...offsets: Offset[]): BattlefieldFeature["coords"] =>
   offsets.map((offset) => shifted(DEMO_SITE, offset)).map(({ lat, lng }) => [lng, lat]);
 
@@ -14,8 +18,8 @@ const FEATURES: Omit<BattlefieldFeature, "id">[] = [
   { kind: "area", name: "Marsh", category: "hazard", color: "#dc2626",
     coords: coords([45, -120], [105, -105], [110, -170], [55, -180]) },
   { kind: "path", name: "North path", category: "route", color: "#1264a3",
-    coords: coords([-60, -205], [-110, -100], [-95, 50], [-5, 110], [45, 210]) },
-  { kind: "point", name: "Base camp", category: "base", color: "#1264a3", coords: coords([-60, -205]) },
+    coords: coords(BASE_CAMP, [-110, -100], [-95, 50], [-5, 110], [45, 210]) },
+  { kind: "point", name: "Base camp", category: "base", color: "#1264a3", coords: coords(BASE_CAMP) },
   { kind: "point", name: "Flag", category: "objective", color: "#dc2626", coords: coords([45, 210]) },
 ];
 

@@ -1,4 +1,4 @@
-import { type ActivityType, type Answer } from "@rtgo/shared";
+import { type ActivityType, type Answer, MINUTE } from "@rtgo/shared";
 import type { CastName } from "./cast";
 
 export interface ScriptedGame {
@@ -7,6 +7,8 @@ export interface ScriptedGame {
   activityType: ActivityType;
   notes?: string;
   onBattlefield?: true;
+  /** Everyone meets at the battlefield's base camp, this long before the start. */
+  meetsEarlyMs?: number;
   /** Days from today and the hour, in this machine's zone. A game without it is live now. */
   starts?: { inDays: number; hour: number };
   /** The teammates take these before the stand-in user answers. */
@@ -66,6 +68,7 @@ export const GAMES: ScriptedGame[] = [
     activityType: "search_and_rescue",
     notes: "Bring a whistle and a head torch.",
     onBattlefield: true,
+    meetsEarlyMs: 30 * MINUTE,
     starts: { inDays: 9, hour: 9 },
     answer: "accepted",
     afterwards: "moved",

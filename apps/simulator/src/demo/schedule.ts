@@ -1,7 +1,7 @@
 import type { Account } from "@rtgo/client";
 import { type Game, HOUR, type Invitation, meaningOf, toIso } from "@rtgo/shared";
 import { answer } from "./answer";
-import { ownBattlefield } from "./battlefield";
+import { MEETING_POINT, ownBattlefield } from "./battlefield";
 import { GAMES, type ScriptedGame } from "./games";
 import type { Stage } from "./stage";
 import { asStandInUser, type Team } from "./stand-in";
@@ -12,6 +12,11 @@ function startOf({ starts }: ScriptedGame, now: number): number {
   day.setDate(day.getDate() + starts.inDays);
   return day.setHours(starts.hour, 0, 0, 0);
 }
+
+const timesOf = ({ meetsEarlyMs }: ScriptedGame, startAt: number) => ({
+  startAt: toIso(startAt),
+  meetAt: meetsEarlyMs ? toIso(startAt - meetsEarlyMs) : undefined,
+});
 
 async function currentGame(organizer: Account, scripted: ScriptedGame, now: number) {
   const view = scripted.afterwards === "cancelled" ? "past" : "open";
@@ -60,7 +65,8 @@ async function hold(scripted: ScriptedGame, team: Team, user: Account, now: numb
       activityType,
       notes,
       places,
-      startAt: toIso(startAt),
+      ...timesOf(scripted, startAt),
+      meetingPoint: scripted.meetsEarlyMs ? MEETING_POINT : undefined,
       timeZone: Intl.DateTimeFormat().resolvedOptions().timeZone,
       battlefieldId: scripted.onBattlefield && (await ownBattlefield(organizer)),
     },
@@ -75,7 +81,7 @@ async function hold(scripted: ScriptedGame, team: Team, user: Account, now: numb
   if (own && scripted.answer) await answer(user, own, scripted.answer);
   if (scripted.afterwards === "cancelled") await organizer.api.deleteGame({ params });
   if (scripted.afterwards === "moved") {
-    await organizer.api.updateGame({ params, body: { startAt: toIso(startAt + 2 * HOUR) } });
+    await organizer.api.updateGame({ params, body: timesOf(scripted, startAt + 2 * HOUR) });
   }
 }
 
