@@ -11,3 +11,11 @@ jest.mock(
   "react-native-safe-area-context",
   () => require("react-native-safe-area-context/jest/mock").default,
 );
+jest.mock("expo-notifications", () => ({
+  AndroidImportance: { HIGH: 6 },
+  addNotificationResponseReceivedListener: jest.fn(() => ({ remove() {} })),
+  dismissAllNotificationsAsync: jest.fn(async () => {}),
+  requestPermissionsAsync: jest.fn(),
+  scheduleNotificationAsync: jest.fn(),
+  setNotificationChannelAsync: jest.fn(),
+}));

@@ -35,6 +35,7 @@ const devicePlugins: Plugins = [
   ["expo-image-picker", { photosPermission: PURPOSE.photos, cameraPermission: false }],
   ["expo-calendar", { calendarPermission: PURPOSE.calendar, remindersPermission: false }],
   ["expo-secure-store", { faceIDPermission: false }],
+  "./plugins/without-push-entitlement",
   ["react-native-maps", { androidGoogleMapsApiKey: googleMapsKey }],
 ];
 

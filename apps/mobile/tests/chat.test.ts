@@ -1,3 +1,6 @@
+import * as Notifications from "expo-notifications";
+import { Vibration } from "react-native";
+import { notifyFromPocket } from "../src/features/chat/pocket-notifications";
 import { liveGameOfThree, eventually, expect, phone, world } from "./support";
 
 async function openChat(player, game) {
@@ -115,4 +118,46 @@ test("a sender can be blocked from their message, and a refused message stays wi
   await p.button("Delete").click();
   await expect(p.text("Stop that")).toHaveCount(0);
   expect((await ana.call("listMessages", { params: { id: game.id } })).items).toHaveLength(1);
+});
+
+test("a new message buzzes and shows over any screen but its own thread", async () => {
+  const { ana, bo, game, say } = await liveGameOfThree(world);
+  const buzz = jest.spyOn(Vibration, "vibrate").mockImplementation(() => {});
+  const p = await openChat(ana, game);
+  await expect(p.text("No messages yet")).toBeVisible();
+  await say(bo, "Radio check");
+  await expect(p.text("Radio check")).toBeVisible();
+  await expect(p.text(/Bo Lindqvist: Radio check/)).toHaveCount(0);
+
+  await p.button("Back").click();
+  await p.button("Back").click();
+  await say(bo, "CEASE\nFIRE", ana);
+  await expect(p.text("Bo Lindqvist, privately: CEASE FIRE")).toBeVisible();
+  expect(buzz).toHaveBeenCalledTimes(2);
+  await p.button("Open").click();
+  await expect(p.field("Message")).toBeVisible();
+  await expect(p.text(/^CEASE\sFIRE$/)).toBeVisible();
+});
+
+test("in a pocket a message is a notification, which opens its thread", async () => {
+  const { ana, bo, game, say } = await liveGameOfThree(world);
+  const p = await phone(ana, { path: `/game/${game.id}/live` });
+  await expect(p.text(/Sharing your location/)).toBeVisible();
+  const account = p.client().session.getState().account;
+  notifyFromPocket(account);
+  await account.chat.history(game.id).catchUp();
+  p.device.foreground.set(false);
+  await say(bo, "Come back", ana);
+  await eventually(() => expect(Notifications.scheduleNotificationAsync).toHaveBeenCalledTimes(1));
+  const [request] = Notifications.scheduleNotificationAsync.mock.lastCall;
+  expect(request.content).toMatchObject({ title: "Bo Lindqvist, privately", body: "Come back" });
+
+  p.device.foreground.set(true);
+  expect(Notifications.dismissAllNotificationsAsync).toHaveBeenCalledTimes(1);
+  const [tap] = Notifications.addNotificationResponseReceivedListener.mock.lastCall;
+  tap({ notification: { request } });
+  await expect(p.text("Come back")).toBeVisible();
+
+  await account.live.leave();
+  expect(Notifications.dismissAllNotificationsAsync).toHaveBeenCalledTimes(2);
 });

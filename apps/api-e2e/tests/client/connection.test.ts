@@ -127,7 +127,7 @@ test("a marker with no name is refused before it is queued", async () => {
 
 test("a backgrounded phone gets no frames, keeps sending, and catches up on its return", async () => {
   const { ana, bo } = await field.game();
-  const left = bo.link.once("pass", { name: "game:leave", isAnswer: true });
+  const left = bo.link.once("pass", { name: "chat:follow", isAnswer: true });
   bo.device.foreground.set(false);
   await left;
   bo.link.log.length = 0;

@@ -5,6 +5,7 @@ import type { Scene } from "./scene";
 /** For each gated event, payloads that succeed with access. Each is sent by socket and by REST. */
 export const GATED_EVENTS = {
   "game:join": ({ gameId }, by) => (by === "socket" ? [{ gameId }] : []),
+  "chat:follow": ({ gameId }, by) => (by === "socket" ? [{ gameId }] : []),
   position: (scene) => [scene.fix()],
   "position:batch": (scene) => [{ ...scene.write(), fixes: [scene.fix()] }],
   fixes: (scene) => [packedAt(scene.gameId, Date.parse(scene.fix().recordedAt))],

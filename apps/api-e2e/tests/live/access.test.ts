@@ -22,6 +22,7 @@ async function expectShutOut(outsider: RawPlayer, teammate: RawPlayer, code: str
     outsider.say("Hi"),
     outsider.mark("A"),
     outsider.sendEvent("game:join"),
+    outsider.sendEvent("chat:follow"),
   ];
   for (const ack of await Promise.all(sends)) expect(ack).toMatchObject({ error: { code } });
   await teammate.say("Secret");
@@ -47,6 +48,23 @@ describeOnBothDatabases("access to a live game", (server) => {
     await ana.sees({ lat: 45.76, sharing: false });
     expect(ana.received("entitlement:stopped")).toEqual([]);
     accepted(await bo.sendEvent("sharing:off"));
+  });
+
+  test("a socket that follows only the chat gets nothing else, and nothing without access", async () => {
+    const { ana, bo } = await makeTeam(server);
+    accepted(await bo.sendEvent("chat:follow"));
+    await ana.mark("Base");
+    await ana.move({ lat: 45.761 });
+    await ana.sees({ lat: 45.761 });
+    await ana.say("Cease fire");
+    expect(await bo.waitFor("chat")).toMatchObject({ text: "Cease fire" });
+    expect([bo.received("marker"), bo.received("position")]).toEqual([[], []]);
+
+    await setStatus(bo, "expired");
+    await bo.waitFor("entitlement:stopped");
+    await ana.say("Secret");
+    await bo.settle();
+    expect(bo.received("chat")).toHaveLength(1);
   });
 
   test("expiry stops a silent phone on time, and resubscribing resumes the game", async () => {

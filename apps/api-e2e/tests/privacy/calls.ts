@@ -59,6 +59,7 @@ const spoiling = (name, outcomes, input) => row(name, outcomes, input, { spoils:
 
 export const EVENT_ROWS = [
   row("game:join", PLAYERS, inGame),
+  row("chat:follow", PLAYERS, inGame),
   row("game:leave", ANYONE, inGame),
   row("position", PLAYERS, (w) => ({ ...inGame(w), ...fixAt(w.now) })),
   row("position:batch", PLAYERS, (w) => ({ ...inGame(w), fixes: [fixAt(w.now)] })),

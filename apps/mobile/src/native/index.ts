@@ -12,6 +12,7 @@ export { vibrate } from "./haptics";
 export { watchHeading } from "./heading";
 export { useScreenAwake } from "./keep-awake";
 export type { LocalFile } from "./local-file";
+export { clearNotifications, notify, onNotificationTap } from "./notifications";
 export { pickPhoto } from "./photo-picker";
 export { canPlayAudio, playAudio } from "./player";
 export { useVoiceRecorder } from "./recorder";

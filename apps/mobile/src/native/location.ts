@@ -8,8 +8,8 @@ import { toDeviceFix } from "./device-fix";
 import { createFixListeners } from "./fix-listeners";
 import { foreground } from "./foreground";
 import { readLocationPermission } from "./location-permission";
+import { askToNotify } from "./notifications";
 import { isAllowed } from "./permission";
-import { askToShowNotification } from "./sharing-notification";
 
 const TASK = "share-position";
 /** How long a woken app may take to load its session before its GPS counts as forgotten. */
@@ -98,7 +98,7 @@ export function createLocationSource(): LocationSource {
       await startTask();
       stopWatch();
       // Once a run, since the answer resumes the app. That also posts the notification again.
-      if (!notificationAsked) askToShowNotification().catch(() => {});
+      if (!notificationAsked) askToNotify().catch(() => {});
       notificationAsked = true;
     }
   }

@@ -32,6 +32,7 @@ function generate(settings) {
     build: config.extra.build,
     plugins: config.plugins.map((plugin) => [plugin].flat()[0]),
     infoPlist: ios.infoPlist,
+    pushEnvironment: ios.entitlements["aps-environment"],
     linkDomains: ios.entitlements["com.apple.developer.associated-domains"],
     verifiedLinks: manifest.application[0].activity[0]["intent-filter"]
       .filter(({ $ }) => $?.["android:autoVerify"] === "true")
@@ -63,6 +64,10 @@ describe("a build with no keys", () => {
         "POST_NOTIFICATIONS",
       ]),
     );
+  });
+
+  test("needs no push capability from Apple", () => {
+    expect(app.pushEnvironment).toBeUndefined();
   });
 
   test("may record, and asks for neither the camera nor activity recognition", () => {

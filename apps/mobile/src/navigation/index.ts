@@ -1,3 +1,3 @@
 export type { Feature } from "./feature";
-export type { ScreenProps } from "./routes";
+export type { Routes, ScreenProps } from "./routes";
 export { useHeader } from "./use-header";

@@ -1,5 +1,6 @@
 import { createClient } from "@rtgo/client";
 import { systemClock } from "@rtgo/shared";
+import { notifyFromPocket } from "../features/chat/pocket-notifications";
 import { withSimulatedWalk } from "../features/demo/simulated-walk";
 import { startI18n } from "../i18n";
 import { createCrashReporter, createDevice, tileStore, voiceFiles } from "../native";
@@ -22,5 +23,8 @@ export function createServices() {
     onError: crashReporter.report,
   });
   client.session.subscribe(({ account }) => crashReporter.setUser(account?.userId ?? null));
+  client.session.subscribe(({ account }, before) => {
+    if (account && account !== before.account) notifyFromPocket(account);
+  });
   return { client, crashReporter, walk };
 }

@@ -14,6 +14,8 @@ interface Toast {
   message: string;
   action?: Action;
   durationMs?: number;
+  /** Cuts a message that can be read in full elsewhere. */
+  maxLines?: number;
 }
 
 const PLAIN_MS = 4 * SECOND;
@@ -48,7 +50,7 @@ export function ToastProvider({ children }: { children: ReactNode }) {
   );
 }
 
-function ToastCard({ message, action, onClose }: Toast & { onClose(): void }) {
+function ToastCard({ message, action, maxLines, onClose }: Toast & { onClose(): void }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const stacked = useLargeText();
@@ -69,7 +71,12 @@ function ToastCard({ message, action, onClose }: Toast & { onClose(): void }) {
   return (
     <View style={styles.card}>
       <View style={styles.message}>
-        <Text variant="secondary" color="onToast" maxFontSizeMultiplier={textScale.chrome}>
+        <Text
+          variant="secondary"
+          color="onToast"
+          numberOfLines={maxLines}
+          maxFontSizeMultiplier={textScale.chrome}
+        >
           {message}
         </Text>
         {stacked && button}

@@ -1,12 +1,13 @@
 import { type ChatMessage, type GameId, SECOND } from "@rtgo/shared";
 import { z } from "zod";
 import type { AccountScope } from "../account/scope";
+import { createHooks } from "../common/hooks";
 import type { Live } from "../live/live";
-import { createHistory, type History } from "./history";
+import { createHistory, type History, type HistoryState } from "./history";
 import { createHistoryCache } from "./history-cache";
 import type { Recordings } from "./outgoing";
 import { createSender } from "./sender";
-import { allMessages, countUnread, type ThreadId } from "./threads";
+import { allMessages, arrivalsBetween, countUnread, type ThreadId } from "./threads";
 
 const SAVE_DELAY_MS = SECOND;
 
@@ -18,6 +19,7 @@ export function createChat(scope: AccountScope, live: Live, recordings?: Recordi
   const histories = new Map<GameId, History>();
   const readMarks = scope.keptStore("chat/read", z.record(z.string(), z.number()), {});
   const drafts = scope.keptStore("chat/drafts", z.record(z.string(), z.string()), {});
+  const arrived = createHooks<[ChatMessage]>(scope.report);
   const take = (message: ChatMessage) => history(message.gameId).take([message]);
   const sender = createSender(scope, recordings, take);
 
@@ -37,11 +39,11 @@ export function createChat(scope: AccountScope, live: Live, recordings?: Recordi
 
   /** However a message comes back, by ack, push or catch-up, it stops being outgoing. */
   function settleOutgoing(messages: ChatMessage[]) {
-    const arrived = new Set(
+    const delivered = new Set(
       messages.filter(({ senderId }) => senderId === userId).map(({ clientId }) => clientId),
     );
     for (const { clientId } of sender.outgoing.getState()) {
-      if (arrived.has(clientId)) sender.discard(clientId);
+      if (delivered.has(clientId)) sender.discard(clientId);
     }
   }
 
@@ -49,6 +51,15 @@ export function createChat(scope: AccountScope, live: Live, recordings?: Recordi
     for (const [key, readSeq] of Object.entries(readMarks.getState())) {
       if (key.startsWith(gameId) && readSeq > seq) readMarks.setState({ [key]: seq });
     }
+  }
+
+  function announce(gameId: GameId, now: HistoryState, before: HistoryState) {
+    const game = live.store.getState();
+    if (game.phase !== "live" || game.gameId !== gameId) return;
+    // Someone who has just opened the game sees what was said before as a count on its map.
+    if (now.loaded && !before.loaded && scope.device.foreground.current()) return;
+    const newest = arrivalsBetween(before.threads, now.threads, userId).at(-1);
+    if (newest) void arrived.run(newest);
   }
 
   function history(gameId: GameId): History {
@@ -59,8 +70,10 @@ export function createChat(scope: AccountScope, live: Live, recordings?: Recordi
       onRewound: (seq) => lowerReadMarks(gameId, seq),
     });
     histories.set(gameId, opened);
-    opened.store.subscribe(({ threads }, before) => {
+    opened.store.subscribe((now, before) => {
+      const { threads } = now;
       if (threads === before.threads) return;
+      announce(gameId, now, before);
       if (sender.outgoing.getState().length > 0) settleOutgoing(allMessages(threads));
       if (unsaved.size === 0) cancelSave = clock.after(SAVE_DELAY_MS, save);
       unsaved.add(gameId);
@@ -104,6 +117,8 @@ export function createChat(scope: AccountScope, live: Live, recordings?: Recordi
     ...sender,
     history,
     readMarks,
+    /** Runs for a teammate's new message in the joined game: the last, if several come at once. */
+    onArrived: arrived.add,
     /** Erases every message and recording that was received. Drafts and unsent ones stay. */
     forgetAll,
 

@@ -1,3 +1,3 @@
 export { hasOlder } from "./history";
 export type { OutgoingMessage, Recordings } from "./outgoing";
-export type { ThreadId } from "./threads";
+export { type ThreadId, threadOf } from "./threads";

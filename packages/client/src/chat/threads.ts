@@ -6,7 +6,7 @@ export type ThreadId = "public" | UserId;
 /** Each thread's messages, newest first. */
 export type Threads = Partial<Record<ThreadId, readonly ChatMessage[]>>;
 
-function threadOf({ senderId, recipientId }: ChatMessage, me: UserId): ThreadId {
+export function threadOf({ senderId, recipientId }: ChatMessage, me: UserId): ThreadId {
   if (recipientId === null) return "public";
   return senderId === me ? recipientId : senderId;
 }
@@ -35,6 +35,17 @@ export function withMessages(
     if (fresh.size > 0) merged[thread] = [...fresh.values(), ...held].sort(newestFirst);
   }
   return merged;
+}
+
+/** What others added at the new end of any thread, oldest first. */
+export function arrivalsBetween(before: Threads, after: Threads, me: UserId): ChatMessage[] {
+  return (Object.keys(after) as ThreadId[])
+    .filter((thread) => after[thread] !== before[thread])
+    .flatMap((thread) => {
+      const lastSeq = before[thread]?.[0]?.seq ?? 0;
+      return after[thread]?.filter(({ seq, senderId }) => seq > lastSeq && senderId !== me) ?? [];
+    })
+    .sort((a, b) => a.seq - b.seq);
 }
 
 export function countUnread(

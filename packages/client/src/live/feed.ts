@@ -12,6 +12,7 @@ import { startLinkProbe } from "./link-probe";
 interface FeedOptions {
   /** The game to follow, if any. */
   target(): GameId | null;
+  isSharing(): boolean;
   /** The lists that it has `leftOut` stay as the phone has them. */
   onSnapshot(gameId: GameId, snapshot: LiveSnapshot): void;
   onSubscribed(gameId: GameId): void;
@@ -19,15 +20,15 @@ interface FeedOptions {
   handleRefusal(gameId: GameId, error: unknown): boolean;
 }
 
-/** Keeps the socket in the game's room while the app is on screen, and out of it otherwise. */
+/** Follows the whole game while the app is on screen, and only its chat while sharing from a pocket. */
 export function createFeed(scope: AccountScope, options: FeedOptions) {
   const { connection, api, clock, device } = scope;
   // An event can be handled before the snapshot that it follows, so it is applied again after it.
   const replays = new Set<(() => void)[]>();
   let missing: LiveSnapshot["leftOut"];
 
-  const canSubscribe = () =>
-    connection.store.getState().status === "online" && device.foreground.current();
+  const isOnline = () => connection.store.getState().status === "online";
+  const canSubscribe = () => isOnline() && device.foreground.current();
 
   function unsubscribe(gameId: GameId) {
     connection.emit("game:leave", { gameId }).catch(scope.report);
@@ -69,6 +70,14 @@ export function createFeed(scope: AccountScope, options: FeedOptions) {
     }),
   );
 
+  /** Does nothing while the app is on screen. */
+  const followFromPocket = forTarget(async (gameId, isWanted) => {
+    if (!isOnline() || device.foreground.current()) return;
+    if (!options.isSharing()) return unsubscribe(gameId);
+    await connection.emit("chat:follow", { gameId });
+    if (isWanted()) options.onSubscribed(gameId);
+  });
+
   /** Settles with a brief snapshot. What that leaves out follows. */
   async function enter(gameId: GameId, isWanted: () => boolean) {
     const subscribing = canSubscribe();
@@ -82,7 +91,7 @@ export function createFeed(scope: AccountScope, options: FeedOptions) {
     if (!brief) return;
     missing = brief.leftOut;
     void loadMissing();
-    if (subscribing && !device.foreground.current()) unsubscribe(gameId);
+    if (subscribing && !device.foreground.current()) void followFromPocket();
     else if (subscribing) options.onSubscribed(gameId);
     else if (canSubscribe()) void sync();
   }
@@ -90,18 +99,14 @@ export function createFeed(scope: AccountScope, options: FeedOptions) {
   const sync = forTarget(enter);
 
   startLinkProbe(scope, () => options.target() !== null);
-  connection.onConnected(() => canSubscribe() && sync());
-  scope.onDispose(
-    device.foreground.onChange((onScreen) => {
-      const gameId = options.target();
-      if (onScreen && canSubscribe()) void sync();
-      else if (!onScreen && gameId) unsubscribe(gameId);
-    }),
-  );
+  const follow = () => (canSubscribe() ? sync() : followFromPocket());
+  connection.onConnected(follow);
+  scope.onDispose(device.foreground.onChange(() => void follow()));
 
   return {
     enter,
     sync,
+    followFromPocket,
     unsubscribe,
     /** The listener must be safe to run twice for one event. */
     on<Name extends ServerEventName>(event: Name, apply: (payload: ServerPayloads[Name]) => void) {

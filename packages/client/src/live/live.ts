@@ -52,6 +52,7 @@ export function createLive(scope: AccountScope, kept: Kept) {
   });
   const feed = createFeed(scope, {
     target: () => (followsGame(state()) && !hasWaitedTooLong() ? state().gameId : null),
+    isSharing: () => sharing.store.getState().on,
     onSnapshot: enterGame,
     onSubscribed: (gameId) => void joined.run(gameId),
     handleRefusal,
@@ -175,6 +176,7 @@ export function createLive(scope: AccountScope, kept: Kept) {
     await Promise.all([applied, scope.records.stored()]);
   }
 
+  sharing.store.subscribe(({ on }, before) => on !== before.on && void feed.followFromPocket());
   feed.on("position", (frame) => {
     const gameId = playedIn(state());
     if (gameId) team.move(team.readFrame(gameId, frame));
@@ -226,7 +228,7 @@ export function createLive(scope: AccountScope, kept: Kept) {
     unsentMarkers: markers.unsent,
     sharing: sharing.store,
     ownPlace: createOwnPlace(scope, () => sharing.store.getState().on),
-    /** Runs each time the socket has entered the game's room. Events before it were missed. */
+    /** Runs each time the socket has begun to get the game's messages. Events before it were missed. */
     onJoined: joined.add,
 
     /**

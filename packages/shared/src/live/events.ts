@@ -36,6 +36,8 @@ export const CLIENT_EVENTS = {
     payload: inGame.extend({ brief: z.boolean().optional() }),
     ack: liveSnapshotSchema,
   },
+  /** In place of `game:join`, for a phone in a pocket: the feed carries `chat` and nothing else. */
+  "chat:follow": { access: "gated:live", payload: inGame },
   /** Stops this socket's feed of the game. It leaves sharing and the invitation as they are. */
   "game:leave": { access: "free", payload: inGame },
   /** `at` is when the player turned it off, which can be long ago if it was queued. */

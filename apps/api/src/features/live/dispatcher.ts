@@ -58,6 +58,7 @@ interface Dispatcher {
 
 const ALLOWANCE: Record<ClientEventName, AllowanceName> = {
   "game:join": "join",
+  "chat:follow": "join",
   "game:leave": "write",
   "sharing:off": "write",
   position: "position",
@@ -73,6 +74,8 @@ const isEventName = (event: unknown): event is ClientEventName =>
 
 /** Fixes carry their own order, and wait for a commit that nothing else should wait for. */
 const UNORDERED = new Set<ClientEventName>(["position", "position:batch", "fixes"]);
+
+const STARTS_FEED = new Set<ClientEventName>(["game:join", "chat:follow"]);
 
 function clientIdOf(payload: unknown): string | undefined {
   const clientId = (payload as { clientId?: unknown } | null | undefined)?.clientId;
@@ -96,7 +99,7 @@ export function createDispatcher(
     let pass: Pass | undefined;
     if (access !== "free") {
       if (!(await bus.isUpToDate())) throw unavailable();
-      const obtain = event === "game:join" ? passes.obtainFresh : passes.obtain;
+      const obtain = STARTS_FEED.has(event) ? passes.obtainFresh : passes.obtain;
       pass = await obtain(origin.userId, payload.gameId);
     }
     const result = await (handlers[event] as AnyHandler)(origin, payload, pass);

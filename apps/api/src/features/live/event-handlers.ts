@@ -9,6 +9,7 @@ import {
 } from "@rtgo/shared";
 import type { Context } from "../../core/context";
 import type { AllowanceName } from "../../core/rate-limit/allowances";
+import type { PlayerSocket } from "../../core/sockets/types";
 import { sendMessage } from "../chat/send";
 import type { Feeds } from "./broadcast/feeds";
 import { toBrief } from "./broadcast/snapshot";
@@ -54,20 +55,36 @@ function fromJson(fix: Fix): SentFix {
 const listRefused = (faults: (Refusal | undefined)[]) =>
   faults.flatMap((fault, index) => (fault ? [{ index, error: fault.body }] : []));
 
+function requireSocket(socket: PlayerSocket | undefined): PlayerSocket {
+  if (socket) return socket;
+  throw new Refusal("invalid_input", "event: Needs a socket", { field: "event" });
+}
+
+async function confirmPass(passes: Passes, pass: Pass) {
+  await passes.obtain(pass.userId, pass.gameId);
+  pass.assertNotLost();
+}
+
 export const createEventHandlers = (
   ctx: Context,
   passes: Passes,
   feeds: Feeds,
   intake: PositionIntake,
 ): EventHandlers => ({
-  async "game:join"({ socket, userId }, { gameId, brief }, pass) {
-    if (!socket) throw new Refusal("invalid_input", "event: Needs a socket", { field: "event" });
-    const snapshot = await feeds.follow(socket, gameId, async () => {
-      await passes.obtain(userId, gameId);
-      pass.assertNotLost();
+  async "game:join"({ socket }, { gameId, brief }, pass) {
+    const snapshot = await feeds.follow(requireSocket(socket), gameId, {
+      read: (feed) => feed.snapshot(),
+      confirm: () => confirmPass(passes, pass),
     });
     return { ...(brief ? toBrief(snapshot) : snapshot), serverTime: toIso(ctx.clock.now()) };
   },
+
+  "chat:follow": ({ socket }, { gameId }, pass) =>
+    feeds.follow(requireSocket(socket), gameId, {
+      chatOnly: true,
+      read: (feed) => feed.ready(),
+      confirm: () => confirmPass(passes, pass),
+    }),
 
   async "game:leave"({ socket }, { gameId }) {
     if (socket) feeds.unfollow(socket, gameId);

@@ -31,6 +31,12 @@ export const chat = {
   removed: "You’re no longer in this game.",
   notJoined: "You can write here while you are in the live game.",
   openGame: "Open game",
+  arrival: {
+    line: "{{from}}: {{text}}",
+    private: "{{name}}, privately",
+    voice: "Voice message",
+    open: "Open",
+  },
   record: {
     start: "Record voice message",
     hint: "Hold to record and let go to send, or tap to record hands-free.",

@@ -1,6 +1,8 @@
 import type { Feature } from "../../navigation";
 import { ChatScreen } from "./ChatScreen";
+import { MessageAnnouncer } from "./MessageAnnouncer";
 
 export const chatFeature: Feature = {
   screens: { Chat: { component: ChatScreen, path: "game/:gameId/chat" } },
+  Overlay: MessageAnnouncer,
 };

@@ -37,9 +37,11 @@ export function createFeed(ctx: Context, rooms: Rooms, gameId: GameId, listening
     if (team.delete(userId)) followers.send("player:left", { gameId, userId });
   }
 
+  /** What commits after this is heard, and what committed before can be read. */
+  const ready = async () => void (await Promise.all([listening, chat.ready]));
+
   const snapshot = shareRuns(async () => {
-    // What commits after this is heard, and what committed before is read.
-    await Promise.all([listening, chat.ready]);
+    await ready();
     const read = await readSnapshot(ctx, gameId);
     read.players.forEach(note);
     return read;
@@ -52,6 +54,7 @@ export function createFeed(ctx: Context, rooms: Rooms, gameId: GameId, listening
     followers,
     frames,
     chat,
+    ready,
     snapshot,
     showPlayer,
     dropPlayer,

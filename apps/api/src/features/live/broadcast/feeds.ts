@@ -1,4 +1,4 @@
-import type { GameId, LiveSnapshot, UserId } from "@rtgo/shared";
+import type { GameId, UserId } from "@rtgo/shared";
 import type { GameFollowing } from "../../../core/bus";
 import type { Context } from "../../../core/context";
 import type { Rooms } from "../../../core/sockets/server";
@@ -6,6 +6,14 @@ import type { PlayerSocket } from "../../../core/sockets/types";
 import { createFeed, type Feed } from "./feed";
 
 export type Feeds = ReturnType<typeof createFeeds>;
+
+interface Following<Read> {
+  chatOnly?: boolean;
+  /** What the ack waits for. The feed's events come after it. */
+  read(feed: Feed): Promise<Read>;
+  /** Throws if access ended during the read. */
+  confirm(): Promise<unknown>;
+}
 
 /** The feeds of the games that this server's sockets follow. */
 export function createFeeds(ctx: Context, rooms: Rooms, bus: GameFollowing) {
@@ -29,24 +37,24 @@ export function createFeeds(ctx: Context, rooms: Rooms, bus: GameFollowing) {
     return sockets;
   }
 
-  /** Starts a socket's feed. `confirm` throws if access ended while the snapshot was read. */
-  async function follow(
+  /** Starts a socket's feed, or changes what it carries. */
+  async function follow<Read>(
     socket: PlayerSocket,
     gameId: GameId,
-    confirm: () => Promise<unknown>,
-  ): Promise<LiveSnapshot> {
+    { chatOnly = false, read, confirm }: Following<Read>,
+  ): Promise<Read> {
     const feed = feeds.get(gameId) ?? createFeed(ctx, rooms, gameId, bus.follow(gameId));
     feeds.set(gameId, feed);
     socket.data.gameIds.add(gameId);
-    feed.followers.add(socket);
+    feed.followers.add(socket, { chatOnly });
     feed.followers.hold(socket, "joining");
     try {
-      const snapshot = await feed.snapshot();
+      const result = await read(feed);
       await confirm();
       if (socket.disconnected) unfollow(socket, gameId);
       // After the ack, so that the snapshot overwrites nothing newer.
       setImmediate(() => feed.followers.release(socket, "joining"));
-      return snapshot;
+      return result;
     } catch (error) {
       unfollow(socket, gameId);
       throw error;

@@ -18,6 +18,8 @@ export function createFollowers(rooms: Rooms, gameId: GameId) {
   const room = `game:${gameId}`;
   const everyone = rooms.to(room);
   const sockets = new Set<PlayerSocket>();
+  /** Phones in a pocket. They stay out of the room, and are sent `chat` one by one. */
+  const chatReaders = new Set<PlayerSocket>();
   const onHold = new Map<PlayerSocket, Withheld>();
 
   function withhold<Name extends ServerEventName>(
@@ -25,6 +27,7 @@ export function createFollowers(rooms: Rooms, gameId: GameId) {
     event: Name,
     payload: ServerPayloads[Name],
   ) {
+    if (event !== "chat" && chatReaders.has(socket)) return;
     const { events } = onHold.get(socket) ?? {};
     if (!events) emitTo(socket, event, payload);
     // The phone reconnects, and takes a snapshot.
@@ -39,10 +42,15 @@ export function createFollowers(rooms: Rooms, gameId: GameId) {
     all: () => [...sockets],
     isEmpty: () => sockets.size === 0,
 
-    add: (socket: PlayerSocket) => void sockets.add(socket),
+    add(socket: PlayerSocket, { chatOnly }: { chatOnly: boolean }) {
+      sockets.add(socket);
+      if (chatOnly) chatReaders.add(socket);
+      else chatReaders.delete(socket);
+    },
 
     remove(socket: PlayerSocket) {
       sockets.delete(socket);
+      chatReaders.delete(socket);
       onHold.delete(socket);
       rooms.leave(socket, room);
     },
@@ -58,13 +66,15 @@ export function createFollowers(rooms: Rooms, gameId: GameId) {
       const withheld = onHold.get(socket);
       if (!withheld?.holds.delete(hold) || withheld.holds.size > 0) return;
       onHold.delete(socket);
-      rooms.join(socket, room);
+      if (!chatReaders.has(socket)) rooms.join(socket, room);
       for (const [event, payload] of withheld.events) emitTo(socket, event, payload);
     },
 
     send<Name extends ServerEventName>(event: Name, payload: ServerPayloads[Name]) {
       emitTo(everyone, event, payload);
       for (const socket of onHold.keys()) withhold(socket, event, payload);
+      if (event !== "chat") return;
+      for (const socket of chatReaders) if (!onHold.has(socket)) emitTo(socket, event, payload);
     },
 
     sendTo<Name extends ServerEventName>(
