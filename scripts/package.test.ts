@@ -8,12 +8,13 @@ import {
   makeUser,
   removeFolder,
   samplePicture,
+  sampleSiteFile,
   visitorOf,
 } from "@rtgo/testing";
 import { ROOT } from "./lib/run";
 import { writeServerPackage } from "./lib/server-package";
 
-test("the package serves the app, places and photos from outside the checkout", async () => {
+test("the package serves the app, places, photos and site files from outside the checkout", async () => {
   await using cleanUp = new AsyncDisposableStack();
   const temp = cleanUp.adopt(await makeTempFolder(), removeFolder);
   const folder = join(temp, "with a space");
@@ -52,4 +53,5 @@ test("the package serves the app, places and photos from outside the checkout", 
     "Lyon",
   );
   expect((await user.call("uploadMedia", { file: samplePicture() })).key).toEndWith(".jpg");
+  expect((await user.call("importSiteFile", { file: sampleSiteFile() })).features).toHaveLength(1);
 });

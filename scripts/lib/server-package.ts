@@ -8,7 +8,11 @@ import { ROOT } from "./run";
 // These carry native code or WebAssembly, so they are installed where the package runs.
 const INSTALLED = ["sharp", "@electric-sql/pglite"] as const;
 
-const PROGRAMS = { server: "apps/api/src/main.ts", operator: "apps/api/src/operator/main.ts" };
+const PROGRAMS = {
+  server: "apps/api/src/main.ts",
+  operator: "apps/api/src/operator/main.ts",
+  "site-file-worker": "apps/api/src/features/battlefields/site-files/site-file-worker.ts",
+};
 
 const manifest = {
   name: `${workspace.name}-server`,

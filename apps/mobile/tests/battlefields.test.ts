@@ -1,5 +1,8 @@
-import { destination } from "@rtgo/shared";
+import { destination, distanceM } from "@rtgo/shared";
+import { pickFile, toFormPart } from "../src/native";
 import { LYON, eventually, expect, phone, world, type Phone } from "./support";
+
+jest.mock("../src/native/file-picker");
 
 const path = "/home/battlefields";
 const point = (name) => ({
@@ -80,4 +83,53 @@ test("work on a battlefield that another phone deleted is saved as a new one", a
   await anas.button(/^Quarry.*Not saved/).click();
   await anas.button("Save as a new one").click();
   await expectStored(ana, ["Well"]);
+});
+
+async function importFile(on: Phone, content: string) {
+  pickFile.mockResolvedValue({ size: content.length });
+  toFormPart.mockResolvedValue(new File([content], "site.kml"));
+  await on.button("Features").click();
+  await on.button(/^Import/).click();
+}
+
+test("a site file is previewed with what it skips, and joins what was drawn", async () => {
+  const { ana, anas } = await openQuarry();
+  await importFile(anas, "<kml><NetworkLink/></kml>");
+  await expect(anas.text(/only links to another/)).toBeVisible();
+  await anas.button("Close").click();
+
+  await importFile(
+    anas,
+    `<kml><Placemark><name>Gate</name><Point><coordinates>4.84,45.76</coordinates></Point></Placemark>
+    <Placemark><name>Shop</name><address>1 High Street</address></Placemark></kml>`,
+  );
+  await expect(anas.text("It has an address, but no coordinates")).toBeVisible();
+  await anas.button("Add 1 feature").click();
+  await anas.button("Save").click();
+  await expectStored(ana, ["Well", "Gate"]);
+});
+
+test("a corner is moved by two taps, with Undo, and a point to typed coordinates", async () => {
+  const { ana, anas, params } = await openQuarry();
+  await anas.button("Path").click();
+  for (const northM of [100, 200]) await tapMap(anas, northM);
+  await anas.button("Finish").click();
+  await finishAs(anas, "Creek");
+  await anas.label(/Creek/).click();
+  await anas.button("Move a corner").click();
+  for (const northM of [190, 300, 110, 50]) await tapMap(anas, northM);
+  await anas.button("Undo").click();
+  await anas.button("Done").click();
+
+  await anas.label(/Well/).click();
+  await anas.button("Move").click();
+  await anas.button("Find a place").click();
+  await anas.field("Town or coordinates").fill("45,76 4,84");
+  await anas.button(/Use these coordinates/).click();
+  await anas.button("Save").click();
+  await expectStored(ana, ["Well", "Creek"]);
+  const [well, creek] = (await ana.call("getBattlefield", { params })).features;
+  expect(well.coords).toEqual([[4.84, 45.76]]);
+  const metres = creek.coords.map(([lng, lat]) => Math.round(distanceM(LYON, { lat, lng })));
+  expect(metres).toEqual([100, 300]);
 });

@@ -233,7 +233,7 @@ test("a meeting point is one of the battlefield's points, a place found by name,
   await choose("North gate");
   await expect(a.text("will be asked “Still coming?”")).toBeVisible();
   await choose("Search for a place");
-  await a.field("Town or city").fill("Grenoble");
+  await a.field("Town or coordinates").fill("Grenoble");
   await a
     .button(/^Grenoble/)
     .first()

@@ -1,6 +1,9 @@
 import { randomUUID } from "node:crypto";
-import { destination, toIso } from "@rtgo/shared";
+import { destination, formatCoordinates, toIso } from "@rtgo/shared";
+import { setStringAsync } from "expo-clipboard";
 import { eventually, expect, LYON, phone, readNotices, toastOf, world } from "./support";
+
+jest.mock("expo-clipboard", () => ({ setStringAsync: jest.fn(async () => true) }));
 
 async function liveGame() {
   const [ana, bo] = [await world.player("Ana"), await world.player("Bo", { subscribed: true })];
@@ -130,4 +133,37 @@ test("a removed player's chat says that they are out, and not that the game is o
   await ana.call("removeInvitee", { params: { id } });
   await expect(p.text(/^You’re no longer in this game\.$/)).toBeVisible();
   await expect(p.text(/game is over/)).toHaveCount(0);
+});
+
+test("coordinates are shown in the chosen format, copied, and typed with no signal", async () => {
+  const { ana, bo, path, report } = await liveGame();
+  await report(ana, { lat: 45.76, lng: 4.84 });
+  const p = await phone(bo, { path: "/home/account" });
+  await p.button(/^Coordinates/).click();
+  await p.role("radio", /^Degrees and minutes/).click();
+  await p.restart(path);
+  await p.label(/Ana/).click();
+  await p.button(/^Copy coordinates/).click();
+  await expect(toastOf(p).text("Coordinates copied")).toBeVisible();
+  expect(setStringAsync).toHaveBeenCalledWith("N 45° 45.600' E 004° 50.400'");
+  await p.button("Close").click();
+
+  p.setOffline(true);
+  await p.longPressMap(LYON);
+  await p.button("Enter coordinates").click();
+  await p.field("Town or coordinates").fill("120.5, 45.2");
+  await expect(p.text(/^A latitude is at most 90/)).toBeVisible();
+  await p.field("Town or coordinates").fill("geo:45.75,4.85");
+  await p.button(/Use these coordinates/).click();
+  await p.button("Place marker").click();
+  await p.label(/Rally.*Waiting to send/).click();
+  await expect(p.button(/N 45° 45.000' E 004° 51.000'/)).toBeVisible();
+  await p.button("Close").click();
+
+  await p.moveTo(LYON);
+  await p.button("Compass").click();
+  await p.button("Enter coordinates").click();
+  await p.field("Town or coordinates").fill(formatCoordinates(north(500), "mgrs"));
+  await p.button(/Use these coordinates/).click();
+  await expect(p.text(/^(499|50[01]) m/)).toBeVisible();
 });

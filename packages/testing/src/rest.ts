@@ -36,7 +36,7 @@ export function request(url: string, name: EndpointName, input: RawInput = {}, t
   let body: FormData | URLSearchParams | string | undefined;
   if (input.file) {
     body = new FormData();
-    body.set("file", input.file, "upload");
+    body.set("file", input.file, input.file instanceof File ? input.file.name : "upload");
   } else if (input.form) {
     body = new URLSearchParams(input.form);
   } else if (input.body !== undefined) {

@@ -7,3 +7,7 @@ export const sampleVoice = (bytes = 4096): Blob =>
 /** A GIF of one pixel. */
 export const samplePicture = (): Blob =>
   new Blob([Buffer.from("R0lGODlhAQABAIAAABJko////yH5BAAAAAAALAAAAAABAAEAAAICRAEAOw==", "base64")]);
+
+/** A GPX file with one waypoint. */
+export const sampleSiteFile = (): Blob =>
+  new Blob(['<gpx><wpt lat="45.76" lon="4.84"><name>Gate</name></wpt></gpx>']);

@@ -6,6 +6,7 @@ import {
   planGame,
   request,
   samplePicture,
+  sampleSiteFile,
 } from "@rtgo/testing";
 import type { Rest, TestUser } from "@rtgo/testing";
 import { tokensFor } from "../mail/support";
@@ -49,6 +50,7 @@ async function planning({ call, send }: Rest, { server, teammate }: Scene) {
   await call("updateBattlefield", { ...onField, body: { name: "Old quarry" } });
   await call("getBattlefield", onField);
   await call("listBattlefields");
+  await call("importSiteFile", { file: sampleSiteFile() });
 
   const startAt = toIso(server.clock.now() + 3 * DAY);
   const { id } = await call("createGame", {

@@ -1,5 +1,5 @@
 import { toIso } from "@rtgo/shared";
-import { fixAt, packedAt, samplePicture, sampleVoice } from "@rtgo/testing";
+import { fixAt, packedAt, samplePicture, sampleSiteFile, sampleVoice } from "@rtgo/testing";
 import { FEATURE, ROLES } from "./world";
 
 // One row or more for each route and event: a well-formed call, and what each caller is told.
@@ -178,6 +178,7 @@ export const ROUTE_ROWS = [
 
   row("listBattlefields", ANYONE, page),
   row("createBattlefield", ANYONE, () => ({ body: drawing })),
+  row("importSiteFile", ANYONE, () => ({ file: sampleSiteFile() })),
   row("getBattlefield", only("organizer"), ofBattlefield),
   row("updateBattlefield", only("organizer"), (w) => ({ ...ofBattlefield(w), body: drawing })),
 

@@ -156,8 +156,29 @@ test("a place is found by name, and drawn on the operator's tiles with their cre
   await anas.page.goto("/draw");
   await expect(anas.text("© <i>Surveyors</i>")).toBeVisible();
   await anas.button("Find a place").click();
-  await anas.field("Town or city").fill("lyon");
+  await anas.field("Town or coordinates").fill("lyon");
   await anas.button(/^Lyon/).first().click();
   await expect.poll(() => tiles).toContain("/tiles/15/16825/11690.png");
   await anas.screenshot("battlefield-tiles");
+});
+
+test("a site file is picked, previewed and saved", async ({ world, phone }) => {
+  const { anas, stored } = await openSaved(world, phone);
+  const corner = (east, north) =>
+    `lat="${LYON.lat + north / 1000}" lon="${LYON.lng + east / 1000}"`;
+  const gpx = `<gpx><wpt ${corner(2, 0)}/><trk><name>Lost track</name></trk>
+    <rte><name>Creek</name><rtept ${corner(0, 1)}/><rtept ${corner(1, 2)}/><rtept ${corner(3, 2)}/></rte></gpx>`;
+  await anas.button("Features").click();
+  const choosing = anas.page.waitForEvent("filechooser");
+  await anas.button(/^Import/).click();
+  await (
+    await choosing
+  ).setFiles({ name: "Old mill.gpx", mimeType: "text/xml", buffer: Buffer.from(gpx) });
+  await expect(anas.text("Lost track")).toBeVisible();
+  await anas.screenshot("battlefield-import");
+  await anas.button("Add 2 features").click();
+  await anas.button("Save").click();
+  await expect
+    .poll(async () => (await stored()).features.map(({ name }) => name))
+    .toEqual(["Flag", "Old mill", "Creek"]);
 });

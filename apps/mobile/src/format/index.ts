@@ -36,10 +36,6 @@ export function formatDistance(metres: number): string {
   return km < 10 ? `${km.toFixed(1)} km` : `${Math.round(metres / 1000)} km`;
 }
 
-/** "45.76400, 4.83570", which maps apps read. */
-export const formatCoordinates = ({ lat, lng }: { lat: number; lng: number }): string =>
-  `${lat.toFixed(5)}, ${lng.toFixed(5)}`;
-
 /** "4.7 km/h", "62 km/h" */
 export function formatSpeed(metresPerSecond: number): string {
   const kmh = Math.round(metresPerSecond * 36) / 10;

@@ -1,5 +1,9 @@
+import { COORDINATE_PROBLEMS, SITE_FILE_PROBLEMS } from "@rtgo/shared";
+
 /** For a refusal whose `reason` says more than its code. `most` is the limit of that name. */
 export const reasons = {
+  ...COORDINATE_PROBLEMS,
+  ...SITE_FILE_PROBLEMS,
   account_suspended: "This account is suspended. Contact the people who run this service.",
   not_going:
     "The map and the chat are for those who are going. Open the game to see or give your answer.",

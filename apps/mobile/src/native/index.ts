@@ -7,6 +7,7 @@ export { createCrashReporter } from "./crashlytics";
 export { createDevice } from "./device";
 export { directionsUrl } from "./directions";
 export { hasFacebookLogin, logInWithFacebook } from "./facebook";
+export { pickFile } from "./file-picker";
 export { toFormPart } from "./files";
 export { vibrate } from "./haptics";
 export { watchHeading } from "./heading";

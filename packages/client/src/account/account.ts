@@ -1,3 +1,5 @@
+import { COORDINATE_FORMATS } from "@rtgo/shared";
+import { z } from "zod";
 import { createBattlefields } from "../battlefields/battlefields";
 import { createChat } from "../chat/chat";
 import { createGate } from "../entitlements/gate";
@@ -9,6 +11,7 @@ import { createMaps } from "../map/maps";
 import { createNotices } from "../notices/notices";
 import { createLocalNotifier } from "../notices/notifier";
 import type { ClientOptions } from "../options";
+import { createKeptStore } from "../storage/kept-store";
 import type { AccountScope } from "./scope";
 
 /** Builds every feature of a signed-in account. */
@@ -42,6 +45,12 @@ export function composeAccount(scope: AccountScope, options: ClientOptions) {
     notices: createNotices(scope, options.notifier ?? createLocalNotifier(scope)),
     chat,
     battlefields: createBattlefields(scope),
+    coordinateFormat: createKeptStore(
+      scope.records,
+      "coordinate-format",
+      z.enum(COORDINATE_FORMATS),
+      "decimal",
+    ),
     maps: createMaps(scope, options.tileStore),
   };
 }

@@ -44,7 +44,7 @@ function watchProgress(timeoutMs: number) {
 
 function toForm(file: Blob): FormData {
   const form = new FormData();
-  form.append("file", file, "upload");
+  form.append("file", file, file instanceof File ? file.name : "upload");
   return form;
 }
 

@@ -11,15 +11,27 @@ import {
 import { battlefieldIdSchema, clientIdSchema, userIdSchema } from "../common/ids";
 import { LIMITS } from "../common/limits";
 import { exceededBattlefieldLimit } from "./rules";
+import { SKIP_REASONS } from "./site-files";
+
+export * from "./site-files";
 
 export const FEATURE_KINDS = ["point", "path", "area"] as const;
 export type FeatureKind = (typeof FEATURE_KINDS)[number];
 
 export const MIN_VERTICES: Record<FeatureKind, number> = { point: 1, path: 2, area: 3 };
 
+/** How a feature starts, whether it is drawn or imported. */
+export const FEATURE_DEFAULTS = {
+  point: { category: "objective", color: "#dc2626" },
+  path: { category: "route", color: "#ea580c" },
+  area: { category: "zone", color: "#9333ea" },
+} as const;
+
+export const MAX_PLACE_NAME_CHARACTERS = 40;
+
 export const battlefieldNameSchema = typedLine(1, 60);
 /** For a battlefield's features and for live markers. */
-export const placeNameSchema = typedLine(1, 40);
+export const placeNameSchema = typedLine(1, MAX_PLACE_NAME_CHARACTERS);
 
 /** A feature as it is read. Its name may be from before today's rules for names. */
 export const battlefieldFeatureSchema = z
@@ -99,6 +111,14 @@ const battlefieldChangeSchema = battlefieldInputSchema
   .partial();
 export type BattlefieldChange = z.infer<typeof battlefieldChangeSchema>;
 
+const siteImportSchema = z.object({
+  features: z.array(battlefieldFeatureSchema),
+  /** The first 500 of `skippedCount`. */
+  skipped: z.array(z.object({ name: z.string(), reason: z.enum(SKIP_REASONS) })),
+  skippedCount: z.number(),
+});
+export type SiteImport = z.infer<typeof siteImportSchema>;
+
 const params = z.object({ id: battlefieldIdSchema });
 
 export const battlefieldEndpoints = {
@@ -117,6 +137,16 @@ export const battlefieldEndpoints = {
     access: "free",
     body: newBattlefieldSchema,
     response: battlefieldSchema,
+  },
+  importSiteFile: {
+    method: "post",
+    path: "/battlefields/import",
+    summary:
+      "Read a KML, KMZ or GPX file into features. Nothing is stored, and no link is followed.",
+    access: "free",
+    rate: "upload",
+    upload: true,
+    response: siteImportSchema,
   },
   getBattlefield: {
     method: "get",

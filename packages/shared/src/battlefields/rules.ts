@@ -13,3 +13,6 @@ export function exceededBattlefieldLimit(features: readonly unknown[]): Battlefi
   const vertices = features.reduce<number>((sum, feature) => sum + vertexCount(feature), 0);
   return vertices > LIMITS.verticesPerBattlefield ? "verticesPerBattlefield" : null;
 }
+
+/** Six decimals are a hand's width, and keep the largest battlefield well under a request's limit. */
+export const roundDegrees = (degrees: number): number => Math.round(degrees * 1e6) / 1e6;

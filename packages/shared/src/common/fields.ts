@@ -12,7 +12,7 @@ const SPACES_AND_CONTROLS = /(?:(?!\0)[ \p{Cc}\u2028\u2029])+/gu;
 /** Invisible characters stay among visible ones, since they join emoji and shape Persian. */
 const tidyText = (text: string) => (INVISIBLE.test(text) ? "" : text.trim());
 
-const tidyLine = (text: string) =>
+export const tidyLine = (text: string): string =>
   tidyText(text.replace(DIRECTION_OVERRIDES, "").replace(SPACES_AND_CONTROLS, " "));
 
 /** Text that a person typed: trimmed, and counted in characters, so that an emoji is one. */

@@ -13,6 +13,7 @@ export const LIMITS = {
   uploadBytesPerDay: 200 * MEGABYTE,
   friends: 2000,
   photoBytes: 10 * MEGABYTE,
+  siteFileBytes: 10 * MEGABYTE,
   messageCharacters: 1000,
   voiceBytes: 2 * MEGABYTE,
   voiceSeconds: 60,

@@ -11,11 +11,14 @@ import { PlaceSheet } from "../places";
 import { type BattlefieldLayout, featurePinId, featurePoints } from "./battlefield-scene";
 import { FeatureListSheet } from "./FeatureListSheet";
 import { FeatureSheet } from "./FeatureSheet";
+import { ImportSheet } from "./ImportSheet";
 import { Toolbar } from "./Toolbar";
 import type { Drawing } from "./use-drawing";
 import { useEditorCamera } from "./use-editor-camera";
 import { useEditorScene } from "./use-editor-scene";
 import { useHerePin } from "./use-here-pin";
+import { useMoving } from "./use-moving";
+import { useSiteImport } from "./use-site-import";
 
 /** Farther out than this, a fingertip covers a town. */
 const FAR_METRES_PER_POINT = 500;
@@ -39,7 +42,11 @@ export function DrawingBoard({
   const { t } = useTranslation();
   const toast = useToast();
   const { camera, setCamera, goTo, goToMyLocation } = useEditorCamera(opensOn);
-  const scene = useEditorScene(features, drawing.draft);
+  const replace = (feature: BattlefieldFeature) =>
+    onChange((all) => all.map((one) => (one.id === feature.id ? feature : one)));
+  const moving = useMoving(features, replace);
+  const importer = useSiteImport();
+  const scene = useEditorScene(features, drawing.draft, moving.move);
   const here = useHerePin();
   const [editing, setEditing] = useState<BattlefieldFeature>();
   const [sheet, setSheet] = useState<"features" | "places">();
@@ -48,14 +55,14 @@ export function DrawingBoard({
 
   function tapMap(at: LatLng) {
     Keyboard.dismiss();
+    if (moving.move) return moving.tap(at);
     const draft = drawing.addVertex(at);
     if (draft?.kind === "point") setEditing(draft);
   }
 
   function keep(feature: BattlefieldFeature) {
-    onChange((all) =>
-      isNew ? [...all, feature] : all.map((one) => (one.id === feature.id ? feature : one)),
-    );
+    if (isNew) onChange((all) => [...all, feature]);
+    else replace(feature);
     drawing.clear();
     setEditing(undefined);
   }
@@ -67,6 +74,16 @@ export function DrawingBoard({
       message: t("battlefields.feature.deleted", { name: feature.name }),
       action: { label: t("common.undo"), onPress: () => onChange((all) => [...all, feature]) },
     });
+  }
+
+  function addImported(imported: BattlefieldFeature[]) {
+    onChange((all) => [...all, ...imported]);
+    setCamera(cameraFitting(featurePoints(imported)));
+  }
+
+  function startMoving(feature: BattlefieldFeature) {
+    keep(feature);
+    moving.start(feature);
   }
 
   const showAll = {
@@ -82,7 +99,7 @@ export function DrawingBoard({
         camera={camera}
         onPress={tapMap}
         onPinPress={
-          drawing.draft
+          drawing.draft || moving.move
             ? undefined
             : (id) => setEditing(features.find((one) => featurePinId(one) === id))
         }
@@ -106,6 +123,7 @@ export function DrawingBoard({
       </SceneMap>
       <Toolbar
         drawing={drawing}
+        moving={moving}
         far={far && features.length === 0}
         onFinish={setEditing}
         onListFeatures={() => setSheet("features")}
@@ -116,6 +134,7 @@ export function DrawingBoard({
           feature={editing}
           onDone={keep}
           onDelete={isNew ? undefined : remove}
+          onMove={isNew ? undefined : startMoving}
           onClose={() => setEditing(undefined)}
         />
       )}
@@ -123,6 +142,10 @@ export function DrawingBoard({
         <FeatureListSheet
           features={features}
           onClose={() => setSheet(undefined)}
+          onImport={() => {
+            setSheet(undefined);
+            void importer.pick();
+          }}
           onPick={(feature) => {
             setSheet(undefined);
             setEditing(feature);
@@ -134,7 +157,12 @@ export function DrawingBoard({
         title={t("battlefields.findPlace")}
         onClose={() => setSheet(undefined)}
         onPick={goTo}
+        onPickPoint={(at) => {
+          goTo(at);
+          tapMap(at);
+        }}
       />
+      <ImportSheet importer={importer} drawn={features} onAdd={addImported} />
     </>
   );
 }

@@ -3,6 +3,8 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { CATEGORY_STYLE, CategoryPicker } from "../../map";
 import { Button, ButtonRow, Sheet, SheetField } from "../../ui";
+import { CoordinatesButton } from "../places";
+import { featureAnchor } from "./battlefield-scene";
 import { ColorPicker } from "./ColorPicker";
 
 interface FeatureSheetProps {
@@ -10,10 +12,11 @@ interface FeatureSheetProps {
   onDone(feature: BattlefieldFeature): void;
   /** Absent for a feature that has only just been drawn. */
   onDelete?(feature: BattlefieldFeature): void;
+  onMove?(feature: BattlefieldFeature): void;
   onClose(): void;
 }
 
-export function FeatureSheet({ feature, onDone, onDelete, onClose }: FeatureSheetProps) {
+export function FeatureSheet({ feature, onDone, onDelete, onMove, onClose }: FeatureSheetProps) {
   const { t } = useTranslation();
   const [name, setName] = useState(feature.name);
   const [category, setCategory] = useState(feature.category);
@@ -23,9 +26,9 @@ export function FeatureSheet({ feature, onDone, onDelete, onClose }: FeatureShee
   const [tried, setTried] = useState(false);
   const parsedName = placeNameSchema.safeParse(name);
 
-  function finish() {
+  function finish(next: (feature: BattlefieldFeature) => void) {
     setTried(true);
-    if (parsedName.success) onDone({ ...feature, name: parsedName.data, category, color });
+    if (parsedName.success) next({ ...feature, name: parsedName.data, category, color });
   }
 
   return (
@@ -43,6 +46,16 @@ export function FeatureSheet({ feature, onDone, onDelete, onClose }: FeatureShee
       />
       <CategoryPicker value={category} onChange={setCategory} />
       <ColorPicker value={color} onChange={setColor} />
+      <CoordinatesButton at={featureAnchor(feature)} />
+      {onMove && (
+        <Button
+          label={t(
+            feature.kind === "point" ? "battlefields.move.point" : "battlefields.move.corner",
+          )}
+          variant="secondary"
+          onPress={() => finish(onMove)}
+        />
+      )}
       <ButtonRow>
         {onDelete && (
           <Button
@@ -51,7 +64,7 @@ export function FeatureSheet({ feature, onDone, onDelete, onClose }: FeatureShee
             onPress={() => onDelete(feature)}
           />
         )}
-        <Button label={t("common.done")} onPress={finish} />
+        <Button label={t("common.done")} onPress={() => finish(onDone)} />
       </ButtonRow>
     </Sheet>
   );

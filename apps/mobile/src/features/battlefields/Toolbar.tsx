@@ -12,20 +12,24 @@ import { MapBar } from "../../map";
 import { space, textScale } from "../../theme";
 import { Text } from "../../ui";
 import type { Drawing } from "./use-drawing";
+import type { Moving } from "./use-moving";
 
 const TOOL_ICONS = { point: MapPin, path: Spline, area: Pentagon };
 
 interface ToolbarProps {
   drawing: Drawing;
+  moving: Moving;
   /** The map is zoomed too far out to draw on. */
   far: boolean;
   onFinish(draft: BattlefieldFeature): void;
   onListFeatures(): void;
 }
 
-export function Toolbar({ drawing, far, onFinish, onListFeatures }: ToolbarProps) {
+export function Toolbar({ drawing, moving, far, onFinish, onListFeatures }: ToolbarProps) {
   const { t } = useTranslation();
   const { draft } = drawing;
+  const { move } = moving;
+  const moveHint = move && (move.corner === undefined ? "pickCorner" : "putDown");
   return (
     <>
       <Text
@@ -36,9 +40,22 @@ export function Toolbar({ drawing, far, onFinish, onListFeatures }: ToolbarProps
         center
         style={styles.hint}
       >
-        {t(`battlefields.hints.${draft?.kind ?? (far ? "far" : "idle")}`)}
+        {t(`battlefields.hints.${moveHint ?? draft?.kind ?? (far ? "far" : "idle")}`)}
       </Text>
-      {draft ? (
+      {move ? (
+        <MapBar
+          buttons={[
+            {
+              icon: Undo,
+              label: t("common.undo"),
+              disabled: !moving.canUndo,
+              repeatable: true,
+              onPress: moving.undo,
+            },
+            { icon: Check, label: t("common.done"), fill: "accent", onPress: moving.stop },
+          ]}
+        />
+      ) : draft ? (
         <MapBar
           buttons={[
             { icon: X, label: t("common.cancel"), onPress: drawing.stop },

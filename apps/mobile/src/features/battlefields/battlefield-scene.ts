@@ -12,7 +12,7 @@ import { type MapPin, type MapShape, PIN_COLORS, toLatLng } from "../../map";
 export type BattlefieldLayout = Pick<Battlefield, "centerLat" | "centerLng" | "features">;
 
 /** Where a feature's pin stands, and where the compass points: on a path, or amid an area. */
-function featureAnchor({ kind, coords }: BattlefieldFeature): LatLng {
+export function featureAnchor({ kind, coords }: BattlefieldFeature): LatLng {
   const middle = (coords.length - 1) / 2;
   const around = kind === "area" ? coords : coords.slice(Math.floor(middle), Math.ceil(middle) + 1);
   const bounds = boundsOf(around.map(toLatLng));

@@ -1,20 +1,19 @@
 import {
   type BattlefieldFeature,
   exceededBattlefieldLimit,
+  FEATURE_DEFAULTS,
   type FeatureKind,
   type LatLng,
   LIMITS,
+  roundDegrees,
 } from "@rtgo/shared";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useAccount } from "../../client-context";
-import { CATEGORY_STYLE, type Coord } from "../../map";
+import type { Coord } from "../../map";
 import { useConfirm, useToast } from "../../ui";
 
-const FIRST_CATEGORY = { point: "objective", path: "route", area: "zone" } as const;
-
-/** Six decimals are a hand's width, and keep the largest battlefield well under a request's limit. */
-const rounded = (degrees: number) => Math.round(degrees * 1e6) / 1e6;
+export const toVertex = ({ lat, lng }: LatLng): Coord => [roundDegrees(lng), roundDegrees(lat)];
 
 /** The feature being drawn. It has no name yet, and perhaps too few vertices. */
 export function useDrawing(
@@ -46,13 +45,11 @@ export function useDrawing(
   return {
     draft,
     start(kind: FeatureKind) {
-      const category = FIRST_CATEGORY[kind];
-      const { color } = CATEGORY_STYLE[category];
-      propose({ id: device.newId(), kind, name: "", category, color, coords: [] });
+      propose({ id: device.newId(), kind, name: "", ...FEATURE_DEFAULTS[kind], coords: [] });
     },
-    addVertex({ lat, lng }: LatLng) {
+    addVertex(at: LatLng) {
       if (!draft) return null;
-      const vertex: Coord = [rounded(lng), rounded(lat)];
+      const vertex = toVertex(at);
       return propose({
         ...draft,
         coords: draft.kind === "point" ? [vertex] : [...draft.coords, vertex],

@@ -1,7 +1,9 @@
 import { useNavigation } from "@react-navigation/native";
 import type { GameId, LatLng, UserId } from "@rtgo/shared";
 import { useCallback } from "react";
+import { useTranslation } from "react-i18next";
 import { useGate } from "../entitlements";
+import { PlaceSheet } from "../places";
 import { NewMarkerSheet } from "./NewMarkerSheet";
 import { PlaceDetailSheet } from "./PlaceDetailSheet";
 import type { Place } from "./places";
@@ -15,6 +17,7 @@ import type { LiveCamera } from "./live-camera";
 export type OpenSheet =
   | { kind: "team" }
   | { kind: "targets" }
+  | { kind: "search"; goal: "marker" | "compass" }
   | { kind: "pin"; pinId: string }
   | { kind: "newMarker"; at: LatLng };
 
@@ -37,6 +40,7 @@ interface LiveSheetProps {
 /** The one sheet that is open over the live map. A pin's sheet goes when its pin does. */
 export function LiveSheet(props: LiveSheetProps) {
   const { sheet, gameId, organizerId, team, places, now, view, onOpen, onPointCompass } = props;
+  const { t } = useTranslation();
   const navigation = useNavigation();
   const gate = useGate();
   const openPlayer = useCallback(
@@ -48,12 +52,24 @@ export function LiveSheet(props: LiveSheetProps) {
     onClose: () => onOpen(undefined),
   };
 
+  if (sheet.kind === "search") {
+    const pick = ({ lat, lng }: LatLng) => {
+      if (sheet.goal === "compass") return onPointCompass({ spot: { lat, lng } });
+      view.move({ center: { lat, lng } });
+      onOpen({ kind: "newMarker", at: { lat, lng } });
+    };
+    const title = t(sheet.goal === "compass" ? "live.chooseTarget" : "live.marker.newTitle");
+    return (
+      <PlaceSheet open title={title} onClose={common.onClose} onPick={pick} onPickPoint={pick} />
+    );
+  }
   if (sheet.kind === "newMarker") {
     return (
       <NewMarkerSheet
         {...common}
         at={sheet.at}
         onPointCompass={() => onPointCompass({ spot: sheet.at })}
+        onEnterCoordinates={() => onOpen({ kind: "search", goal: "marker" })}
       />
     );
   }
@@ -67,6 +83,7 @@ export function LiveSheet(props: LiveSheetProps) {
         team={team}
         places={places}
         onPick={(pinId) => onPointCompass({ pinId })}
+        onEnterCoordinates={() => onOpen({ kind: "search", goal: "compass" })}
       />
     );
   }

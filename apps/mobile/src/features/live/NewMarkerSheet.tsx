@@ -5,14 +5,17 @@ import { useAccount } from "../../client-context";
 import { CategoryPicker } from "../../map";
 import { vibrate } from "../../native";
 import { Button, Sheet, SheetField, useErrorText, useToast } from "../../ui";
+import { CoordinatesButton } from "../places";
 import { awayText, joinFacts, type LiveSheetBase, PointCompassButton } from "./sheet-parts";
 
 interface NewMarkerSheetProps extends LiveSheetBase {
   at: LatLng;
   onPointCompass(): void;
+  onEnterCoordinates(): void;
 }
 
-export function NewMarkerSheet({ at, from, onClose, onPointCompass }: NewMarkerSheetProps) {
+export function NewMarkerSheet(props: NewMarkerSheetProps) {
+  const { at, from, onClose, onPointCompass, onEnterCoordinates } = props;
   const { t } = useTranslation();
   const toast = useToast();
   const errorText = useErrorText();
@@ -40,6 +43,7 @@ export function NewMarkerSheet({ at, from, onClose, onPointCompass }: NewMarkerS
       title={joinFacts(t("live.marker.newTitle"), awayText(from, at, t))}
       onClose={onClose}
     >
+      <CoordinatesButton at={at} />
       <CategoryPicker value={category} onChange={setCategory} />
       <SheetField
         label={t("map.placeName")}
@@ -52,6 +56,7 @@ export function NewMarkerSheet({ at, from, onClose, onPointCompass }: NewMarkerS
       />
       <Button label={t("live.marker.place")} size="large" onPress={place} />
       <PointCompassButton variant="secondary" onPress={onPointCompass} />
+      <Button label={t("live.enterCoordinates")} variant="plain" onPress={onEnterCoordinates} />
     </Sheet>
   );
 }

@@ -5,6 +5,7 @@ import { useAccount } from "../../client-context";
 import { PinSymbolView } from "../../map";
 import { space } from "../../theme";
 import { Button, Sheet, Text, useToast } from "../../ui";
+import { CoordinatesButton } from "../places";
 import type { Place } from "./places";
 import { awayText, joinFacts, type LiveSheetBase, PointCompassButton } from "./sheet-parts";
 import type { Teammate } from "./team";
@@ -52,6 +53,7 @@ export function PlaceDetailSheet(props: PlaceDetailSheetProps) {
           )}
         </Text>
       </View>
+      <CoordinatesButton at={pin.at} />
       <PointCompassButton onPress={onPointCompass} />
       {marker && (userId === marker.creatorId || userId === organizerId) && (
         <Button

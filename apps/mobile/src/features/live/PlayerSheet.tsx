@@ -3,6 +3,7 @@ import LocateFixed from "lucide-react-native/icons/locate-fixed";
 import MessageSquare from "lucide-react-native/icons/message-square";
 import { useTranslation } from "react-i18next";
 import { Avatar, Button, ButtonRow, Chip, ChipRow, Sheet, Text } from "../../ui";
+import { CoordinatesButton } from "../places";
 import { PlayerFacts } from "./PlayerFacts";
 import { type LiveSheetBase, PointCompassButton } from "./sheet-parts";
 import { TeammateChips } from "./PresenceChips";
@@ -35,6 +36,7 @@ export function PlayerSheet({ teammate, organizerId, now, from, ...on }: PlayerS
       ) : (
         <Text color="secondaryText">{t("live.player.absentMessage")}</Text>
       )}
+      {position && <CoordinatesButton at={position} />}
       {position && !isMe && <PointCompassButton onPress={on.onPointCompass} />}
       <ButtonRow>
         {position && (

@@ -1,6 +1,7 @@
+import Search from "lucide-react-native/icons/search";
 import { useTranslation } from "react-i18next";
 import { PinSymbolView } from "../../map";
-import { Avatar, ListRow, ListSheet, Sheet, Text } from "../../ui";
+import { Avatar, ListRow, ListSheet } from "../../ui";
 import type { Place } from "./places";
 import { playerPinId } from "./player-pin";
 import { awayText, joinFacts, type LiveSheetBase } from "./sheet-parts";
@@ -10,10 +11,12 @@ interface TargetSheetProps extends LiveSheetBase {
   team: Teammate[];
   places: Place[];
   onPick(pinId: string): void;
+  onEnterCoordinates(): void;
 }
 
 /** Everything that the compass can point at, on screen or not. */
-export function TargetSheet({ team, places, from, onClose, onPick }: TargetSheetProps) {
+export function TargetSheet(props: TargetSheetProps) {
+  const { team, places, from, onClose, onPick, onEnterCoordinates } = props;
   const { t } = useTranslation();
   const title = t("live.chooseTarget");
   const targets = [
@@ -22,13 +25,6 @@ export function TargetSheet({ team, places, from, onClose, onPick }: TargetSheet
       .filter((each) => isPlaced(each) && !each.isMe)
       .map((teammate) => ({ id: playerPinId(teammate), teammate })),
   ];
-  if (targets.length === 0) {
-    return (
-      <Sheet open title={title} onClose={onClose}>
-        <Text color="secondaryText">{t("live.noTargets")}</Text>
-      </Sheet>
-    );
-  }
 
   const placeRow = ({ pin, name, category }: Place) => ({
     leading: <PinSymbolView symbol={pin.symbol} color={pin.color} />,
@@ -44,6 +40,14 @@ export function TargetSheet({ team, places, from, onClose, onPick }: TargetSheet
     <ListSheet
       title={title}
       onClose={onClose}
+      header={
+        <ListRow
+          icon={Search}
+          title={t("live.enterCoordinates")}
+          subtitle={targets.length === 0 ? t("live.noTargets") : undefined}
+          onPress={onEnterCoordinates}
+        />
+      }
       items={targets}
       renderRow={(target) => (
         <ListRow

@@ -7,6 +7,7 @@ export const live = {
   pointCompass: "Point compass here",
   chooseTarget: "Point the compass at",
   noTargets: "Nothing to point at yet. Long-press the map to choose a spot.",
+  enterCoordinates: "Enter coordinates",
   spot: "Chosen spot",
   away: "{{distance}} away",
   showEveryone: "Show everyone",

@@ -17,6 +17,7 @@ import {
   useConfirm,
 } from "../../ui";
 import { SubscriptionSection } from "../entitlements";
+import { CoordinateFormatRow } from "../places";
 import { BackgroundLocationSection } from "./BackgroundLocationSection";
 import { MailSection } from "./MailSection";
 
@@ -60,6 +61,7 @@ export function AccountTab() {
         <BackgroundLocationSection />
         <Divider />
         <SectionHeader title={t("users.account")} />
+        <CoordinateFormatRow />
         <ListRow
           chevron
           icon={Ban}

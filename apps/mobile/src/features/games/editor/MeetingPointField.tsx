@@ -7,10 +7,9 @@ import Search from "lucide-react-native/icons/search";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useAccount } from "../../../client-context";
-import { formatCoordinates } from "../../../format";
 import { toLatLng } from "../../../map";
 import { FullScreenDialog, ListRow, ListSheet, PickerField, SectionHeader } from "../../../ui";
-import { PlaceSheet } from "../../places";
+import { PlaceSheet, useCoordinatesText } from "../../places";
 import { MeetingPointMap } from "./MeetingPointMap";
 
 interface MeetingPointFieldProps {
@@ -25,6 +24,7 @@ type Step = { name: "menu" | "search" } | { name: "map"; opensOn: Place | null }
 export function MeetingPointField({ value, battlefieldId, onChange }: MeetingPointFieldProps) {
   const { t } = useTranslation();
   const { queries } = useAccount();
+  const coordinatesText = useCoordinatesText();
   const [step, setStep] = useState<Step>();
   const [fetched] = useQueries({
     queries: (battlefieldId ? [battlefieldId] : []).map((id) =>
@@ -68,7 +68,7 @@ export function MeetingPointField({ value, battlefieldId, onChange }: MeetingPoi
       <PickerField
         label={t("games.meeting.pointLabel")}
         placeholder={t("games.meeting.none")}
-        value={value ? formatCoordinates(value) : undefined}
+        value={value ? coordinatesText(value) : undefined}
         onPress={() => setStep({ name: "menu" })}
       />
       {step?.name === "menu" && (
@@ -88,6 +88,9 @@ export function MeetingPointField({ value, battlefieldId, onChange }: MeetingPoi
         title={t("games.meeting.search")}
         onClose={close}
         onPick={(opensOn) => setStep({ name: "map", opensOn })}
+        onPickPoint={(at) =>
+          setStep({ name: "map", opensOn: { ...at, label: t("games.meeting.unnamed") } })
+        }
       />
       {step?.name === "map" && (
         <FullScreenDialog title={t("games.meeting.point")} onClose={close}>

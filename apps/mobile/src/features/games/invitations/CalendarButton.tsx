@@ -1,8 +1,8 @@
-import { arrivalOf, destinationOf, expectedEnd, type Game } from "@rtgo/shared";
+import { arrivalOf, destinationOf, expectedEnd, formatCoordinates, type Game } from "@rtgo/shared";
 import { useMutation } from "@tanstack/react-query";
 import { useTranslation } from "react-i18next";
 import { useAccount } from "../../../client-context";
-import { formatCoordinates, formatDayTime } from "../../../format";
+import { formatDayTime } from "../../../format";
 import {
   addToCalendar,
   type CalendarEntry,
