@@ -1,7 +1,7 @@
 import { expect, test } from "bun:test";
 import { DAY, HOUR, toIso } from "@rtgo/shared";
 import { answerGame, befriend, planGame, serverForTests } from "@rtgo/testing";
-import { invitedGame, kindsAbout, makeUsers, unfriend } from "./support";
+import { fullGame, invitedGame, kindsAbout, makeUsers, unfriend } from "./support";
 
 const server = serverForTests();
 
@@ -138,6 +138,12 @@ test("a blocker is told of the blocked player in a third person's game, and not 
   await bo.call("blockUser", { body: { userId: cy.id } });
   expect((await bo.call("getGame", { params })).blockedPlayers).toMatchObject([{ id: cy.id }]);
   expect((await cy.call("getGame", { params })).blockedPlayers).toEqual([]);
+});
+
+test("a blocker is told of a blocked player who waits, since a freed place lets them in unasked", async () => {
+  const { bo, di, onGame } = await fullGame(server);
+  await bo.call("blockUser", { body: { userId: di.id } });
+  expect((await bo.call("getGame", onGame)).blockedPlayers).toMatchObject([{ id: di.id }]);
 });
 
 test("the last game's players are those who accepted the latest earlier game that was held", async () => {

@@ -2,6 +2,9 @@ import { expect, test } from "bun:test";
 import { DAY, toIso } from "@rtgo/shared";
 import { entitle, makeUser, serverForTests, visitorOf } from "@rtgo/testing";
 import { drawQuarry } from "@rtgo/testing/scenes";
+import { sql } from "drizzle-orm";
+import { kindsAbout } from "../invitations/support";
+import { tablesHolding } from "../privacy/tables-holding";
 import { holding, linkedGame, putLink } from "./support";
 
 const server = serverForTests();
@@ -196,4 +199,35 @@ test("a link lets someone into a live game for free, and not past the gate", asy
   expect(await bo.refusal("getLiveSnapshot", ofGame)).toMatchObject({
     code: "entitlement_required",
   });
+});
+
+test("one who only asked hears of the cancellation when the organizer's account is deleted", async () => {
+  const { ana, bo, game, link } = await linkedGame(server);
+  await bo.call("acceptLink", holding(link));
+  await ana.call("deleteMe", { body: { username: ana.username } });
+  expect(await kindsAbout(bo, game.id)).toEqual(["game_cancelled"]);
+
+  await bo.call("deleteMe", { body: { username: bo.username } });
+  expect(await tablesHolding(server, [game.id])).toEqual([]);
+});
+
+test("a cancelled game no longer asks its organizer to approve", async () => {
+  const { ana, bo, game, ofGame, link } = await linkedGame(server);
+  await bo.call("acceptLink", holding(link));
+  expect(await kindsAbout(ana, game.id)).toEqual(["requests_waiting"]);
+  await ana.call("deleteGame", ofGame);
+  expect(await kindsAbout(ana, game.id)).toEqual([]);
+});
+
+test("a game can still be moved after thousands were refused at its link", async () => {
+  const { ana, game, ofGame } = await linkedGame(server);
+  await server.ctx.db.execute(sql`
+    with made as (
+      insert into users (auth_subject, created_at)
+      select gen_random_uuid(), now() from generate_series(1, 4000) returning id
+    )
+    insert into invitations (game_id, invitee_id, state, updated_at)
+    select ${game.id}, id, 'removed', now() from made`);
+  const body = { startAt: "2099-01-01T10:00:00.000Z" };
+  expect(await ana.call("updateGame", { ...ofGame, body })).toMatchObject(body);
 });

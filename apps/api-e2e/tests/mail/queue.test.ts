@@ -1,7 +1,7 @@
 import { expect, test } from "bun:test";
 import { DAY, HOUR, MINUTE, SECOND, toIso } from "@rtgo/shared";
 import { answerGame, entitle, invitationOf, planGame, serverForTests } from "@rtgo/testing";
-import { invitedGame, makeUsers } from "../invitations/support";
+import { invitedGame, makeUsers, noticesAbout } from "../invitations/support";
 import { tablesHolding } from "../privacy/tables-holding";
 import { mailsOf, subjectsOf } from "./support";
 
@@ -212,4 +212,16 @@ test("a deleted organizer's words are in no mail, sent or waiting, and the cance
 
   await bo.call("deleteMe", { body: { username: bo.username } });
   expect(await tablesHolding(server, [bo.email, bo.id])).toEqual([]);
+});
+
+test("an answer that crosses the organizer's message leaves it unread, and mailed", async () => {
+  const { ana, bo, game, onGame, later } = await mailedGame();
+  const body = { text: "The gate has moved", clientId: "1" };
+  await ana.call("sendOrganizerMessage", { ...onGame, body });
+  await answerGame(bo, game.id, "accepted");
+  expect(await noticesAbout(bo, game.id)).toMatchObject([
+    { kind: "invited", status: "read" },
+    { kind: "organizer_message", status: "new" },
+  ]);
+  expect(await later()).toMatchObject([{ subject: "Message from Ana: Sunday skirmish" }]);
 });

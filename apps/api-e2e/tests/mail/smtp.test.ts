@@ -168,6 +168,20 @@ describeWithPostgres("mail about games, in production", (postgres) => {
     expect(mailbox.connections()).toBeLessThan(25);
   });
 
+  test("an account that is deleted while its mail is on its way leaves the others' counted", async () => {
+    const { mailbox, ana, bo, signUp, sql, pass } = await production();
+    const cy = await signUp("Cy");
+    await planGame(ana, { invited: [bo, cy] });
+    let sending;
+    await mailbox.whileStalled(/^Subject: Invitation/m, async (stalled) => {
+      sending = pass(PROMPTLY);
+      await stalled;
+      await cy.call("deleteMe", { body: { username: cy.username } });
+    });
+    await sending;
+    expect(await sql("select user_id from sent_mails")).toEqual([{ user_id: bo.id }]);
+  });
+
   test("when the server that was sending has died, another takes over", async () => {
     const { ana, bo, clock, sql, mailsTo, pass } = await production();
     await sql("insert into job_runs values ('send-mail', $1)", new Date(clock.now() + 2 * MINUTE));

@@ -3,6 +3,7 @@ import { DEMO_SITE } from "@rtgo/client";
 import { boundsAround, tilesIn } from "@rtgo/shared";
 import { madeUpGround, packTiles } from "@rtgo/simulator";
 import { makeUser, serverForTests, startTestServer } from "@rtgo/testing";
+import { openMapFile } from "../../../api/src/features/map/map-file";
 import { PNG, tempFiles } from "./support";
 
 const fileOf = await tempFiles();
@@ -63,6 +64,25 @@ test("a raster file is served as pictures, with its credit as plain text", async
     expect([tile.headers.get("content-type"), await tile.text()]).toEqual(["image/png", "picture"]);
   } finally {
     await raster.stop();
+  }
+});
+
+test("a file with leaf directories, as every large one has, is served", async () => {
+  const tiles = Array.from({ length: 5000 }, (_, x) => ({
+    z: 13,
+    x,
+    y: 0,
+    bytes: Buffer.from(`${x}`),
+  }));
+  const bytes = packTiles({
+    tiles,
+    type: PNG,
+    bounds: boundsAround(DEMO_SITE, 1000),
+    metadata: {},
+  });
+  const file = await openMapFile({ MAP_FILE: await fileOf(bytes) });
+  for (const x of [0, 2500, 4999]) {
+    expect(Buffer.from(Bun.gunzipSync(await file.read(tiles[x]))).toString()).toBe(`${x}`);
   }
 });
 

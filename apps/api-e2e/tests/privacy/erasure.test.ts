@@ -1,5 +1,5 @@
 import { expect, test } from "bun:test";
-import { DAY } from "@rtgo/shared";
+import { DAY, HOUR, toIso } from "@rtgo/shared";
 import { describeOnBothDatabases, makeLiveGame, makeUser, planGame } from "@rtgo/testing";
 import { tablesHolding } from "./tables-holding";
 import { FEATURE, makeWorld, SECRETS } from "./world";
@@ -95,8 +95,20 @@ describeOnBothDatabases("what is erased is in no table", (server) => {
   });
 
   test("after everyone in a game has deleted their account", async () => {
-    const { people, planned, live, battlefield } = await makeWorld(server);
+    const { people, planned, live, battlefield, link } = await makeWorld(server);
+    const edit = (body) => people.organizer.call("updateGame", { params: planned, body });
+    await edit({ startAt: toIso(server.clock.now() + DAY) });
+    await server.advance(HOUR);
+    await server.advance(HOUR);
+    const body = { text: "Still on", clientId: "1" };
+    await people.organizer.call("sendOrganizerMessage", { params: planned, body });
+    const tables = (await tablesHolding(server, [planned.id])).map((line) => line.split(" ")[0]);
+    const aboutGames = ["game_links", "organizer_messages", "access_warnings"];
+    expect(tables).toEqual(expect.arrayContaining([...aboutGames, "queued_mails", "sent_mails"]));
+
     for (const user of Object.values(people)) await deleteAccount(user);
-    expect(await tablesHolding(server, [planned.id, live.id, battlefield.id])).toEqual([]);
+    const everyone = Object.values(people).flatMap(identityOf);
+    const theirs = [...everyone, planned.id, live.id, battlefield.id, link.token];
+    expect(await tablesHolding(server, theirs)).toEqual([]);
   });
 });

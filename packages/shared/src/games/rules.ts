@@ -17,40 +17,44 @@ export type GamePhase = GameState | "never_started";
 export const isOpen = (phase: GamePhase): phase is "planned" | "live" =>
   phase === "planned" || phase === "live";
 
+/** From the wire, or from the database. */
+type Instant = string | Date;
+const toMs = (instant: Instant) => new Date(instant).getTime();
+
 /** When a game ends by itself: never, if it has not gone live. */
-export const autoEndOf = (liveStartedAt: string | Date | null): number =>
-  liveStartedAt ? new Date(liveStartedAt).getTime() + MAX_LIVE_MS : Infinity;
+export const autoEndOf = (liveStartedAt: Instant | null): number =>
+  liveStartedAt ? toMs(liveStartedAt) + MAX_LIVE_MS : Infinity;
 
 interface Timed {
-  startAt: string;
-  endAt: string | null;
+  startAt: Instant;
+  endAt: Instant | null;
 }
 
 interface Staged extends Timed {
   state: GameState;
-  liveStartedAt: string | null;
+  liveStartedAt: Instant | null;
 }
 
 /** When a player has to be there. */
-export const arrivalOf = (game: { startAt: string; meetAt?: string | null }): string =>
+export const arrivalOf = <T extends Instant>(game: { startAt: T; meetAt?: T | null }): T =>
   game.meetAt ?? game.startAt;
 
 /** The state as users see it, which time alone can move on. */
 export function phaseOf(game: Staged, now: number): GamePhase {
   if (game.state === "live") return autoEndOf(game.liveStartedAt) <= now ? "ended" : "live";
-  const lapsed = Date.parse(game.endAt ?? game.startAt) + LAPSE_AFTER_MS <= now;
+  const lapsed = toMs(game.endAt ?? game.startAt) + LAPSE_AFTER_MS <= now;
   return game.state === "planned" && lapsed ? "never_started" : game.state;
 }
 
 export const expectedEnd = ({ startAt, endAt }: Timed): number =>
-  endAt ? Date.parse(endAt) : Date.parse(startAt) + USUAL_LENGTH_MS;
+  endAt ? toMs(endAt) : toMs(startAt) + USUAL_LENGTH_MS;
 
 /** When a game keeps its players busy. A live one does from its real start, and until it is ended. */
 function busySpan(game: Staged & { meetAt?: string | null }, now: number) {
   const plannedEnd = expectedEnd(game);
-  if (!game.liveStartedAt) return { from: Date.parse(arrivalOf(game)), to: plannedEnd };
-  const from = Date.parse(game.liveStartedAt);
-  const afterItsLength = from + plannedEnd - Date.parse(game.startAt);
+  if (!game.liveStartedAt) return { from: toMs(arrivalOf(game)), to: plannedEnd };
+  const from = toMs(game.liveStartedAt);
+  const afterItsLength = from + plannedEnd - toMs(game.startAt);
   const autoEnd = autoEndOf(game.liveStartedAt);
   const to = Math.max(afterItsLength, plannedEnd <= autoEnd ? plannedEnd : 0, now + 1);
   return { from, to: Math.min(to, autoEnd) };
@@ -63,4 +67,4 @@ export function clash(a: Staged, b: Staged, now: number): boolean {
 }
 
 export const endsAfterStart = ({ startAt, endAt }: Timed): boolean =>
-  endAt === null || Date.parse(endAt) > Date.parse(startAt);
+  endAt === null || toMs(endAt) > toMs(startAt);

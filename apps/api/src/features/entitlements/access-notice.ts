@@ -24,10 +24,7 @@ async function gamesComingUp(ctx: Context): Promise<GameRow[]> {
         or(gt(games.startAt, new Date(now - DAY)), gt(games.endAt, currentDate(ctx))),
       ),
     );
-  return rows.filter(
-    ({ startAt, endAt }) =>
-      expectedEnd({ startAt: startAt.toISOString(), endAt: endAt?.toISOString() ?? null }) > now,
-  );
+  return rows.filter((game) => expectedEnd(game) > now);
 }
 
 const willHaveAccess = ({ until, renews }: UserAccess, game: GameRow) =>
@@ -38,18 +35,24 @@ function remedyFor(ctx: Context, { bought }: UserAccess) {
   return bought && isSubscribed(bought.status) ? "store" : "subscribe";
 }
 
+type Remedy = ReturnType<typeof remedyFor>;
+
 /** Marks and tells in one transaction, so that each player gets exactly one notice for a game. */
-const warn = (ctx: Context, game: GameRow, userId: UserId, access: UserAccess) =>
+const warn = (ctx: Context, game: GameRow, userIds: UserId[], remedy: Remedy) =>
   inTransaction(ctx, async (tx) => {
     const gameId = game.id;
     const marked = await tx.db
       .insert(accessWarnings)
-      .values({ gameId, userId })
+      .values(userIds.map((userId) => ({ gameId, userId })))
       .onConflictDoNothing()
       .returning();
-    if (marked.length === 0) return;
-    const content = { gameTitle: game.title, remedy: remedyFor(tx, access) } as const;
-    await sendNotice(tx, [userId], { kind: "access_needed", ...content }, { gameId });
+    const content = { kind: "access_needed", gameTitle: game.title, remedy } as const;
+    await sendNotice(
+      tx,
+      marked.map(({ userId }) => userId),
+      content,
+      { gameId },
+    );
   });
 
 /** Its mail goes with the notice, if it has not left yet. */
@@ -74,12 +77,15 @@ async function warnPlayers(ctx: Context, game: GameRow) {
     ctx,
     players.flatMap(({ userId }) => userId ?? []),
   );
+  const unwarned: UserId[] = [];
   for (const { userId, warned, notice } of players) {
     if (!userId) continue;
-    const access = accessOf(userId);
-    if (willHaveAccess(access, game)) {
+    if (willHaveAccess(accessOf(userId), game)) {
       if (notice) await withdraw(ctx, game, userId);
-    } else if (!warned) await warn(ctx, game, userId, access);
+    } else if (!warned) unwarned.push(userId);
+  }
+  for (const [remedy, userIds] of Map.groupBy(unwarned, (id) => remedyFor(ctx, accessOf(id)))) {
+    await warn(ctx, game, userIds, remedy);
   }
 }
 

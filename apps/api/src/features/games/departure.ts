@@ -8,8 +8,6 @@ import { cancel, finish } from "./lifecycle";
 import { invitationThat } from "./membership";
 import { games } from "./schema";
 
-const stillInvited = invitationThat("seesGame");
-
 /** SQL: the games that the user organizes or is invited to. */
 function gamesOf({ db }: Context, userId: UserId) {
   const organized = db.select({ id: games.id }).from(games).where(eq(games.organizerId, userId));
@@ -35,7 +33,7 @@ export const leaveLiveGames = (tx: Context, userId: UserId) =>
 
 /**
  * Cancels a user's planned games, ends their live ones, takes them out of other people's, and
- * deletes those that nobody else can see. Call it before the account is deleted, in its transaction.
+ * deletes those that nobody else is in or has asked for. Call it before the account is deleted, in its transaction.
  */
 export async function windUpGames(tx: Context, userId: UserId): Promise<void> {
   const theirs = gamesOf(tx, userId);
@@ -44,7 +42,13 @@ export async function windUpGames(tx: Context, userId: UserId): Promise<void> {
   const otherInvitees = tx.db
     .select({ id: invitations.id })
     .from(invitations)
-    .where(and(eq(invitations.gameId, games.id), ne(invitations.inviteeId, userId), stillInvited));
+    .where(
+      and(
+        eq(invitations.gameId, games.id),
+        ne(invitations.inviteeId, userId),
+        invitationThat("onRoster"),
+      ),
+    );
   const noOtherOrganizer = or(isNull(games.organizerId), eq(games.organizerId, userId));
   await tx.db.delete(games).where(and(theirs, noOtherOrganizer, notExists(otherInvitees)));
 }

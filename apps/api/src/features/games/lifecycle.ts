@@ -1,10 +1,11 @@
-import { type GameId, MINUTE, Refusal, type UserId } from "@rtgo/shared";
+import { type GameId, isOpen, MINUTE, Refusal, type UserId } from "@rtgo/shared";
 import { and, eq, not } from "drizzle-orm";
 import { askToRefresh, type Context, currentDate } from "../../core/context";
 import type { Job } from "../../core/jobs/job";
 import { sendNotice } from "../notices/send";
 import { forEachGame, inGameTransaction, isLiveAt, lockOwnGame, requireOpen } from "./access";
 import { snapshotBattlefield } from "./battlefield";
+import { tellOfRequests } from "./invitations/requests-notice";
 import { announceGame, inviteesOf, viewersOf } from "./invitees";
 import { type GameRow, games } from "./schema";
 
@@ -17,6 +18,7 @@ async function moveGame(tx: Context, game: GameRow, change: StateChange) {
     .where(eq(games.id, game.id));
   const userIds = await viewersOf(tx, game);
   tx.publish("gameStateChanged", { gameId: game.id, state: change.state, userIds });
+  if (!isOpen(change.state)) await tellOfRequests(tx, game, "closed");
   await announceGame(tx, game);
 }
 

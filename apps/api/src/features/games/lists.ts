@@ -27,7 +27,7 @@ const cursorSchema = z.tuple([instantSchema, gameIdSchema]);
 export const isUpcomingAt = (now: number) => sql`(${games.state} = 'planned' and
   coalesce(${games.endAt}, ${games.startAt}) > ${new Date(now - LAPSE_AFTER_MS)})`;
 
-const stillOpen = (now: number) => sql`(${isLiveAt(now)} or ${isUpcomingAt(now)})`;
+export const isOpenAt = (now: number) => sql`(${isLiveAt(now)} or ${isUpcomingAt(now)})`;
 
 /** Starts from the user's own rows, so its cost does not grow with other people's games. */
 function gameIdsOf({ db }: Context, userId: UserId, flag: StateFlag) {
@@ -50,8 +50,8 @@ export async function listGames(
   const now = ctx.clock.now();
   const open = query.view === "open";
   const tookPart = or(eq(games.organizerId, userId), invitationThat("plays"));
-  const past = and(not(stillOpen(now)), or(tookPart, eq(games.state, "cancelled")));
-  const inView = { own: undefined, open: stillOpen(now), past }[query.view];
+  const past = and(not(isOpenAt(now)), or(tookPart, eq(games.state, "cancelled")));
+  const inView = { own: undefined, open: isOpenAt(now), past }[query.view];
   const [order, beyond] = open ? [asc, sql`>`] : [desc, sql`<`];
   const last = readCursor(query, cursorSchema);
 

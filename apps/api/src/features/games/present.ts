@@ -8,7 +8,7 @@ import {
   toWireState,
   type UserId,
 } from "@rtgo/shared";
-import { and, eq, inArray, lte, ne, or, sql } from "drizzle-orm";
+import { and, eq, inArray, lte, ne, sql } from "drizzle-orm";
 import type { Context } from "../../core/context";
 import { theRow } from "../../core/db/rows";
 import { battlefields } from "../battlefields/schema";
@@ -67,6 +67,7 @@ function selectOthersGoing(ctx: Context, userId: UserId, gameIds: GameId[]) {
     .orderBy(going.rank);
 }
 
+/** Those who play, and those who may yet, such as from the waiting list. */
 const selectBlockedPlayers = (ctx: Context, userId: UserId, gameIds: GameId[]) =>
   ctx.db
     .select({ gameId: invitations.gameId, person: personColumns })
@@ -77,7 +78,7 @@ const selectBlockedPlayers = (ctx: Context, userId: UserId, gameIds: GameId[]) =
       and(
         eq(blocks.blockerId, userId),
         inArray(invitations.gameId, gameIds),
-        or(invitationThat("plays"), invitationThat("awaitsAnswer")),
+        invitationThat("toldOfChanges"),
       ),
     );
 

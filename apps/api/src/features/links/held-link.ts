@@ -9,36 +9,29 @@ import {
   Refusal,
   type UserId,
 } from "@rtgo/shared";
-import { and, eq } from "drizzle-orm";
+import { and, eq, not } from "drizzle-orm";
 import type { Context } from "../../core/context";
+import { isSuspended } from "../auth/suspended";
 import { acceptByLink } from "../games/invitations/by-link";
 import { invitations } from "../games/invitations/schema";
-import { type GameRow, games } from "../games/schema";
+import { games } from "../games/schema";
 import { toPreview } from "./preview";
 import { gameLinks } from "./schema";
 
 /** A link that ends a sentence is often copied with its full stop or bracket. */
 const tidyToken = (token: string) => token.replace(/[\s.,;:!)\]>]+$/, "").toLowerCase();
 
-const currentPhase = ({ state, startAt, endAt, liveStartedAt }: GameRow, now: number) =>
-  phaseOf(
-    {
-      state,
-      startAt: startAt.toISOString(),
-      endAt: endAt?.toISOString() ?? null,
-      liveStartedAt: liveStartedAt?.toISOString() ?? null,
-    },
-    now,
-  );
-
-/** A link that was turned off, was replaced or has outlived its game is like one that never was. */
+/**
+ * A link that was turned off, was replaced or has outlived its game is like one that never was. So
+ * is a suspended organizer's.
+ */
 export async function requireLink(ctx: Context, token: string) {
   const [found] = await ctx.db
     .select({ link: gameLinks, game: games })
     .from(gameLinks)
     .innerJoin(games, eq(games.id, gameLinks.gameId))
-    .where(eq(gameLinks.token, tidyToken(token)));
-  if (!found || !isOpen(currentPhase(found.game, ctx.clock.now()))) {
+    .where(and(eq(gameLinks.token, tidyToken(token)), not(isSuspended(games.organizerId))));
+  if (!found || !isOpen(phaseOf(found.game, ctx.clock.now()))) {
     throw new Refusal("not_found", "No such link", { reason: "dead_link" });
   }
   return found;

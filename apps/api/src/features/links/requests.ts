@@ -2,20 +2,20 @@ import {
   type GameId,
   instantSchema,
   invitationIdSchema,
-  LAPSE_AFTER_MS,
   type LinkRequest,
   type Page,
   type PageQuery,
   Refusal,
   type UserId,
 } from "@rtgo/shared";
-import { and, eq, gt, not, or, sql } from "drizzle-orm";
+import { and, eq, not, sql } from "drizzle-orm";
 import { z } from "zod";
 import type { Context } from "../../core/context";
 import { readCursor, toPage } from "../../core/db/paging";
-import { asOf, isLiveAt } from "../games/access";
+import { asOf } from "../games/access";
 import { toInvitation } from "../games/invitations/present";
 import { type InvitationRow, invitations } from "../games/invitations/schema";
+import { isOpenAt } from "../games/lists";
 import { invitationThat } from "../games/membership";
 import { type GameRow, games } from "../games/schema";
 import { toPreview } from "./preview";
@@ -53,17 +53,11 @@ export async function listLinkRequests(
   userId: UserId,
   query: PageQuery,
 ): Promise<Page<LinkRequest>> {
-  const now = ctx.clock.now();
-  const notLapsed = gt(
-    sql`coalesce(${games.endAt}, ${games.startAt})`,
-    new Date(now - LAPSE_AFTER_MS),
-  );
-  const playable = or(isLiveAt(now), and(eq(games.state, "planned"), notLapsed));
   const last = readCursor(query, z.tuple([instantSchema, invitationIdSchema]));
   const later =
     last && sql`(${games.startAt}, ${invitations.id}) > (${new Date(last[0])}, ${last[1]})`;
   const rows = await selectRequests(ctx)
-    .where(and(askedBy(userId), playable, later))
+    .where(and(askedBy(userId), isOpenAt(ctx.clock.now()), later))
     .orderBy(games.startAt, invitations.id)
     .limit(query.limit + 1);
 

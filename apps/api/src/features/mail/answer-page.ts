@@ -7,6 +7,7 @@ import {
   phaseOf,
   Refusal,
 } from "@rtgo/shared";
+import { eq } from "drizzle-orm";
 import { html } from "hono/html";
 import type { Context } from "../../core/context";
 import { theRow } from "../../core/db/rows";
@@ -14,6 +15,7 @@ import { renderPage } from "../../core/http/page";
 import { answer } from "../games/invitations/answering";
 import { outdatedPlan } from "../games/invitations/present";
 import type { InvitationRow } from "../games/invitations/schema";
+import { games } from "../games/schema";
 import { factsOfPlan } from "./facts";
 import { invitationOfLink } from "./links";
 import { loadGames } from "./recipients";
@@ -25,7 +27,7 @@ const CLOSED = {
 };
 
 /** How the invitation stands, and what saying yes is called, if it would change anything. */
-function standing(game: Game, row: InvitationRow, now: number): { says: string; yes?: string } {
+function promptFor(game: Game, row: InvitationRow, now: number): { says: string; yes?: string } {
   const { holdsPlace, awaitsPlace, awaitsApproval, awaitsAnswer } = meaningOf(row);
   if (outdatedPlan(row))
     return { says: "This game has changed. Still coming?", yes: "Still coming" };
@@ -69,10 +71,12 @@ function declineButton(game: Game, row: InvitationRow) {
 /** Shows when and where, to answer by. It shows no notes, and names only the organizer. */
 export async function answerPage(ctx: Context, token: string, problem?: string): Promise<Response> {
   const row = await invitationOfLink(ctx, token);
-  const game = theRow(await loadGames(ctx, [row.gameId]));
+  const game = theRow(await loadGames(ctx, eq(games.id, row.gameId)));
   const now = ctx.clock.now();
   const phase = phaseOf(game, now);
-  const { says, yes } = isOpen(phase) ? standing(game, row, now) : { says: CLOSED[phase], yes: "" };
+  const { says, yes } = isOpen(phase)
+    ? promptFor(game, row, now)
+    : { says: CLOSED[phase], yes: "" };
   const form = html`<form method="post">
     <input type="hidden" name="version" value="${row.version}" />
     ${yes && button("accepted", yes)} ${declineButton(game, row)}

@@ -8,9 +8,9 @@ import {
   type UserId,
   userIdSchema,
 } from "@rtgo/shared";
-import { and, eq, isNull } from "drizzle-orm";
+import { and, eq, not } from "drizzle-orm";
 import type { Context } from "../../core/context";
-import { suspensions } from "../auth/schema";
+import { isSuspended } from "../auth/suspended";
 import { type InvitationRow, invitations } from "../games/invitations/schema";
 
 type Purpose = "answer" | "unsubscribe";
@@ -48,15 +48,12 @@ export async function invitationOfLink(ctx: Context, token: string): Promise<Inv
   const claim = claimOf(ctx, "answer", token);
   const id = invitationIdSchema.parse(claim.slice(0, ID_LENGTH));
   const mailedVersion = Number(claim.slice(ID_LENGTH));
-  const [found] = await ctx.db
-    .select({ row: invitations })
+  const [row] = await ctx.db
+    .select()
     .from(invitations)
-    .leftJoin(suspensions, eq(suspensions.userId, invitations.inviteeId))
-    .where(and(eq(invitations.id, id), isNull(suspensions.userId)));
-  if (!found || !meaningOf(found.row).seesGame || mailedVersion < found.row.removedAtVersion) {
-    throw deadLink();
-  }
-  return found.row;
+    .where(and(eq(invitations.id, id), not(isSuspended(invitations.inviteeId))));
+  if (!row || !meaningOf(row).seesGame || mailedVersion < row.removedAtVersion) throw deadLink();
+  return row;
 }
 
 export const userOfUnsubscribeLink = (ctx: Context, token: string): UserId =>

@@ -1,7 +1,8 @@
-import { type Game, type GameId, userIdSchema } from "@rtgo/shared";
-import { and, eq, inArray, isNull } from "drizzle-orm";
+import { type Game, userIdSchema } from "@rtgo/shared";
+import { and, eq, inArray, not, or, type SQL } from "drizzle-orm";
 import type { Context } from "../../core/context";
-import { emailLogins, suspensions } from "../auth/schema";
+import { emailLogins } from "../auth/schema";
+import { isSuspended } from "../auth/suspended";
 import { asOf } from "../games/access";
 import { type InvitationRow, invitations } from "../games/invitations/schema";
 import { toGames } from "../games/present";
@@ -23,8 +24,8 @@ export interface Recipient {
   invitation: InvitationRow | null;
 }
 
-export async function loadGames(ctx: Context, ids: GameId[]): Promise<MailedGame[]> {
-  const rows = await ctx.db.select().from(games).where(inArray(games.id, ids));
+export async function loadGames(ctx: Context, which: SQL | undefined): Promise<MailedGame[]> {
+  const rows = await ctx.db.select().from(games).where(which);
   const visible = rows.map((game) => ({ game: asOf(game, ctx.clock.now()), invitation: null }));
   const shown = await toGames(ctx, NOBODY, visible);
   return shown.map((game, at) => ({ ...game, revision: rows[at]?.revision ?? 0 }));
@@ -38,13 +39,13 @@ export async function loadRecipients(ctx: Context, mails: QueuedMail[]) {
     .select({ id: users.id, username: users.username, email: emailLogins.email })
     .from(users)
     .leftJoin(emailLogins, eq(emailLogins.userId, users.id))
-    .leftJoin(suspensions, eq(suspensions.userId, users.id))
-    .where(and(inArray(users.id, userIds), users.wantsMail, isNull(suspensions.userId)));
+    .where(and(inArray(users.id, userIds), users.wantsMail, not(isSuspended(users.id))));
   const invited = await ctx.db
     .select()
     .from(invitations)
     .where(and(inArray(invitations.gameId, gameIds), inArray(invitations.inviteeId, userIds)));
-  const mailedGames = await loadGames(ctx, gameIds);
+  const mayBeMailed = or(not(isSuspended(games.organizerId)), eq(games.state, "cancelled"));
+  const mailedGames = await loadGames(ctx, and(inArray(games.id, gameIds), mayBeMailed));
 
   return ({ userId, gameId }: QueuedMail): Recipient | undefined => {
     const person = people.find(({ id }) => id === userId);

@@ -1,7 +1,8 @@
 import { DAY, type UserId } from "@rtgo/shared";
 import { and, gt, inArray, lt } from "drizzle-orm";
-import type { Context } from "../../core/context";
+import { type Context, inTransaction } from "../../core/context";
 import type { Job } from "../../core/jobs/job";
+import { users } from "../users/schema";
 import { sentMails } from "./schema";
 
 const KEPT_FOR_MS = 7 * DAY;
@@ -16,8 +17,23 @@ export function sentInLastDay(ctx: Context, userIds: UserId[]): Promise<SentMail
     .where(and(inArray(userId, userIds), gt(sentAt, new Date(ctx.clock.now() - DAY))));
 }
 
+const usersOf = ({ userId, organizerId }: SentMail) =>
+  organizerId ? [userId, organizerId] : [userId];
+
+/** Leaves out those whose reader or organizer was deleted while the mail was on its way. */
 export async function recordSent(ctx: Context, mails: SentMail[]) {
-  if (mails.length > 0) await ctx.db.insert(sentMails).values(mails);
+  if (mails.length === 0) return;
+  await inTransaction(ctx, async ({ db }) => {
+    const named = await db
+      .select({ id: users.id })
+      .from(users)
+      .where(inArray(users.id, mails.flatMap(usersOf)))
+      .orderBy(users.id)
+      .for("key share");
+    const existing = new Set(named.map(({ id }) => id));
+    const kept = mails.filter((mail) => usersOf(mail).every((id) => existing.has(id)));
+    if (kept.length > 0) await db.insert(sentMails).values(kept);
+  });
 }
 
 export const forgetSentMails: Job = {

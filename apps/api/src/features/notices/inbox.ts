@@ -6,7 +6,7 @@ import {
   type PageQuery,
   type UserId,
 } from "@rtgo/shared";
-import { and, type Column, desc, eq, inArray, lt, ne, sql } from "drizzle-orm";
+import { and, type Column, desc, eq, inArray, lt, ne, not, sql } from "drizzle-orm";
 import { z } from "zod";
 import type { Context } from "../../core/context";
 import { readCursor, toPage } from "../../core/db/paging";
@@ -17,13 +17,11 @@ import { notices } from "./schema";
 
 const KEPT_FOR_MS = 90 * DAY;
 
+const isOfKind = (kind: Notice["kind"]) => sql`${notices.content}->>'kind' = ${kind}`;
+
 /** SQL: a user's notices of one kind about one game. */
 export const noticesOfKind = (userId: UserId | Column, gameId: GameId, kind: Notice["kind"]) =>
-  and(
-    eq(notices.gameId, gameId),
-    eq(notices.userId, userId),
-    sql`${notices.content}->>'kind' = ${kind}`,
-  );
+  and(eq(notices.gameId, gameId), eq(notices.userId, userId), isOfKind(kind));
 
 export async function listNotices(
   ctx: Context,
@@ -65,12 +63,17 @@ export async function markShown(ctx: Context, userId: UserId, ids: string[]): Pr
     .where(and(eq(notices.userId, userId), inArray(notices.id, ids), eq(notices.status, "new")));
 }
 
-export async function markRead(ctx: Context, userId: UserId, gameId?: GameId): Promise<void> {
-  const aboutGame = gameId && eq(notices.gameId, gameId);
+export async function markRead(
+  ctx: Context,
+  userId: UserId,
+  gameId?: GameId,
+  { except }: { except?: Notice["kind"] } = {},
+): Promise<void> {
+  const which = and(gameId && eq(notices.gameId, gameId), except && not(isOfKind(except)));
   await ctx.db
     .update(notices)
     .set({ status: "read" })
-    .where(and(eq(notices.userId, userId), aboutGame, ne(notices.status, "read")));
+    .where(and(eq(notices.userId, userId), which, ne(notices.status, "read")));
 }
 
 export const forgetOldNotices: Job = {

@@ -1,7 +1,7 @@
 import { type Page, type PageQuery, type Person, type UserId, userIdSchema } from "@rtgo/shared";
 import { and, eq, gt, inArray, or } from "drizzle-orm";
 import { z } from "zod";
-import { askToRefresh, type Context, currentDate } from "../../core/context";
+import { askToRefresh, type Context, currentDate, inTransaction } from "../../core/context";
 import { readCursor, toPage } from "../../core/db/paging";
 import { changePair } from "../friends/pair";
 import { dropFriendship } from "../friends/requests";
@@ -35,13 +35,14 @@ export const blockUser = (ctx: Context, blockerId: UserId, blockedId: UserId) =>
     askToRefresh(tx, [blockerId], "games");
   });
 
-export async function unblockUser(ctx: Context, blockerId: UserId, blockedId: UserId) {
-  await ctx.db
-    .delete(blocks)
-    .where(and(eq(blocks.blockerId, blockerId), eq(blocks.blockedId, blockedId)));
-  askToRefresh(ctx, [blockerId], "friends");
-  askToRefresh(ctx, [blockerId], "games");
-}
+export const unblockUser = (ctx: Context, blockerId: UserId, blockedId: UserId) =>
+  inTransaction(ctx, async (tx) => {
+    await tx.db
+      .delete(blocks)
+      .where(and(eq(blocks.blockerId, blockerId), eq(blocks.blockedId, blockedId)));
+    askToRefresh(tx, [blockerId], "friends");
+    askToRefresh(tx, [blockerId], "games");
+  });
 
 export async function listBlocked(
   ctx: Context,

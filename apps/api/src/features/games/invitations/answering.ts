@@ -50,7 +50,8 @@ async function respond(
   const saved = theRow(await saveMoves(tx, game, [[row, next]]));
   const moved = next.version !== row.version;
   if (moved) {
-    await markRead(tx, inviteeId, game.id);
+    // An answer from a mail or a phone's queue is no sign that a message was seen.
+    await markRead(tx, inviteeId, game.id, { except: "organizer_message" });
     const [asked, asks] = [row, next].map((each) => meaningOf(each).awaitsApproval);
     if (asked !== asks) await tellOfRequests(tx, game, asks ? "asked" : "settled");
     const isNews = receipt.kind === "answer" && !asks && meaningOf(next).onRoster;

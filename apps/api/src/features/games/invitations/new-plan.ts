@@ -60,8 +60,7 @@ export async function announceNewPlan(tx: Context, game: GameRow, before: Plan, 
   );
 
   // A game that was moved into the past can't be answered, so it asks nobody.
-  const liveStartedAt = game.liveStartedAt?.toISOString() ?? null;
-  const canAnswer = isOpen(phaseOf({ ...after, state: game.state, liveStartedAt }, tx.clock.now()));
+  const canAnswer = isOpen(phaseOf(game, tx.clock.now()));
   const hasNewStart = canAnswer && before.startAt !== after.startAt;
   const told = updates.flatMap(({ row, superseded }) => {
     const { toldOfChanges, toldOfNewStart } = meaningOf(row);

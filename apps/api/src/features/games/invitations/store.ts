@@ -16,6 +16,9 @@ import { invitationThat } from "../membership";
 import { type GameRow, games } from "../schema";
 import { type InvitationRow, invitations } from "./schema";
 
+/** Keeps within the number of values that a statement can take. Refused requests have no limit. */
+const MAX_ROWS_PER_STATEMENT = 1000;
+
 export const NO_ANSWER = {
   declineReason: null,
   answeredAt: null,
@@ -73,17 +76,21 @@ export async function withLockedInvitation<T>(
   );
 }
 
-/** Writes any number of invitations in one statement. Their game must be locked. */
+/** Writes any number of invitations. Their game must be locked. */
 export async function saveInvitations(tx: Context, rows: (typeof invitations.$inferInsert)[]) {
-  if (rows.length === 0) return [];
   const proposed = Object.keys(getTableColumns(invitations))
     .filter((name) => !["id", "gameId", "inviteeId"].includes(name))
     .map((name) => [name, sql`excluded.${sql.identifier(toSnakeCase(name))}`]);
-  return tx.db
-    .insert(invitations)
-    .values(rows)
-    .onConflictDoUpdate({ target: invitations.id, set: Object.fromEntries(proposed) })
-    .returning();
+  const saved: InvitationRow[] = [];
+  for (let from = 0; from < rows.length; from += MAX_ROWS_PER_STATEMENT) {
+    const written = await tx.db
+      .insert(invitations)
+      .values(rows.slice(from, from + MAX_ROWS_PER_STATEMENT))
+      .onConflictDoUpdate({ target: invitations.id, set: Object.fromEntries(proposed) })
+      .returning();
+    saved.push(...written);
+  }
+  return saved;
 }
 
 /** Tells the live game that the invitee has joined or left the team. */
