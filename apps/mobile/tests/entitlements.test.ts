@@ -419,6 +419,7 @@ test("a purchase shows beside a grant, and nothing is sold over one that needs f
   await createLocalBilling(p.device, p.clock).setState("on_hold");
   await p.restart("/home/account");
   await expect(p.text("On hold · 3-month plan")).toBeVisible();
+  await expect(p.text("Fix it in the store to keep access after the grant ends.")).toBeVisible();
   await expect(p.button("See plans")).toHaveCount(0);
   await p.restart("/subscribe");
   await expect(p.text("Access granted")).toBeVisible();

@@ -63,6 +63,16 @@ test("an accept with no signal promises no place, and after the deadline it asks
   await expectStored(bo, game, { state: "declined" });
 });
 
+test("a notice about the game on screen offers no Open, which would do nothing", async () => {
+  const [ana, bo] = await players("Ana", "Bo");
+  const game = await world.game(ana);
+  const a = await phone(ana, { path: pathOf(game) });
+  await expect(a.button("Invite by link")).toBeVisible();
+  await askByLink(ana, game, [bo]);
+  await expect(toastOf(a)).toContainText("asking to join");
+  await expect(toastOf(a).button("Open")).toHaveCount(0);
+});
+
 test("the organizer refuses one, approves the rest in one tap, and lets one in", async () => {
   const [ana, bo, cy, di, ed] = await players("Ana", "Bo", "Cy", "Di", "Ed");
   const game = await world.game(ana, { places: 2 });

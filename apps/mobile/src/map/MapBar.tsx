@@ -42,7 +42,7 @@ export function MapBar({ buttons }: { buttons: MapBarButton[] }) {
               variant="caption"
               bold
               center
-              numberOfLines={1}
+              numberOfLines={2}
               maxFontSizeMultiplier={LABEL_GROWTH}
               style={{ color: ink }}
             >

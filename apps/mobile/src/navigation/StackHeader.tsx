@@ -4,7 +4,7 @@ import X from "lucide-react-native/icons/x";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { makeStyles, space, target, textScale } from "../theme";
-import { IconButton, Text } from "../ui";
+import { IconButton, MaxTextScale, Text } from "../ui";
 
 /** Drawn by the app, not the platform, because strips sit between it and the status bar. */
 export function StackHeader({ navigation, options, back }: NativeStackHeaderProps) {
@@ -20,16 +20,17 @@ export function StackHeader({ navigation, options, back }: NativeStackHeaderProp
           onPress={() => navigation.goBack()}
         />
       )}
-      <Text
-        maxFontSizeMultiplier={textScale.chrome}
-        role="heading"
-        variant="title"
-        numberOfLines={1}
-        style={[styles.title, !back && styles.alone]}
-      >
-        {options.title}
-      </Text>
-      {options.headerRight?.({ canGoBack: Boolean(back) })}
+      <MaxTextScale value={textScale.chrome}>
+        <Text
+          role="heading"
+          variant="title"
+          numberOfLines={1}
+          style={[styles.title, !back && styles.alone]}
+        >
+          {options.title}
+        </Text>
+        {options.headerRight?.({ canGoBack: Boolean(back) })}
+      </MaxTextScale>
     </View>
   );
 }

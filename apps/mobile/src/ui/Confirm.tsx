@@ -1,7 +1,7 @@
 import { createContext, use, useCallback, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Keyboard, ScrollView, StyleSheet, View } from "react-native";
-import { makeStyles, radius, space } from "../theme";
+import { makeStyles, radius, space, useLargeText } from "../theme";
 import { Button } from "./Button";
 import { Pressable } from "./Pressable";
 import { Text } from "./Text";
@@ -52,24 +52,33 @@ export function ConfirmProvider({ children }: { children: ReactNode }) {
 function Dialog({ title, message, confirmLabel, cancelLabel, destructive, answer }: Asked) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isLarge = useLargeText();
   const cancel = () => answer(false);
   useDismiss(cancel);
   return (
     <View role="alertdialog" aria-modal aria-label={title} style={styles.backdrop}>
       <Pressable aria-hidden tabIndex={-1} onPress={cancel} style={StyleSheet.absoluteFill} />
-      <ScrollView style={styles.dialog} contentContainerStyle={styles.content}>
-        <Text role="heading" variant="title">
-          {title}
-        </Text>
-        {message ? <Text color="secondaryText">{message}</Text> : null}
-        <Button
-          label={confirmLabel}
-          variant={destructive ? "danger" : "primary"}
-          onPress={() => answer(true)}
-          style={styles.confirm}
-        />
-        <Button label={cancelLabel ?? t("common.cancel")} variant="secondary" onPress={cancel} />
-      </ScrollView>
+      <View style={[styles.dialog, isLarge && styles.wide]}>
+        {/* Only the question scrolls, so that both answers are always in sight. */}
+        <ScrollView
+          persistentScrollbar
+          style={styles.scroller}
+          contentContainerStyle={styles.question}
+        >
+          <Text role="heading" variant="title">
+            {title}
+          </Text>
+          {message ? <Text color="secondaryText">{message}</Text> : null}
+        </ScrollView>
+        <View style={[styles.answers, isLarge && styles.ruled]}>
+          <Button
+            label={confirmLabel}
+            variant={destructive ? "danger" : "primary"}
+            onPress={() => answer(true)}
+          />
+          <Button label={cancelLabel ?? t("common.cancel")} variant="secondary" onPress={cancel} />
+        </View>
+      </View>
     </View>
   );
 }
@@ -78,17 +87,20 @@ const useStyles = makeStyles((colors) => ({
   backdrop: {
     ...StyleSheet.absoluteFill,
     justifyContent: "center",
-    paddingHorizontal: space.xxl,
     paddingVertical: 56,
     backgroundColor: colors.backdrop,
   },
   dialog: {
-    flexGrow: 0,
+    flexShrink: 1,
+    marginHorizontal: space.xxl,
     borderWidth: 1,
     borderRadius: radius.sheet,
     borderColor: colors.border,
     backgroundColor: colors.page,
   },
-  content: { gap: space.sm, padding: space.xl },
-  confirm: { marginTop: space.md },
+  wide: { marginHorizontal: space.xs },
+  scroller: { flexGrow: 0 },
+  question: { gap: space.sm, padding: space.xl, paddingBottom: space.sm },
+  answers: { gap: space.sm, padding: space.xl, paddingTop: space.md },
+  ruled: { padding: space.md, borderTopWidth: 1, borderTopColor: colors.border },
 }));

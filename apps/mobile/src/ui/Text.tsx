@@ -1,3 +1,4 @@
+import { createContext, use } from "react";
 import { Text as NativeText, type TextProps as NativeTextProps } from "react-native";
 import { font, textScale, useTheme, type Colors, type TextVariant } from "../theme";
 
@@ -7,6 +8,9 @@ interface TextProps extends NativeTextProps {
   bold?: boolean;
   center?: boolean;
 }
+
+/** How far the text inside may grow with the phone's setting. */
+export const MaxTextScale = createContext<number>(textScale.content);
 
 export function Text({
   variant = "body",
@@ -18,7 +22,7 @@ export function Text({
   ...rest
 }: TextProps) {
   const { colors } = useTheme();
-  const maxScale = maxFontSizeMultiplier ?? textScale.content;
+  const maxScale = maxFontSizeMultiplier ?? use(MaxTextScale);
   return (
     <NativeText
       maxFontSizeMultiplier={maxScale}

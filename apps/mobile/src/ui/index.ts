@@ -33,7 +33,7 @@ export { SheetField } from "./SheetField";
 export { EmptyState, ErrorState, LoadingState } from "./States";
 export { Strip } from "./Strip";
 export { SwitchRow } from "./SwitchRow";
-export { Text } from "./Text";
+export { MaxTextScale, Text } from "./Text";
 export { useToast } from "./Toast";
 export { useOpenUrl } from "./use-open-url";
 export { useServerNow } from "./use-server-now";

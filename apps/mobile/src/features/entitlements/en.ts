@@ -115,6 +115,15 @@ export const entitlements = {
     unknown: { title: "Not checked yet", detail: "Your status shows once the server answers." },
   },
 
+  /** In place of a status's `detail`, for someone whose access does not hang on it yet. */
+  besideGrant: {
+    pending: "The store has not approved your purchase yet.",
+    grace: "Your last payment failed. Fix it in the store by {{date}} to keep your subscription.",
+    on_hold: "Your payment failed. Fix it in the store to keep access after the grant ends.",
+    paused:
+      "You paused your subscription. Resume it in the store to keep access after the grant ends.",
+  },
+
   resume: {
     ended: "This game has ended in the meantime.",
     cancelled: "This game was cancelled in the meantime.",

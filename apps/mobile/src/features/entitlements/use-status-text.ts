@@ -3,6 +3,7 @@ import { type Entitlement, type EntitlementStatus, isSubscribed } from "@rtgo/sh
 import { useTranslation } from "react-i18next";
 import { formatDate } from "../../format";
 import type { Tone } from "../../theme";
+import { entitlements } from "./en";
 
 export const STATUS_TONES: Record<EntitlementStatus, Tone> = {
   never: "neutral",
@@ -18,14 +19,21 @@ export const STATUS_TONES: Record<EntitlementStatus, Tone> = {
   refunded: "neutral",
 };
 
+const differsBesideGrant = (status: string): status is keyof typeof entitlements.besideGrant =>
+  Object.hasOwn(entitlements.besideGrant, status);
+
 /** What Account and the Paywall say of an entitlement. With `plans`, a trial names its price. */
 export function useStatusText(entitlement: Entitlement | null, plans?: Plan[] | null) {
   const { t } = useTranslation();
+  const isGranted = entitlement?.status === "granted";
   const price = plans?.find(({ id }) => id === entitlement?.plan)?.price.text;
 
   function describe(status: EntitlementStatus | "unknown", expiresAt?: string | null) {
     const date = expiresAt ? formatDate(expiresAt) : "";
     const title = t(`entitlements.status.${status}.title`);
+    if (isGranted && differsBesideGrant(status)) {
+      return { title, detail: t(`entitlements.besideGrant.${status}`, { date }) };
+    }
     if (status === "trial" && price) {
       return { title, detail: t("entitlements.status.trial.priced", { date, price }) };
     }
@@ -35,7 +43,7 @@ export function useStatusText(entitlement: Entitlement | null, plans?: Plan[] | 
     return { title, detail: t(`entitlements.status.${status}.detail`, { date }) };
   }
 
-  const beside = entitlement?.status === "granted" ? entitlement.besideGrant : undefined;
+  const beside = isGranted ? entitlement.besideGrant : undefined;
   const purchaseStatus = entitlement && purchaseStatusOf(entitlement);
   return {
     ...describe(entitlement?.status ?? "unknown", entitlement?.expiresAt),

@@ -1,9 +1,10 @@
+import { NavigationContainerRefContext } from "@react-navigation/native";
 import type { Notice } from "@rtgo/shared";
-import { useEffect } from "react";
+import { use, useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { useAccount } from "../../client-context";
 import { useToast } from "../../ui";
-import { useOpenNotice } from "./use-open-notice";
+import { showsGame, useOpenNotice } from "./use-open-notice";
 import { wordNotice } from "./wording";
 
 const MAX_TOAST_TEXT = 80;
@@ -20,6 +21,7 @@ export function NoticeAnnouncer() {
   const { t } = useTranslation();
   const { notices } = useAccount();
   const toast = useToast();
+  const root = use(NavigationContainerRefContext);
   const open = useOpenNotice();
   useEffect(
     () =>
@@ -29,12 +31,13 @@ export function NoticeAnnouncer() {
         const count = older.length;
         const oneGame = newest.gameId && older.every(({ gameId }) => gameId === newest.gameId);
         const target = count === 0 || oneGame ? newest : undefined;
+        const isOpen = target?.gameId && showsGame(root, target.gameId);
         toast({
           message: count > 0 ? t("notices.several", { first, count }) : first,
-          action: { label: t("notices.open"), onPress: () => open(target) },
+          action: isOpen ? undefined : { label: t("notices.open"), onPress: () => open(target) },
         });
       }),
-    [notices, open, t, toast],
+    [notices, open, root, t, toast],
   );
   return null;
 }

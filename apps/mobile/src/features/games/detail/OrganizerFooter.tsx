@@ -24,7 +24,7 @@ export function OrganizerFooter({ game, now }: { game: Game; now: number }) {
     return (
       <ButtonRow>
         <JoinButton game={game} />
-        <Button label={t("games.end")} variant="secondary" onPress={endGame} />
+        <Button label={t("live.end.action")} variant="secondary" onPress={endGame} />
       </ButtonRow>
     );
   }

@@ -75,12 +75,21 @@ export function GameForm({ game, copyOf, onSaved }: GameFormProps) {
   const moved = changedParts(initial, plan).length > 0;
   const accepted = game?.othersGoing.count ?? 0;
 
+  // The form is longer than a screen, so a field's own error may be out of sight.
+  const faultyParts = (Object.keys(formState.errors) as (keyof Draft)[]).map((part) =>
+    t(`games.form.parts.${part}`),
+  );
+  const problem =
+    faultyParts.length > 0
+      ? t("games.form.check", { parts: faultyParts.join(", ") })
+      : save.error && errorText(save.error);
+
   return (
     <Screen
       padded
       footer={
         <>
-          {save.error && <Banner tone="danger" message={errorText(save.error)} />}
+          {problem ? <Banner tone="danger" message={problem} /> : null}
           <Button
             label={t("common.save")}
             busy={save.isPending}

@@ -98,7 +98,7 @@ export function AnswerPanel({ entry: { game, invitation }, on, onAnswer }: Answe
     <View>
       {/* A browser announces a change only inside a status region that was already there. */}
       <View role="status">{!asks && <AnswerResult invitation={invitation} />}</View>
-      <View style={[styles.parts, answering.settling && styles.settling]}>
+      <View style={styles.parts}>
         {acceptedPlan && <PlanChange game={game} accepted={acceptedPlan} />}
         {(asks || (canAccept && !undo)) && <AnswerWarnings game={game} />}
         {asks && waiting && (
@@ -118,5 +118,4 @@ export function AnswerPanel({ entry: { game, invitation }, on, onAnswer }: Answe
 const styles = StyleSheet.create({
   parts: { gap: space.sm },
   asTallAsRow: { flexGrow: 1 },
-  settling: { pointerEvents: "none" },
 });

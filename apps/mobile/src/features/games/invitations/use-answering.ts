@@ -1,6 +1,5 @@
 import { mayGetNoPlace } from "@rtgo/client";
 import { type Answer, type Game, meaningOf } from "@rtgo/shared";
-import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { AccessibilityInfo } from "react-native";
 import { useStore } from "zustand";
@@ -12,8 +11,6 @@ import { resultOf } from "./AnswerResult";
 
 type Outcome = ReturnType<typeof resultOf> | "undone";
 
-const DOUBLE_TAP_MS = 400;
-
 /** All that an invitee can do about one game. `onAnswer` runs before the screen changes. */
 export function useAnswering(game: Game, onAnswer?: () => void) {
   const { t } = useTranslation();
@@ -24,13 +21,6 @@ export function useAnswering(game: Game, onAnswer?: () => void) {
   const { id, title, invitation } = game;
   const undoStep = useStore(invitations.undoable, (steps) => steps[id]);
 
-  const [settling, setSettling] = useState(false);
-  useEffect(() => {
-    if (!settling) return;
-    const timer = setTimeout(() => setSettling(false), DOUBLE_TAP_MS);
-    return () => clearTimeout(timer);
-  }, [settling]);
-
   function tell(outcome: Outcome, position: number | null = null) {
     const result = t(`invitations.result.${outcome}`, { position: position ?? "" });
     AccessibilityInfo.announceForAccessibility(t("invitations.result.spoken", { result, title }));
@@ -38,7 +28,6 @@ export function useAnswering(game: Game, onAnswer?: () => void) {
   }
 
   function announce(outcome: Outcome) {
-    setSettling(true);
     // The notice that asked would cover the result on a small phone.
     toast(null);
     tell(outcome);
@@ -72,8 +61,6 @@ export function useAnswering(game: Game, onAnswer?: () => void) {
   }
 
   return {
-    /** The buttons have just changed, and a double tap must not press a new one. */
-    settling,
     canUndo: undoStep !== undefined,
     accept: () => answer("accepted"),
     async decline(reason?: string) {

@@ -52,7 +52,7 @@ export function LinkScreen({ route, navigation }: ScreenProps<"GameLink">) {
       }
       renderFooter={(link) => (
         <Button
-          label={t("links.accept")}
+          label={t("invitations.accept")}
           variant="success"
           busy={isWaiting && !offline}
           disabled={isWaiting && offline}

@@ -35,7 +35,7 @@ export function RequestPage({ request: { invitation, preview } }: { request: Lin
     const confirmed = await confirm({
       title: t("links.request.question"),
       message: t("links.request.again"),
-      confirmLabel: t("links.request.withdraw"),
+      confirmLabel: t("invitations.withdrawRequest"),
       cancelLabel: t("links.request.keep"),
       destructive: true,
     });
@@ -46,7 +46,7 @@ export function RequestPage({ request: { invitation, preview } }: { request: Lin
     <>
       {withdrawal.error && <Banner tone="danger" message={errorText(withdrawal.error)} />}
       <Button
-        label={t("links.request.withdraw")}
+        label={t("invitations.withdrawRequest")}
         variant="secondary"
         busy={withdrawal.isPending}
         onPress={withdraw}
@@ -65,7 +65,7 @@ export function RequestPage({ request: { invitation, preview } }: { request: Lin
       ) : (
         <Banner tone="neutral" message={t(`links.request.${state}`)} />
       )}
-      <Preview game={preview} byline={name && t("links.organizedBy", { name })} />
+      <Preview game={preview} byline={name && t("games.organizedBy", { name })} />
     </Screen>
   );
 }

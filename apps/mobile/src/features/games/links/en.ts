@@ -1,7 +1,6 @@
 export const links = {
   title: "Invitation",
   invitesYou: "{{name}} invites you",
-  organizedBy: "Organized by {{name}}",
   friendship:
     "This link is an offer of friendship: accepting makes you and {{name}} friends in the app.",
   approval:
@@ -11,7 +10,6 @@ export const links = {
   placesLeft_one: "1 place left",
   placesLeft_other: "{{count}} places left",
   full: "Full: you would join the waiting list",
-  accept: "Accept",
   acceptWith: { facebook: "Accept with Facebook", email: "Accept with e-mail" },
   accepting: "Accepting “{{title}}”",
   unsent: "Your answer goes out when you have signal. No place is kept until then.",
@@ -27,7 +25,6 @@ export const links = {
     title: "Waiting for {{name}}",
     message:
       "You’ve asked to play, and have no place yet. You’ll be told as soon as there is an answer.",
-    withdraw: "Withdraw request",
     question: "Withdraw your request?",
     again: "You can ask again with the link.",
     keep: "Keep waiting",
