@@ -3,7 +3,7 @@ import { DAY, toIso } from "@rtgo/shared";
 import { entitle, makeUser, serverForTests, visitorOf } from "@rtgo/testing";
 import { drawQuarry } from "@rtgo/testing/scenes";
 import { sql } from "drizzle-orm";
-import { kindsAbout } from "../invitations/support";
+import { approve, kindsAbout } from "../invitations/support";
 import { tablesHolding } from "../privacy/tables-holding";
 import { holding, linkedGame, putLink } from "./support";
 
@@ -230,4 +230,24 @@ test("a game can still be moved after thousands were refused at its link", async
     select ${game.id}, id, 'removed', now() from made`);
   const body = { startAt: "2099-01-01T10:00:00.000Z" };
   expect(await ana.call("updateGame", { ...ofGame, body })).toMatchObject(body);
+});
+
+test("approval asks to reconfirm only what the preview showed and has changed since", async () => {
+  const { ana, bo, game, ofGame, link } = await linkedGame(server);
+  const edit = (body) => ana.call("updateGame", { ...ofGame, body });
+  const cy = await makeUser(server, "Cy");
+  const early = await bo.call("acceptLink", holding(link));
+  await edit({ startAt: "2099-01-01T10:00:00Z" });
+  const late = await cy.call("acceptLink", holding(link));
+  const meetingPoint = { label: "North gate", lat: 45, lng: 4 };
+  await edit({ meetingPoint });
+  expect((await approve(ana, game.id, [early, late])).items).toEqual(
+    expect.arrayContaining([
+      expect.objectContaining({
+        id: early.id,
+        acceptedPlan: expect.objectContaining({ startAt: game.startAt, meetingPoint }),
+      }),
+      expect.objectContaining({ id: late.id, needsReconfirm: false }),
+    ]),
+  );
 });

@@ -225,3 +225,14 @@ test("an answer that crosses the organizer's message leaves it unread, and maile
   ]);
   expect(await later()).toMatchObject([{ subject: "Message from Ana: Sunday skirmish" }]);
 });
+
+test("a clock that jumps a year ahead and back parks no mail, and uses up no later day's", async () => {
+  const [ana, bo] = await makeUsers(server, "Ana", "Bo");
+  const plan = () => planGame(ana, { invited: [bo], startAt: "2099-07-05T08:00:00Z" });
+  server.clock.skew(365 * DAY);
+  for (let n = 0; n < 10; n++) await plan();
+  expect(await subjectsOf(server, bo)).toHaveLength(10);
+  await plan();
+  server.clock.skew(-365 * DAY);
+  expect(await subjectsOf(server, bo)).toHaveLength(11);
+});

@@ -1,6 +1,6 @@
 import { afterEach, expect, spyOn, test } from "bun:test";
 import { createLog, parseConfig } from "@rtgo/api";
-import { MINUTE } from "@rtgo/shared";
+import { DAY, MINUTE } from "@rtgo/shared";
 import {
   createTestClock,
   describeWithPostgres,
@@ -107,6 +107,20 @@ describeWithPostgres("mail about games, in production", (postgres) => {
       "Invitation: Sunday skirmish",
     ]);
     expect(await queued()).toBe(0);
+  });
+
+  test("one queued by a clock that was a year ahead is retried at the usual pace", async () => {
+    const { mailbox, clock, ana, bo, sql, mailsTo, pass } = await production();
+    await mailbox.whileDown(async () => {
+      clock.skew(365 * DAY);
+      await planGame(ana, { invited: [bo] });
+      clock.skew(-365 * DAY);
+      await pass(0);
+      const [{ failures }] = await sql("select failures from queued_mails");
+      expect(failures).toBeOneOf([1, 2]);
+    });
+    await pass(2 * MINUTE);
+    expect(await mailsTo(bo)).toHaveLength(1);
   });
 
   test("an address that is refused is given up, and holds up no other", async () => {

@@ -1,81 +1,15 @@
 import { meaningOf } from "@rtgo/shared";
-import { html } from "hono/html";
 import type { Context } from "../../core/context";
-import { APP_NAME } from "../../core/http/page";
 import type { BulkMail } from "../../core/mailer";
 import { toCalendarFile } from "../games/calendar";
 import { outdatedPlan } from "../games/invitations/present";
-import { type Fact, factsOfCard, factsOfPreview } from "./facts";
+import { factsOfCard, factsOfPreview } from "./facts";
+import { type Letter, type Link, renderLetter } from "./letter";
 import { answerPath, unsubscribePath } from "./links";
 import type { News } from "./news";
 import type { QueuedMail } from "./queue";
 import type { Recipient } from "./recipients";
 import type { MailCopy } from "./schema";
-
-interface Link {
-  label: string;
-  url: string;
-}
-
-interface Letter {
-  title: string;
-  paragraphs: string[];
-  facts: Fact[];
-  /** The first is the button. */
-  links: Link[];
-  unsubscribeUrl: string;
-}
-
-const WHY = `You get this because you use ${APP_NAME}, and its app has not shown it to you.`;
-
-const toText = ({ title, paragraphs, facts, links, unsubscribeUrl }: Letter) =>
-  [
-    title,
-    ...paragraphs,
-    facts.map(([label, value]) => `${label}: ${value}`).join("\n"),
-    ...links.map(({ label, url }) => `${label}:\n${url}`),
-    `-- \n${WHY}\nStop mails about games:\n${unsubscribeUrl}\n`,
-  ].join("\n\n");
-
-/** Mail apps drop style sheets, so each element carries its own. The values are LOOK.md's. */
-const STYLES = {
-  frame:
-    "max-width:480px;margin:0 auto;background:#fff;color:#111827;font:16px/1.4 system-ui,Arial,sans-serif;overflow-wrap:anywhere;word-break:break-word",
-  band: "margin:0;padding:16px;background:#111827;color:#fff;font-weight:700",
-  title: "margin:0 0 12px;font-size:22px;line-height:1.25",
-  paragraph: "margin:12px 0",
-  label: "margin:0;padding-top:8px;border-top:1px solid #e5e7eb;color:#59616e;font-size:14px",
-  value: "margin:0 0 8px",
-  button:
-    "display:block;padding:13px 16px;border-radius:10px;background:#1264a3;color:#fff;font-weight:600;text-align:center;text-decoration:none",
-  link: "display:block;padding:13px 16px;color:#1264a3;font-weight:600;text-align:center",
-  footer: "margin:20px 0 0;color:#59616e;font-size:14px",
-};
-
-const withBreaks = (text: string) =>
-  text.split("\n").map((line, at) => (at === 0 ? line : html`<br />${line}`));
-
-const toLink = ({ label, url }: Link, at: number) =>
-  html`<a href="${url}" style="${at === 0 ? STYLES.button : STYLES.link}">${label}</a>`;
-
-const toFact = ([label, value]: Fact) =>
-  html`<p style="${STYLES.label}">${label}</p>
-    <p dir="auto" style="${STYLES.value}">${withBreaks(value)}</p>`;
-
-const toParagraph = (text: string) => html`<p style="${STYLES.paragraph}">${withBreaks(text)}</p>`;
-
-const toBody = ({ title, paragraphs, facts, links, unsubscribeUrl }: Letter) =>
-  html`<div style="${STYLES.frame}">
-    <p style="${STYLES.band}">${APP_NAME}</p>
-    <div style="padding:16px">
-      <h1 dir="auto" style="${STYLES.title}">${title}</h1>
-      ${paragraphs.map(toParagraph)} ${facts.map(toFact)}
-      <div style="margin-top:16px">${links.map(toLink)}</div>
-      <p style="${STYLES.footer}">
-        ${WHY} <a href="${unsubscribeUrl}" style="color:#1264a3">Stop mails about games</a>
-      </p>
-    </div>
-  </div>`;
 
 function linksOf(ctx: Context, publicUrl: string, { game, invitation }: Recipient): Link[] {
   if (game.state === "cancelled") return [];
@@ -103,19 +37,7 @@ export async function composeMail(
     links: linksOf(ctx, publicUrl, recipient),
     unsubscribeUrl: publicUrl + unsubscribePath(ctx, userId),
   };
-  const text = toText(letter);
-  const body = await toBody(letter);
-  const page = await html`<!doctype html>
-    <html lang="en">
-      <head>
-        <meta charset="utf-8" />
-        <meta name="viewport" content="width=device-width, initial-scale=1" />
-        <title>${subject}</title>
-      </head>
-      <body style="margin:0;background:#f3f4f6">
-        ${body}
-      </body>
-    </html>`;
+  const { text, body, page } = await renderLetter(letter, subject);
 
   const id = Bun.SHA256.hash([userId, ...notices.map((notice) => notice.id)].join(), "hex");
   const calendar = () => ({
@@ -123,11 +45,11 @@ export async function composeMail(
     content: toCalendarFile(ctx, game, game.revision),
   });
   return {
-    copy: { to, subject, text, body: body.toString() },
+    copy: { to, subject, text, body },
     mail: {
       subject,
       text,
-      html: page.toString(),
+      html: page,
       messageId: `<${id.slice(0, 32)}@${new URL(publicUrl).hostname}>`,
       unsubscribeUrl: letter.unsubscribeUrl,
       attachments: seesGame ? [calendar()] : [],

@@ -1,4 +1,13 @@
-import { DAY, type GameId, MINUTE, type Notice, SECOND, type UserId } from "@rtgo/shared";
+import {
+  DAY,
+  type GameId,
+  HOUR,
+  MINUTE,
+  type Notice,
+  SECOND,
+  toIso,
+  type UserId,
+} from "@rtgo/shared";
 import { and, eq, exists, inArray, lt, lte, min, ne, or, sql } from "drizzle-orm";
 import { type Context, currentDate } from "../../core/context";
 import { theRow } from "../../core/db/rows";
@@ -14,6 +23,9 @@ const FIRST_RETRY_MS = 10 * SECOND;
 const MAX_RETRY_MS = 2 * MINUTE;
 /** As long as mail servers themselves go on trying (RFC 5321, 4.5.4.1). */
 const GIVE_UP_AFTER_MS = 5 * DAY;
+
+/** No mail waits this long, so a later time was set by a clock that has gone back since. */
+export const MAX_AHEAD_MS = HOUR;
 
 /** All that waits for one person about one game. It makes one mail. */
 export interface QueuedMail {
@@ -45,11 +57,13 @@ export async function waitForApps(ctx: Context, userIds: UserId[], { id, created
     .where(and(eq(queuedMails.noticeId, id), inArray(queuedMails.userId, userIds)));
 }
 
-function dueTimes({ db }: Context) {
+function dueTimes({ db, clock }: Context) {
   const { userId, gameId, dueAt, queuedAt } = queuedMails;
   const quietAt = sql`max(${queuedAt}) + ${QUIET_MS} * interval '1 ms'`;
+  const at = sql`greatest(min(${dueAt}), ${quietAt})`;
+  const isTooFar = sql`${at} > ${toIso(clock.now() + MAX_AHEAD_MS)}`;
   return db
-    .select({ userId, gameId, at: sql`greatest(min(${dueAt}), ${quietAt})`.as("at") })
+    .select({ userId, gameId, at: sql`case when ${isTooFar} then 'epoch' else ${at} end`.as("at") })
     .from(queuedMails)
     .groupBy(userId, gameId)
     .as("due");
@@ -118,7 +132,12 @@ export async function postpone(ctx: Context, mails: PostponedMail[]) {
   if (mails.length === 0) return;
   await ctx.db
     .update(queuedMails)
-    .set({ dueAt: sql`chosen.due_at`, failures: sql`chosen.failures` })
+    .set({
+      dueAt: sql`chosen.due_at`,
+      failures: sql`chosen.failures`,
+      // One that is still too far ahead would be due again at once.
+      queuedAt: sql`least(${queuedMails.queuedAt}, ${toIso(ctx.clock.now())})`,
+    })
     .from(chosen(mails))
     .where(isChosen);
 }

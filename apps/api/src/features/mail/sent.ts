@@ -1,8 +1,9 @@
 import { DAY, type UserId } from "@rtgo/shared";
-import { and, gt, inArray, lt } from "drizzle-orm";
+import { and, between, inArray, lt } from "drizzle-orm";
 import { type Context, inTransaction } from "../../core/context";
 import type { Job } from "../../core/jobs/job";
 import { users } from "../users/schema";
+import { MAX_AHEAD_MS } from "./queue";
 import { sentMails } from "./schema";
 
 const KEPT_FOR_MS = 7 * DAY;
@@ -11,10 +12,16 @@ export type SentMail = typeof sentMails.$inferInsert;
 
 export function sentInLastDay(ctx: Context, userIds: UserId[]): Promise<SentMail[]> {
   const { userId, organizerId, gameId, sentAt } = sentMails;
+  const now = ctx.clock.now();
   return ctx.db
     .select({ userId, organizerId, gameId, sentAt })
     .from(sentMails)
-    .where(and(inArray(userId, userIds), gt(sentAt, new Date(ctx.clock.now() - DAY))));
+    .where(
+      and(
+        inArray(userId, userIds),
+        between(sentAt, new Date(now - DAY), new Date(now + MAX_AHEAD_MS)),
+      ),
+    );
 }
 
 const usersOf = ({ userId, organizerId }: SentMail) =>

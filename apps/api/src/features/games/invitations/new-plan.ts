@@ -18,16 +18,18 @@ function plansWorthKeeping(row: InvitationRow) {
 }
 
 /** A plan stored without its battlefield's centre is taken to have had the one before this edit. */
-const withCenters = (row: InvitationRow, before: Plan): InvitationRow => ({
-  ...row,
-  plans: row.plans.map(({ version, plan }) => {
-    const lacksIt = !plan.battlefieldCenter && plan.battlefieldId === before.battlefieldId;
-    return {
-      version,
-      plan: lacksIt ? { ...plan, battlefieldCenter: before.battlefieldCenter } : plan,
-    };
-  }),
-});
+function withCenter(plan: Plan, before: Plan): Plan {
+  const lacksIt = !plan.battlefieldCenter && plan.battlefieldId === before.battlefieldId;
+  return lacksIt ? { ...plan, battlefieldCenter: before.battlefieldCenter } : plan;
+}
+
+/** Someone who asked by the link has seen only the times, so nothing else changes for them. */
+function asSeenBy(row: InvitationRow, plan: Plan, after: Plan): Plan {
+  const { awaitsApproval, seesGame } = meaningOf(row);
+  return awaitsApproval && !seesGame
+    ? { ...after, startAt: plan.startAt, endAt: plan.endAt }
+    : plan;
+}
 
 /**
  * The plan that the invitee must be told is gone, if any. Small moves of the battlefield add up, so
@@ -47,8 +49,10 @@ function supersededPlan(row: InvitationRow, before: Plan, after: Plan): Plan | u
 export async function announceNewPlan(tx: Context, game: GameRow, before: Plan, after: Plan) {
   const stored = await tx.db.select().from(invitations).where(eq(invitations.gameId, game.id));
   const updates = stored.map((storedRow) => {
-    const row = withCenters(storedRow, before);
-    const superseded = supersededPlan(row, before, after);
+    const asSeen = (plan: Plan) => asSeenBy(storedRow, withCenter(plan, before), after);
+    const seenPlans = storedRow.plans.map(({ version, plan }) => ({ version, plan: asSeen(plan) }));
+    const row = { ...storedRow, plans: seenPlans };
+    const superseded = supersededPlan(row, asSeen(before), after);
     if (!superseded) return { row };
     const next = nextVersion(tx, row);
     const plans = [...plansWorthKeeping(row), { version: next.version, plan: after }];
