@@ -34,16 +34,27 @@ export interface RateLimiter {
 const latestEnd = (now: number, windowMs: number) => now + 2 * windowMs;
 
 export function createRateLimiter(config: Config, db: Db, clock: Clock): RateLimiter {
-  const windows = new Map<string, Window>();
+  // Two maps, since joining a key for each fix costs more than counting it.
+  const windowsOf = new Map<AllowanceName, Map<string, Window>>();
 
-  function countHere(key: string, uses: number, windowMs: number): Counted {
+  function countHere(
+    name: AllowanceName,
+    subject: string,
+    uses: number,
+    windowMs: number,
+  ): Counted {
     const now = clock.now();
-    const known = windows.get(key);
+    const windows = windowsOf.getOrInsertComputed(name, () => new Map());
+    const known = windows.get(subject);
     const isOpen = known && known.endsAt > now && known.endsAt <= latestEnd(now, windowMs);
     const window = isOpen ? known : { used: 0, endsAt: now + windowMs };
-    windows.set(key, window);
+    if (!isOpen) windows.set(subject, window);
     window.used += uses;
-    return { ...window, refund: async () => void (window.used -= uses) };
+    return {
+      used: window.used,
+      endsAt: window.endsAt,
+      refund: async () => void (window.used -= uses),
+    };
   }
 
   async function countShared(key: string, uses: number, windowMs: number): Promise<Counted> {
@@ -77,7 +88,9 @@ export function createRateLimiter(config: Config, db: Db, clock: Clock): RateLim
 
   function count({ name, subject, uses = 1 }: Charge) {
     const { windowMs, shared }: Allowance = ALLOWANCES[name];
-    return (shared ? countShared : countHere)(`${name}:${subject}`, uses, windowMs);
+    return shared
+      ? countShared(`${name}:${subject}`, uses, windowMs)
+      : countHere(name, subject, uses, windowMs);
   }
 
   function refuseIfOver(name: AllowanceName, { used, endsAt }: Window) {
@@ -113,7 +126,9 @@ export function createRateLimiter(config: Config, db: Db, clock: Clock): RateLim
     },
     async forgetEnded() {
       const now = clock.now();
-      for (const [key, window] of windows) if (window.endsAt <= now) windows.delete(key);
+      for (const windows of windowsOf.values()) {
+        for (const [subject, { endsAt }] of windows) if (endsAt <= now) windows.delete(subject);
+      }
       await db.delete(rateWindows).where(lte(rateWindows.endsAt, new Date(now)));
     },
   };
