@@ -1,4 +1,4 @@
-import { destination, MINUTE, SECOND } from "@rtgo/shared";
+import { destination, MINUTE, SECOND, unpackFixes } from "@rtgo/shared";
 import { expect, LYON, pinsChangedBy, test } from "../../support";
 import { expectMetresNorth, fact, liveGame, mapPath, pinOf, reportFrom, sendAs } from "./live-map";
 
@@ -29,7 +29,8 @@ test("Acceptance check 7: stale marker", async ({ world, phone, passTime }) => {
   const bos = await phone(bo, { movableClock: true });
   const sentLats = new Set<number>();
   const noteFixes = (text: unknown) => {
-    for (const [, lat] of String(text).matchAll(/"lat":([\d.]+)/g)) sentLats.add(Number(lat));
+    const [, packed] = /"fixes",(?:"payload":)?"([^"]+)"/.exec(String(text)) ?? [];
+    if (packed) for (const { lat } of unpackFixes(packed).fixes) sentLats.add(lat);
   };
   bos.page.on("websocket", (socket) => socket.on("framesent", ({ payload }) => noteFixes(payload)));
   bos.page.on("requestfinished", (request) => noteFixes(request.postData()));
