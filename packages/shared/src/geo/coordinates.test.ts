@@ -43,6 +43,7 @@ test.each([
   ["45,76", "one_coordinate"],
   ["45,76,4,84", "unclear_coordinates"],
   ["48° 24'", "unclear_coordinates"],
+  ["45,76 4.84", "unclear_coordinates"],
   ["48 24 2 42", "unclear_coordinates"],
   ["48.4 N 2.7 N", "unclear_coordinates"],
   // West in French, and east in German.
@@ -53,6 +54,7 @@ test.each([
   ["31U DP 726985994", "mgrs_digits"],
   ["31U PD 72698 59947", "mgrs_square"],
   ["https://maps.app.goo.gl/abc123", "link_without_point"],
+  ["https://maps.google.com/?q=5,+10+High+Street", "link_without_point"],
   ["geo:0,0?q=Lyon", "link_without_point"],
   ["https://www.google.com/maps/dir/Lyon/Paris/@47.3,3.6,7z", "link_without_point"],
   ["https://yandex.com/maps/?ll=37.62,55.75", "link_without_point"],

@@ -28,8 +28,8 @@ const MGRS = /^(\d{1,2}) ?([A-Z]) ?([A-Z]{2}) ?(\d+)(?: (\d+))?$/;
 const LINK_POINTS = [
   `.*!3d${SIGNED}!4d${SIGNED}`,
   `[?&]mlat=${SIGNED}&mlon=${SIGNED}`,
-  `[?&](?:q|query|destination|daddr|coordinate)=(?:loc:)?${SIGNED},[ +]*${SIGNED}`,
-  `/(?:place|search)/${SIGNED},[ +]*${SIGNED}`,
+  `[?&](?:q|query|destination|daddr|coordinate)=(?:loc:)?${SIGNED},[ +]*${SIGNED}[ +]*(?:$|[&#(])`,
+  `/(?:place|search)/${SIGNED},[ +]*${SIGNED}(?:$|[/?])`,
   `geo:(?!0,0\\?)${SIGNED}, ?${SIGNED}`,
   `[?&]ll=${SIGNED},${SIGNED}`,
   `[?&]lat=${SIGNED}&(?:lon|lng)=${SIGNED}`,
@@ -107,8 +107,9 @@ function parsePair(typed: string): Parsed {
   if (/[NSEW]/.test(text)) return parseLettered(text);
   const gap = [/[,;/]/, / (?=[+-]?[\d.]+ ?°)/].find((each) => each.test(text)) ?? " ";
   const [lat = "", lng = "", ...more] = text.split(gap);
-  // "48° 24'" is one angle, and not two.
-  if (more.length > 0 || lat.includes("°") !== lng.includes("°")) return "unclear_coordinates";
+  // "48° 24'" is one angle and not two, and "45,76 4.84" is not 45° and 76° 4.84'.
+  const formOf = (angle: string) => `${angle.includes("°")} ${angle.match(/[\d.]+/g)?.length}`;
+  if (more.length > 0 || formOf(lat) !== formOf(lng)) return "unclear_coordinates";
   return joinAngles(parseAngle(lat), parseAngle(lng));
 }
 
@@ -130,7 +131,7 @@ const tidy = (typed: string) =>
  * coordinates. Nothing is guessed, since a wrong place is worse than none.
  */
 export function parseCoordinates(typed: string): Parsed | null {
-  if (/\b(?:geo:|https?:\/\/)|\.[a-z]{2,}\//i.test(typed)) return parseLink(typed);
+  if (/\b(?:geo:|https?:\/\/)|\.[a-z]{2,}\//i.test(typed)) return parseLink(typed.trim());
   const text = tidy(typed);
   const mgrs = MGRS.exec(text);
   if (mgrs) return parseMgrs(mgrs);

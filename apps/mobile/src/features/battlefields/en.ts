@@ -57,7 +57,7 @@ export const battlefields = {
       address_without_coordinates: "It has an address, but no coordinates",
       no_coordinates: "It has no coordinates",
       invalid_coordinates: "Its coordinates are not a place on earth",
-      too_few_points: "It has too few points to draw",
+      too_few_points: "It, or one part of it, has too few points to draw",
       link_to_another_file: "It links to another file, and links are not followed",
       picture: "It is a picture",
       hole: "A hole in this area. Its outline is kept.",
