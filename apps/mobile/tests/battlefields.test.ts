@@ -1,6 +1,6 @@
 import { destination, distanceM } from "@rtgo/shared";
 import { pickFile, toFormPart } from "../src/native";
-import { LYON, eventually, expect, phone, world, type Phone } from "./support";
+import { LYON, eventually, expect, intercept, phone, world, type Phone } from "./support";
 
 jest.mock("../src/native/file-picker");
 
@@ -132,4 +132,25 @@ test("a corner is moved by two taps, with Undo, and a point to typed coordinates
   expect(well.coords).toEqual([[4.84, 45.76]]);
   const metres = creek.coords.map(([lng, lat]) => Math.round(distanceM(LYON, { lat, lng })));
   expect(metres).toEqual([100, 300]);
+});
+
+test("a feature that was stored with an invisible name gets one, and blocks no save", async () => {
+  intercept("getBattlefield", async (send) =>
+    Response.json({
+      ...(await (await send()).json()),
+      features: [{ ...point("old"), name: "\u200b" }],
+    }),
+  );
+  const { ana, anas } = await openQuarry();
+  await anas.button("Save").click();
+  await expectStored(ana, ["Unnamed point", "Well"]);
+});
+
+test("a save that is refused for a limit names it", async () => {
+  const { anas } = await openQuarry();
+  const error = { code: "limit_reached", message: "", reason: "verticesPerBattlefield" };
+  intercept("updateBattlefield", () => Response.json({ error }, { status: 409 }));
+  await anas.button("Save").click();
+  await anas.button(/^Quarry.*Not saved/).click();
+  await expect(anas.text("A battlefield holds at most 20,000 corners in all.")).toBeVisible();
 });

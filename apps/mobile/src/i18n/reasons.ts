@@ -12,9 +12,14 @@ export const reasons = {
   playersPerGame:
     "A game has at most {{most}} players, counting the organizer and those who declined.",
   requestsPerGame: "{{most}} people are already asking to join. Try again later.",
+  markersPerGame: "A game has at most {{most}} markers. Remove one first.",
+  featuresPerBattlefield: "A battlefield holds at most {{most}} features.",
+  verticesPerBattlefield: "A battlefield holds at most {{most}} corners in all.",
   battlefieldsPerUser: "You can keep {{most}} battlefields. Delete one first.",
   verticesPerUser:
-    "Your battlefields can hold {{most}} points in all. Simplify or delete one first.",
+    "Your battlefields can hold {{most}} corners in all. Simplify or delete one first.",
   gamesPerDay: "You can create {{most}} games a day. Try again tomorrow.",
+  reportsPerDay: "You can send {{most}} reports a day. Try again tomorrow.",
+  uploadsPerDay: "You can send {{most}} photos and recordings a day. Try again tomorrow.",
   uploadBytesPerDay: "You can send 200 MB of photos and recordings a day. Try again tomorrow.",
 } as const;

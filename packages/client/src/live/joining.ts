@@ -1,7 +1,7 @@
 import { type GameId, gameIdSchema, HOUR, type Player } from "@rtgo/shared";
 import type { AccountScope } from "../account/scope";
 import { isTemporary } from "../common/failures";
-import { JOIN_PATIENCE_MS, type KeptGame } from "./kept-games";
+import { JOIN_TIMEOUT_MS, type KeptGame } from "./kept-games";
 import { AccessUnconfirmed, isNearStart, keptPlayers } from "./offline-join";
 import type { LiveEvent, LiveState } from "./state";
 
@@ -65,7 +65,7 @@ export function createJoining(scope: AccountScope, options: JoiningOptions) {
       }
 
       if (connection.store.getState().status === "offline") openKept();
-      const cancelWait = clock.after(JOIN_PATIENCE_MS, openKept);
+      const cancelWait = clock.after(JOIN_TIMEOUT_MS, openKept);
       try {
         await options.enter(gameId, isWanted);
       } catch (error) {

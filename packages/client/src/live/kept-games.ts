@@ -16,7 +16,7 @@ import { isWithdrawn } from "../cache/failed-reads";
 import { isTemporary } from "../common/failures";
 import { type PhoneKnowledge, toAgendaEntry } from "../games/agenda";
 import { lastHeard } from "../invitations/shown-invitation";
-import { watchGames } from "../map/watch-games";
+import { watchGames } from "../games/watch-games";
 
 /** Its players are missing until the game itself has been fetched. */
 export type KeptGame = Game & Partial<GameDetail>;
@@ -24,7 +24,7 @@ export type KeptGame = Game & Partial<GameDetail>;
 type Answers = Omit<PhoneKnowledge, "notices">;
 
 /** How long a weak signal may hold up a join, before the phone goes by what it has kept. */
-export const JOIN_PATIENCE_MS = 3 * SECOND;
+export const JOIN_TIMEOUT_MS = 3 * SECOND;
 
 const MAX_KEPT_GAMES = 10;
 /** A battlefield can be redrawn until the start, with no change to the game. */
@@ -126,7 +126,7 @@ export function createKeptGames(scope: AccountScope, getAnswers: () => Answers) 
       const fresh = queryClient.fetchQuery({ ...gameQuery(gameId), staleTime: 0 });
       if (!kept) return fresh;
       return new Promise((resolve, reject) => {
-        const cancel = clock.after(JOIN_PATIENCE_MS, () => resolve(kept));
+        const cancel = clock.after(JOIN_TIMEOUT_MS, () => resolve(kept));
         fresh
           .then(resolve, (error: unknown) => (isTemporary(error) ? resolve(kept) : reject(error)))
           .finally(cancel);

@@ -2,12 +2,13 @@ import { type GameId, type MapFileInfo, mapInfoSchema, shareRuns, type Tile } fr
 import { z } from "zod";
 import { createStore } from "zustand/vanilla";
 import type { AccountScope } from "../account/scope";
+import { isSame } from "../common/changes";
 import { isRefusal, isTemporary } from "../common/failures";
+import { watchGames } from "../games/watch-games";
 import { bytesOf, downloadTiles, fetchTile } from "./download";
 import { tilesToSave } from "./plan";
 import { type TileBytes, tileName, type TileStore } from "./tile-store";
 import { type Ground, groundAfter, groundSchema, withBattlefield } from "./wanted-grounds";
-import { watchGames } from "./watch-games";
 
 const stateSchema = z.object({
   /** Null until the server has first been asked. */
@@ -50,7 +51,7 @@ export function createMaps(scope: AccountScope, tileStore: TileStore | undefined
 
   function setGround(gameId: GameId, ground: Ground | undefined) {
     const { [gameId]: before, ...others } = store.getState().grounds;
-    if (isClosed || JSON.stringify(before) === JSON.stringify(ground)) return;
+    if (isClosed || isSame(before, ground)) return;
     store.setState({ grounds: ground ? { ...others, [gameId]: ground } : others });
     void sync();
   }
@@ -112,7 +113,7 @@ export function createMaps(scope: AccountScope, tileStore: TileStore | undefined
   connection.onConnected(
     scope.retryWhileOnline(async () => {
       const info = await api.getMap();
-      if (JSON.stringify(info) !== JSON.stringify(store.getState().info)) store.setState({ info });
+      if (!isSame(info, store.getState().info)) store.setState({ info });
       void sync();
     }),
   );

@@ -6,9 +6,11 @@ import {
   type Game,
   type GameBattlefield,
   isOpen,
+  isPlayer,
   phaseOf,
 } from "@rtgo/shared";
 import { z } from "zod";
+import { isSame } from "../common/changes";
 import { areasToSave } from "./plan";
 
 const KEEP_AFTER_GAME_MS = 7 * DAY;
@@ -36,13 +38,12 @@ function endOf(game: Game): number {
 
 /** What a fresh copy of a game means for its ground. Undefined when none is wanted. */
 export function groundAfter(known: Ground | undefined, game: Game, now: number) {
-  const isGoing = !game.invitation || game.invitation.state === "accepted";
   const { battlefieldId, battlefield } = game;
   const meetingPoint = game.meetingPoint && {
     lat: game.meetingPoint.lat,
     lng: game.meetingPoint.lng,
   };
-  if (!isGoing || game.state === "cancelled") return undefined;
+  if (!isPlayer(game.invitation) || game.state === "cancelled") return undefined;
   const keepUntil = endOf(game) + KEEP_AFTER_GAME_MS;
   if (!isOpen(phaseOf(game, now))) return known && { ...known, keepUntil };
   if (!battlefield && !meetingPoint) return undefined;
@@ -54,6 +55,6 @@ export function groundAfter(known: Ground | undefined, game: Game, now: number) 
 
 export function withBattlefield(ground: Ground, battlefield: GameBattlefield | null): Ground {
   const areas = areasToSave(battlefield, ground.meetingPoint);
-  const isSame = JSON.stringify(areas) === JSON.stringify(ground.areas);
-  return { ...ground, needsAreas: false, ...(!isSame && { areas, saved: null }) };
+  const hasMoved = !isSame(areas, ground.areas);
+  return { ...ground, needsAreas: false, ...(hasMoved && { areas, saved: null }) };
 }

@@ -10,6 +10,8 @@ export const LIMITS = {
   verticesPerUser: 200_000,
   gamesPerDay: 100,
   organizerMessagesPerDay: 5,
+  reportsPerDay: 20,
+  uploadsPerDay: 1500,
   uploadBytesPerDay: 200 * MEGABYTE,
   friends: 2000,
   photoBytes: 10 * MEGABYTE,

@@ -34,8 +34,13 @@ export const ALLOWANCES = {
   invite: { most: 120, windowMs: MINUTE },
   /** Each one costs a call to the store. */
   proof: { most: 30, windowMs: MINUTE },
-  report: { most: 20, windowMs: DAY, shared: true, counts: "reports a day" },
-  dailyUpload: { most: 1500, windowMs: DAY, shared: true, counts: "files a day" },
+  reportsPerDay: {
+    most: LIMITS.reportsPerDay,
+    windowMs: DAY,
+    shared: true,
+    counts: "reports a day",
+  },
+  uploadsPerDay: { most: LIMITS.uploadsPerDay, windowMs: DAY, shared: true, counts: "files a day" },
   upload: { most: 30, windowMs: MINUTE },
   gamesPerDay: { most: LIMITS.gamesPerDay, windowMs: DAY, shared: true, counts: "new games a day" },
   /** These three bound what a player stores. Each server counts its own, to spare a query. */

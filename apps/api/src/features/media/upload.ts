@@ -46,7 +46,7 @@ async function prepare(ctx: Context, userId: UserId, content: Uint8Array) {
 }
 
 export async function storeUpload(ctx: Context, ownerId: UserId, file: File): Promise<string> {
-  await ctx.limiter.spend("dailyUpload", ownerId);
+  await ctx.limiter.spend("uploadsPerDay", ownerId);
   const { extension, ...stored } = await prepare(ctx, ownerId, await file.bytes());
   const key = `${crypto.randomUUID()}.${extension}`;
   await withinQuotas(ctx, ownerId, [UPLOAD_QUOTA], (tx) =>

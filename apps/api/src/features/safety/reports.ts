@@ -24,7 +24,7 @@ export async function reportUser(
   reporterId: UserId,
   { userId, ...report }: NewReport,
 ) {
-  await ctx.limiter.spend("report", reporterId);
+  await ctx.limiter.spend("reportsPerDay", reporterId);
   await lockPair(ctx, [reporterId, userId], async (tx) => {
     const { username } = await loadPerson(tx, userId);
     await tx.db.insert(reports).values({

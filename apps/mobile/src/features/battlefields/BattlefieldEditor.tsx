@@ -7,6 +7,7 @@ import {
   boundsCenter,
   boundsOf,
   type LatLng,
+  placeNameSchema,
 } from "@rtgo/shared";
 import Trash from "lucide-react-native/icons/trash";
 import { useRef, useState } from "react";
@@ -53,10 +54,17 @@ export function BattlefieldEditor({ draftKey, draft, saved }: BattlefieldEditorP
   const deletion = useDeletion(draftKey, () => navigation.goBack());
   const parsedName = battlefieldNameSchema.safeParse(name);
 
+  /** A stored name may be all invisible characters, which the server no longer takes. */
+  const named = (feature: BattlefieldFeature) =>
+    placeNameSchema.safeParse(feature.name).success
+      ? feature
+      : { ...feature, name: t(`battlefields.feature.unnamed.${feature.kind}`) };
+
   function save() {
     if (draft?.unfinished) return toast({ message: t("battlefields.finishFirst") });
     setTriedToSave(true);
     if (!parsedName.success) return;
+    if (draft) edit((current) => ({ features: current.features.map(named) }));
     const bounds = boundsOf(featurePoints(features));
     const { lat, lng } = bounds ? boundsCenter(bounds) : lookingAt.current;
     void battlefields.save(draftKey, { name: parsedName.data, centerLat: lat, centerLng: lng });

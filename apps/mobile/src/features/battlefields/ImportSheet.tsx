@@ -1,9 +1,4 @@
-import {
-  type BattlefieldFeature,
-  exceededBattlefieldLimit,
-  LIMITS,
-  type SiteImport,
-} from "@rtgo/shared";
+import { type BattlefieldFeature, exceededBattlefieldLimit, type SiteImport } from "@rtgo/shared";
 import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -58,6 +53,7 @@ interface ImportPreviewProps extends Omit<ImportSheetProps, "importer"> {
 
 function ImportPreview({ site, drawn, onAdd, onClose }: ImportPreviewProps) {
   const { t } = useTranslation();
+  const errorText = useErrorText();
   const { features, skipped, skippedCount } = site;
   const layout = useMemo(() => ({ centerLat: 0, centerLng: 0, features }), [features]);
   const limit = exceededBattlefieldLimit([...drawn, ...features]);
@@ -74,10 +70,7 @@ function ImportPreview({ site, drawn, onAdd, onClose }: ImportPreviewProps) {
       <>
         <BattlefieldPreview battlefield={layout} />
         {limit ? (
-          <Banner
-            tone="danger"
-            message={t(`battlefields.limits.${limit}`, { most: LIMITS[limit] })}
-          />
+          <Banner tone="danger" message={errorText({ reason: limit })} />
         ) : (
           <Button label={t("battlefields.import.add", { count: features.length })} onPress={add} />
         )}

@@ -30,10 +30,6 @@ export const battlefields = {
       "Planned games that use it are left without a battlefield. A live game keeps its copy.",
     done: "Battlefield deleted",
   },
-  limits: {
-    featuresPerBattlefield: "A battlefield holds at most {{most, number}} features.",
-    verticesPerBattlefield: "A battlefield holds at most {{most, number}} corners in all.",
-  },
   kinds: { point: "Point", path: "Path", area: "Area" },
   hints: {
     far: "Find your ground first: search for a place, or go to your location.",
@@ -74,6 +70,7 @@ export const battlefields = {
   feature: {
     new: { point: "New point", path: "New path", area: "New area" },
     edit: { point: "Edit point", path: "Edit path", area: "Edit area" },
+    unnamed: { point: "Unnamed point", path: "Unnamed path", area: "Unnamed area" },
     summary: "{{kind}} · {{category}}",
     color: "Colour",
     deleted: "“{{name}}” deleted",

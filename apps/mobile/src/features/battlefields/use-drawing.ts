@@ -4,14 +4,13 @@ import {
   FEATURE_DEFAULTS,
   type FeatureKind,
   type LatLng,
-  LIMITS,
   roundDegrees,
 } from "@rtgo/shared";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useAccount } from "../../client-context";
 import type { Coord } from "../../map";
-import { useConfirm, useToast } from "../../ui";
+import { useConfirm, useErrorText, useToast } from "../../ui";
 
 export const toVertex = ({ lat, lng }: LatLng): Coord => [roundDegrees(lng), roundDegrees(lat)];
 
@@ -23,6 +22,7 @@ export function useDrawing(
 ) {
   const { t } = useTranslation();
   const toast = useToast();
+  const errorText = useErrorText();
   const { device } = useAccount();
   const confirm = useConfirm();
   // A tool that was only chosen is no work to keep.
@@ -37,7 +37,7 @@ export function useDrawing(
 
   function propose(next: BattlefieldFeature): BattlefieldFeature | null {
     const limit = exceededBattlefieldLimit([...features, next]);
-    if (limit) toast({ message: t(`battlefields.limits.${limit}`, { most: LIMITS[limit] }) });
+    if (limit) toast({ message: errorText({ reason: limit }) });
     else setDraft(next);
     return limit ? null : next;
   }

@@ -103,7 +103,6 @@ export const live = {
     place: "Place marker",
     remove: "Remove marker",
     removed: "“{{name}}” removed",
-    undo: "Undo",
     placedBy: "Placed by {{name}}",
     placedByYou: "Placed by you",
     unsent: "Not sent: {{names}}",
