@@ -24,6 +24,8 @@ const manifest = {
     bun: workspace.devDependencies.bun,
     ...Object.fromEntries(INSTALLED.map((name) => [name, api.dependencies[name]])),
   },
+  // From version 12, npm skips the script that puts Bun's program in place, unless it is named.
+  allowScripts: { bun: true },
 };
 
 /** Fills `folder` with a server that needs nothing from the checkout. */
