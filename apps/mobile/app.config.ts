@@ -9,7 +9,7 @@ const config: ExpoConfig = {
   name: "Real Time Group Outdoor",
   slug: "real-time-group-outdoor",
   scheme: "rtgo",
-  version: "1.0.0",
+  version: "1.1.0",
   orientation: "portrait",
   userInterfaceStyle: "automatic",
   icon: "./assets/icon.png",

@@ -11,22 +11,29 @@ import {
 } from "@rtgo/testing";
 import { Client } from "pg";
 import { tablesHolding } from "../privacy/tables-holding";
-import { replay } from "./replay";
+import { mailsOf } from "../mail/support";
+import { PUBLIC_URL, replay } from "./replay";
 
 const FOLDER = join(import.meta.dir, "fixtures/database");
 const RELEASES = [...new Bun.Glob("*.sql").scanSync(FOLDER)].map((name) => basename(name, ".sql"));
 const dumpOf = (release) => Bun.file(join(FOLDER, `${release}.sql`)).text();
 
 async function expectWhole(release, env) {
-  const { takenAt, reads, users } = await Bun.file(join(FOLDER, `${release}.json`)).json();
+  const { takenAt, reads, users, queuedMail } = await Bun.file(
+    join(FOLDER, `${release}.json`),
+  ).json();
   const clock = createTestClock();
   clock.skew(takenAt - clock.now());
-  const server = await startTestServer({ env, clock });
+  const server = await startTestServer({ env: { ...env, PUBLIC_URL }, clock });
   try {
     for (const { email, password, accessToken, refreshToken, answers } of users) {
       expect(await replay(server, accessToken, reads)).toMatchObject(answers);
       expect((await visitorOf(server).send("login", { body: { email, password } })).ok).toBe(true);
       expect((await visitorOf(server).send("refresh", { body: { refreshToken } })).ok).toBe(true);
+    }
+    if (queuedMail) {
+      const mails = await mailsOf(server, { email: queuedMail.to });
+      expect(mails.at(-1).text).toContain(queuedMail.text);
     }
   } finally {
     await server.stop();

@@ -2,6 +2,7 @@
 import { join } from "node:path";
 import { SECOND } from "@rtgo/shared";
 import {
+  answerGame,
   eventually,
   makeLiveGame,
   makeUser,
@@ -10,6 +11,8 @@ import {
   startTestServer,
 } from "@rtgo/testing";
 import { version } from "../../../../package.json";
+import { holding, putLink } from "../links/support";
+import { FEATURE } from "../privacy/world";
 
 const server = await startTestServer();
 const [ana, bo] = [await makeUser(server, "Ana"), await makeUser(server, "Bo")];
@@ -18,8 +21,23 @@ const hike = await planGame(bo, { title: "Ridge hike", invited: [ana] });
 const drill = await planGame(bo, { title: "Search drill", invited: [ana] });
 const withdrawn = await planGame(bo, { title: "Night exercise", invited: [ana] });
 
+const cy = await makeUser(server, "Cy");
+const meetingPoint = { label: "Car park", lat: 45.7, lng: 4.8 };
+const boat = await planGame(bo, {
+  title: "Boat trip",
+  places: 1,
+  meetingPoint,
+  accepted: [cy],
+  invited: [ana],
+});
+await answerGame(ana, boat.id, "accepted");
+const linkTo = async (title: string) => putLink(cy, (await planGame(cy, { title })).id);
+await ana.call("acceptLink", holding(await linkTo("Open day")));
+const { token } = await linkTo("Dawn fishing");
+
 const [phone, teammate] = [await startPhone(server, ana), await startPhone(server, bo)];
-const { live, chat, invitations, notices, outbox, queries, queryClient } = phone.account;
+const { live, chat, invitations, links, battlefields, notices } = phone.account;
+const { outbox, queries, queryClient } = phone.account;
 const at = (lat: number) => ({ lat, lng: 4.84, speedMps: 1.4 });
 const until = (holds: () => unknown) =>
   eventually(() => {
@@ -56,7 +74,9 @@ await answer(drill, "declined");
 await answer(withdrawn, "accepted", () => bo.call("deleteGame", { params: { id: withdrawn.id } }));
 await live.removeMarker(live.markers.getState()[0].key);
 await chat.send({ kind: "text", gameId, thread: ana.id, text: "To myself" });
+await links.accept({ token: "turned-off", gameTitle: "Last Sunday" });
 await outbox.flush();
+await queryClient.fetchInfiniteQuery(queries.paged("listLinkRequests"));
 await queryClient.fetchInfiniteQuery(queries.paged("listFriends"));
 await queryClient.fetchInfiniteQuery(queries.paged("listGames", { query: { view: "open" } }));
 
@@ -70,6 +90,12 @@ for (const lat of [45.761, 45.762, 45.763]) {
 await live.addMarker({ name: "Bridge", category: "rally", ...at(45.764) });
 await chat.send({ kind: "text", gameId, thread: "public", text: "On my way" });
 await chat.send({ kind: "voice", gameId, thread: bo.id, recording: "voice.m4a", durationS: 3 });
+await links.accept({ token, gameTitle: "Dawn fishing" });
+battlefields.edit("saved", undefined, () => ({ features: [FEATURE] }));
+await battlefields.save("saved", { name: "Quarry", centerLat: 45.76, centerLng: 4.84 });
+battlefields.edit("begun", undefined, () => ({
+  unfinished: { ...FEATURE, kind: "path", name: "" },
+}));
 phone.device.foreground.set(false);
 await Promise.all([phone.kill(), teammate.kill()]);
 
