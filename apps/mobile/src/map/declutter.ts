@@ -1,5 +1,6 @@
 import { type LatLng, toRadians } from "@rtgo/shared";
 import { controlBoxes } from "./controls";
+import { onceEach } from "./once-each";
 import { labelOf } from "./pin-label";
 import { ARROW, BATTERY_AT, BATTERY_BADGE, layerOf, reachOf, SYMBOL_BOX, TAG } from "./pin-look";
 import type { DrawnPin, MapPin } from "./scene";
@@ -44,15 +45,12 @@ export function pinBoxes(pin: MapPin, x: number, y: number): Box[] {
 }
 
 /** Where a label's middle may go, from its pin: below or above, beside, or off one of its corners. */
-function labelSpots(pin: MapPin, x: number, viewport: Viewport) {
+function labelSpots(pin: MapPin, slide: number) {
   const { width, height } = labelOf(pin);
   const own = pinBoxes(pin, 0, 0);
   const past = (side: keyof Box, way: 1 | -1, length: number) =>
     way * Math.ceil(Math.max(...own.map((box) => way * box[side])) + LABEL_GAP + length / 2);
   const [below, above] = [past("bottom", 1, height), past("top", -1, height)];
-  // Near the screen's edge it slides inwards.
-  const room = (viewport.width - width) / 2 - LABEL_GAP;
-  const slide = Math.round(Math.max(-room, Math.min(room, x)) - x) || 0;
   const aside = Math.round(width / 2 - TAG.padding * 2);
   return [
     { x: slide, y: below },
@@ -65,6 +63,16 @@ function labelSpots(pin: MapPin, x: number, viewport: Viewport) {
       { x: shift, y: above - NUDGE },
     ]),
   ];
+}
+
+/** Most pins have not moved since the last frame, and are far from an edge. */
+const usualSpots = onceEach((pin: MapPin) => labelSpots(pin, 0));
+
+function spotsInView(pin: MapPin, x: number, viewport: Viewport) {
+  // Near the screen's edge a label slides inwards.
+  const room = (viewport.width - labelOf(pin).width) / 2 - LABEL_GAP;
+  const slide = Math.round(Math.max(-room, Math.min(room, x)) - x);
+  return slide ? labelSpots(pin, slide) : usualSpots(pin);
 }
 
 export function labelBox(pin: MapPin, x: number, y: number): Box {
@@ -105,7 +113,7 @@ export function createLabelPlacer() {
     shown.sort((a, b) => layerOf(b.pin) - layerOf(a.pin) || a.index - b.index);
     for (const { pin, index, x, y } of shown) {
       if (!pin.label || Math.abs(x) > edgeX || Math.abs(y) > edgeY) continue;
-      for (const spot of labelSpots(pin, x, viewport)) {
+      for (const spot of spotsInView(pin, x, viewport)) {
         const box = labelBox(pin, x + spot.x, y + spot.y);
         if (!isOnScreen(box) || !space.isFree(box)) continue;
         space.take(box);

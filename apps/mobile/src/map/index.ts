@@ -12,3 +12,4 @@ export { toLatLng } from "./scene";
 export type { Camera, Coord, MapCircle, MapPin, MapShape, PinChip, Scene } from "./scene";
 export { SceneMap } from "./SceneMap";
 export { metresPerPoint, type Viewport } from "./viewport";
+export { isSameList } from "./same-list";

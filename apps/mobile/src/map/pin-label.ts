@@ -17,7 +17,14 @@ const LETTER_WIDTHS: [RegExp, number][] = [
   [/[A-Z\u0370-\u052f]/, 8.4],
   [/[\u2190-\uffff]/, 14],
 ];
-const widthOf = (letter: string) => LETTER_WIDTHS.find(([kind]) => kind.test(letter))?.[1] ?? 7;
+const knownWidths = new Map<string, number>();
+
+function widthOf(letter: string): number {
+  const width =
+    knownWidths.get(letter) ?? LETTER_WIDTHS.find(([kind]) => kind.test(letter))?.[1] ?? 7;
+  knownWidths.set(letter, width);
+  return width;
+}
 
 const tagWidth = (letters: string[]) =>
   Math.ceil(letters.reduce((total, letter) => total + widthOf(letter), 2 * TAG.padding));

@@ -20,14 +20,14 @@ export const squareAround = (x: number, y: number, reach: number): Box => ({
 export const boxesOverlap = (a: Box, b: Box) =>
   a.left < b.right && b.left < a.right && a.top < b.bottom && b.top < a.bottom;
 
-function cellsOf({ left, top, right, bottom }: Box): number[] {
-  const cells: number[] = [];
+/** Visits the cells that a box touches, until `visit` says yes. */
+function someCell({ left, top, right, bottom }: Box, visit: (cell: number) => boolean): boolean {
   for (let column = Math.floor(left / CELL); column * CELL <= right; column++) {
     for (let row = Math.floor(top / CELL); row * CELL <= bottom; row++) {
-      cells.push(column * COLUMN + row);
+      if (visit(column * COLUMN + row)) return true;
     }
   }
-  return cells;
+  return false;
 }
 
 /** The parts of the screen that are taken, filed by cell so that a test looks at few of them. */
@@ -35,13 +35,14 @@ export function createScreenSpace() {
   const taken = new Map<number, Box[]>();
   return {
     isFree: (box: Box) =>
-      !cellsOf(box).some((cell) => taken.get(cell)?.some((other) => boxesOverlap(box, other))),
+      !someCell(box, (cell) => taken.get(cell)?.some((other) => boxesOverlap(box, other)) ?? false),
     take(box: Box) {
-      for (const cell of cellsOf(box)) {
+      someCell(box, (cell) => {
         const boxes = taken.get(cell);
         if (boxes) boxes.push(box);
         else taken.set(cell, [box]);
-      }
+        return false;
+      });
     },
   };
 }

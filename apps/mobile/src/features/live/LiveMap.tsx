@@ -1,6 +1,6 @@
 import { useIsFocused } from "@react-navigation/native";
 import type { GameId, LatLng, UserId } from "@rtgo/shared";
-import { useCallback, useState } from "react";
+import { useCallback, useMemo, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { useStore } from "zustand";
 import { SceneMap } from "../../map";
@@ -40,7 +40,7 @@ export function LiveMap({ gameId, organizerId, waiting }: LiveMapProps) {
 
   const { features, ground } = useGameGround(gameId);
   const { team, now } = useTeam(waiting);
-  const placed = team.filter(isPlaced);
+  const placed = useMemo(() => team.filter(isPlaced), [team]);
   const view = useLiveCamera(placed, ground);
   const camera = useStore(view.store, (state) => state.camera);
   const targetSpot = target && "spot" in target ? target.spot : undefined;

@@ -1,8 +1,27 @@
 import type { TFunction } from "i18next";
 import { formatSpeed, initials } from "../../format";
-import { TONE_COLORS, type MapPin, type PinChip } from "../../map";
+import { onceEach, TONE_COLORS, type MapPin, type PinChip } from "../../map";
 import { avatarColorOf } from "../../theme";
 import type { PlacedTeammate, Teammate } from "./team";
+
+type Phrase =
+  | Exclude<PlacedTeammate["presence"], "current">
+  | "moving"
+  | "still"
+  | "lowBattery"
+  | "batteryLevel"
+  | "percent";
+
+const phrasesOf = onceEach((_t: TFunction) => new Map<string, string>());
+
+/** Translated once, since every fix of every player asks for the same few. */
+function phrase(t: TFunction, name: Phrase, percent = 0): string {
+  const known = phrasesOf(t);
+  const key = `${name} ${percent}`;
+  const text = known.get(key) ?? t(`live.player.${name}`, { percent });
+  known.set(key, text);
+  return text;
+}
 
 export const playerPinId = ({ id }: Pick<Teammate, "id">) => `player-${id}`;
 
@@ -14,8 +33,8 @@ export function stateWord(
   { presence, moving }: Pick<PlacedTeammate, "presence" | "moving">,
   t: TFunction,
 ): string {
-  if (presence !== "current") return t(`live.player.${presence}`);
-  return t(moving ? "live.player.moving" : "live.player.still");
+  if (presence !== "current") return phrase(t, presence);
+  return phrase(t, moving ? "moving" : "still");
 }
 
 /** The state, the speed of someone who moves, and the battery, for a screen reader. */
@@ -25,7 +44,7 @@ function statusParts(teammate: PlacedTeammate, t: TFunction): string[] {
   if (teammate.moving && speedMps !== null) parts.push(formatSpeed(speedMps));
   if (batteryPct === null) return parts;
   const battery = teammate.lowBattery ? "lowBattery" : "batteryLevel";
-  return [...parts, t(`live.player.${battery}`, { percent: batteryPct })];
+  return [...parts, phrase(t, battery, batteryPct)];
 }
 
 function colorOf({ presence, player }: PlacedTeammate): string {
@@ -45,7 +64,7 @@ export function playerPin(teammate: PlacedTeammate, t: TFunction): MapPin {
   }
   if (lowBattery)
     chips.push({
-      text: t("live.player.percent", { percent: position.batteryPct ?? 0 }),
+      text: phrase(t, "percent", position.batteryPct ?? 0),
       tone: "danger",
     });
   return {

@@ -5,6 +5,7 @@ import {
   type Presence,
   type UserId,
 } from "@rtgo/shared";
+import { isSameList } from "../../map";
 
 type Placed = {
   position: LivePosition;
@@ -23,9 +24,10 @@ export type PlacedTeammate = Teammate & Placed;
 export const isPlaced = (teammate: Teammate): teammate is PlacedTeammate =>
   teammate.position !== undefined;
 
-/** Joins players to their positions. A teammate is the same object until something about them changes. */
+/** Joins players to their positions. A teammate, and the team, is the same object until it changes. */
 export function createTeamReader(myId: UserId) {
   const known = new WeakMap<Player, Teammate>();
+  let team: Teammate[] = [];
 
   function read(player: Player, position: LivePosition | undefined, now: number): Teammate {
     const before = known.get(player);
@@ -36,10 +38,13 @@ export function createTeamReader(myId: UserId) {
     return { ...who, position, presence, moving, lowBattery, imprecise };
   }
 
-  return (players: Player[], positions: Partial<Record<UserId, LivePosition>>, now: number) =>
-    players.map((player) => {
+  return (players: Player[], positions: Partial<Record<UserId, LivePosition>>, now: number) => {
+    const next = players.map((player) => {
       const teammate = read(player, positions[player.id], now);
       known.set(player, teammate);
       return teammate;
     });
+    if (!isSameList(next, team)) team = next;
+    return team;
+  };
 }

@@ -13,7 +13,7 @@ import { fitPadding } from "../controls";
 import type { Camera, DrawnPin, MapEvents, MapSettings } from "../scene";
 import { moveDurationMs, type Viewport } from "../viewport";
 import { circlesToGeoJson, collect, shapesToGeoJson } from "./geojson";
-import { listenToGestures } from "./gestures";
+import { listenToGestures, PRESS_TOLERANCE } from "./gestures";
 import { metreGrid } from "./grid";
 import { createPinButtons } from "./pin-buttons";
 import { PIN_SOURCES } from "./pin-layers";
@@ -44,7 +44,7 @@ export function createMap(container: HTMLElement, host: MapHost) {
     dragRotate: false,
     // Two quick taps are two vertices.
     doubleClickZoom: false,
-    clickTolerance: 6,
+    clickTolerance: PRESS_TOLERANCE,
     // A pin that has moved is a new symbol to MapLibre, whose label would fade in with each fix.
     fadeDuration: 0,
   });

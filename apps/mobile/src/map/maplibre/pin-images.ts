@@ -34,6 +34,7 @@ export interface PinImage {
 const SYSTEM_FONTS =
   '-apple-system,BlinkMacSystemFont,"Segoe UI",Roboto,Helvetica,Arial,sans-serif';
 const BASELINE = 4;
+const INITIALS_SIZE = { width: 24, height: 16 };
 const GLYPH_GRID = 24;
 /** Every picture is copied to the GPU with each frame of positions, so none is finer than 2. */
 export const IMAGE_RATIO = Math.min(2, Math.ceil(devicePixelRatio));
@@ -56,12 +57,11 @@ function fillBox(brush: Brush, width: number, height: number, radius: number, co
   brush.fill();
 }
 
-function paintBadge(brush: Brush, { size, radius, rim, glyph, text }: Badge, color: string) {
+function paintBadge(brush: Brush, { size, radius, rim, glyph }: Badge, color: string) {
   if (rim > 0) fillBox(brush, size, size, radius, RIM_COLOR);
   fillBox(brush, size - 2 * rim, size - 2 * rim, radius - rim, color);
-  brush.fillStyle = brush.strokeStyle = inkOn(color);
-  if (text) brush.fillText(text, 0, BASELINE, size - 2 * rim);
   if (!glyph) return;
+  brush.strokeStyle = inkOn(color);
   brush.translate(-glyph.size / 2, -glyph.size / 2);
   brush.scale(glyph.size / GLYPH_GRID, glyph.size / GLYPH_GRID);
   brush.lineWidth = GLYPH_STROKE;
@@ -69,8 +69,9 @@ function paintBadge(brush: Brush, { size, radius, rim, glyph, text }: Badge, col
   brush.stroke(pathOf(glyph.strokes));
 }
 
+/** Without a player's initials, so that a crowd shares a few of these. */
 export const symbolImage = (pin: MapPin): PinImage => ({
-  name: JSON.stringify([pin.symbol, pin.color, pin.highlighted]),
+  name: JSON.stringify([{ ...pin.symbol, initials: undefined }, pin.color, pin.highlighted]),
   width: 2 * reachOf(pin),
   height: 2 * reachOf(pin),
   paint(brush, { ink }) {
@@ -84,6 +85,17 @@ export const symbolImage = (pin: MapPin): PinImage => ({
     paintBadge(brush, badgeOf(pin.symbol), pin.color);
   },
 });
+
+export function initialsImage(pin: MapPin): PinImage | undefined {
+  const { text } = badgeOf(pin.symbol);
+  if (!text) return undefined;
+  const ink = inkOn(pin.color);
+  function paint(brush: Brush) {
+    brush.fillStyle = ink;
+    brush.fillText(text ?? "", 0, BASELINE, INITIALS_SIZE.width);
+  }
+  return { name: `${ink} ${text}`, ...INITIALS_SIZE, paint };
+}
 
 export function labelImage(pin: MapPin): PinImage {
   const { rows, width, height } = labelOf(pin);

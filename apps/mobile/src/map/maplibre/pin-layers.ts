@@ -3,7 +3,14 @@ import type { ExpressionSpecification, SymbolLayerSpecification } from "maplibre
 import { onceEach } from "../once-each";
 import { BATTERY_AT, layerOf } from "../pin-look";
 import type { DrawnPin } from "../scene";
-import { ARROW_IMAGE, BATTERY_IMAGE, labelImage, type PinImage, symbolImage } from "./pin-images";
+import {
+  ARROW_IMAGE,
+  BATTERY_IMAGE,
+  initialsImage,
+  labelImage,
+  type PinImage,
+  symbolImage,
+} from "./pin-images";
 
 /** Places seldom change, so they have a source that players' fixes leave alone. */
 export type PinSource = "places" | "players";
@@ -12,23 +19,27 @@ export const PIN_SOURCES: PinSource[] = ["places", "players"];
 /** A pin as the layers below read it, with the pictures that it needs. */
 export const symbolOf = onceEach((pin: DrawnPin) => {
   const symbol = symbolImage(pin);
+  const initials = initialsImage(pin);
   const label = pin.labelAt && labelImage(pin);
-  const images: PinImage[] = label ? [symbol, label] : [symbol];
+  const images: PinImage[] = [symbol, initials, label].filter((image) => image !== undefined);
   if (pin.headingDeg !== undefined) images.push(ARROW_IMAGE);
   if (pin.lowBattery) images.push(BATTERY_IMAGE);
-  const feature: Feature = {
+  const featureOf = (image: PinImage, more?: object): Feature => ({
     type: "Feature",
     geometry: { type: "Point", coordinates: [pin.at.lng, pin.at.lat] },
-    properties: {
-      symbol: symbol.name,
-      layer: layerOf(pin),
+    properties: { symbol: image.name, layer: layerOf(pin), ...more },
+  });
+  const features = [
+    featureOf(symbol, {
       ...(label && { label: label.name, labelAt: [pin.labelAt?.x, pin.labelAt?.y] }),
       ...(pin.headingDeg !== undefined && { heading: pin.headingDeg }),
       ...(pin.lowBattery && { lowBattery: true }),
-    },
-  };
+    }),
+    // Next in the same layer, so that a pin on top of this one hides its initials too.
+    ...(initials ? [featureOf(initials)] : []),
+  ];
   const source: PinSource = layerOf(pin) > 0 ? "players" : "places";
-  return { feature, images, source };
+  return { features, images, source };
 });
 
 type Layout = SymbolLayerSpecification["layout"];

@@ -2,6 +2,7 @@ import { shareRuns } from "@rtgo/shared";
 import type { Feature, FeatureCollection } from "geojson";
 import type { Map as MapLibre } from "maplibre-gl";
 import type { MapPalette } from "../palette";
+import { isSameList } from "../same-list";
 import type { DrawnPin } from "../scene";
 import { collect } from "./geojson";
 import { createImagePainter, IMAGE_RATIO } from "./pin-images";
@@ -21,9 +22,6 @@ async function eachInSlices<Item>(items: Iterable<Item>, work: (item: Item) => v
     work(item);
   }
 }
-
-const isSame = (a: Feature[], b: Feature[] | undefined) =>
-  a.length === b?.length && a.every((feature, index) => feature === b[index]);
 
 /** Keeps the pin layers' sources and pictures in step with the pins. */
 export function createPinSymbols(
@@ -54,8 +52,8 @@ export function createPinSymbols(
     if (!isCurrent()) return;
 
     for (const source of PIN_SOURCES) {
-      const features = symbols.filter((each) => each.source === source).map((each) => each.feature);
-      if (!isSame(features, drawn.get(source))) draw(source, collect(features));
+      const features = symbols.flatMap((each) => (each.source === source ? each.features : []));
+      if (!isSameList(features, drawn.get(source))) draw(source, collect(features));
       drawn.set(source, features);
     }
     const added = map.listImages();
