@@ -28,7 +28,7 @@ test("the form names what is wrong, keeps what was typed with no signal, and sav
   await a.button("Save").click();
   await expect(a.text("Give the game a title.")).toBeVisible();
   await expect(a.text("The end must be after the start.")).toBeVisible();
-  await expect(a.text("Not saved. Check: title, end.")).toBeVisible();
+  await expect(a.text("Not saved. Check the title, end time.")).toBeVisible();
 
   await a.field("Title").fill("  <b>Night</b> 🌙 ليلة ");
   await a.field("End (optional)").fill("2059-03-30T04:30");

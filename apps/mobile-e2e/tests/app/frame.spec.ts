@@ -29,3 +29,21 @@ test("in a wide window the app keeps a phone's width", async ({ world, phone }) 
   const ana = await phone(await world.player("Ana"), { viewport: { width: 1400, height: 900 } });
   expect(await ana.page.getByRole("tablist").boundingBox()).toMatchObject({ x: 485, width: 430 });
 });
+
+test("with large text on a small phone, a question shows both its answers", async ({
+  world,
+  phone,
+}) => {
+  const organizer = await world.player("Ana", { subscribed: true });
+  const { id } = await world.game(organizer);
+  const ana = await phone(organizer, {
+    path: `/game/${id}`,
+    viewport: { width: 360, height: 560 },
+  });
+  await ana.button("Start live").click();
+  await ana.page.evaluate(() => {
+    document.documentElement.style.fontSize = "200%";
+    dispatchEvent(new Event("resize"));
+  });
+  await expect(ana.button("Cancel")).toBeInViewport({ ratio: 1 });
+});
