@@ -1,6 +1,6 @@
 import { find } from "linkifyjs";
 
-export interface TextPart {
+interface TextPart {
   text: string;
   /** A `https:`, `http:`, `mailto:` or `tel:` address. */
   url?: string;

@@ -3,7 +3,7 @@ import { TAG } from "./pin-look";
 import type { MapPin, PinChip } from "./scene";
 
 /** A pin's name, or one of its chips. It is drawn exactly this wide, by every renderer. */
-export interface Tag {
+interface Tag {
   text: string;
   width: number;
   tone?: PinChip["tone"];

@@ -1,5 +1,4 @@
-import { autoEndOf, type GameId, gameIdSchema, type LiveSnapshot, Refusal } from "@rtgo/shared";
-import { z } from "zod";
+import { autoEndOf, type GameId, type LiveSnapshot, Refusal } from "@rtgo/shared";
 import type { AccountScope } from "../account/scope";
 import { createHooks } from "../common/hooks";
 import { isRefusal } from "../common/failures";
@@ -8,6 +7,7 @@ import { createJoining, type Kept } from "./joining";
 import { createMarkers } from "./markers";
 import { createOwnPlace } from "./own-place";
 import { createSharing } from "./sharing";
+import { createSharingChoices } from "./sharing-choices";
 import {
   followsGame,
   IDLE,
@@ -22,8 +22,6 @@ import { createTeam } from "./team";
 
 export type Live = ReturnType<typeof createLive>;
 
-const MAX_REMEMBERED_GAMES = 20;
-
 const playedIn = (state: LiveState) => (state.phase === "live" ? state.gameId : null);
 const sharedWith = (state: LiveState) =>
   state.phase === "live" && state.wantsSharing ? state.gameId : null;
@@ -35,7 +33,7 @@ export function createLive(scope: AccountScope, kept: Kept) {
   const { clock, connection, device, report, userId } = scope;
   const store = scope.keptStore("live/game", liveStateSchema, IDLE);
   const state = store.getState;
-  const sharingOffIn = scope.keptStore("live/sharingOffIn", z.array(gameIdSchema), []);
+  const { wantsSharing, rememberSharing } = createSharingChoices(scope);
   const joined = createHooks<[GameId]>(report);
   const team = createTeam(scope);
   const markers = createMarkers(scope, () => playedIn(state()));
@@ -61,7 +59,7 @@ export function createLive(scope: AccountScope, kept: Kept) {
     ...feed,
     kept,
     handleRefusal,
-    wantsSharing: (gameId) => !sharingOffIn.getState().includes(gameId),
+    wantsSharing,
     onOpened(event, players) {
       if (playedIn(state()) === event.gameId) return;
       stopSharingBy(event);
@@ -107,8 +105,8 @@ export function createLive(scope: AccountScope, kept: Kept) {
 
   function enterGame(gameId: GameId, snapshot: LiveSnapshot) {
     const { organizerId, liveStartedAt } = snapshot;
-    const wantsSharing = !sharingOffIn.getState().includes(gameId);
-    stopSharingBy({ type: "joined", gameId, organizerId, liveStartedAt, wantsSharing });
+    const about = { gameId, organizerId, liveStartedAt, wantsSharing: wantsSharing(gameId) };
+    stopSharingBy({ type: "joined", ...about });
     team.reset(snapshot);
     if (!snapshot.leftOut?.includes("markers")) markers.reset(snapshot.markers);
     const own = sharing.ownPosition();
@@ -154,11 +152,6 @@ export function createLive(scope: AccountScope, kept: Kept) {
     askPermission()
       .catch(report)
       .finally(() => (isAsking = false));
-  }
-
-  function rememberSharing(gameId: GameId, on: boolean) {
-    const others = sharingOffIn.getState().filter((each) => each !== gameId);
-    sharingOffIn.setState((on ? others : [gameId, ...others]).slice(0, MAX_REMEMBERED_GAMES), true);
   }
 
   async function setSharing(on: boolean) {
@@ -239,7 +232,7 @@ export function createLive(scope: AccountScope, kept: Kept) {
     async join(gameId: GameId, mayShare?: () => Promise<boolean>) {
       const choice = ++latestChoice;
       const isBack = followsGame(state()) && state().gameId === gameId;
-      const startsSharing = !isBack && !sharingOffIn.getState().includes(gameId);
+      const startsSharing = !isBack && wantsSharing(gameId);
       if (startsSharing && mayShare && !(await mayShare())) rememberSharing(gameId, false);
       const isWanted = () => choice === latestChoice;
       if (playedIn(state()) !== gameId) await joining.join(gameId, isWanted);
