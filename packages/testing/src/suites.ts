@@ -10,9 +10,25 @@ function sharedByTests<T extends { stop(): Promise<void> }>(start: () => Promise
   return new Proxy({} as T, { get: (_, key) => started[key as keyof T] });
 }
 
-/** A server for the surrounding file or `describe`. */
-export const serverForTests = (options?: TestServerOptions): TestServer =>
+const startOnPostgres = async (postgres: TestPostgres, options?: TestServerOptions) =>
+  startTestServer({
+    ...options,
+    env: { ...options?.env, DATABASE_URL: await postgres.createDatabase() },
+  });
+
+const serverOnPglite = (options?: TestServerOptions) =>
   sharedByTests(() => startTestServer(options));
+
+/** A server for the surrounding file or `describe`. PostgreSQL takes half the CPU of PGlite. */
+export function serverForTests(options?: TestServerOptions): TestServer {
+  if (!POSTGRES_PROGRAMS) return serverOnPglite(options);
+  return sharedByTests(async () => {
+    const postgres = await startPostgres();
+    const server = await startOnPostgres(postgres, options);
+    const { stop } = server;
+    return Object.assign(server, { stop: () => stop().finally(postgres.stop) });
+  });
+}
 
 /** Tests that need a real PostgreSQL. Without its programs they are skipped, except under CI. */
 export function describeWithPostgres(title: string, tests: (postgres: TestPostgres) => void) {
@@ -28,15 +44,8 @@ export function describeOnBothDatabases(
   tests: (server: TestServer) => void,
   options?: TestServerOptions,
 ) {
-  describe(`${title}, on PGlite`, () => tests(serverForTests(options)));
+  describe(`${title}, on PGlite`, () => tests(serverOnPglite(options)));
   describeWithPostgres(`${title}, on PostgreSQL`, (postgres) =>
-    describe("one server", () => {
-      const start = async () =>
-        startTestServer({
-          ...options,
-          env: { ...options?.env, DATABASE_URL: await postgres.createDatabase() },
-        });
-      tests(sharedByTests(start));
-    }),
+    describe("one server", () => tests(sharedByTests(() => startOnPostgres(postgres, options)))),
   );
 }
