@@ -4,8 +4,9 @@ import type { Scene } from "./scene";
 
 /** For each gated event, payloads that succeed with access. Each is sent by socket and by REST. */
 export const GATED_EVENTS = {
-  "game:join": ({ gameId }, by) => (by === "socket" ? [{ gameId }] : []),
+  // Before the join, which gives the socket the whole feed again.
   "chat:follow": ({ gameId }, by) => (by === "socket" ? [{ gameId }] : []),
+  "game:join": ({ gameId }, by) => (by === "socket" ? [{ gameId }] : []),
   position: (scene) => [scene.fix()],
   "position:batch": (scene) => [{ ...scene.write(), fixes: [scene.fix()] }],
   fixes: (scene) => [packedAt(scene.gameId, Date.parse(scene.fix().recordedAt))],
