@@ -4,11 +4,11 @@ import type { BulkMail } from "../../core/mailer";
 import { toCalendarFile } from "../games/calendar";
 import { outdatedPlan } from "../games/invitations/present";
 import { factsOfCard, factsOfPreview } from "./facts";
-import { type Letter, type Link, renderLetter } from "./letter";
 import { answerPath, unsubscribePath } from "./links";
 import type { News } from "./news";
 import type { QueuedMail } from "./queue";
 import type { Recipient } from "./recipients";
+import { type MailContent, type Link, renderMail } from "./render";
 import type { MailCopy } from "./schema";
 
 function linksOf(ctx: Context, publicUrl: string, { game, invitation }: Recipient): Link[] {
@@ -30,14 +30,14 @@ export async function composeMail(
   const { to, game, invitation } = recipient;
   // Someone who only asked by the link learns no more than its preview.
   const seesGame = !invitation || meaningOf(invitation).seesGame;
-  const letter: Letter = {
+  const content: MailContent = {
     title: game.title,
     paragraphs,
     facts: seesGame ? factsOfCard(game) : factsOfPreview(game),
     links: linksOf(ctx, publicUrl, recipient),
     unsubscribeUrl: publicUrl + unsubscribePath(ctx, userId),
   };
-  const { text, body, page } = await renderLetter(letter, subject);
+  const { text, body, page } = await renderMail(content, subject);
 
   const id = Bun.SHA256.hash([userId, ...notices.map((notice) => notice.id)].join(), "hex");
   const calendar = () => ({
@@ -51,7 +51,7 @@ export async function composeMail(
       text,
       html: page,
       messageId: `<${id.slice(0, 32)}@${new URL(publicUrl).hostname}>`,
-      unsubscribeUrl: letter.unsubscribeUrl,
+      unsubscribeUrl: content.unsubscribeUrl,
       attachments: seesGame ? [calendar()] : [],
     },
   };

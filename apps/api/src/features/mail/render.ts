@@ -7,7 +7,7 @@ export interface Link {
   url: string;
 }
 
-export interface Letter {
+export interface MailContent {
   title: string;
   paragraphs: string[];
   facts: Fact[];
@@ -18,7 +18,7 @@ export interface Letter {
 
 const WHY = `You get this because you use ${APP_NAME}, and its app has not shown it to you.`;
 
-const toText = ({ title, paragraphs, facts, links, unsubscribeUrl }: Letter) =>
+const toText = ({ title, paragraphs, facts, links, unsubscribeUrl }: MailContent) =>
   [
     title,
     ...paragraphs,
@@ -54,7 +54,7 @@ const toFact = ([label, value]: Fact) =>
 
 const toParagraph = (text: string) => html`<p style="${STYLES.paragraph}">${withBreaks(text)}</p>`;
 
-const toBody = ({ title, paragraphs, facts, links, unsubscribeUrl }: Letter) =>
+const toBody = ({ title, paragraphs, facts, links, unsubscribeUrl }: MailContent) =>
   html`<div style="${STYLES.frame}">
     <p style="${STYLES.band}">${APP_NAME}</p>
     <div style="padding:16px">
@@ -67,9 +67,9 @@ const toBody = ({ title, paragraphs, facts, links, unsubscribeUrl }: Letter) =>
     </div>
   </div>`;
 
-/** The letter as plain text, as an HTML page, and as that page's body. */
-export async function renderLetter(letter: Letter, subject: string) {
-  const body = await toBody(letter);
+/** The content as plain text, as an HTML page, and as that page's body. */
+export async function renderMail(content: MailContent, subject: string) {
+  const body = await toBody(content);
   const page = await html`<!doctype html>
     <html lang="en">
       <head>
@@ -81,5 +81,5 @@ export async function renderLetter(letter: Letter, subject: string) {
         ${body}
       </body>
     </html>`;
-  return { text: toText(letter), body: body.toString(), page: page.toString() };
+  return { text: toText(content), body: body.toString(), page: page.toString() };
 }
