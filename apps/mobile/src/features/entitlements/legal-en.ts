@@ -46,7 +46,7 @@ export const legal = {
       },
       {
         heading: "Deleting your account",
-        body: "Account › Delete account removes your profile, friendships, positions and messages.",
+        body: "Account › Delete account removes your profile, friendships, positions and messages. A report about you stays with whoever runs this server, with your username, for up to 90 days.",
       },
     ],
   },
