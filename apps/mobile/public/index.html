@@ -41,7 +41,7 @@
     </style>
   </head>
   <body>
-    <noscript>%WEB_TITLE% needs JavaScript.</noscript>
-    <div id="root"><p id="loading" role="status">Loading %WEB_TITLE%…</p></div>
+    <noscript>This app needs JavaScript.</noscript>
+    <div id="root"><p id="loading" role="status">Loading…</p></div>
   </body>
 </html>

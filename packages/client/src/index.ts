@@ -10,6 +10,7 @@ export { isRefusal, isTemporary, NoConnection } from "./common/failures";
 export type { ShownMarker } from "./live/markers";
 export { AccessUnconfirmed, isNearStart } from "./live/offline-join";
 export type { OwnPlace } from "./live/own-place";
+export { followsGame } from "./live/state";
 export * from "./entitlements";
 export * from "./games";
 export * from "./invitations";

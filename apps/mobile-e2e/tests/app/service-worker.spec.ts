@@ -61,8 +61,9 @@ test("a new version waits for the live game to end, and keeps the saved map", as
   expect(await workers(page)).toEqual(["", "?new"]);
 
   await ana.call("endGame", { params: { id: game.id } });
-  await bos.button("Back to games").click();
-  await page.reload({ waitUntil: "commit" });
+  // Its notice is left undismissed, as by someone who closes the tab.
+  await expect(bos.button("Back to games")).toBeVisible();
+  await page.goto("/", { waitUntil: "commit" });
   await expect
     .poll(() =>
       stopOldWorker()
@@ -80,6 +81,8 @@ test("the app's script is sent as it was compressed, to be kept for a year", asy
 }) => {
   const page = await request.get(server.url);
   expect(page.headers()["cache-control"]).toBe("no-cache");
+  // Expo fills in each placeholder only where it first occurs.
+  expect(await page.text()).not.toMatch(/%[A-Z_]+%/);
   const script = /src="([^"]+index-[^"]+)"/.exec(await page.text())![1];
   for (const encoding of ["br", "gzip"]) {
     const sent = await request.get(server.url + script, {

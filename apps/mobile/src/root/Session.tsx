@@ -1,4 +1,4 @@
-import { type Account, createQueryClient } from "@rtgo/client";
+import { type Account, createQueryClient, followsGame } from "@rtgo/client";
 import { QueryClientProvider } from "@tanstack/react-query";
 import { useEffect, useState } from "react";
 import { useStore } from "zustand";
@@ -28,7 +28,10 @@ export function Session() {
   useEffect(() => {
     if (!isUp) return;
     void loadSheets();
-    const isInGame = () => Boolean(session.getState().account?.live.store.getState().gameId);
+    function isInGame() {
+      const live = session.getState().account?.live.store.getState();
+      return live !== undefined && followsGame(live);
+    }
     keepAppFiles(isInGame).catch(crashReporter.report);
   }, [isUp, session, crashReporter]);
 
