@@ -267,3 +267,24 @@ test("marker changes refused during a lapse outlive a restart, and go out on a r
   await eventually(async () => expect(await names()).toEqual(["Rally"]));
   expect(bo.account.live.unsentMarkers.store.getState()).toEqual([]);
 });
+
+test("a refused removal is not lost by a retry made before the markers are back", async () => {
+  const { bo, id, snapshot, arrive } = await accepted({ live: true });
+  await bo.account.live.join(id);
+  await bo.account.live.addMarker(RALLY);
+  await eventually(() => expect(bo.markers()).toMatchObject([{ waiting: false }]));
+  bo.device.network.set(false);
+  await bo.account.live.removeMarker(bo.markers()[0].key);
+  await setStatus(bo.user, "on_hold");
+  bo.device.network.set(true);
+  await eventually(() => expect(bo.account.live.unsentMarkers.store.getState()).toHaveLength(1));
+  await bo.account.live.leave();
+  await entitle(bo.user);
+  await eventually(() => expect(bo.account.gate.hasAccess()).toBe(true));
+
+  await arrive();
+  await bo.account.live.join(id);
+  await bo.account.live.unsentMarkers.retry();
+  bo.device.network.set(true);
+  await eventually(async () => expect((await snapshot()).markers).toEqual([]));
+});

@@ -131,13 +131,21 @@ export function createMarkers(scope: AccountScope, liveGameId: () => GameId | nu
     held.setState((changes) => changes.filter(({ payload }) => isStillToDo(payload)), true);
   }
 
+  /** A removal whose marker the phone has yet to hear of stays held. */
   async function retryHeld() {
-    const queued = held.getState().map(({ clientId, payload }) => {
-      const again =
-        payload.action === "add" ? payload : { ...payload, markerId: idOf(payload.key) };
-      return queue.add(again, clientId);
-    });
-    held.setState([], true);
+    const changes = held.getState().map(({ clientId, payload }) => ({
+      clientId,
+      payload:
+        payload.action === "add"
+          ? payload
+          : { ...payload, markerId: payload.markerId ?? idOf(payload.key) },
+    }));
+    const ready = changes.filter(({ payload }) => payload.action === "add" || payload.markerId);
+    const queued = ready.map(({ clientId, payload }) => queue.add(payload, clientId));
+    held.setState(
+      changes.filter((change) => !ready.includes(change)),
+      true,
+    );
     await Promise.all(queued);
   }
 
