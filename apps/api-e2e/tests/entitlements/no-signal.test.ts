@@ -2,6 +2,7 @@ import { expect, test } from "bun:test";
 import { AccessUnconfirmed, NoConnection } from "@rtgo/client";
 import { DAY, HOUR, MINUTE, SECOND, toIso } from "@rtgo/shared";
 import {
+  answerGame,
   createTestClock,
   entitle,
   eventually,
@@ -287,4 +288,22 @@ test("a refused removal is not lost by a retry made before the markers are back"
   await bo.account.live.unsentMarkers.retry();
   bo.device.network.set(true);
   await eventually(async () => expect((await snapshot()).markers).toEqual([]));
+});
+
+test("a phone that stops on a refusal from before its acceptance shows as paused", async () => {
+  const { bo, id, snapshot, arrive } = await accepted({ live: true });
+  await arrive();
+  await bo.account.live.join(id);
+  await answerGame(bo.user, id, "declined");
+  const isRefusedJoin = ({ isAnswer, body }) => isAnswer && body.includes("forbidden");
+  bo.link.decide = (crossing) => (isRefusedJoin(crossing) ? 4 * SECOND : "pass");
+  bo.device.network.set(true);
+  await eventually(() => expect(bo.link.log.some(isRefusedJoin)).toBe(true));
+
+  await answerGame(bo.user, id, "accepted");
+  await bo.moveTo(north(10));
+  await eventually(() => expect(bo.device.location.gpsOn).toBe(false));
+  await eventually(async () =>
+    expect((await snapshot()).positions.filter(({ sharing }) => sharing)).toEqual([]),
+  );
 });

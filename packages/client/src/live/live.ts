@@ -117,7 +117,9 @@ export function createLive(scope: AccountScope, kept: Kept) {
     const isEarly = isRefusal(error, "game_not_live") && state().phase === "waiting";
     if (isEarly) return true;
     const type = error instanceof Refusal && interruptionOf(error);
-    if (type) dispatch({ type, gameId });
+    // The refusal may be older than an acceptance, and the server may have taken fixes since.
+    if (type === "removed") stopSharingBy({ type, gameId });
+    else if (type) dispatch({ type, gameId });
     return Boolean(type);
   }
 
