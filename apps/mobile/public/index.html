@@ -8,6 +8,18 @@
     <link rel="manifest" href="/manifest.json" />
     <link rel="apple-touch-icon" href="/icon-192.png" />
     <title>%WEB_TITLE%</title>
+    <script>
+      // An update can replace the app's script while this page loads. Each script gets one reload.
+      addEventListener(
+        "error",
+        ({ target }) => {
+          if (!target.defer || sessionStorage.getItem(target.src)) return;
+          sessionStorage.setItem(target.src, "reloaded");
+          location.reload();
+        },
+        true,
+      );
+    </script>
     <style>
       html,
       body,

@@ -94,3 +94,16 @@ test("the app's script is sent as it was compressed, to be kept for a year", asy
     });
   }
 });
+
+test("a page whose script went missing as it loaded opens by itself", async ({ phone }) => {
+  const visitor = await phone(null);
+  const { page } = visitor;
+  await expect(visitor.text("Continue with Facebook")).toBeVisible();
+  let requests = 0;
+  await page.route("**/js/web/index-*.js", (route) =>
+    (requests += 1) === 1 ? route.fulfill({ status: 404 }) : route.fallback(),
+  );
+  await page.reload({ waitUntil: "commit" });
+  await expect(visitor.text("Continue with Facebook")).toBeVisible();
+  expect(requests).toBe(2);
+});
