@@ -10,6 +10,8 @@ const MAX_UNANSWERED_CHECKS = 3;
 const MAX_QUIET_MS = 3 * SECOND;
 /** With the second that a fix waits for its frame, a removed player is out within 3 s. */
 const UP_TO_DATE_MS = 1.75 * SECOND;
+/** Asking this much sooner keeps a busy server's fixes from waiting, and so missing their beat. */
+const ASK_AHEAD_MS = 0.35 * SECOND;
 const CONNECT_TIMEOUT_MS = 5 * SECOND;
 const MIN_RETRY_MS = 50;
 const MAX_RETRY_MS = SECOND;
@@ -99,7 +101,11 @@ function openSession(
     if (!ended) checks = setInterval(check, CHECK_EVERY_MS);
   }).catch(fail);
 
-  const isUpToDate = () => systemClock.elapsed() - heardUpTo < UP_TO_DATE_MS || ping();
+  function isUpToDate() {
+    const leftMs = heardUpTo + UP_TO_DATE_MS - systemClock.elapsed();
+    if (leftMs < ASK_AHEAD_MS) void ping();
+    return leftMs > 0 || ping();
+  }
 
   return { query, isUpToDate, end };
 }

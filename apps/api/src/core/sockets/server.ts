@@ -10,6 +10,13 @@ const PATH = "/socket.io/";
 const MAX_UNREAD_BYTES = 2 * 1024 * 1024;
 /** Engine.IO's "message", then Socket.IO's "event". */
 const EVENT_PREFIX = "42";
+/** Engine.IO's "pong", or an event with fixes. */
+const ROUTINE_START = /^(3$|42\d*\["(fixes|position)",)/;
+/** Anything longer is from a phone that is emptying its queue, and waits for each answer. */
+const MAX_ROUTINE_LENGTH = 500;
+
+const isRoutine = (data: string | Buffer) =>
+  typeof data === "string" && data.length <= MAX_ROUTINE_LENGTH && ROUTINE_START.test(data);
 
 /** Rooms that Bun sends to by itself. Socket.IO's own run JavaScript for each receiver. */
 export interface Rooms {
@@ -50,7 +57,8 @@ export function createSockets() {
       wires.set(wire.data.transport, wire);
       engine.onWebSocketOpen(wire);
     },
-    message: (wire, data) => inbox.receive(wire, () => engine.onWebSocketMessage(wire, data)),
+    message: (wire, data) =>
+      inbox.receive(wire, isRoutine(data), () => engine.onWebSocketMessage(wire, data)),
     close(...closing) {
       // What a phone sent just before it closed is still handled.
       inbox.flush();
@@ -65,6 +73,8 @@ export function createSockets() {
     io,
     rooms,
     websocket,
+    /** Handles the fixes that a busy server is gathering. */
+    flushInbox: inbox.flush,
     /** Undefined for a request that is not Socket.IO's. */
     answer(request: Request, server: Bun.Server<WebSocketData>) {
       http = server;

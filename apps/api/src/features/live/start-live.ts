@@ -17,9 +17,12 @@ interface Live {
   stop(): Promise<void>;
 }
 
-export function startLive(ctx: Context, bus: Bus, { io, rooms }: Sockets): Live {
+export function startLive(ctx: Context, bus: Bus, { io, rooms, flushInbox }: Sockets): Live {
   const feeds = createFeeds(ctx, rooms, bus);
-  const intake = createPositionIntake(ctx, () => io.sockets.sockets.size);
+  const intake = createPositionIntake(ctx, {
+    countPhones: () => io.sockets.sockets.size,
+    flushInbox,
+  });
   const stops = createSharingStops(ctx, intake);
   const passes = createPasses(ctx, createPassWatcher(ctx, feeds, stops));
   const dispatcher = createDispatcher(

@@ -10,6 +10,8 @@ interface GroupCommit<Item> {
 interface Options<Item> {
   clock: Clock;
   commit(items: Item[]): Promise<void>;
+  /** A group's time has come. What is added as due in this same turn is committed with it. */
+  onDue(dueAt: number): void;
   /** Whether one item may have caused this error, so that the others would pass without it. */
   blamesAnItem(error: unknown): boolean;
 }
@@ -74,7 +76,10 @@ export function createGroupCommit<Item>(options: Options<Item>): GroupCommit<Ite
     if (group) group.entries.push(entry);
     else if (delayMs <= 0) makeDue([entry]);
     else {
-      const cancel = options.clock.after(delayMs, () => release(dueAt));
+      const cancel = options.clock.after(delayMs, () => {
+        options.onDue(dueAt);
+        release(dueAt);
+      });
       later.set(dueAt, { entries: [entry], cancel });
     }
   }

@@ -35,6 +35,11 @@ export interface PositionIntake {
   flush(): Promise<void>;
 }
 
+interface Crowd {
+  countPhones(): number;
+  flushInbox(): void;
+}
+
 type TrackedSeat = Omit<Seat, "newest"> & { track: Track<Reading> };
 
 interface Sender {
@@ -66,13 +71,20 @@ function follow(seat: TrackedSeat, sent: SentFix[]): SentFix[] {
     });
 }
 
-export function createPositionIntake(ctx: Context, countPhones: () => number): PositionIntake {
+export function createPositionIntake(ctx: Context, crowd: Crowd): PositionIntake {
   const senders = new WeakMap<Pass, Sender>();
   const uncommitted = new Set<{ userId: UserId; commit: Promise<void> }>();
   const storeFixes = prepareStoreFixes(ctx.db);
+  /** Set while the inbox hands over the fixes that arrived in time for this beat. */
+  let closingBeat: number | undefined;
   const commits = createGroupCommit<Report>({
     clock: ctx.clock,
     blamesAnItem,
+    onDue(beat) {
+      closingBeat = beat;
+      setImmediate(() => (closingBeat = undefined));
+      crowd.flushInbox();
+    },
     commit: async (reports) => publishSeatChanges(ctx, await storeFixes(reports)),
   });
 
@@ -106,7 +118,8 @@ export function createPositionIntake(ctx: Context, countPhones: () => number): P
 
     const fixes = follow(seat, sent);
     const report = { seatId: seat.id, heardAt, fixes, newest: seat.track.believed };
-    const dueAt = hurried ? heardAt : nextBeat(pass.gameId, heardAt, countPhones());
+    const beat = nextBeat(pass.gameId, closingBeat ?? heardAt, crowd.countPhones());
+    const dueAt = hurried || beat === closingBeat ? heardAt : beat;
     const commit = commits.add(report, fixes.length, dueAt);
     const waiting = { userId: pass.userId, commit };
     uncommitted.add(waiting);
